@@ -1,0 +1,10 @@
+// The app's first screen loads this entry, so zod (`./schemas`) and the segmenter (`./rules`) stay out.
+export * from './addresses';
+export * from './categories';
+export * from './choices';
+export * from './durations';
+export * from './limits';
+export * from './palette';
+export * from './positions';
+export * from './wording';
+export type * from './schemas';

@@ -1,0 +1,31 @@
+/** Longest texts, in characters as a person sees them. */
+export const LONGEST = {
+  title: 120,
+  summary: 400,
+  fact: 300,
+  bullet: 200,
+  headline: 300,
+  publication: 200,
+  byline: 200,
+  correction: 300,
+  endLabel: 24,
+  link: 2048,
+  email: 254,
+  password: 128,
+  searchTerm: 200,
+} as const;
+
+export const SHORTEST = { password: 8, searchTerm: 2 } as const;
+
+export const FACT_COUNT = { fewest: 3, most: 8 } as const;
+export const BULLET_COUNT = 3;
+
+/** A draft may hold spare material that has to go before publishing. */
+export const DRAFT_ROOM = { facts: 20, opinions: 8, bullets: 6 } as const;
+
+export const TOPIC_PAGE = { usual: 10, most: 50 } as const;
+export const SUGGESTION_PAGE = { usual: 20, most: 200 } as const;
+
+export const LARGEST_BODY_BYTES = 256 * 1024;
+export const DAYS_UNTIL_ARCHIVED = 30;
+export const NEWSLETTER_CODE_DIGITS = 6;

@@ -1,0 +1,19 @@
+export const POSITIONS = [1, 2, 3, 4] as const;
+
+export type Position = (typeof POSITIONS)[number];
+
+/** An editor's names for the two ends, where left and right mean little. */
+export type Ends = { leftLabel?: string | null; rightLabel?: string | null };
+
+export function endLabels({ leftLabel, rightLabel }: Ends): { left: string; right: string } {
+  return leftLabel && rightLabel
+    ? { left: leftLabel, right: rightLabel }
+    : { left: 'Left', right: 'Right' };
+}
+
+export function positionLabel(position: Position, ends: Ends = {}): string {
+  const { left, right } = endLabels(ends);
+  const end = position <= 2 ? left : right;
+  if (position === 1 || position === 4) return end;
+  return `Leans ${ends.leftLabel && ends.rightLabel ? end : end.toLowerCase()}`;
+}

@@ -1,0 +1,111 @@
+import * as z from 'zod';
+
+import { DRAFT_ROOM, LONGEST } from '../limits';
+import {
+  categorySchema,
+  countSchema,
+  cursorQuerySchema,
+  givenTimeSchema,
+  idSchema,
+  linkSchema,
+  nextCursorSchema,
+  positionSchema,
+  timeSchema,
+  trimmedText,
+} from './fields';
+import { opinionSchema, topicSchema } from './topics';
+
+/** A draft may leave anything out, and null means the same as absent. */
+function orElse<Schema extends z.ZodType, const Fallback>(
+  schema: Schema,
+  fallback: Fallback,
+): z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<Schema>>,
+  z.ZodTransform<z.output<Schema> | Fallback, z.output<Schema> | null | undefined>
+> {
+  return schema.nullish().transform((value) => value || fallback);
+}
+
+function listOf<Item extends z.ZodType>(item: Item, most: number): z.ZodDefault<z.ZodArray<Item>> {
+  return z
+    .array(item, 'Send a list here.')
+    .max(most, `A draft holds at most ${most} of these.`)
+    .default([]);
+}
+
+const draftFactSchema = z.object({
+  text: orElse(trimmedText(LONGEST.fact), ''),
+  sourceUrl: orElse(linkSchema, null),
+});
+
+const draftOpinionSchema = z.object({
+  id: orElse(idSchema, null),
+  position: orElse(positionSchema, null),
+  url: orElse(linkSchema, ''),
+  headline: orElse(trimmedText(LONGEST.headline), ''),
+  publication: orElse(trimmedText(LONGEST.publication), ''),
+  byline: orElse(trimmedText(LONGEST.byline), null),
+  paywalled: orElse(z.boolean(), false),
+  bullets: listOf(trimmedText(LONGEST.bullet), DRAFT_ROOM.bullets),
+});
+
+/** Shape and lengths only. `publishingProblems` holds the rules for going live. */
+export const draftSchema = z.object({
+  title: orElse(trimmedText(LONGEST.title), ''),
+  category: orElse(categorySchema, null),
+  summary: orElse(trimmedText(LONGEST.summary), ''),
+  publishAt: orElse(givenTimeSchema, null),
+  leftLabel: orElse(trimmedText(LONGEST.endLabel), null),
+  rightLabel: orElse(trimmedText(LONGEST.endLabel), null),
+  correction: orElse(trimmedText(LONGEST.correction), null),
+  facts: listOf(draftFactSchema, DRAFT_ROOM.facts),
+  opinions: listOf(draftOpinionSchema, DRAFT_ROOM.opinions),
+});
+
+export const newDraftSchema = draftSchema.extend({ id: orElse(idSchema, null) });
+
+export const draftEditSchema = draftSchema.extend({
+  revision: z.int32('Send the revision that this edit is based on.'),
+  /** What becomes of the reactions to an opinion that this edit drops or links elsewhere. */
+  reactions: orElse(z.enum(['keep', 'discard']), null),
+});
+
+export const publishRequestSchema = z.object({ publishAt: orElse(givenTimeSchema, null) });
+export const scheduleRequestSchema = z.object({ publishAt: givenTimeSchema });
+
+/** A topic as editors get it: possibly incomplete, with its opinions in slot order. */
+export const editorTopicSchema = topicSchema
+  .extend({
+    category: categorySchema.nullable(),
+    publishAt: timeSchema.nullable(),
+    opinions: z.array(opinionSchema.extend({ position: positionSchema.nullable() })),
+    revision: countSchema,
+    /** A draft with this set is a withdrawn topic. */
+    wasLive: z.boolean(),
+  })
+  .meta({ id: 'EditorTopic' });
+
+export const editorTopicsQuerySchema = cursorQuerySchema.extend({
+  team: z.stringbool().optional(),
+});
+
+export const editorTopicPageSchema = z.object({
+  topics: z.array(editorTopicSchema),
+  nextCursor: nextCursorSchema,
+});
+
+/** From inclusive, to exclusive: the editor's device knows where its own days begin. */
+export const calendarQuerySchema = z.object({ from: givenTimeSchema, to: givenTimeSchema });
+
+/** The team's scheduled and live topics within a span of time. */
+export const calendarSchema = z.object({
+  topics: z.array(topicSchema.pick({ id: true, title: true, publishAt: true })),
+});
+
+export type Draft = z.input<typeof draftSchema>;
+export type CleanDraft = z.output<typeof draftSchema>;
+export type NewDraft = z.input<typeof newDraftSchema>;
+export type DraftEdit = z.input<typeof draftEditSchema>;
+export type EditorTopic = z.infer<typeof editorTopicSchema>;
+export type EditorTopicPage = z.infer<typeof editorTopicPageSchema>;
+export type Calendar = z.infer<typeof calendarSchema>;

@@ -1,0 +1,12 @@
+export const PRODUCT_NAME = 'Opinion Spectrum News';
+
+/** Phrases that the app and the server's own pages must spell alike. */
+export const WORDING = {
+  tagline: 'One debate a day: the facts first, then four opinions from left to right.',
+  quickFacts: 'Quick Facts',
+  spectrum: 'Opinion Spectrum',
+  readOriginal: 'Read original',
+  noTopics: 'No topics yet',
+  offline: "You're offline. Showing saved topics.",
+  samples: 'Sample debates. Publications and reactions are fictional.',
+} as const;

@@ -1,0 +1,99 @@
+import expo from 'eslint-config-expo/flat.js';
+import checkFile from 'eslint-plugin-check-file';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+
+/** Highest first. A folder may import from its own row and the rows below. */
+const APP_LAYERS = [['app'], ['components'], ['hooks'], ['stores', 'lib'], ['constants']];
+const SERVER_LAYERS = [
+  ['routes', 'jobs'],
+  ['middleware'],
+  ['auth'],
+  ['mail', 'ingest', 'pages'],
+  ['storage'],
+  ['lib'],
+];
+
+function oneWayImports(root, layers, prefix, otherSide) {
+  return layers.map((folders, depth) => {
+    const above = layers.slice(0, depth).flat();
+    const patterns = [
+      { regex: otherSide, message: 'The app and the server meet only in the contract.' },
+    ];
+    if (above.length > 0) {
+      patterns.push({
+        regex: `^${prefix}(${above.join('|')})(/|$)`,
+        message: 'Imports run one way.',
+      });
+    }
+    return {
+      files: folders.map((folder) => `${root}/${folder}/**`),
+      ignores: TESTS,
+      rules: { 'no-restricted-imports': ['error', { patterns }] },
+    };
+  });
+}
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/.cache',
+    '**/expo-env.d.ts',
+    'mobile/{ios,android}',
+    'data*',
+    'test-results',
+  ]),
+  { files: ['mobile/**'], extends: [expo] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescript.configs.strict],
+    plugins: { 'check-file': checkFile },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/consistent-type-imports': [
+        'error',
+        { fixStyle: 'inline-type-imports', disallowTypeAnnotations: false },
+      ],
+      'check-file/filename-naming-convention': [
+        'error',
+        { '**/!([_+[]*)': 'KEBAB_CASE' },
+        { ignoreMiddleExtensions: true },
+      ],
+      'max-lines': ['error', 300],
+      'max-lines-per-function': ['error', { max: 110, skipBlankLines: true }],
+      'max-params': ['error', 4],
+      eqeqeq: ['error', 'smart'],
+    },
+  },
+  {
+    // tsc resolves every import, and these rules would parse all of node_modules to do it again.
+    files: ['mobile/**'],
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  oneWayImports('mobile', APP_LAYERS, '(@/|(\\.\\./)+)', '(^@opinion-spectrum/api|/api/src/)'),
+  oneWayImports('api/src', SERVER_LAYERS, '(\\.\\./)+', '(^@opinion-spectrum/mobile|/mobile/)'),
+  {
+    files: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': 'off',
+      '@typescript-eslint/no-explicit-any': 'off',
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+      'max-lines': 'off',
+      'max-lines-per-function': 'off',
+    },
+  },
+);
