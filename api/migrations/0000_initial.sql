@@ -1,0 +1,95 @@
+CREATE TYPE "public"."choice" AS ENUM('strong_support', 'support_some', 'not_full_picture', 'disagree', 'strong_oppose');--> statement-breakpoint
+CREATE TYPE "public"."category" AS ENUM('Politics', 'International', 'Sports', 'Culture', 'Business', 'ScienceHealth');--> statement-breakpoint
+CREATE TYPE "public"."topic_state" AS ENUM('draft', 'scheduled', 'published', 'archived');--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "milestones" (
+	"opinion_id" uuid NOT NULL,
+	"total" integer NOT NULL,
+	"reached_at" timestamp (3) with time zone NOT NULL,
+	"told" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "milestones_opinion_id_total_pk" PRIMARY KEY("opinion_id","total")
+);
+--> statement-breakpoint
+CREATE TABLE "patterns" (
+	"topic_id" uuid NOT NULL,
+	"pattern" text NOT NULL,
+	"readers" integer NOT NULL,
+	CONSTRAINT "patterns_topic_id_pattern_pk" PRIMARY KEY("topic_id","pattern")
+);
+--> statement-breakpoint
+CREATE TABLE "reactions" (
+	"opinion_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"topic_id" uuid NOT NULL,
+	"choice" "choice" NOT NULL,
+	"chosen_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reactions_opinion_id_user_id_pk" PRIMARY KEY("opinion_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tallies" (
+	"opinion_id" uuid NOT NULL,
+	"choice" "choice" NOT NULL,
+	"count" integer NOT NULL,
+	CONSTRAINT "tallies_opinion_id_choice_pk" PRIMARY KEY("opinion_id","choice")
+);
+--> statement-breakpoint
+CREATE TABLE "facts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"topic_id" uuid NOT NULL,
+	"order" smallint NOT NULL,
+	"text" text NOT NULL,
+	"source_url" text
+);
+--> statement-breakpoint
+CREATE TABLE "opinions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"topic_id" uuid NOT NULL,
+	"slot" smallint NOT NULL,
+	"position" smallint,
+	"url" text NOT NULL,
+	"headline" text NOT NULL,
+	"publication" text NOT NULL,
+	"byline" text,
+	"paywalled" boolean NOT NULL,
+	"bullets" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "topics" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"state" "topic_state" DEFAULT 'draft' NOT NULL,
+	"was_live" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"title" text NOT NULL,
+	"category" "category",
+	"summary" text NOT NULL,
+	"left_label" text,
+	"right_label" text,
+	"correction" text,
+	"corrected_at" timestamp (3) with time zone,
+	"publish_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "milestones" ADD CONSTRAINT "milestones_opinion_id_opinions_id_fk" FOREIGN KEY ("opinion_id") REFERENCES "public"."opinions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "patterns" ADD CONSTRAINT "patterns_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_opinion_id_opinions_id_fk" FOREIGN KEY ("opinion_id") REFERENCES "public"."opinions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tallies" ADD CONSTRAINT "tallies_opinion_id_opinions_id_fk" FOREIGN KEY ("opinion_id") REFERENCES "public"."opinions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "facts" ADD CONSTRAINT "facts_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opinions" ADD CONSTRAINT "opinions_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topics" ADD CONSTRAINT "topics_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "milestones_told_index" ON "milestones" USING btree ("told");--> statement-breakpoint
+CREATE INDEX "reactions_user_id_topic_id_index" ON "reactions" USING btree ("user_id","topic_id");--> statement-breakpoint
+CREATE INDEX "facts_topic_id_index" ON "facts" USING btree ("topic_id");--> statement-breakpoint
+CREATE INDEX "opinions_topic_id_index" ON "opinions" USING btree ("topic_id");

@@ -1,0 +1,4 @@
+/** The server's idea of now. Tests pass their own. */
+export type Clock = () => Date;
+
+export const systemClock: Clock = () => new Date();

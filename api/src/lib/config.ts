@@ -1,0 +1,114 @@
+import { isIPv6 } from 'node:net';
+import { resolve } from 'node:path';
+
+import { emailSchema } from '@opinion-spectrum/contract/schemas';
+import * as z from 'zod';
+
+import { SetupError } from './refusal';
+
+const commaSeparated = z
+  .string()
+  .default('')
+  .transform((list) =>
+    list
+      .toLowerCase()
+      .split(',')
+      .map((item) => item.trim())
+      .filter(Boolean),
+  );
+
+function wholeNumber(fallback: number, most: number): z.ZodType<number> {
+  const message = `must be a whole number from 0 to ${most}`;
+  return z.coerce.number(message).int(message).min(0, message).max(most, message).default(fallback);
+}
+
+const environmentSchema = z
+  .object({
+    PORT: wholeNumber(3000, 65535),
+    HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: z
+      .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address', abort: true })
+      .refine(
+        (url) => new URL(url).href === `${new URL(url).origin}/`,
+        'must have no path, query or user name',
+      )
+      .transform((url) => new URL(url).origin)
+      .optional(),
+    DATA_DIR: z.string().default('./data'),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+      .optional(),
+    AUTH_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
+    EDITOR_EMAILS: commaSeparated.pipe(z.array(emailSchema)),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' })
+      .optional(),
+    MAIL_FROM: z
+      .string()
+      .regex(/^[^\r\n]+@[^\r\n]+$/, 'must hold an email address')
+      .optional(),
+    TRUST_PROXY: wholeNumber(0, 10),
+    FEED_PRIVATE_HOSTS: commaSeparated,
+  })
+  .superRefine((env, context) => {
+    const demand = (name: string, message: string): void =>
+      context.addIssue({ code: 'custom', path: [name], message });
+    if (env.DATABASE_URL && !env.AUTH_SECRET) {
+      demand(
+        'AUTH_SECRET',
+        'is required with DATABASE_URL, and must be the same on every instance',
+      );
+    }
+    if (env.SMTP_URL && !env.MAIL_FROM) demand('MAIL_FROM', 'is required with SMTP_URL');
+    if (env.PUBLIC_URL?.startsWith('https:') && env.TRUST_PROXY === 0) {
+      demand(
+        'TRUST_PROXY',
+        'must count your proxies when PUBLIC_URL is https, or all readers would share one rate limit',
+      );
+    }
+  });
+
+export type Environment = Record<string, string | undefined>;
+
+export type Config = {
+  port: number;
+  host: string;
+  publicUrl: string;
+  dataDir: string;
+  databaseUrl?: string;
+  authSecret?: string;
+  editorEmails: ReadonlySet<string>;
+  smtpUrl?: string;
+  mailFrom?: string;
+  trustedProxies: number;
+  feedPrivateHosts: readonly string[];
+};
+
+/** Checks every setting, and names each wrong one. A blank value counts as unset. */
+export function readConfig(environment: Environment): Config {
+  const trimmed = Object.entries(environment).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ]);
+  const { data: env, error } = environmentSchema.safeParse(Object.fromEntries(trimmed));
+  if (error) {
+    throw new SetupError(
+      error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('\n'),
+    );
+  }
+  return {
+    port: env.PORT,
+    host: env.HOST,
+    publicUrl:
+      env.PUBLIC_URL ?? `http://${isIPv6(env.HOST) ? `[${env.HOST}]` : env.HOST}:${env.PORT}`,
+    dataDir: resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    authSecret: env.AUTH_SECRET,
+    editorEmails: new Set(env.EDITOR_EMAILS),
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM,
+    trustedProxies: env.TRUST_PROXY,
+    feedPrivateHosts: env.FEED_PRIVATE_HOSTS,
+  };
+}

@@ -1,0 +1,25 @@
+import { type DestinationStream, type Logger, pino } from 'pino';
+
+export type Log = Logger;
+
+export function rootCause(error: unknown): unknown {
+  return error instanceof Error && error.cause ? rootCause(error.cause) : error;
+}
+
+export function errorCode(error: unknown): string | undefined {
+  const cause = rootCause(error);
+  return cause instanceof Error && 'code' in cause ? String(cause.code) : undefined;
+}
+
+/** Leaves out the message: database and mail errors quote addresses, search terms and reactions. */
+function describeError(error: unknown): object {
+  const cause = rootCause(error);
+  if (!(cause instanceof Error)) return { type: typeof cause };
+  const frames = cause.stack?.slice(cause.stack.indexOf(cause.message) + cause.message.length);
+  return { type: cause.constructor.name, code: errorCode(cause), stack: frames?.trim() };
+}
+
+/** JSON lines. Log a failure as `log.error({ error }, 'What failed')`. */
+export function createLog(destination: DestinationStream = pino.destination({ sync: false })): Log {
+  return pino({ serializers: { error: describeError } }, destination);
+}

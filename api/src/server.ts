@@ -1,0 +1,69 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import { getRequestListener } from '@hono/node-server';
+import type { MiddlewareHandler } from 'hono';
+
+import { createApp } from './app';
+import { accountJobs } from './jobs/account-jobs';
+import { feedJobs } from './jobs/feed-jobs';
+import { type Scheduler, startJobs } from './jobs/scheduler';
+import { topicJobs } from './jobs/topic-jobs';
+import { type Clock, systemClock } from './lib/clock';
+import type { Config } from './lib/config';
+import { createLog, errorCode, type Log } from './lib/log';
+import { SetupError } from './lib/refusal';
+import { securityHeaders } from './middleware/security-headers';
+import { openServices, type Services } from './services';
+
+export type ServerOptions = {
+  clock?: Clock;
+  log?: Log;
+  /** Marks the data as the demo's samples. */
+  samples?: boolean;
+  /** Sees each request before any route does. */
+  inFront?: MiddlewareHandler;
+};
+
+export type RunningServer = {
+  services: Services;
+  jobs: Scheduler;
+  /** Finishes the requests in flight, then closes the database. */
+  stop: () => Promise<void>;
+};
+
+export async function startServer(
+  config: Config,
+  options: ServerOptions = {},
+): Promise<RunningServer> {
+  const { clock = systemClock, log = createLog(), samples = false } = options;
+  const services = await openServices(config, { clock, log, samples });
+  const respond = getRequestListener(createApp(services, options.inFront).fetch);
+  const headers = securityHeaders(config);
+  const http = createServer((request, response) => {
+    response.setHeaders(headers);
+    void respond(request, response);
+  });
+
+  try {
+    await once(http.listen(config.port, config.host), 'listening');
+  } catch (error) {
+    await services.close();
+    throw new SetupError(
+      `Cannot listen on ${config.host}:${config.port} (${errorCode(error)}). Check HOST and PORT.`,
+    );
+  }
+
+  const jobs = startJobs([...topicJobs, ...accountJobs, ...feedJobs], services);
+  return {
+    services,
+    jobs,
+    stop: async () => {
+      // A kept-alive connection becomes idle only once its request is answered.
+      const sweep = setInterval(() => http.closeIdleConnections(), 50);
+      await Promise.all([once(http.close(), 'close'), jobs.stop()]);
+      clearInterval(sweep);
+      await services.close();
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { type Accounts, createAccounts } from './auth/accounts';
+import { createNewsSource, type NewsSource } from './ingest/news-source';
+import type { Clock } from './lib/clock';
+import type { Config } from './lib/config';
+import type { Log } from './lib/log';
+import { createMailer, type Mailer } from './mail/mailer';
+import { createLiveTopics, type LiveTopics } from './storage/live-topics';
+import { openStorage, type Storage } from './storage/storage';
+
+/** Everything with a life as long as the server's, built once and handed to routes and jobs. */
+export type Services = {
+  config: Config;
+  storage: Storage;
+  mailer: Mailer;
+  accounts: Accounts;
+  liveTopics: LiveTopics;
+  newsSource: NewsSource;
+  /** True when the data is the demo's samples. */
+  samples: boolean;
+  close: () => Promise<void>;
+};
+
+export async function openServices(
+  config: Config,
+  options: { clock: Clock; log: Log; samples: boolean },
+): Promise<Services> {
+  const storage = await openStorage(config, options.clock, options.log);
+  const mailer = await createMailer(config, storage);
+  const newsSource = createNewsSource(config, storage);
+  return {
+    config,
+    storage,
+    mailer,
+    newsSource,
+    accounts: await createAccounts(config, storage, mailer),
+    liveTopics: await createLiveTopics(storage),
+    samples: options.samples,
+    close: async () => {
+      await Promise.all([mailer.close(), newsSource.close()]);
+      await storage.close();
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+
+type Rows<Row> = { rows: Row[] };
+
+interface RowsResult extends PgQueryResultHKT {
+  type: Rows<this['row']>;
+}
+
+/** Drizzle over either database, inside or outside a transaction. */
+export type Db = PgDatabase<RowsResult>;
+
+export const SIGNAL_CHANNEL = 'opinion_spectrum';
+
+export type SignalListener = {
+  onSignal: (payload: string) => void;
+  /** Signals may have been missed. */
+  onGap: () => void;
+};
+
+/** What differs between the embedded database and PostgreSQL. */
+export type Driver = {
+  db: Db;
+  transaction: <Result>(work: (tx: Db) => Promise<Result>) => Promise<Result>;
+  close: () => Promise<void>;
+};

@@ -1,0 +1,7 @@
+import { sql } from 'drizzle-orm';
+
+import type { Db } from './driver';
+
+export async function pingDatabase(db: Db): Promise<void> {
+  await db.execute(sql`select 1`);
+}

@@ -1,0 +1,6 @@
+import { type PgTimestampBuilderInitial, timestamp } from 'drizzle-orm/pg-core';
+
+/** Milliseconds, as in JavaScript, so that a time in a cursor equals the stored one. */
+export function moment<Name extends string>(name: Name): PgTimestampBuilderInitial<Name> {
+  return timestamp(name, { withTimezone: true, precision: 3 });
+}

@@ -1,0 +1,71 @@
+import { CATEGORIES, type Position } from '@opinion-spectrum/contract';
+import { TOPIC_STATES } from '@opinion-spectrum/contract/schemas';
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { users } from './accounts';
+import { moment } from './columns';
+
+export const categoryType = pgEnum('category', CATEGORIES);
+export const topicStateType = pgEnum('topic_state', TOPIC_STATES);
+
+export const topics = pgTable('topics', {
+  id: uuid('id').primaryKey().defaultRandom(),
+  authorId: uuid('author_id')
+    .notNull()
+    .references(() => users.id),
+  state: topicStateType('state').notNull().default('draft'),
+  wasLive: boolean('was_live').notNull().default(false),
+  revision: integer('revision').notNull().default(1),
+  title: text('title').notNull(),
+  category: categoryType('category'),
+  summary: text('summary').notNull(),
+  leftLabel: text('left_label'),
+  rightLabel: text('right_label'),
+  correction: text('correction'),
+  correctedAt: moment('corrected_at'),
+  publishAt: moment('publish_at'),
+  createdAt: moment('created_at').notNull(),
+  updatedAt: moment('updated_at').notNull(),
+});
+
+export const facts = pgTable(
+  'facts',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    topicId: uuid('topic_id')
+      .notNull()
+      .references(() => topics.id, { onDelete: 'cascade' }),
+    order: smallint('order').notNull(),
+    text: text('text').notNull(),
+    sourceUrl: text('source_url'),
+  },
+  (table) => [index().on(table.topicId)],
+);
+
+export const opinions = pgTable(
+  'opinions',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    topicId: uuid('topic_id')
+      .notNull()
+      .references(() => topics.id, { onDelete: 'cascade' }),
+    slot: smallint('slot').notNull(),
+    position: smallint('position').$type<Position>(),
+    url: text('url').notNull(),
+    headline: text('headline').notNull(),
+    publication: text('publication').notNull(),
+    byline: text('byline'),
+    paywalled: boolean('paywalled').notNull(),
+    bullets: text('bullets').array().notNull(),
+  },
+  (table) => [index().on(table.topicId)],
+);

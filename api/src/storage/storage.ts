@@ -1,0 +1,56 @@
+import type { Clock } from '../lib/clock';
+import type { Config } from '../lib/config';
+import type { Log } from '../lib/log';
+import type { Db, Driver } from './driver';
+import { type Signal, type SignalKind, Signals, type Watcher } from './signals';
+
+export type Announce = (kind: SignalKind, id: string) => void;
+
+export type Storage = {
+  db: Db;
+  clock: Clock;
+  log: Log;
+  /**
+   * One transaction. Use only `tx` inside it: the embedded database has one connection, so `db`
+   * would wait for ever. Locks are taken in one order, users before topics, and each by id.
+   */
+  write: <Result>(work: (tx: Db, announce: Announce) => Promise<Result>) => Promise<Result>;
+  /** Hears what writes announce: this process's before `write` returns, other processes' soon after. */
+  watch: (kind: SignalKind, watcher: Watcher) => void;
+  close: () => Promise<void>;
+};
+
+/** Loads only the driver in use, since the embedded one is large. */
+async function openDriver(config: Config, signals: Signals, log: Log): Promise<Driver> {
+  if (config.databaseUrl)
+    return (await import('./postgres')).openPostgres(config.databaseUrl, signals, log);
+  return (await import('./embedded')).openEmbedded(config.dataDir);
+}
+
+export async function openStorage(config: Config, clock: Clock, log: Log): Promise<Storage> {
+  const signals = new Signals();
+  const driver = await openDriver(config, signals, log);
+
+  const write: Storage['write'] = async (work) => {
+    const announced: Signal[] = [];
+    try {
+      return await driver.transaction(async (tx) => {
+        const result = await work(tx, (kind, id) => announced.push({ kind, id }));
+        if (announced.length > 0) await tx.execute(signals.statementFor(announced));
+        return result;
+      });
+    } finally {
+      // Also after an error, because a commit whose answer was lost may have happened.
+      for (const signal of announced) signals.deliver(signal);
+    }
+  };
+
+  return {
+    db: driver.db,
+    clock,
+    log,
+    write,
+    watch: (kind, watcher) => signals.watch(kind, watcher),
+    close: driver.close,
+  };
+}

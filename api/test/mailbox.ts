@@ -1,0 +1,59 @@
+import { EventEmitter, once } from 'node:events';
+
+import { type ParsedMail, simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+import { freePort } from './free-port';
+
+export type Letter = ParsedMail & { recipient: string };
+
+/** A real SMTP server on loopback that keeps what it is sent. */
+export async function openMailbox() {
+  const port = await freePort();
+  const letters: Letter[] = [];
+  const taken = new Set<Letter>();
+  const arrivals = new EventEmitter().setMaxListeners(0);
+  const behaviour = {
+    /** Runs before each message is accepted: wait in it to stall the relay, throw to refuse. */
+    beforeAccepting: async (_letter: Letter) => {},
+  };
+
+  const relay = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onData(stream, session, done) {
+      simpleParser(stream)
+        .then(async (mail) => {
+          const letter = { ...mail, recipient: session.envelope.rcptTo[0].address };
+          await behaviour.beforeAccepting(letter);
+          letters.push(letter);
+          arrivals.emit('letter');
+        })
+        .then(() => done(), done);
+    },
+  });
+  // A killed server resets its connections.
+  relay.on('error', () => {});
+  await once(relay.listen(port, '127.0.0.1'), 'listening');
+
+  return {
+    url: `smtp://127.0.0.1:${port}`,
+    letters,
+    behaviour,
+    /** Waits for the next message to this address that has not been taken yet. */
+    async next(recipient: string): Promise<Letter> {
+      for (;;) {
+        const letter = letters.find((each) => each.recipient === recipient && !taken.has(each));
+        if (letter) {
+          taken.add(letter);
+          return letter;
+        }
+        await once(arrivals, 'letter', { signal: AbortSignal.timeout(30_000) });
+      }
+    },
+    close: () => new Promise<void>((resolve) => relay.close(resolve)),
+  };
+}
+
+export type Mailbox = Awaited<ReturnType<typeof openMailbox>>;

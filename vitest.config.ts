@@ -1,0 +1,22 @@
+import { defineConfig } from 'vitest/config';
+
+import { findPostgres } from './api/test/postgres-cluster.ts';
+
+const patient = { testTimeout: 60_000, hookTimeout: 60_000, expect: { poll: { timeout: 20_000 } } };
+const apiSuite = {
+  ...patient,
+  include: ['api/test/**/*.test.ts'],
+  setupFiles: ['api/test/choose-database.ts'],
+};
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { ...patient, name: 'units', include: ['{contract,api}/src/**/*.test.ts'] } },
+      { test: { ...apiSuite, name: 'embedded' } },
+      ...(findPostgres()
+        ? [{ test: { ...apiSuite, name: 'postgres', globalSetup: 'api/test/postgres-setup.ts' } }]
+        : []),
+    ],
+  },
+});
