@@ -1,0 +1,1 @@
+export { RangeScreen as default } from '@/components/range/range-screen';

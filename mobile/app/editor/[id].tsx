@@ -1,0 +1,4 @@
+import { TopicFormScreen } from '@/components/editor/topic-form-screen';
+import { forEditors } from '@/components/shell/editors-only';
+
+export default forEditors(TopicFormScreen);

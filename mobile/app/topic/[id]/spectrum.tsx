@@ -1,0 +1,1 @@
+export { SpectrumScreen as default } from '@/components/spectrum/spectrum-screen';

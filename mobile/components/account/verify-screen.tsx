@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/ui/screen';
+
+export function VerifyScreen(): ReactNode {
+  return <Screen title="Sign in" backTo="/" />;
+}

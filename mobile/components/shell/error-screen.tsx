@@ -1,0 +1,44 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { StateCard } from '@/components/ui/state-card';
+import { GUTTER, SIZE } from '@/constants/scales';
+import { themedStyles } from '@/hooks/use-theme';
+
+import { ThemeProvider } from './theme-provider';
+
+/** Stands in for the whole app after a crash, so it brings its own theme. */
+export function ErrorScreen(props: ErrorBoundaryProps): ReactNode {
+  return (
+    <ThemeProvider>
+      <Apology {...props} />
+    </ThemeProvider>
+  );
+}
+
+function Apology({ retry }: ErrorBoundaryProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView role="main" style={styles.window} contentContainerStyle={styles.content}>
+      <StateCard
+        icon="warning"
+        title="Something went wrong"
+        message="This screen could not be shown. What you saved is still here."
+        action={{ label: 'Try again', onPress: () => void retry() }}
+      />
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  window: { backgroundColor: colors.canvas },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZE.dialog,
+    padding: GUTTER,
+  },
+}));

@@ -1,0 +1,37 @@
+import { SECOND_MS } from '@opinion-spectrum/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { RADIUS, SIZE, SPACE } from '@/constants/scales';
+import { dismissMessage, useMessageStore } from '@/stores/messages';
+
+const SHOWN_MS = { plain: 5 * SECOND_MS, withAction: 10 * SECOND_MS, hurried: 2 * SECOND_MS };
+
+export function MessageBar(): ReactNode {
+  const [message, next] = useMessageStore((state) => state.waiting);
+  if (!message) return null;
+  const plainMs = next ? SHOWN_MS.hurried : SHOWN_MS.plain;
+  return (
+    <Snackbar
+      key={message.id}
+      visible
+      role="alert"
+      action={message.action && { ...message.action, contentStyle: styles.action }}
+      duration={message.action ? SHOWN_MS.withAction : plainMs}
+      onDismiss={() => dismissMessage(message.id)}
+      elevation={0}
+      wrapperStyle={styles.wrapper}
+      style={styles.bar}
+    >
+      {message.text}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: SIZE.tabBar + SPACE.md, maxWidth: SIZE.dialog, alignSelf: 'center' },
+  // A message must not swallow a tap meant for what lies under it; its action still takes one.
+  bar: { borderRadius: RADIUS.card, pointerEvents: 'box-none' },
+  action: { minHeight: SIZE.target },
+});

@@ -1,0 +1,58 @@
+import { SplashScreen, Stack, useUnstableGlobalHref } from 'expo-router';
+import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { watchConnectivity } from '@/lib/connectivity';
+import { deviceStorage } from '@/lib/device-storage';
+import { loadFonts } from '@/lib/load-fonts';
+import { keepSavingQueries, restoreQueries } from '@/lib/query-persistence';
+import { trackCurrentPath } from '@/stores/sign-in-return';
+
+import { AppProviders } from './app-providers';
+import { BackgroundWork } from './background-work';
+import { WindowFrame } from './window-frame';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** A swipe to the right turns the spectrum, so the system must not read it as Back. */
+export const SPECTRUM_OPTIONS = { gestureEnabled: false, fullScreenGestureEnabled: false };
+
+/** True once everything saved on the device is in memory, so that no default flashes first. */
+function useDeviceReady(): boolean {
+  const [isReady, setReady] = useState(false);
+  useLayoutEffect(() => {
+    void Promise.allSettled([deviceStorage.load(), loadFonts()]).then(() => {
+      restoreQueries();
+      setReady(true);
+      void SplashScreen.hideAsync();
+    });
+  }, []);
+  return isReady;
+}
+
+function PathTracker(): ReactNode {
+  const path = useUnstableGlobalHref();
+  useLayoutEffect(() => trackCurrentPath(path), [path]);
+  return null;
+}
+
+export function RootLayout(): ReactNode {
+  const isReady = useDeviceReady();
+  const isStill = useReducedMotion();
+  useEffect(() => watchConnectivity(), []);
+  useEffect(() => keepSavingQueries(), []);
+  if (!isReady) return null;
+
+  return (
+    <AppProviders>
+      <PathTracker />
+      <WindowFrame>
+        <Stack screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="topic/[id]/spectrum" options={SPECTRUM_OPTIONS} />
+        </Stack>
+      </WindowFrame>
+      <BackgroundWork />
+    </AppProviders>
+  );
+}

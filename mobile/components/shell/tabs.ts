@@ -1,0 +1,36 @@
+import { router, usePathname } from 'expo-router';
+
+import type { IconSource } from '@/constants/glyphs';
+import { type TabPath, tabRetapped } from '@/hooks/use-tab-retap';
+import { haptics } from '@/lib/haptics';
+import { useUser } from '@/stores/session';
+
+type TabPlace = { path: TabPath; label: string; icon: IconSource; owns: RegExp };
+
+export type Tab = TabPlace & { isCurrent: boolean; open: () => void };
+
+const PLACES: TabPlace[] = [
+  { path: '/', label: 'Topics', icon: 'topics', owns: /^\/($|topic\/)/ },
+  { path: '/search', label: 'Search', icon: 'search', owns: /^\/search/ },
+  { path: '/range', label: 'Your range', icon: 'range', owns: /^\/range/ },
+  { path: '/settings', label: 'Settings', icon: 'settings', owns: /^\/settings/ },
+  { path: '/editor', label: 'Editor', icon: 'edit', owns: /^\/editor/ },
+];
+
+function openTab(path: TabPath, from: string): void {
+  haptics.tick();
+  if (from === path) tabRetapped.call(path);
+  else if (PLACES.some((place) => place.path === from)) router.navigate(path);
+  else router.dismissTo(path);
+}
+
+/** The tabs that this reader has, for the bottom bar and the sidebar alike. */
+export function useTabs(): Tab[] {
+  const pathname = usePathname();
+  const isEditor = useUser()?.role === 'editor';
+  return PLACES.filter(({ path }) => isEditor || path !== '/editor').map((place) => ({
+    ...place,
+    isCurrent: place.owns.test(pathname),
+    open: () => openTab(place.path, pathname),
+  }));
+}

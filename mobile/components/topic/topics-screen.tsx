@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/ui/screen';
+
+export function TopicsScreen(): ReactNode {
+  return <Screen title="Topics" />;
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './text-field';
+
+type FormFieldProps<Values extends FieldValues> = Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'onBlur' | 'error' | 'counter' | 'ref'
+> & {
+  control: Control<Values>;
+  name: Path<Values>;
+  /** Shows a counter. The counting function is passed in, because it is too big for every form. */
+  limit?: { most: number; count: (text: string) => number };
+};
+
+/** A text field bound to react-hook-form. */
+export function FormField<Values extends FieldValues>(props: FormFieldProps<Values>): ReactNode {
+  const { control, name, limit, ...rest } = props;
+  const { field, fieldState } = useController({ control, name });
+  const { ref, onChange, onBlur } = field;
+  const text: string = field.value ?? '';
+  return (
+    <TextField
+      {...rest}
+      ref={ref}
+      value={text}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      counter={limit && { used: limit.count(text.trim()), most: limit.most }}
+    />
+  );
+}

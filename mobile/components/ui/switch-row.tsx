@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { SIZE, SPACE } from '@/constants/scales';
+import { useTheme } from '@/hooks/use-theme';
+import { haptics } from '@/lib/haptics';
+
+import { switchLook } from './switch-look';
+import { Text } from './text';
+
+type SwitchRowProps = {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  hint?: string;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** The whole row takes a tap. The keyboard and screen readers meet only the switch. */
+export function SwitchRow(props: SwitchRowProps): ReactNode {
+  const { label, value, hint, disabled } = props;
+  const { colors } = useTheme();
+
+  function flip(): void {
+    haptics.tick();
+    props.onChange(!value);
+  }
+
+  return (
+    <View style={[styles.row, props.style]}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={flip}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.words}>
+        <Text variant="label">{label}</Text>
+        {hint ? (
+          <Text variant="hint" color="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      <Switch
+        aria-label={label}
+        value={value}
+        disabled={disabled}
+        onValueChange={flip}
+        {...switchLook(colors, value)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: SIZE.target },
+  words: { flex: 1, gap: SPACE.xxs, pointerEvents: 'none' },
+});

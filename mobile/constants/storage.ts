@@ -1,0 +1,8 @@
+/** Raising the version sets aside everything that earlier releases saved on the device. */
+const STORAGE_VERSION = 1;
+
+export const STORAGE_PREFIX = `opinion-spectrum.v${STORAGE_VERSION}.`;
+
+export function storageKey(name: string): string {
+  return STORAGE_PREFIX + name;
+}

@@ -1,0 +1,23 @@
+import type { User } from '@opinion-spectrum/contract';
+import { useQuery } from '@tanstack/react-query';
+
+import { accountApi } from '@/lib/api';
+import { accountKey } from '@/lib/query-client';
+import { currentSession, setSession, useUser } from '@/stores/session';
+
+/** Keeps the saved account's role current. Asking also renews the sign-in. */
+export function useAccountRefresh(): void {
+  const userId = useUser()?.id;
+  useQuery({
+    queryKey: accountKey(userId, 'me'),
+    enabled: userId !== undefined,
+    queryFn: async ({ signal }) => {
+      const token = currentSession()?.token;
+      const user = await accountApi.get<User>('/me', { signal, userId });
+      const session = currentSession();
+      const roleChanged = session && session.token === token && session.user.role !== user.role;
+      if (roleChanged) setSession({ ...session, user });
+      return user;
+    },
+  });
+}

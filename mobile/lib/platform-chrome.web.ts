@@ -1,0 +1,14 @@
+import { PALETTES, PRODUCT_NAME } from '@opinion-spectrum/contract';
+
+import type { Appearance } from '@/stores/appearance';
+
+export function applyAppearance(_appearance: Appearance, scheme: 'light' | 'dark'): void {
+  const { style } = document.documentElement;
+  style.colorScheme = scheme;
+  style.backgroundColor = PALETTES[scheme].canvas;
+  style.setProperty('--focus', PALETTES[scheme].ink);
+}
+
+export function setWindowTitle(title: string): void {
+  document.title = title === PRODUCT_NAME ? title : `${title} · ${PRODUCT_NAME}`;
+}

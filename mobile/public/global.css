@@ -1,0 +1,79 @@
+@font-face {
+  font-family: Inter;
+  font-weight: 400;
+  font-display: swap;
+  src: url(/fonts/inter-400.woff2) format('woff2');
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 600;
+  font-display: swap;
+  src: url(/fonts/inter-600.woff2) format('woff2');
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 800;
+  font-display: swap;
+  src: url(/fonts/inter-800.woff2) format('woff2');
+}
+
+/* Arial, stretched to Inter's widths, so that lines break alike before and after Inter arrives. */
+@font-face {
+  font-family: 'Inter Fallback';
+  font-weight: 400;
+  src: local('Arial'), local('Liberation Sans'), local('Roboto');
+  size-adjust: 107%;
+}
+@font-face {
+  font-family: 'Inter Fallback';
+  font-weight: 600;
+  src: local('Arial Bold'), local('Liberation Sans Bold'), local('Roboto Bold');
+  size-adjust: 101%;
+}
+@font-face {
+  font-family: 'Inter Fallback';
+  font-weight: 800;
+  src: local('Arial Bold'), local('Liberation Sans Bold'), local('Roboto Bold');
+  size-adjust: 104%;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  overflow: hidden;
+  overscroll-behavior: none;
+  font-family: Inter, 'Inter Fallback', system-ui, sans-serif;
+  -webkit-font-smoothing: antialiased;
+}
+#root {
+  display: flex;
+}
+
+/* Drawn inside the control, where no scrolling parent can clip it. The app sets --focus. */
+:focus-visible {
+  outline: 2px solid var(--focus, Highlight) !important;
+  outline-offset: -2px;
+}
+/* A text field's box draws its own ring. */
+:is([tabindex='-1'], input[dir], textarea[dir]):focus-visible {
+  outline: none !important;
+}
+/* A switch's real input is invisible, so its track takes the ring. */
+div:has(> input[role='switch']:focus-visible) {
+  outline: 2px solid var(--focus, Highlight);
+  outline-offset: 3px;
+  border-radius: 14px;
+}
+/* Its track fills the control and holds the thumb, as phones draw it. */
+div:has(> input[role='switch']) > :first-child {
+  height: 100% !important;
+  border-radius: 14px !important;
+}
+div:has(> input[role='switch']) > :nth-child(2) {
+  scale: 0.8;
+  box-shadow: none !important;
+}

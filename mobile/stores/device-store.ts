@@ -1,0 +1,49 @@
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { deviceStorage } from '@/lib/device-storage';
+import type { KeyValueStorage } from '@/lib/secret-storage';
+
+export type DeviceStore<State> = UseBoundStore<StoreApi<State>>;
+
+const resets: (() => void)[] = [];
+
+/** A zustand store of plain data that survives a restart and stays in step across browser tabs. */
+export function createDeviceStore<State extends object>(
+  name: string,
+  initial: State,
+  storage: KeyValueStorage = deviceStorage,
+): DeviceStore<State> {
+  let lastSeen: string | null = null;
+  const store = create<State>()(
+    persist(() => initial, {
+      name,
+      storage: createJSONStorage(() => ({
+        ...storage,
+        getItem: () => (lastSeen = storage.getItem(name)),
+        setItem: (_name, value) => storage.setItem(name, (lastSeen = value)),
+      })),
+      merge: (saved) => ({ ...initial, ...(saved as Partial<State>) }),
+    }),
+  );
+
+  function reread(): void {
+    if (storage.getItem(name) !== lastSeen) void store.persist.rehydrate();
+  }
+  storage.watch(name, reread);
+
+  // Another tab's write may not have been announced yet, so each change starts from the disk.
+  const write = store.setState;
+  store.setState = ((...change: Parameters<typeof write>) => {
+    reread();
+    write(...change);
+  }) as typeof write;
+
+  resets.push(() => write(initial, true));
+  return store;
+}
+
+/** Returns every store to how a new install has it. */
+export function resetDeviceStores(): void {
+  resets.forEach((reset) => reset());
+}

@@ -1,0 +1,30 @@
+import { onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+
+import { queryClient } from '@/lib/query-client';
+import { useConfirmationStore } from '@/stores/confirmation';
+import { resetDeviceStores } from '@/stores/device-store';
+import { useMessageStore } from '@/stores/messages';
+import { trackCurrentPath } from '@/stores/sign-in-return';
+
+import { serve } from './server';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Collection timers would outlive the test and keep Jest waiting.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity, retryDelay: 0 },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  serve({});
+  queryClient.clear();
+  resetDeviceStores();
+  useMessageStore.setState({ waiting: [] });
+  useConfirmationStore.setState({ open: null });
+  trackCurrentPath('/');
+  onlineManager.setOnline(true);
+});
