@@ -53,6 +53,7 @@ export async function openNewsroom(
       return server.services;
     },
     runJobs: () => server.jobs.runAll(),
+    stopJobs: () => server.jobs.stop(),
     /** Moves the server's clock forward, and runs the jobs as the next minute would. */
     async advance(ms: number) {
       aheadMs += ms;

@@ -1,4 +1,106 @@
+import {
+  cursorQuerySchema,
+  idParamsSchema,
+  ownReactionPageSchema,
+  rangeSchema,
+  reactionRequestSchema,
+  reactionResultSchema,
+  recapSchema,
+  serverTimeSchema,
+  tallySchema,
+} from '@opinion-spectrum/contract/schemas';
+import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
+
+import { tooManyRequests } from '../lib/refusal';
 import type { Services } from '../services';
+import { createReactionWriter } from '../storage/reaction-writer';
+import { readOwnReactions, readRange } from '../storage/reader-history';
+import { readRecap } from '../storage/recap';
+import { readTally } from '../storage/tallies';
 import type { Endpoint } from './endpoint';
 
-export function reactionRoutes(_mount: Endpoint, _services: Services): void {}
+/** Far above any person, so that a long offline queue drains. Counted in each process. */
+const REACTIONS_PER_MINUTE = 300;
+
+export function reactionRoutes(endpoint: Endpoint, { storage }: Services): void {
+  const record = createReactionWriter(storage);
+  const limiter = new RateLimiterMemory({ points: REACTIONS_PER_MINUTE, duration: 60 });
+
+  endpoint(
+    {
+      method: 'get',
+      path: '/time',
+      summary: "The server's clock, for estimating chosenAt",
+      access: 'public',
+      answer: serverTimeSchema,
+    },
+    async () => ({ now: storage.clock().toISOString() }),
+  );
+
+  endpoint(
+    {
+      method: 'put',
+      path: '/opinions/:id/reaction',
+      summary: 'React to an opinion. The latest choice wins',
+      access: 'reader',
+      params: idParamsSchema,
+      body: reactionRequestSchema,
+      answer: reactionResultSchema,
+    },
+    async ({ caller, params, body }) => {
+      const now = storage.clock().getTime();
+      await limiter.consume(caller.id).catch(({ msBeforeNext }: RateLimiterRes) => {
+        throw tooManyRequests(msBeforeNext);
+      });
+      const chosenAt = body.chosenAt ? Math.min(Date.parse(body.chosenAt), now) : now;
+      return record({ userId: caller.id, opinionId: params.id, choice: body.choice, chosenAt });
+    },
+  );
+
+  endpoint(
+    {
+      method: 'get',
+      path: '/opinions/:id/tally',
+      summary: 'How others reacted, once this reader has',
+      access: 'reader',
+      params: idParamsSchema,
+      answer: tallySchema,
+    },
+    ({ caller, params }) => readTally(storage.db, params.id, caller.id),
+  );
+
+  endpoint(
+    {
+      method: 'get',
+      path: '/topics/:id/recap',
+      summary: 'The whole debate, once this reader has reacted to all four opinions',
+      access: 'reader',
+      params: idParamsSchema,
+      answer: recapSchema,
+    },
+    ({ caller, params }) => readRecap(storage.db, params.id, caller.id),
+  );
+
+  endpoint(
+    {
+      method: 'get',
+      path: '/me/reactions',
+      summary: "This reader's reactions",
+      access: 'reader',
+      query: cursorQuerySchema,
+      answer: ownReactionPageSchema,
+    },
+    ({ caller, query }) => readOwnReactions(storage.db, caller.id, query.cursor),
+  );
+
+  endpoint(
+    {
+      method: 'get',
+      path: '/me/range',
+      summary: 'How widely this reader has read',
+      access: 'reader',
+      answer: rangeSchema,
+    },
+    ({ caller }) => readRange(storage.db, caller.id),
+  );
+}

@@ -1,3 +1,4 @@
 export * from './characters';
+export * from './common-ground';
 export * from './links';
 export * from './publishing';

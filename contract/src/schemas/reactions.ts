@@ -19,6 +19,8 @@ export const reactionRequestSchema = z.object({
   chosenAt: givenTimeSchema.nullish(),
 });
 
+export const serverTimeSchema = z.object({ now: timeSchema });
+
 export const tallySchema = z
   .object({ opinionId: idSchema, counts: choiceCountsSchema.nullable(), total: countSchema })
   .meta({ id: 'Tally' });
@@ -74,6 +76,7 @@ export const rangeSchema = z.object({
 });
 
 export type ReactionRequest = z.infer<typeof reactionRequestSchema>;
+export type ServerTime = z.infer<typeof serverTimeSchema>;
 export type Tally = z.infer<typeof tallySchema>;
 export type ReactionResult = z.infer<typeof reactionResultSchema>;
 export type OwnReaction = z.infer<typeof ownReactionSchema>;
