@@ -1,4 +1,60 @@
-import type { Services } from '../services';
-import type { Endpoint } from './endpoint';
+import {
+  idParamsSchema,
+  overviewSchema,
+  topicPageSchema,
+  topicSchema,
+  topicsQuerySchema,
+} from '@opinion-spectrum/contract/schemas';
 
-export function topicRoutes(_mount: Endpoint, _services: Services): void {}
+import { readyJson } from '../lib/ready-body';
+import { notFound } from '../lib/refusal';
+import type { Services } from '../services';
+import { readOverview } from '../storage/public-topics';
+import type { Endpoint } from './endpoint';
+import { answerReady } from './ready-answer';
+
+export function topicRoutes(endpoint: Endpoint, { liveTopics, storage, samples }: Services): void {
+  endpoint(
+    {
+      method: 'get',
+      path: '/topics',
+      summary: 'Published and archived topics, newest first',
+      access: 'public',
+      query: topicsQuerySchema,
+      answer: topicPageSchema,
+    },
+    async ({ c, query }) => answerReady(c, await liveTopics.pageBody(query)),
+  );
+
+  endpoint(
+    {
+      method: 'get',
+      path: '/topics/:id',
+      summary: 'One topic with its facts and opinions',
+      access: 'public',
+      params: idParamsSchema,
+      answer: topicSchema,
+    },
+    async ({ c, params }) => {
+      const body = await liveTopics.topicBody(params.id);
+      if (!body) throw notFound('topic');
+      return answerReady(c, body);
+    },
+  );
+
+  endpoint(
+    {
+      method: 'get',
+      path: '/overview',
+      summary: 'Counts by category, the newest topic, and recent withdrawals',
+      access: 'public',
+      answer: overviewSchema,
+    },
+    async ({ c }) => {
+      const body = await liveTopics.remember('overview', async () =>
+        readyJson({ ...(await readOverview(storage.db)), samples }),
+      );
+      return answerReady(c, body);
+    },
+  );
+}

@@ -1,5 +1,6 @@
 import { CATEGORIES, type Position } from '@opinion-spectrum/contract';
 import { TOPIC_STATES } from '@opinion-spectrum/contract/schemas';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -17,25 +18,45 @@ import { moment } from './columns';
 export const categoryType = pgEnum('category', CATEGORIES);
 export const topicStateType = pgEnum('topic_state', TOPIC_STATES);
 
-export const topics = pgTable('topics', {
-  id: uuid('id').primaryKey().defaultRandom(),
-  authorId: uuid('author_id')
-    .notNull()
-    .references(() => users.id),
-  state: topicStateType('state').notNull().default('draft'),
-  wasLive: boolean('was_live').notNull().default(false),
-  revision: integer('revision').notNull().default(1),
-  title: text('title').notNull(),
-  category: categoryType('category'),
-  summary: text('summary').notNull(),
-  leftLabel: text('left_label'),
-  rightLabel: text('right_label'),
-  correction: text('correction'),
-  correctedAt: moment('corrected_at'),
-  publishAt: moment('publish_at'),
-  createdAt: moment('created_at').notNull(),
-  updatedAt: moment('updated_at').notNull(),
-});
+/** Readers see these topics and no others. */
+export const IS_LIVE = sql`"topics"."state" in ('published', 'archived')`;
+
+/** Only its author sees a draft that was never live. */
+export const IS_PRIVATE = sql`("topics"."state" = 'draft' and not "topics"."was_live")`;
+
+export const topics = pgTable(
+  'topics',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    authorId: uuid('author_id')
+      .notNull()
+      .references(() => users.id),
+    state: topicStateType('state').notNull().default('draft'),
+    wasLive: boolean('was_live').notNull().default(false),
+    revision: integer('revision').notNull().default(1),
+    title: text('title').notNull(),
+    category: categoryType('category'),
+    summary: text('summary').notNull(),
+    leftLabel: text('left_label'),
+    rightLabel: text('right_label'),
+    correction: text('correction'),
+    correctedAt: moment('corrected_at'),
+    publishAt: moment('publish_at'),
+    /** Set from a withdrawal until the topic is live again. */
+    withdrawnAt: moment('withdrawn_at'),
+    createdAt: moment('created_at').notNull(),
+    updatedAt: moment('updated_at').notNull(),
+  },
+  (table) => [
+    index().on(table.publishAt, table.id),
+    index().on(table.category, table.publishAt, table.id),
+    index().on(table.state, table.publishAt),
+    index().on(table.authorId, table.createdAt, table.id),
+    index()
+      .on(table.withdrawnAt)
+      .where(sql`withdrawn_at is not null`),
+  ],
+);
 
 export const facts = pgTable(
   'facts',
