@@ -77,6 +77,7 @@ CREATE TABLE "topics" (
 	"correction" text,
 	"corrected_at" timestamp (3) with time zone,
 	"publish_at" timestamp (3) with time zone,
+	"withdrawn_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
@@ -92,4 +93,9 @@ ALTER TABLE "topics" ADD CONSTRAINT "topics_author_id_users_id_fk" FOREIGN KEY (
 CREATE INDEX "milestones_told_index" ON "milestones" USING btree ("told");--> statement-breakpoint
 CREATE INDEX "reactions_user_id_topic_id_index" ON "reactions" USING btree ("user_id","topic_id");--> statement-breakpoint
 CREATE INDEX "facts_topic_id_index" ON "facts" USING btree ("topic_id");--> statement-breakpoint
-CREATE INDEX "opinions_topic_id_index" ON "opinions" USING btree ("topic_id");
+CREATE INDEX "opinions_topic_id_index" ON "opinions" USING btree ("topic_id");--> statement-breakpoint
+CREATE INDEX "topics_publish_at_id_index" ON "topics" USING btree ("publish_at","id");--> statement-breakpoint
+CREATE INDEX "topics_category_publish_at_id_index" ON "topics" USING btree ("category","publish_at","id");--> statement-breakpoint
+CREATE INDEX "topics_state_publish_at_index" ON "topics" USING btree ("state","publish_at");--> statement-breakpoint
+CREATE INDEX "topics_author_id_created_at_id_index" ON "topics" USING btree ("author_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "topics_withdrawn_at_index" ON "topics" USING btree ("withdrawn_at") WHERE withdrawn_at is not null;
