@@ -4,6 +4,7 @@ export * from './categories';
 export * from './choices';
 export * from './durations';
 export * from './limits';
+export * from './page-data';
 export * from './palette';
 export * from './positions';
 export * from './wording';

@@ -1,0 +1,13 @@
+import type { Overview, Topic, TopicPage } from './schemas';
+
+/** The elements through which the server's page hands over to the app. */
+export const PAGE_PARTS = { firstPaint: 'first-paint', data: 'page-data' } as const;
+
+/** What the server writes into a page, so that the app can start without asking. */
+export type PageData = {
+  overview: Omit<Overview, 'withdrawnIds'>;
+  /** The start of the unfiltered carousel, at `/`. */
+  newest?: TopicPage;
+  /** The topic that the address names. */
+  topic?: Topic;
+};

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { GUTTER } from '@/constants/scales';
+import { useFirstPaintHandover } from '@/hooks/use-first-paint-handover';
+
+/** Centres a state card where a topic would be, and scrolls if large text makes it too tall. */
+export function StatePage({ children }: { children: ReactNode }): ReactNode {
+  const scrollRef = useFirstPaintHandover();
+  return (
+    <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.content}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', padding: GUTTER },
+});

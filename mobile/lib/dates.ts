@@ -1,0 +1,24 @@
+import { DAY_MS } from '@opinion-spectrum/contract';
+
+/** Counts calendar days in the reader's zone, so a clock change cannot make one shorter. */
+function dayNumber(time: Date): number {
+  return Date.UTC(time.getFullYear(), time.getMonth(), time.getDate()) / DAY_MS;
+}
+
+export function daysSince(time: string, now = new Date()): number {
+  return dayNumber(now) - dayNumber(new Date(time));
+}
+
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+/** "Jan 4", with the year unless it is this one. */
+export function dateLabel(time: string, now = new Date()): string {
+  const date = new Date(time);
+  const day = `${MONTHS[date.getMonth()]} ${date.getDate()}`;
+  return date.getFullYear() === now.getFullYear() ? day : `${day}, ${date.getFullYear()}`;
+}
+
+/** "Today", "Yesterday" or the date, in the reader's zone. */
+export function dayLabel(time: string, now = new Date()): string {
+  return ['Today', 'Yesterday'][daysSince(time, now)] ?? dateLabel(time, now);
+}

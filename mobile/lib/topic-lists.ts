@@ -1,0 +1,36 @@
+import type { Category, Topic, TopicPage } from '@opinion-spectrum/contract';
+
+export type Dated = Pick<Topic, 'id' | 'publishAt'>;
+
+/** The server's order: by date, and by id among topics that share one. */
+export function isNewer(topic: Dated, other: Dated): boolean {
+  if (topic.publishAt === other.publishAt) return topic.id > other.id;
+  return topic.publishAt > other.publishAt;
+}
+
+export function passesFilter(topic: Pick<Topic, 'category'>, filter: readonly Category[]): boolean {
+  return filter.length === 0 || filter.includes(topic.category);
+}
+
+export function underFilter(topics: Topic[], filter: readonly Category[]): Topic[] {
+  return topics.filter((topic) => passesFilter(topic, filter));
+}
+
+/** Whether a list that starts at the newest topic stops short of this one. */
+export function liesBeyond(list: TopicPage, topic: Dated): boolean {
+  const last = list.topics.at(-1);
+  return list.nextCursor !== null && (!last || isNewer(last, topic));
+}
+
+/** Both lists as one, newest first. Where both have a topic, the first one's copy wins. */
+export function combined(preferred: Topic[], others: Topic[]): Topic[] {
+  const byId = new Map([...others, ...preferred].map((topic) => [topic.id, topic]));
+  return [...byId.values()].sort((a, b) => (isNewer(a, b) ? -1 : 1));
+}
+
+/** Replaces the start of a list with a fresh first page, and keeps the rest if the two join up. */
+export function withFreshStart(known: TopicPage | undefined, fresh: TopicPage): TopicPage {
+  const older = known?.topics.filter((topic) => liesBeyond(fresh, topic)) ?? [];
+  const joinsUp = known && older.length > 0 && older.length < known.topics.length;
+  return joinsUp ? { ...known, topics: combined(fresh.topics, older) } : fresh;
+}
