@@ -1,0 +1,12 @@
+import { type Ends, type Position, positionLabel } from '@opinion-spectrum/contract';
+import type { ReactNode } from 'react';
+
+import { Tag } from '@/components/ui/tag';
+
+import { positionColor } from './spectrum-track';
+
+export function PositionTag({ position, ends }: { position: Position; ends: Ends }): ReactNode {
+  return (
+    <Tag label={positionLabel(position, ends)} color="canvas" ground={positionColor(position)} />
+  );
+}
