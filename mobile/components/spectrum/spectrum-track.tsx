@@ -11,29 +11,22 @@ export function positionColor(position: Position): `position${Position}` {
   return `position${position}`;
 }
 
-type TrackProps = {
-  /** The track's thickness. */
-  size?: number;
-  /** An upright track fills its parent's height, with the left end on top. */
-  upright?: boolean;
-};
-
 /** The blue, violet and red bar, as decoration. It fills its parent's width. */
-export function SpectrumTrack({ size = SIZE.track, upright = false }: TrackProps): ReactNode {
+export function SpectrumTrack({ size = SIZE.track }: { size?: number }): ReactNode {
   const { colors } = useTheme();
   // A gradient's id is global to a web page, and one in a hidden screen draws nothing.
   const gradient = useId();
   return (
-    <View aria-hidden style={upright ? { width: size, flex: 1 } : { height: size }}>
-      <Svg width="100%" height="100%" style={{ position: 'absolute' }}>
+    <View aria-hidden style={{ height: size }}>
+      <Svg width="100%" height={size}>
         <Defs>
-          <LinearGradient id={gradient} x1={0} y1={0} x2={upright ? 0 : 1} y2={upright ? 1 : 0}>
+          <LinearGradient id={gradient}>
             <Stop offset={0} stopColor={colors.trackLeft} />
             <Stop offset={0.5} stopColor={colors.trackMiddle} />
             <Stop offset={1} stopColor={colors.trackRight} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" rx={size / 2} fill={`url(#${gradient})`} />
+        <Rect width="100%" height={size} rx={size / 2} fill={`url(#${gradient})`} />
       </Svg>
     </View>
   );

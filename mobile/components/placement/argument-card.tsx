@@ -1,0 +1,83 @@
+import { type Ends, type Position, POSITIONS } from '@opinion-spectrum/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BulletList } from '@/components/spectrum/bullet-list';
+import { PositionTag } from '@/components/spectrum/position-tag';
+import { positionColor } from '@/components/spectrum/spectrum-track';
+import { StepButton } from '@/components/spectrum/step-button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { BORDER, SPACE } from '@/constants/scales';
+import { themedStyles } from '@/hooks/use-theme';
+
+export type Slot = {
+  bullets: string[];
+  headline: string;
+  publication: string;
+  byline?: string | null;
+  url: string;
+};
+
+type ArgumentCardProps = {
+  letter: string;
+  slot: Slot;
+  position: Position;
+  ends: Ends;
+  isRevealed: boolean;
+  onStep: (step: number) => void;
+};
+
+/** Cards keep their place in the list as they are moved, so nothing jumps under the finger. */
+export function ArgumentCard(props: ArgumentCardProps): ReactNode {
+  const { slot, position, isRevealed, onStep } = props;
+  const styles = useStyles();
+  const name = `Argument ${props.letter}`;
+
+  return (
+    <Card role="group" aria-label={name}>
+      <View style={styles.header}>
+        <View aria-live="polite" style={styles.naming}>
+          <Text variant="section" heading={2}>
+            {name}
+          </Text>
+          <PositionTag position={position} ends={props.ends} />
+        </View>
+        {!isRevealed &&
+          ([-1, 1] as const).map((step) => (
+            <StepButton
+              key={step}
+              step={step}
+              label={`Move ${name} ${step < 0 ? 'left' : 'right'}`}
+              isAtEnd={!POSITIONS.some((other) => other === position + step)}
+              onStep={onStep}
+            />
+          ))}
+      </View>
+      <BulletList
+        bullets={slot.bullets.filter((bullet) => bullet.trim())}
+        color={positionColor(position)}
+      />
+      {isRevealed && (
+        <View style={styles.source}>
+          <Text variant="bodyStrong">{slot.headline}</Text>
+          <Text variant="label">{[slot.publication, slot.byline].filter(Boolean).join(' · ')}</Text>
+          <Text variant="hint" color="muted">
+            {slot.url}
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
+  naming: { flex: 1, alignItems: 'flex-start', gap: SPACE.xs },
+  source: {
+    gap: SPACE.xs,
+    paddingTop: SPACE.md,
+    borderTopWidth: BORDER.thin,
+    borderTopColor: colors.cardBorder,
+  },
+}));

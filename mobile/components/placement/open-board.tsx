@@ -1,0 +1,75 @@
+import { type Ends, type Position, POSITIONS } from '@opinion-spectrum/contract';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
+import { haptics } from '@/lib/haptics';
+import { movedTo, shuffled } from '@/lib/ordering';
+
+import { ArgumentCard, type Slot } from './argument-card';
+import { LetterBar } from './letter-bar';
+
+type OpenBoardProps = {
+  slots: Slot[];
+  ends: Ends;
+  onPlace: (positions: Position[]) => void;
+  onClose: () => void;
+};
+
+const LETTERS = ['A', 'B', 'C', 'D'];
+
+export function OpenBoard({ slots, ends, onPlace, onClose }: OpenBoardProps): ReactNode {
+  const { columnWidth } = useLayout();
+  // Letters are dealt at random, so neither they nor the first order say which slot is which.
+  const [slotLetters] = useState(() => shuffled(LETTERS));
+  const [order, setOrder] = useState(LETTERS);
+  const [isRevealed, setRevealed] = useState(false);
+  const positionOf = (letter: string): Position => POSITIONS[order.indexOf(letter)];
+
+  function move(letter: string, place: number): void {
+    haptics.tick();
+    setOrder((current) => movedTo(current, letter, place));
+  }
+
+  function reveal(): void {
+    haptics.commit();
+    onPlace(slotLetters.map(positionOf));
+    setRevealed(true);
+  }
+
+  const footer = (
+    <>
+      <LetterBar order={order} ends={ends} isLocked={isRevealed} onMove={move} />
+      <Button
+        label={isRevealed ? 'Done' : 'Place and reveal sources'}
+        onPress={isRevealed ? onClose : reveal}
+      />
+    </>
+  );
+
+  return (
+    <View style={{ flex: 1, width: columnWidth }}>
+      <Screen title="Blind placement" backTo="/editor" onBack={onClose} footer={footer}>
+        <Text color="muted" aria-live="polite">
+          {isRevealed
+            ? 'These positions are now in the form. Here is who made each argument.'
+            : 'Judge only what each one argues. Drag its letter along the bar, or use its arrows.'}
+        </Text>
+        {LETTERS.map((letter) => (
+          <ArgumentCard
+            key={letter}
+            letter={letter}
+            slot={slots[slotLetters.indexOf(letter)]}
+            position={positionOf(letter)}
+            ends={ends}
+            isRevealed={isRevealed}
+            onStep={(step) => move(letter, order.indexOf(letter) + step)}
+          />
+        ))}
+      </Screen>
+    </View>
+  );
+}
