@@ -12,3 +12,12 @@ export function topicPath(topicId: string): `/topic/${string}` {
 export function spectrumPath(topicId: string, position?: Position): `/topic/${string}` {
   return `${topicPath(topicId)}/spectrum${position ? `?position=${position}` : ''}`;
 }
+
+/** A link's site as a reader knows it, such as "example.org". Empty for a half-typed link. */
+export function siteOf(link: string): string {
+  try {
+    return new URL(link).hostname.replace(/^www\./, '');
+  } catch {
+    return '';
+  }
+}

@@ -33,7 +33,11 @@ function changeFeeds(change: (topics: Topic[]) => Topic[]): void {
     const feed = query.state.data as TopicPage | undefined;
     if (!feed) continue;
     const updatedAt = query.state.dataUpdatedAt;
-    queryClient.setQueryData(query.queryKey, { ...feed, topics: change(feed.topics) }, { updatedAt });
+    queryClient.setQueryData(
+      query.queryKey,
+      { ...feed, topics: change(feed.topics) },
+      { updatedAt },
+    );
   }
 }
 
@@ -49,8 +53,16 @@ function forgetTopics(ids: string[]): void {
   }
 }
 
-function fetchPage(filter: readonly Category[], signal: AbortSignal, cursor?: string): Promise<TopicPage> {
-  const params = { categories: filter.join() || undefined, limit: MOST_TOPICS_SAVED.newest, cursor };
+function fetchPage(
+  filter: readonly Category[],
+  signal: AbortSignal,
+  cursor?: string,
+): Promise<TopicPage> {
+  const params = {
+    categories: filter.join() || undefined,
+    limit: MOST_TOPICS_SAVED.newest,
+    cursor,
+  };
   return publicApi.get('/topics', { params, signal });
 }
 
