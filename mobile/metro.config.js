@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// The settings are compiled in, so code that was cached with other values must not be reused.
+config.cacheVersion = [process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_SENTRY_DSN].join();
+
 // zod's index brings every translation of its messages; it loads English by another path.
 const ZOD_TRANSLATIONS = /zod[\\/]v4[\\/]locales[\\/]index\.c?js$/;
 

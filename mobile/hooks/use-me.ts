@@ -1,9 +1,13 @@
 import type { User } from '@opinion-spectrum/contract';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { accountApi } from '@/lib/api';
 import { accountKey } from '@/lib/query-client';
+import { revokeRetiredTokens } from '@/stores/retired-tokens';
 import { currentSession, setSession, useUser } from '@/stores/session';
+
+import { useIsOnline } from './use-is-online';
 
 /** Keeps the saved account's role current. Asking also renews the sign-in. */
 export function useAccountRefresh(): void {
@@ -20,4 +24,12 @@ export function useAccountRefresh(): void {
       return user;
     },
   });
+}
+
+/** Finishes any sign-out that was made while the server was out of reach. */
+export function usePendingSignOuts(): void {
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (isOnline) void revokeRetiredTokens();
+  }, [isOnline]);
 }

@@ -2,6 +2,7 @@ import type { Settings, SettingsChange } from '@opinion-spectrum/contract';
 import {
   useMutation,
   type UseMutationResult,
+  useMutationState,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -21,6 +22,19 @@ export function useSettings(): UseQueryResult<Settings> {
   });
 }
 
+type ShownSettings = { settings?: Settings; error: Error | null; retry: () => void };
+
+/** The settings with unanswered changes laid over them: a switch moves at once, and back if refused. */
+export function useShownSettings(): ShownSettings {
+  const { data, error, refetch } = useSettings();
+  const changes = useMutationState({
+    filters: { mutationKey: ['/settings'], status: 'pending' },
+    select: (mutation) => mutation.state.variables,
+  });
+  const settings = data && Object.assign({ ...data }, ...changes);
+  return { settings, error, retry: () => void refetch() };
+}
+
 /** Every write answers with the whole settings. They run in turn, so the last answer is the truth. */
 function useSettingsWrite<Body>(
   method: 'put' | 'post',
@@ -28,6 +42,7 @@ function useSettingsWrite<Body>(
 ): UseMutationResult<Settings, Error, Body> {
   const userId = useUser()?.id;
   return useMutation({
+    mutationKey: [path],
     scope: { id: 'settings' },
     mutationFn: (body: Body) => accountApi[method]<Settings>(path, body, { userId }),
     onSuccess: async (settings) => {

@@ -74,5 +74,11 @@ function clientOf(sender: typeof send): ApiClient {
 /** Carries no token, so its answers can be cached and what a reader reads is not tied to them. */
 export const publicApi = clientOf(send);
 
+/** Ends a sign-in on the server, whether or not the device still uses it. */
+export function revokeToken(token: string): Promise<void> {
+  const headers = { Authorization: `Bearer ${token}` };
+  return send({ method: 'POST', url: '/auth/sign-out', data: {}, headers });
+}
+
 /** Carries the token. A 401 ends the sign-in and leads to Sign-in and back. */
 export const accountApi = clientOf(sendSignedIn);

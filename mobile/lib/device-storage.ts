@@ -8,6 +8,7 @@ export type DeviceStorage = {
   getItem(name: string): string | null;
   setItem(name: string, value: string): void;
   removeItem(name: string): void;
+  names(): string[];
   /** Resolves once every earlier write has ended: false if one of them did not reach the disk. */
   flush(): Promise<boolean>;
   /** Calls back when the value arrives from elsewhere: the first load, or another browser tab. */
@@ -51,6 +52,7 @@ export const deviceStorage: DeviceStorage = {
     values.delete(storageKey(name));
     save(storageKey(name));
   },
+  names: () => [...values.keys()].map((key) => key.slice(STORAGE_PREFIX.length)),
   flush: () => writing.then(() => unsaved.size === 0),
   watch: (_name, onChange) => void watchers.push(onChange),
 };

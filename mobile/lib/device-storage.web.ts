@@ -1,4 +1,4 @@
-import { storageKey } from '@/constants/storage';
+import { STORAGE_PREFIX, storageKey } from '@/constants/storage';
 
 import type { DeviceStorage } from './device-storage';
 
@@ -27,6 +27,10 @@ export const deviceStorage: DeviceStorage = {
   },
   setItem: save,
   removeItem: (name) => save(name, null),
+  names: () =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith(STORAGE_PREFIX))
+      .map((key) => key.slice(STORAGE_PREFIX.length)),
   flush: () => Promise.resolve(unsaved.size === 0),
   watch(name, onChange) {
     window.addEventListener('storage', ({ key }) => {

@@ -17,11 +17,14 @@ export function trackCurrentPath(path: string): void {
   currentPath = path;
 }
 
+export function rememberReturn(path: string, reason: string | null = null): void {
+  returnStore.setState({ path, reason, at: Date.now() });
+}
+
 /** Opens Sign-in, which leads back to `returnTo`: by default, where the reader is now. */
 export function requestSignIn(options: { returnTo?: string; reason?: string } = {}): void {
   if (isSignInPath(currentPath)) return;
-  const path = safeReturnPath(options.returnTo ?? currentPath);
-  returnStore.setState({ path, reason: options.reason ?? null, at: Date.now() });
+  rememberReturn(options.returnTo ?? currentPath, options.reason);
   // Set ahead of the navigation, so that several refused calls open one screen.
   currentPath = '/sign-in';
   router.push('/sign-in');

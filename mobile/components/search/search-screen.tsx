@@ -1,7 +1,72 @@
-import type { ReactNode } from 'react';
+import { SHORTEST } from '@opinion-spectrum/contract';
+import { type ReactNode, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, type TextInput } from 'react-native';
 
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
+import { StateCard } from '@/components/ui/state-card';
+import { TextField } from '@/components/ui/text-field';
+import { GUTTER, SPACE } from '@/constants/scales';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useSearchTerm } from '@/hooks/use-search';
+import { useTabRetap } from '@/hooks/use-tab-retap';
+
+import { SearchResults } from './search-results';
 
 export function SearchScreen(): ReactNode {
-  return <Screen title="Search" />;
+  const [text, setText] = useState('');
+  const term = useSearchTerm(text);
+  const isOnline = useIsOnline();
+  const field = useRef<TextInput>(null);
+  useTabRetap('/search', () => field.current?.focus());
+
+  function clear(): void {
+    setText('');
+    field.current?.focus();
+  }
+
+  return (
+    <Screen title="Search" scroll={false}>
+      <TextField
+        ref={field}
+        label="Search topics"
+        labelHidden
+        placeholder="Search topics"
+        icon="search"
+        value={text}
+        onChangeText={setText}
+        inputMode="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        trailing={
+          text !== '' && <IconButton icon="close" label="Clear" color="muted" onPress={clear} />
+        }
+        style={styles.field}
+      />
+      {term && isOnline ? (
+        <SearchResults key={term} term={term} />
+      ) : (
+        <ScrollView tabIndex={0} contentContainerStyle={styles.idle}>
+          {isOnline ? (
+            <StateCard
+              icon="search"
+              title="Search every debate"
+              message={`Type at least ${SHORTEST.searchTerm} characters from a title, fact, argument or publication.`}
+            />
+          ) : (
+            <StateCard
+              icon="offline"
+              title="Search needs a connection"
+              message="It will carry on by itself when you are back online."
+            />
+          )}
+        </ScrollView>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: GUTTER, paddingVertical: SPACE.md },
+  idle: { padding: GUTTER, paddingTop: SPACE.xs },
+});

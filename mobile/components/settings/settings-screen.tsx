@@ -1,7 +1,61 @@
-import type { ReactNode } from 'react';
+import type { User } from '@opinion-spectrum/contract';
+import { type ReactNode, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
+import { Banner } from '@/components/ui/banner';
 import { Screen } from '@/components/ui/screen';
+import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useShownSettings } from '@/hooks/use-settings';
+import { useTabRetap } from '@/hooks/use-tab-retap';
+import { useUser } from '@/stores/session';
+import { requestSignIn } from '@/stores/sign-in-return';
+
+import { AccountGroup } from './account-group';
+import { AppearanceGroup } from './appearance-group';
+import { NewsletterGroup } from './newsletter-group';
+import { NotificationsGroup } from './notifications-group';
 
 export function SettingsScreen(): ReactNode {
-  return <Screen title="Settings" />;
+  const user = useUser();
+  const scrollRef = useRef<ScrollView>(null);
+  useTabRetap('/settings', () => scrollRef.current?.scrollTo({ y: 0 }));
+
+  return (
+    <Screen title="Settings" scrollRef={scrollRef}>
+      {user ? (
+        <Subscriptions key={user.id} user={user} />
+      ) : (
+        <StateCard
+          icon="person"
+          title="You are reading as a guest"
+          message="With an account you can react, get notifications and take the newsletter."
+          action={{ label: 'Sign in', onPress: () => requestSignIn() }}
+        />
+      )}
+      <AppearanceGroup />
+      {user && <AccountGroup user={user} />}
+    </Screen>
+  );
+}
+
+function Subscriptions({ user }: { user: User }): ReactNode {
+  const { settings, error, retry } = useShownSettings();
+  const isOnline = useIsOnline();
+  const offline = !isOnline && (
+    <Banner icon="offline" message="Notifications and the newsletter need a connection to change." />
+  );
+
+  if (settings) {
+    return (
+      <>
+        {offline}
+        <NotificationsGroup settings={settings} />
+        <NewsletterGroup settings={settings} email={user.email} />
+      </>
+    );
+  }
+  if (offline) return offline;
+  if (error) return <FailedCard title="Your settings did not load" error={error} onRetry={retry} />;
+  return <LoadingCard label="Loading your settings" />;
 }

@@ -1,0 +1,56 @@
+import type { User } from '@opinion-spectrum/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorText } from '@/components/ui/error-text';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/scales';
+import { confirmSignOut, useAccountDeletion } from '@/hooks/use-sign-out';
+import { errorMessage } from '@/lib/api-error';
+import { askToConfirm } from '@/stores/confirmation';
+
+import { ActionRow } from './action-row';
+import { SettingsGroup } from './settings-group';
+
+const ERASED = {
+  reader: 'Your address, settings and reactions are erased, and this device is cleared.',
+  editor:
+    "Your address, settings, reactions and private drafts are erased, and this device is cleared. The team's topics stay.",
+};
+
+export function AccountGroup({ user }: { user: User }): ReactNode {
+  const deletion = useAccountDeletion(user.id);
+
+  async function confirmDeletion(): Promise<void> {
+    const confirmed = await askToConfirm({
+      title: 'Delete your account?',
+      message: `${ERASED[user.role]} This cannot be undone.`,
+      confirmLabel: 'Delete my account',
+      destructive: true,
+    });
+    if (confirmed) deletion.mutate();
+  }
+
+  return (
+    <SettingsGroup title="Account">
+      <View style={styles.identity}>
+        <Text variant="label">{user.email}</Text>
+        <Text variant="hint" color="muted">
+          {user.role === 'editor' ? 'Signed in as an editor' : 'Signed in'}
+        </Text>
+      </View>
+      <ActionRow label="Set a password" opensScreen onPress={() => router.push('/settings/password')} />
+      <ActionRow label="Sign out" color="accent" onPress={() => void confirmSignOut(user.id)} />
+      <ActionRow
+        label="Delete account"
+        color="warning"
+        disabled={deletion.isPending}
+        onPress={() => void confirmDeletion()}
+      />
+      {deletion.error && <ErrorText message={`Not deleted. ${errorMessage(deletion.error)}`} />}
+    </SettingsGroup>
+  );
+}
+
+const styles = StyleSheet.create({ identity: { gap: SPACE.xxs, paddingVertical: SPACE.xs } });

@@ -1,0 +1,38 @@
+import type { Settings } from '@opinion-spectrum/contract';
+import type { ReactNode } from 'react';
+
+import { ErrorText } from '@/components/ui/error-text';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { useChangeSettings } from '@/hooks/use-settings';
+import { errorMessage } from '@/lib/api-error';
+
+import { NewsletterCodeForm } from './newsletter-code-form';
+import { SettingsGroup } from './settings-group';
+
+const HINTS = {
+  off: 'Each new debate by email: the facts, then the four opinions',
+  pending: 'Pending until you enter the code',
+  subscribed: 'Subscribed',
+};
+
+function stateOf({ newsletter, newsletterConfirmedAt }: Settings): keyof typeof HINTS {
+  if (!newsletter) return 'off';
+  return newsletterConfirmedAt ? 'subscribed' : 'pending';
+}
+
+export function NewsletterGroup(props: { settings: Settings; email: string }): ReactNode {
+  const change = useChangeSettings();
+  const state = stateOf(props.settings);
+  return (
+    <SettingsGroup title="Email">
+      <SwitchRow
+        label="Newsletter"
+        hint={HINTS[state]}
+        value={state !== 'off'}
+        onChange={(newsletter) => change.mutate({ newsletter })}
+      />
+      {state === 'pending' && !change.isPending && <NewsletterCodeForm email={props.email} />}
+      {change.error && <ErrorText message={`Not saved. ${errorMessage(change.error)}`} />}
+    </SettingsGroup>
+  );
+}

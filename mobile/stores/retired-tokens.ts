@@ -1,0 +1,28 @@
+import { revokeToken } from '@/lib/api';
+import { hasStatus } from '@/lib/api-error';
+import { secretStorage } from '@/lib/secret-storage';
+
+import { createDeviceStore } from './device-store';
+
+/** Sign-ins that the device has left but the server has not yet heard of, as when offline. */
+const retiredStore = createDeviceStore<{ tokens: string[] }>(
+  'retired-tokens',
+  { tokens: [] },
+  secretStorage,
+);
+
+export async function revokeRetiredTokens(): Promise<void> {
+  for (const token of retiredStore.getState().tokens) {
+    try {
+      await revokeToken(token);
+    } catch (error) {
+      if (!hasStatus(error, 401)) continue;
+    }
+    retiredStore.setState(({ tokens }) => ({ tokens: tokens.filter((other) => other !== token) }));
+  }
+}
+
+export function retireToken(token: string): Promise<void> {
+  retiredStore.setState(({ tokens }) => ({ tokens: [...tokens, token] }));
+  return revokeRetiredTokens();
+}
