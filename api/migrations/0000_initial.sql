@@ -42,6 +42,35 @@ CREATE TABLE "tallies" (
 	CONSTRAINT "tallies_opinion_id_choice_pk" PRIMARY KEY("opinion_id","choice")
 );
 --> statement-breakpoint
+CREATE TABLE "articles" (
+	"source_id" uuid NOT NULL,
+	"identity" text NOT NULL,
+	"url" text NOT NULL,
+	"headline" text NOT NULL,
+	"publication" text NOT NULL,
+	"byline" text,
+	"terms" text[] NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"first_listed_at" timestamp (3) with time zone NOT NULL,
+	"last_listed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "articles_source_id_identity_pk" PRIMARY KEY("source_id","identity")
+);
+--> statement-breakpoint
+CREATE TABLE "sources" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"url" text NOT NULL,
+	"title" text NOT NULL,
+	"publication" text,
+	"item_count" integer DEFAULT 0 NOT NULL,
+	"etag" text,
+	"last_modified" text,
+	"last_error" text,
+	"checked_at" timestamp (3) with time zone,
+	"read_at" timestamp (3) with time zone,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sources_url_unique" UNIQUE("url")
+);
+--> statement-breakpoint
 CREATE TABLE "facts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"topic_id" uuid NOT NULL,
@@ -87,6 +116,7 @@ ALTER TABLE "patterns" ADD CONSTRAINT "patterns_topic_id_topics_id_fk" FOREIGN K
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_opinion_id_opinions_id_fk" FOREIGN KEY ("opinion_id") REFERENCES "public"."opinions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tallies" ADD CONSTRAINT "tallies_opinion_id_opinions_id_fk" FOREIGN KEY ("opinion_id") REFERENCES "public"."opinions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "articles" ADD CONSTRAINT "articles_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "facts" ADD CONSTRAINT "facts_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opinions" ADD CONSTRAINT "opinions_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topics" ADD CONSTRAINT "topics_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

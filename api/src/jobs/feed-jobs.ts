@@ -1,3 +1,10 @@
-import type { Job } from './scheduler';
+import { EVERY_MINUTE, type Job } from './scheduler';
 
-export const feedJobs: Job[] = [];
+export const feedJobs: Job[] = [
+  {
+    name: 'refresh feeds',
+    schedule: EVERY_MINUTE,
+    wakeOn: ['sources'],
+    run: ({ newsSource }, stopping) => newsSource.refresh(stopping),
+  },
+];

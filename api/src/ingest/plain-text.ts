@@ -1,0 +1,45 @@
+import { compile } from 'html-to-text';
+
+/** Only the opening of an article is ever used. */
+const MOST_MARKUP_READ = 8000;
+
+/** Elements that the library would otherwise decorate with bullets, capitals or quote marks. */
+const PLAIN_BLOCKS = [
+  'h1',
+  'h2',
+  'h3',
+  'h4',
+  'h5',
+  'h6',
+  'ul',
+  'ol',
+  'li',
+  'blockquote',
+  'td',
+  'th',
+];
+
+const convert = compile({
+  wordwrap: false,
+  limits: { maxDepth: 50 },
+  selectors: [
+    { selector: 'a', format: 'inline' },
+    { selector: 'img', format: 'skip' },
+    { selector: 'hr', format: 'lineBreak' },
+    ...PLAIN_BLOCKS.map((selector) => ({ selector, format: 'block' })),
+  ],
+});
+
+export function withoutMarkup(html = ''): string {
+  return convert(html.slice(0, MOST_MARKUP_READ));
+}
+
+/** One line of at most `longest` characters, with nothing that the database cannot store. */
+export function oneLine(text: string, longest: number): string {
+  const line = text
+    .slice(0, MOST_MARKUP_READ)
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+    .trim();
+  const characters = [...line];
+  return characters.length <= longest ? line : `${characters.slice(0, longest - 1).join('')}…`;
+}
