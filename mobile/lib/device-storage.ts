@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { STORAGE_PREFIX, storageKey } from '@/constants/storage';
+import { namesAmong, STORAGE_PREFIX, storageKey } from '@/constants/storage';
 
 export type DeviceStorage = {
   /** Call once at start. After it, reads are synchronous on every platform. */
@@ -8,11 +8,12 @@ export type DeviceStorage = {
   getItem(name: string): string | null;
   setItem(name: string, value: string): void;
   removeItem(name: string): void;
-  names(): string[];
+  /** The saved names that begin with `prefix`. */
+  names(prefix?: string): string[];
   /** Resolves once every earlier write has ended: false if one of them did not reach the disk. */
   flush(): Promise<boolean>;
-  /** Calls back when the value arrives from elsewhere: the first load, or another browser tab. */
-  watch(name: string, onChange: () => void): void;
+  /** Calls back when such a name's value arrives from the first load, or another browser tab. */
+  watch(prefix: string, onChange: () => void): void;
 };
 
 const values = new Map<string, string>();
@@ -52,7 +53,7 @@ export const deviceStorage: DeviceStorage = {
     values.delete(storageKey(name));
     save(storageKey(name));
   },
-  names: () => [...values.keys()].map((key) => key.slice(STORAGE_PREFIX.length)),
+  names: (prefix = '') => namesAmong([...values.keys()], prefix),
   flush: () => writing.then(() => unsaved.size === 0),
-  watch: (_name, onChange) => void watchers.push(onChange),
+  watch: (_prefix, onChange) => void watchers.push(onChange),
 };

@@ -1,4 +1,4 @@
-import { STORAGE_PREFIX, storageKey } from '@/constants/storage';
+import { namesAmong, storageKey } from '@/constants/storage';
 
 import type { DeviceStorage } from './device-storage';
 
@@ -15,6 +15,14 @@ function save(name: string, value: string | null): void {
   }
 }
 
+function savedKeys(): string[] {
+  try {
+    return Object.keys(localStorage);
+  } catch {
+    return [];
+  }
+}
+
 export const deviceStorage: DeviceStorage = {
   load: () => Promise.resolve(),
   getItem(name) {
@@ -27,14 +35,16 @@ export const deviceStorage: DeviceStorage = {
   },
   setItem: save,
   removeItem: (name) => save(name, null),
-  names: () =>
-    Object.keys(localStorage)
-      .filter((key) => key.startsWith(STORAGE_PREFIX))
-      .map((key) => key.slice(STORAGE_PREFIX.length)),
+  names(prefix = '') {
+    const names = new Set(
+      namesAmong([...savedKeys(), ...[...unsaved.keys()].map(storageKey)], prefix),
+    );
+    return [...names].filter((name) => unsaved.get(name) !== null);
+  },
   flush: () => Promise.resolve(unsaved.size === 0),
-  watch(name, onChange) {
+  watch(prefix, onChange) {
     window.addEventListener('storage', ({ key }) => {
-      if (key === null || key === storageKey(name)) onChange();
+      if (key === null || key.startsWith(storageKey(prefix))) onChange();
     });
   },
 };

@@ -77,3 +77,12 @@ div:has(> input[role='switch']) > :nth-child(2) {
   scale: 0.8;
   box-shadow: none !important;
 }
+
+textarea {
+  field-sizing: content;
+}
+
+/* A scroller inside a pager resets touch-action, and the browser would then cancel sideways swipes. */
+[data-pager] * {
+  touch-action: pan-y pinch-zoom;
+}

@@ -132,7 +132,12 @@ export function SignInScreen(): ReactNode {
           onPress={switchWay}
         />
         {!isNew && (
-          <Button label="Forgot password" kind="quiet" compact onPress={() => void mailLink(true)} />
+          <Button
+            label="Forgot password"
+            kind="quiet"
+            compact
+            onPress={() => void mailLink(true)}
+          />
         )}
       </View>
     </AccountFrame>

@@ -24,9 +24,17 @@ export function SearchResults({ term }: { term: string }): ReactNode {
     }
     if (isPending) return <LoadingCard label="Searching" />;
     if (data.length === 0) {
-      return <StateCard icon="search" title="No matching topics" message="Try fewer or different words." />;
+      return (
+        <StateCard
+          icon="search"
+          title="No matching topics"
+          message="Try fewer or different words."
+        />
+      );
     }
-    return hasNextPage && <Button label="Show more" kind="quiet" busy={isFetching} onPress={loadMore} />;
+    return (
+      hasNextPage && <Button label="Show more" kind="quiet" busy={isFetching} onPress={loadMore} />
+    );
   }
 
   const count = `${data.length}${hasNextPage ? '+' : ''} ${data.length === 1 ? 'topic' : 'topics'}`;
@@ -51,4 +59,6 @@ export function SearchResults({ term }: { term: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: SPACE.md, padding: GUTTER, paddingTop: SPACE.xs } });
+const styles = StyleSheet.create({
+  list: { gap: SPACE.md, padding: GUTTER, paddingTop: SPACE.xs },
+});

@@ -40,7 +40,11 @@ export function AccountGroup({ user }: { user: User }): ReactNode {
           {user.role === 'editor' ? 'Signed in as an editor' : 'Signed in'}
         </Text>
       </View>
-      <ActionRow label="Set a password" opensScreen onPress={() => router.push('/settings/password')} />
+      <ActionRow
+        label="Set a password"
+        opensScreen
+        onPress={() => router.push('/settings/password')}
+      />
       <ActionRow label="Sign out" color="accent" onPress={() => void confirmSignOut(user.id)} />
       <ActionRow
         label="Delete account"

@@ -21,7 +21,9 @@ export function NewsletterCodeForm({ email }: { email: string }): ReactNode {
   const onError = (error: unknown): void => showRefusal(error, form);
 
   const submit = form.handleSubmit((body) =>
-    confirm.mutateAsync(body).then(() => showMessage('You will get the next debate by email.'), onError),
+    confirm
+      .mutateAsync(body)
+      .then(() => showMessage('You will get the next debate by email.'), onError),
   );
 
   function onResent(): void {

@@ -43,7 +43,10 @@ function Subscriptions({ user }: { user: User }): ReactNode {
   const { settings, error, retry } = useShownSettings();
   const isOnline = useIsOnline();
   const offline = !isOnline && (
-    <Banner icon="offline" message="Notifications and the newsletter need a connection to change." />
+    <Banner
+      icon="offline"
+      message="Notifications and the newsletter need a connection to change."
+    />
   );
 
   if (settings) {

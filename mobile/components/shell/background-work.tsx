@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { useAccountRefresh } from '@/hooks/use-me';
+import { useAccountRefresh, usePendingSignOuts } from '@/hooks/use-me';
+import { useNotifications } from '@/hooks/use-notifications';
 
 /** Whatever must run on every screen, for as long as the app is open. */
 export function BackgroundWork(): ReactNode {
   useAccountRefresh();
+  usePendingSignOuts();
+  useNotifications();
   return null;
 }

@@ -1,15 +1,21 @@
-import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
 import { ScrollView } from 'react-native';
 
 import { StateCard } from '@/components/ui/state-card';
 import { GUTTER, SIZE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/use-theme';
+import { reportCrash } from '@/lib/crash-reports';
 
 import { ThemeProvider } from './theme-provider';
 
 /** Stands in for the whole app after a crash, so it brings its own theme. */
 export function ErrorScreen(props: ErrorBoundaryProps): ReactNode {
+  useEffect(() => {
+    reportCrash(props.error);
+    void SplashScreen.hideAsync();
+  }, [props.error]);
+
   return (
     <ThemeProvider>
       <Apology {...props} />

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { watchConnectivity } from '@/lib/connectivity';
+import { startCrashReports } from '@/lib/crash-reports';
 import { deviceStorage } from '@/lib/device-storage';
 import { loadFonts } from '@/lib/load-fonts';
 import { keepSavingQueries, restoreQueries } from '@/lib/query-persistence';
@@ -13,6 +14,7 @@ import { BackgroundWork } from './background-work';
 import { WindowFrame } from './window-frame';
 
 void SplashScreen.preventAutoHideAsync();
+startCrashReports();
 
 /** A swipe to the right turns the spectrum, so the system must not read it as Back. */
 export const SPECTRUM_OPTIONS = { gestureEnabled: false, fullScreenGestureEnabled: false };

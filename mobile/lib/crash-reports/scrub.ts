@@ -6,7 +6,9 @@ const CODE_NAME = /^[\w$.<>]+$/;
 /** A path with its ids and query gone: which opinion someone reacted to is theirs alone. */
 export function routeOf(path: string): string {
   const [route = ''] = path.split(/[?#]/);
-  return route.replace(/[^/]+/g, (part) => (/^[a-z-]+$/.test(part) && part.length < 20 ? part : ':id'));
+  return route.replace(/[^/]+/g, (part) =>
+    /^[a-z-]+$/.test(part) && part.length < 20 ? part : ':id',
+  );
 }
 
 /** A line of a message can be mistaken for a frame, so only places in our scripts are kept. */
@@ -35,5 +37,9 @@ export function scrubEvent(event: ErrorEvent): ErrorEvent {
     const message = `${String(call)} failed`;
     return { ...base, message, fingerprint: [message, String(status)], tags: { os, call, status } };
   }
-  return { ...base, tags: { os }, exception: { values: event.exception?.values?.map(scrubException) } };
+  return {
+    ...base,
+    tags: { os },
+    exception: { values: event.exception?.values?.map(scrubException) },
+  };
 }

@@ -25,7 +25,8 @@ export const localPush: PushProvider = {
 
   async getToken() {
     if ((await systemNotifications.permission()) !== 'granted') return null;
-    const token = deviceStorage.getItem(TOKEN_NAME) ?? `local-${Math.random().toString(36).slice(2)}`;
+    const token =
+      deviceStorage.getItem(TOKEN_NAME) ?? `local-${Math.random().toString(36).slice(2)}`;
     deviceStorage.setItem(TOKEN_NAME, token);
     return token;
   },
