@@ -4,6 +4,7 @@ export const PRODUCT_NAME = 'Opinion Spectrum News';
 export const WORDING = {
   tagline: 'One debate a day: the facts first, then four opinions from left to right.',
   quickFacts: 'Quick Facts',
+  correction: 'Correction',
   spectrum: 'Opinion Spectrum',
   readOriginal: 'Read original',
   noTopics: 'No topics yet',
