@@ -8,10 +8,11 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/scales';
+import { dayLabel } from '@/lib/dates';
 
 export function SearchResult({ topic }: { topic: TopicStub }): ReactNode {
   const category = categoryLabel(topic.category);
-  const date = new Date(topic.publishAt).toLocaleDateString();
+  const date = dayLabel(topic.publishAt);
   return (
     <Touchable
       role="link"
