@@ -7,4 +7,10 @@ export const topicJobs: Job[] = [
     schedule: EVERY_MINUTE,
     run: ({ storage }) => advanceTopics(storage),
   },
+  {
+    // Spares the first reader who searches after a start the wait.
+    name: 'index topics for search',
+    schedule: EVERY_MINUTE,
+    run: ({ liveTopics }, stopping) => liveTopics.search.catchUp(stopping),
+  },
 ];

@@ -1,4 +1,17 @@
+import { ReadyBody } from '../lib/ready-body';
+import { RSS_PATH, rssFeed } from '../pages/rss';
 import type { Services } from '../services';
 import type { App } from './endpoint';
+import { answerReady } from './ready-answer';
 
-export function rssRoute(_mount: App, _services: Services): void {}
+const TOPICS_IN_FEED = 30;
+
+export function rssRoute(app: App, { liveTopics, config }: Services): void {
+  app.get(RSS_PATH, async (c) => {
+    const body = await liveTopics.remember('rss', async () => {
+      const { topics } = await liveTopics.page({ limit: TOPICS_IN_FEED });
+      return new ReadyBody(rssFeed(topics, config.publicUrl), 'application/rss+xml; charset=utf-8');
+    });
+    return answerReady(c, body);
+  });
+}

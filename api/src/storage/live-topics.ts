@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import { type ReadyBody, readyJson } from '../lib/ready-body';
 import { type PageQuery, readLivePage, readLiveTopics } from './public-topics';
+import { TopicSearch } from './search/topic-search';
 import type { Storage } from './storage';
 
 /** Of uncompressed bodies. Their compressed forms add up to two thirds as much again. */
@@ -16,6 +17,7 @@ export type LiveTopics = {
   topic: (id: string) => Promise<Topic | null>;
   pageBody: (query: PageQuery) => Promise<ReadyBody>;
   topicBody: (id: string) => Promise<ReadyBody | null>;
+  search: TopicSearch;
   /** Keeps any other answer that is made from live topics. A null is not kept. */
   remember: <Body extends ReadyBody | null>(
     key: string,
@@ -71,6 +73,7 @@ export async function createLiveTopics(storage: Storage): Promise<LiveTopics> {
 
   return {
     remember,
+    search: new TopicSearch(storage),
     pageBody,
     topicBody,
     page: async (query) => JSON.parse((await pageBody(query)).bytes.toString()),

@@ -53,10 +53,11 @@ async function settleReactions(
     .filter(({ id, url }) => !slots.some((slot) => slot.id === id && slot.url === url))
     .map(({ id }) => id);
   if (!stored.wasLive || replacedIds.length === 0) return;
-  if (choice === 'discard') return discardReactions(tx, stored.id, replacedIds);
+  const reactedIds = await opinionsWithReactions(tx, replacedIds);
+  if (choice === 'discard') return discardReactions(tx, stored.id, reactedIds);
 
   const fields: FieldErrors = {};
-  for (const id of await opinionsWithReactions(tx, replacedIds)) {
+  for (const id of reactedIds) {
     const index = slots.findIndex((slot) => slot.id === id);
     if (index < 0) {
       fields.opinions = 'Readers have reacted to an opinion that this edit removes.';

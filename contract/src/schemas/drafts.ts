@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { DAY_MS } from '../durations';
 import { DRAFT_ROOM, LONGEST } from '../limits';
 import {
   categorySchema,
@@ -94,8 +95,16 @@ export const editorTopicPageSchema = z.object({
   nextCursor: nextCursorSchema,
 });
 
+const MOST_CALENDAR_DAYS = 366;
+
 /** From inclusive, to exclusive: the editor's device knows where its own days begin. */
-export const calendarQuerySchema = z.object({ from: givenTimeSchema, to: givenTimeSchema });
+export const calendarQuerySchema = z.object({ from: givenTimeSchema, to: givenTimeSchema }).refine(
+  ({ from, to }) => {
+    const days = (Date.parse(to) - Date.parse(from)) / DAY_MS;
+    return days >= 0 && days <= MOST_CALENDAR_DAYS;
+  },
+  { path: ['to'], error: `Choose an end within ${MOST_CALENDAR_DAYS} days after the start.` },
+);
 
 /** The team's scheduled and live topics within a span of time. */
 export const calendarSchema = z.object({
