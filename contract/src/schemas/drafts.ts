@@ -16,22 +16,25 @@ import {
 } from './fields';
 import { opinionSchema, topicSchema } from './topics';
 
+type OrElse<Schema extends z.ZodType, Fallback> = z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<Schema>>,
+  z.ZodTransform<z.output<Schema> | Fallback, z.output<Schema> | null | undefined>
+>;
+
 /** A draft may leave anything out, and null means the same as absent. */
 function orElse<Schema extends z.ZodType, const Fallback>(
   schema: Schema,
   fallback: Fallback,
-): z.ZodPipe<
-  z.ZodOptional<z.ZodNullable<Schema>>,
-  z.ZodTransform<z.output<Schema> | Fallback, z.output<Schema> | null | undefined>
-> {
+): OrElse<Schema, Fallback> {
   return schema.nullish().transform((value) => value || fallback);
 }
 
-function listOf<Item extends z.ZodType>(item: Item, most: number): z.ZodDefault<z.ZodArray<Item>> {
-  return z
-    .array(item, 'Send a list here.')
-    .max(most, `A draft holds at most ${most} of these.`)
-    .default([]);
+function listOf<Item extends z.ZodType>(
+  item: Item,
+  most: number,
+): OrElse<z.ZodArray<Item>, never[]> {
+  const list = z.array(item, 'Send a list here.');
+  return orElse(list.max(most, `A draft holds at most ${most} of these.`), [] as never[]);
 }
 
 const draftFactSchema = z.object({
