@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { BORDER, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/use-theme';
+import { withoutSource } from '@/lib/hide-source';
 
 export type Slot = {
   bullets: string[];
@@ -32,6 +33,9 @@ type ArgumentCardProps = {
 export function ArgumentCard(props: ArgumentCardProps): ReactNode {
   const { slot, position, isRevealed, onStep } = props;
   const styles = useStyles();
+  const bullets = slot.bullets
+    .filter((bullet) => bullet.trim())
+    .map((bullet) => (isRevealed ? bullet : withoutSource(bullet, slot)));
   const name = `Argument ${props.letter}`;
 
   return (
@@ -54,10 +58,7 @@ export function ArgumentCard(props: ArgumentCardProps): ReactNode {
             />
           ))}
       </View>
-      <BulletList
-        bullets={slot.bullets.filter((bullet) => bullet.trim())}
-        color={positionColor(position)}
-      />
+      <BulletList bullets={bullets} color={positionColor(position)} />
       {isRevealed && (
         <View style={styles.source}>
           <Text variant="bodyStrong">{slot.headline}</Text>

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { BORDER, GUTTER, RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { useLayout } from '@/hooks/use-layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { LAST_STOP, positionAt } from '@/lib/stops';
 
 type LetterBarProps = {
   /** The arguments' letters, from left to right. */
@@ -20,7 +21,6 @@ type LetterBarProps = {
   onMove: (letter: string, place: number) => void;
 };
 
-const LAST_PLACE = POSITIONS.length - 1;
 const SLIDE = { duration: 160 };
 const LIFTED_SCALE = 1.15;
 
@@ -62,7 +62,7 @@ function Letter({ letter, place, isLocked, onMove }: LetterProps): ReactNode {
     .onBegin((event) => grabbed.set({ x: event.absoluteX, place }))
     .onUpdate((event) => {
       const pulled = grabbed.get().place + (event.absoluteX - grabbed.get().x) / spacing;
-      const now = Math.min(LAST_PLACE, Math.max(0, pulled));
+      const now = Math.min(LAST_STOP, Math.max(0, pulled));
       const before = held.get() ?? grabbed.get().place;
       held.set(now);
       if (Math.round(now) !== Math.round(before)) scheduleOnRN(onMove, letter, Math.round(now));
@@ -81,7 +81,7 @@ function Letter({ letter, place, isLocked, onMove }: LetterProps): ReactNode {
     };
   });
 
-  const backgroundColor = colors[positionColor(POSITIONS[place])];
+  const backgroundColor = colors[positionColor(positionAt(place))];
   return (
     <GestureDetector gesture={pan}>
       <Animated.View

@@ -1,4 +1,4 @@
-import { type Ends, type Position, POSITIONS } from '@opinion-spectrum/contract';
+import { type Ends, type Position } from '@opinion-spectrum/contract';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 import { haptics } from '@/lib/haptics';
 import { movedTo, shuffled } from '@/lib/ordering';
+import { positionAt } from '@/lib/stops';
 
 import { ArgumentCard, type Slot } from './argument-card';
 import { LetterBar } from './letter-bar';
@@ -27,7 +28,7 @@ export function OpenBoard({ slots, ends, onPlace, onClose }: OpenBoardProps): Re
   const [slotLetters] = useState(() => shuffled(LETTERS));
   const [order, setOrder] = useState(LETTERS);
   const [isRevealed, setRevealed] = useState(false);
-  const positionOf = (letter: string): Position => POSITIONS[order.indexOf(letter)];
+  const positionOf = (letter: string): Position => positionAt(order.indexOf(letter));
 
   function move(letter: string, place: number): void {
     haptics.tick();
@@ -58,17 +59,22 @@ export function OpenBoard({ slots, ends, onPlace, onClose }: OpenBoardProps): Re
             ? 'These positions are now in the form. Here is who made each argument.'
             : 'Judge only what each one argues. Drag its letter along the bar, or use its arrows.'}
         </Text>
-        {LETTERS.map((letter) => (
-          <ArgumentCard
-            key={letter}
-            letter={letter}
-            slot={slots[slotLetters.indexOf(letter)]}
-            position={positionOf(letter)}
-            ends={ends}
-            isRevealed={isRevealed}
-            onStep={(step) => move(letter, order.indexOf(letter) + step)}
-          />
-        ))}
+        {LETTERS.map((letter) => {
+          const slot = slots[slotLetters.indexOf(letter)];
+          return (
+            slot && (
+              <ArgumentCard
+                key={letter}
+                letter={letter}
+                slot={slot}
+                position={positionOf(letter)}
+                ends={ends}
+                isRevealed={isRevealed}
+                onStep={(step) => move(letter, order.indexOf(letter) + step)}
+              />
+            )
+          );
+        })}
       </Screen>
     </View>
   );

@@ -9,6 +9,7 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/scales';
+import { withoutSource } from '@/lib/hide-source';
 
 import { BulletList } from './bullet-list';
 import { PositionTag } from './position-tag';
@@ -26,6 +27,7 @@ type OpinionCardProps = {
 
 export function OpinionCard(props: OpinionCardProps): ReactNode {
   const { opinion, ends, onReveal } = props;
+  const shown = (text: string): string => (onReveal ? withoutSource(text, opinion) : text);
   return (
     <Card style={props.style}>
       <View style={[styles.row, styles.spread]}>
@@ -36,17 +38,19 @@ export function OpinionCard(props: OpinionCardProps): ReactNode {
       </View>
       <View style={styles.heading}>
         <Text variant="cardTitle" heading={3}>
-          {opinion.headline}
+          {shown(opinion.headline)}
         </Text>
-        {onReveal ? <HiddenSource onReveal={onReveal} /> : <Source opinion={opinion} />}
-      </View>
-      <BulletList bullets={opinion.bullets} color={positionColor(opinion.position)} />
-      {!onReveal && (
-        <View style={[styles.row, styles.link]}>
-          <ExternalLink url={opinion.url} label={WORDING.readOriginal} />
-          {opinion.paywalled && <Tag label="Paywalled" icon="lock" color="muted" ground="raised" />}
+        <View aria-live="polite">
+          {onReveal ? <HiddenSource onReveal={onReveal} /> : <Source opinion={opinion} />}
         </View>
-      )}
+      </View>
+      <BulletList bullets={opinion.bullets.map(shown)} color={positionColor(opinion.position)} />
+      <View style={[styles.row, styles.link]}>
+        <ExternalLink url={opinion.url} label={WORDING.readOriginal} />
+        {opinion.paywalled && !onReveal && (
+          <Tag label="Paywalled" icon="lock" color="muted" ground="raised" />
+        )}
+      </View>
       {props.children}
     </Card>
   );

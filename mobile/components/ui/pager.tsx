@@ -48,16 +48,20 @@ export function Pager<Item>(props: PagerProps<Item>): ReactNode {
   const keys = items.map(keyOf);
   /** The page that `motion` was last sent to. */
   const shown = useRef({ index, key: keys[index] });
+  const lastAsked = useRef(keys[index]);
 
   useLayoutEffect(() => {
-    const before = shown.current;
-    shown.current = { index, key: keys[index] };
-    const from = keys.findIndex((key) => key === before.key);
-    if (from < 0) return scheduleOnUI(jumpTo, motion, index);
-    if (from !== before.index) scheduleOnUI(renumber, motion, from - before.index);
-    if (from === index) return;
-    const passesUnmounted = !isDeck && Math.abs(index - from) >= STRIP_WINDOW;
-    scheduleOnUI(passesUnmounted ? jumpTo : glideTo, motion, index);
+    const from = keys.findIndex((key) => key === shown.current.key);
+    // Just after a swipe, `index` may not have caught up. That is no request to go back.
+    const to = from >= 0 && keys[index] === lastAsked.current ? from : index;
+    const shift = from - shown.current.index;
+    lastAsked.current = keys[index];
+    shown.current = { index: to, key: keys[to] };
+
+    const passesUnmounted = !isDeck && Math.abs(to - from) >= STRIP_WINDOW;
+    if (from < 0 || passesUnmounted) return scheduleOnUI(jumpTo, motion, to);
+    if (shift !== 0) scheduleOnUI(renumber, motion, shift);
+    if (to !== from) scheduleOnUI(glideTo, motion, to);
   }, [index, isDeck, keys, motion]);
 
   function askFor(page: number): void {
