@@ -11,3 +11,8 @@ export type PageData = {
   /** The topic that the address names. */
   topic?: Topic;
 };
+
+export const SERVICE_WORKER_PATH = '/service-worker.js';
+
+/** The app with no topic written into it, which the service worker keeps for every address. */
+export const APP_SHELL_PATH = '/app-shell';

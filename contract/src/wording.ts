@@ -4,6 +4,10 @@ export const PRODUCT_NAME = 'Opinion Spectrum News';
 export const WORDING = {
   tagline: 'One debate a day: the facts first, then four opinions from left to right.',
   quickFacts: 'Quick Facts',
+  fourOpinions: 'Four opinions',
+  filter: 'Filter',
+  allTopics: 'All topics',
+  sample: 'Sample',
   correction: 'Correction',
   spectrum: 'Opinion Spectrum',
   readOriginal: 'Read original',

@@ -68,11 +68,3 @@ export function useNextTopic(topic: Dated): Topic | undefined {
   useLoadAhead(topics.find(({ id }) => id === topic.id));
   return topics.find((other) => isNewer(topic, other));
 }
-
-/** Keeps the topics for offline reading saved and current, whichever screen is open. */
-export function useTopicUpkeep(): void {
-  const filter = useFilter();
-  useQuery(overviewQuery());
-  useQuery(feedQuery([]));
-  useQuery(feedQuery(filter));
-}

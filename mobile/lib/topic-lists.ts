@@ -1,4 +1,10 @@
-import type { Category, Topic, TopicPage } from '@opinion-spectrum/contract';
+import {
+  CATEGORIES,
+  type Category,
+  type Overview,
+  type Topic,
+  type TopicPage,
+} from '@opinion-spectrum/contract';
 
 export type Dated = Pick<Topic, 'id' | 'publishAt'>;
 
@@ -33,4 +39,9 @@ export function withFreshStart(known: TopicPage | undefined, fresh: TopicPage): 
   const older = known?.topics.filter((topic) => liesBeyond(fresh, topic)) ?? [];
   const joinsUp = known && older.length > 0 && older.length < known.topics.length;
   return joinsUp ? { ...known, topics: combined(fresh.topics, older) } : fresh;
+}
+
+export function countUnder(counts: Overview['counts'], filter: readonly Category[]): number {
+  const shown = CATEGORIES.filter((category) => passesFilter({ category }, filter));
+  return shown.reduce((total, category) => total + counts[category], 0);
 }

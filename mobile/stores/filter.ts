@@ -27,5 +27,7 @@ export function chooseFilter(categories: readonly Category[]): void {
 }
 
 export function followAccountFilter(categories: Category[]): void {
-  useFilterStore.setState((state) => (state.isOwn ? state : { categories }));
+  useFilterStore.setState((state) =>
+    state.isOwn || state.categories.join() === categories.join() ? state : { categories },
+  );
 }

@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 
 import { useAccountRefresh, usePendingSignOuts } from '@/hooks/use-me';
 import { useNotifications } from '@/hooks/use-notifications';
+import { useTopicUpkeep } from '@/hooks/use-topic-upkeep';
 
 /** Whatever must run on every screen, for as long as the app is open. */
 export function BackgroundWork(): ReactNode {
   useAccountRefresh();
   usePendingSignOuts();
   useNotifications();
+  useTopicUpkeep();
   return null;
 }

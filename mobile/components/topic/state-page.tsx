@@ -4,9 +4,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { GUTTER } from '@/constants/scales';
 import { useFirstPaintHandover } from '@/hooks/use-first-paint-handover';
 
+type StatePageProps = { isInFront?: boolean; children: ReactNode };
+
 /** Centres a state card where a topic would be, and scrolls if large text makes it too tall. */
-export function StatePage({ children }: { children: ReactNode }): ReactNode {
-  const scrollRef = useFirstPaintHandover();
+export function StatePage({ isInFront, children }: StatePageProps): ReactNode {
+  const scrollRef = useFirstPaintHandover(isInFront);
   return (
     <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.content}>
       {children}

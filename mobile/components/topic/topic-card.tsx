@@ -64,7 +64,13 @@ export function TopicCard({ topic, marks, action }: TopicCardProps): ReactNode {
 const useStyles = themedStyles((colors) => ({
   card: { alignSelf: 'stretch' },
   topRow: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.target },
-  labels: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+  },
   summary: { marginTop: SPACE.sm },
   correction: {
     gap: SPACE.xxs,

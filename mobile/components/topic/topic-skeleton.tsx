@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GUTTER, RADIUS, SIZE, SPACE } from '@/constants/scales';
+import { useFirstPaintHandover } from '@/hooks/use-first-paint-handover';
 import { themedStyles } from '@/hooks/use-theme';
 
 const TITLE_LINES = ['92%', '64%'] as const;
@@ -10,6 +11,7 @@ const SUMMARY_LINES = ['100%', '96%', '72%'] as const;
 /** The outline of a topic, shown while it loads. */
 export function TopicSkeleton(): ReactNode {
   const styles = useStyles();
+  useFirstPaintHandover();
   return (
     <View role="progressbar" aria-label="Loading" accessible style={styles.page}>
       <View style={[styles.line, styles.tall, styles.tag]} />
