@@ -63,8 +63,8 @@ await buildIfStale({
       format: 'esm',
       target: 'node20',
       legalComments: 'linked',
-      // PGlite loads its WebAssembly from files beside its own code.
-      external: ['@electric-sql/pglite', 'pg-native'],
+      // These load WebAssembly and native code from files beside their own.
+      external: ['@electric-sql/pglite', 'fs-native-extensions', 'pg-native'],
       // Bundled CommonJS packages still ask for Node's modules with require().
       banner: {
         js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",

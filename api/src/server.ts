@@ -21,6 +21,8 @@ export type ServerOptions = {
   log?: Log;
   /** Marks the data as the demo's samples. */
   samples?: boolean;
+  /** Keeps the database in memory, whatever the settings say. */
+  inMemory?: boolean;
   /** Sees each request before any route does. */
   inFront?: MiddlewareHandler;
 };
@@ -36,8 +38,8 @@ export async function startServer(
   config: Config,
   options: ServerOptions = {},
 ): Promise<RunningServer> {
-  const { clock = systemClock, log = createLog(), samples = false } = options;
-  const services = await openServices(config, { clock, log, samples });
+  const { clock = systemClock, log = createLog(), samples = false, inMemory } = options;
+  const services = await openServices(config, { clock, log, samples, inMemory });
   const respond = getRequestListener(createApp(services, options.inFront).fetch);
   const headers = securityHeaders(config);
   const http = createServer((request, response) => {

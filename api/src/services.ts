@@ -1,11 +1,9 @@
 import { type Accounts, createAccounts } from './auth/accounts';
 import { createNewsSource, type NewsSource } from './ingest/news-source';
-import type { Clock } from './lib/clock';
 import type { Config } from './lib/config';
-import type { Log } from './lib/log';
 import { createMailer, type Mailer } from './mail/mailer';
 import { createLiveTopics, type LiveTopics } from './storage/live-topics';
-import { openStorage, type Storage } from './storage/storage';
+import { openStorage, type Storage, type StorageOptions } from './storage/storage';
 
 /** Everything with a life as long as the server's, built once and handed to routes and jobs. */
 export type Services = {
@@ -22,9 +20,9 @@ export type Services = {
 
 export async function openServices(
   config: Config,
-  options: { clock: Clock; log: Log; samples: boolean },
+  options: StorageOptions & { samples: boolean },
 ): Promise<Services> {
-  const storage = await openStorage(config, options.clock, options.log);
+  const storage = await openStorage(config, options);
   const mailer = await createMailer(config, storage);
   const newsSource = createNewsSource(config, storage);
   return {

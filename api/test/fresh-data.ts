@@ -35,7 +35,10 @@ async function embeddedTemplate() {
   if (existsSync(template)) return template;
 
   const folder = scratchFolder();
-  const storage = await openStorage(readConfig({ DATA_DIR: folder }), systemClock, createLog());
+  const storage = await openStorage(readConfig({ DATA_DIR: folder }), {
+    clock: systemClock,
+    log: createLog(),
+  });
   await storage.close();
   mkdirSync(CACHE, { recursive: true });
   const arriving = join(CACHE, randomUUID());

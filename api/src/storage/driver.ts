@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 type Rows<Row> = { rows: Row[] };
@@ -20,6 +22,12 @@ export type SignalListener = {
 /** What differs between the embedded database and PostgreSQL. */
 export type Driver = {
   db: Db;
-  transaction: <Result>(work: (tx: Db) => Promise<Result>) => Promise<Result>;
+  /** An unhurried one, such as a migration, has no time limit. */
+  transaction: <Result>(
+    work: (tx: Db) => Promise<Result>,
+    options?: { unhurried: boolean },
+  ) => Promise<Result>;
   close: () => Promise<void>;
 };
+
+export const embeddedFolder = (dataDir: string): string => join(dataDir, 'database');

@@ -1,54 +1,53 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
-import type { Log } from '../lib/log';
-import { MIGRATIONS_DIR } from '../lib/paths';
-import { type Db, type Driver, SIGNAL_CHANNEL, type SignalListener } from './driver';
+import { type Log, rootCause } from '../lib/log';
+import { SetupError } from '../lib/refusal';
+import type { Db, Driver, SignalListener } from './driver';
+import { isOutage } from './outage';
+import { listenForSignals } from './postgres-listener';
 
 const CONNECT_TIMEOUT_MS = 5000;
-const RELISTEN_MS = 250;
+const QUERY_TIMEOUT_MS = 20_000;
+const ON_THIS_MACHINE = ['', 'localhost', '127.0.0.1', '[::1]'];
 
-/** Instances that start together take turns. The lock ends with the connection. */
-async function migrateInTurn(options: pg.ClientConfig): Promise<void> {
-  const client = new pg.Client(options);
-  await client.connect();
-  try {
-    await client.query("select pg_advisory_lock(hashtext('opinion-spectrum migrations'))");
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
-  } finally {
-    await client.end();
-  }
+/** Verified TLS, unless the database is on this machine or the address turns TLS off. */
+export function withVerifiedTls(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  const asked = url.searchParams.get('sslmode') ?? url.searchParams.get('ssl');
+  const host = url.searchParams.get('host') ?? url.hostname;
+  const local = ON_THIS_MACHINE.includes(host) || host.startsWith('/');
+  const plain = asked ? asked === 'disable' : local;
+  url.searchParams.delete('ssl');
+  url.searchParams.set('sslmode', plain ? 'disable' : 'verify-full');
+  return url.href;
 }
 
-/** Keeps one connection listening, and reports a gap for as long as it is down. */
-async function listen(
-  options: pg.ClientConfig,
-  listener: SignalListener,
-): Promise<() => Promise<void>> {
-  let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
-  let stopped = false;
+function cannotConnect(error: unknown): never {
+  const cause = rootCause(error);
+  const reason =
+    cause instanceof Error ? cause.message || String(Reflect.get(cause, 'code')) : String(cause);
+  const advice = /SSL|certificate/.test(reason)
+    ? ' Add sslrootcert=FILE for a private authority, or sslmode=disable on a network that you trust.'
+    : '';
+  throw new SetupError(`DATABASE_URL: cannot connect: ${reason}.${advice}`);
+}
 
-  async function connect(): Promise<void> {
-    client = new pg.Client(options);
-    client.on('notification', ({ payload }) => payload && listener.onSignal(payload));
-    client.on('error', listener.onGap);
-    client.once('end', () => {
-      listener.onGap();
-      if (!stopped) retry = setTimeout(() => connect().catch(() => client.end()), RELISTEN_MS);
-    });
-    await client.connect();
-    await client.query(`listen ${SIGNAL_CHANNEL}`);
-    listener.onGap();
+/** Drizzle's own pooled transaction never returns the client when BEGIN fails. */
+async function transactionOn<Result>(
+  pool: pg.Pool,
+  work: (tx: Db) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    const result = await (drizzle(client) as unknown as Db).transaction(work);
+    client.release();
+    return result;
+  } catch (error) {
+    // After a timeout the transaction may still be open, so that connection is closed, not reused.
+    client.release(isOutage(error));
+    throw error;
   }
-
-  await connect();
-  return async () => {
-    stopped = true;
-    clearTimeout(retry);
-    await client.end();
-  };
 }
 
 export async function openPostgres(
@@ -57,32 +56,32 @@ export async function openPostgres(
   log: Log,
 ): Promise<Driver> {
   const options = {
-    connectionString: url,
+    connectionString: withVerifiedTls(url),
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
   };
-  await migrateInTurn(options);
-  const stopListening = await listen(options, listener);
+  const stopListening = await listenForSignals(options, listener).catch(cannotConnect);
 
-  const pool = new pg.Pool(options);
   const noteLoss = (error: Error): void => log.warn({ error }, 'Lost a database connection');
-  pool.on('error', noteLoss);
-  // The pool only watches idle clients, and an unwatched error would end the process.
-  pool.on('connect', (client) => client.on('error', noteLoss));
+  const openPool = (limits: pg.PoolConfig): pg.Pool =>
+    new pg.Pool({ ...options, ...limits })
+      .on('error', noteLoss)
+      // The pool only watches idle clients, and an unwatched error would end the process.
+      .on('connect', (client) => client.on('error', noteLoss));
+
+  // An instance that hangs in a transaction must not hold its locks against the others for ever.
+  const pool = openPool({
+    query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+  });
+  const unhurriedPool = openPool({ max: 1, maxUses: 1 });
 
   return {
     db: drizzle(pool) as unknown as Db,
-    // Drizzle's own pooled transaction never returns the client when BEGIN fails.
-    transaction: async (work) => {
-      const client = await pool.connect();
-      try {
-        return await (drizzle(client) as unknown as Db).transaction(work);
-      } finally {
-        client.release();
-      }
-    },
+    transaction: (work, { unhurried } = { unhurried: false }) =>
+      transactionOn(unhurried ? unhurriedPool : pool, work),
     close: async () => {
-      await Promise.all([stopListening(), pool.end()]);
+      await Promise.all([stopListening(), pool.end(), unhurriedPool.end()]);
     },
   };
 }

@@ -2,6 +2,7 @@ import type { Clock } from '../lib/clock';
 import type { Config } from '../lib/config';
 import type { Log } from '../lib/log';
 import type { Db, Driver } from './driver';
+import { migrate } from './migrations';
 import { type Signal, type SignalKind, Signals, type Watcher } from './signals';
 
 export type Announce = (kind: SignalKind, id: string) => void;
@@ -20,16 +21,30 @@ export type Storage = {
   close: () => Promise<void>;
 };
 
-/** Loads only the driver in use, since the embedded one is large. */
-async function openDriver(config: Config, signals: Signals, log: Log): Promise<Driver> {
+export type StorageOptions = { clock: Clock; log: Log; inMemory?: boolean };
+
+/** Loads only the driver in use, since the embedded one is large. The tables may not exist yet. */
+export async function openDriver(
+  config: Config,
+  { log, inMemory }: Omit<StorageOptions, 'clock'>,
+  signals = new Signals(),
+): Promise<Driver> {
+  if (inMemory) return (await import('./embedded')).openInMemory(log);
   if (config.databaseUrl)
     return (await import('./postgres')).openPostgres(config.databaseUrl, signals, log);
-  return (await import('./embedded')).openEmbedded(config.dataDir);
+  return (await import('./embedded')).openEmbedded(config.dataDir, log);
 }
 
-export async function openStorage(config: Config, clock: Clock, log: Log): Promise<Storage> {
+export async function openStorage(config: Config, options: StorageOptions): Promise<Storage> {
+  const { clock, log } = options;
   const signals = new Signals();
-  const driver = await openDriver(config, signals, log);
+  const driver = await openDriver(config, options, signals);
+  try {
+    await driver.transaction(migrate, { unhurried: true });
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
 
   const write: Storage['write'] = async (work) => {
     const announced: Signal[] = [];
