@@ -3,7 +3,6 @@ import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { version } from '../../package.json';
-import { type Config, readConfig } from './lib/config';
 import { errorCode } from './lib/log';
 import { SetupError } from './lib/refusal';
 
@@ -18,18 +17,6 @@ const HELP = `Usage: opinion-spectrum COMMAND
 
 Settings come from the environment or from ./.env. See docs/settings.md.`;
 
-function loadConfig(): Config {
-  if (existsSync('.env')) process.loadEnvFile();
-  return readConfig(process.env);
-}
-
-async function serve(config: Config): Promise<void> {
-  const { startServer } = await import('./server');
-  const server = await startServer(config);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
-  server.services.storage.log.info(`Serving ${config.publicUrl}`);
-}
-
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
@@ -37,15 +24,26 @@ async function main(): Promise<void> {
   });
   if (values.help) return console.log(HELP);
   if (values.version) return console.log(version);
-  const [command, ...files] = positionals;
-  if (command === 'serve' && files.length === 0) return serve(loadConfig());
+
+  // Whatever the command creates is private to its owner.
+  process.umask(0o077);
+  if (existsSync('.env')) process.loadEnvFile();
+
+  const [command, file, extra] = positionals;
+  if (command === 'serve' && !file) return (await import('./commands/serve')).serve(process.env);
+  if (command === 'backup' && file && !extra)
+    return (await import('./commands/backup')).backup(process.env, file);
+  if (command === 'restore' && file && !extra)
+    return (await import('./commands/restore')).restore(process.env, file);
   throw new SetupError(HELP);
 }
 
 try {
   await main();
 } catch (error) {
-  const mendable = error instanceof SetupError || errorCode(error)?.startsWith('ERR_PARSE_ARGS');
+  // Node's own messages, for a bad option or a file that can't be used, say enough without a stack.
+  const mendable =
+    error instanceof SetupError || /^(ERR_PARSE_ARGS|E[A-Z]+$)/.test(errorCode(error) ?? '');
   console.error(mendable && error instanceof Error ? error.message : error);
   process.exit(1);
 }

@@ -9,6 +9,7 @@ import { accountJobs } from './jobs/account-jobs';
 import { feedJobs } from './jobs/feed-jobs';
 import { type Scheduler, startJobs } from './jobs/scheduler';
 import { topicJobs } from './jobs/topic-jobs';
+import { upkeepJobs } from './jobs/upkeep-jobs';
 import { type Clock, systemClock } from './lib/clock';
 import type { Config } from './lib/config';
 import { createLog, errorCode, type Log } from './lib/log';
@@ -56,7 +57,8 @@ export async function startServer(
     );
   }
 
-  const jobs = startJobs([...topicJobs, ...accountJobs, ...feedJobs], services);
+  const upkeep = config.databaseUrl || inMemory ? [] : upkeepJobs;
+  const jobs = startJobs([...topicJobs, ...accountJobs, ...feedJobs, ...upkeep], services);
   return {
     services,
     jobs,

@@ -1,4 +1,6 @@
 import { closeSync, fsyncSync, openSync } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
 
 /** For a folder, this makes the names in it durable. */
 export function syncToDisk(path: string): void {
@@ -9,5 +11,21 @@ export function syncToDisk(path: string): void {
     fsyncSync(file);
   } finally {
     closeSync(file);
+  }
+}
+
+/** `file` appears whole and on disk, or not at all. */
+export async function writeWhole(
+  file: string,
+  write: (unfinished: string) => Promise<unknown>,
+): Promise<void> {
+  const unfinished = `${file}.unfinished`;
+  try {
+    await write(unfinished);
+    syncToDisk(unfinished);
+    await rename(unfinished, file);
+    syncToDisk(dirname(file));
+  } finally {
+    await rm(unfinished, { force: true });
   }
 }

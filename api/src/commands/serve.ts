@@ -1,0 +1,13 @@
+import { type Environment, readConfig } from '../lib/config';
+import { startServer } from '../server';
+
+export async function serve(environment: Environment): Promise<void> {
+  const config = readConfig(environment);
+  const server = await startServer(config);
+  let stopping: Promise<void> | undefined;
+  // Under `npm start`, Ctrl-C arrives twice: from the terminal and from npm.
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => void (stopping ??= server.stop()));
+  if (process.stdout.isTTY) console.log(`Serving ${config.publicUrl}`);
+  else server.services.storage.log.info(`Serving ${config.publicUrl}`);
+}
