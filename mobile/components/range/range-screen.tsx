@@ -1,7 +1,75 @@
-import type { ReactNode } from 'react';
+import type { ReaderRange } from '@opinion-spectrum/contract';
+import { router, useIsFocused } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
+import { AnswerGate } from '@/components/reactions/answer-gate';
+import { Icon } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
+import { StateCard } from '@/components/ui/state-card';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/scales';
+import { useRange } from '@/hooks/reactions';
+import { useTabRetap } from '@/hooks/use-tab-retap';
+import { useQueuedTaps } from '@/stores/reaction-queue';
+import { useUser } from '@/stores/session';
+
+import { AllFourSides } from './all-four-sides';
+import { BothHalves } from './both-halves';
+import { ByPosition } from './by-position';
+import { GuestRange } from './guest-range';
+import { Skipped } from './skipped';
+
+function OwnRange({ range }: { range: ReaderRange }): ReactNode {
+  if (range.debatesStarted === 0) {
+    return (
+      <StateCard
+        icon="range"
+        title="No reactions yet"
+        message="React to the opinions in a debate, and your range starts to take shape here."
+        action={{ label: 'Read the newest debate', onPress: () => router.navigate('/') }}
+      />
+    );
+  }
+  return (
+    <>
+      <AllFourSides range={range} />
+      <ByPosition range={range} />
+      <BothHalves latest={range.bothHalves} />
+      <Skipped debates={range.skipped} />
+    </>
+  );
+}
 
 export function RangeScreen(): ReactNode {
-  return <Screen title="Your range" />;
+  const user = useUser();
+  const range = useRange(useIsFocused());
+  const unsent = useQueuedTaps().length;
+  const scrollRef = useRef<ScrollView>(null);
+  useTabRetap('/range', () => {
+    scrollRef.current?.scrollTo({ y: 0 });
+    if (user) void range.refetch();
+  });
+
+  return (
+    <Screen title="Your range" scrollRef={scrollRef}>
+      <View style={styles.privacy}>
+        <Icon source="lock" size="sm" color="muted" />
+        <Text variant="hint" color="muted">
+          Only you can see this. It never labels or scores you.
+        </Text>
+      </View>
+      {user ? (
+        <AnswerGate query={range} name="Your range" unsent={unsent}>
+          {(answer) => <OwnRange range={answer} />}
+        </AnswerGate>
+      ) : (
+        <GuestRange />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  privacy: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginTop: -SPACE.md },
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useAccountRefresh, usePendingSignOuts } from '@/hooks/use-me';
 import { useNotifications } from '@/hooks/use-notifications';
+import { useReactionSender } from '@/hooks/use-reaction-sender';
 import { useTopicUpkeep } from '@/hooks/use-topic-upkeep';
 
 /** Whatever must run on every screen, for as long as the app is open. */
@@ -9,6 +10,7 @@ export function BackgroundWork(): ReactNode {
   useAccountRefresh();
   usePendingSignOuts();
   useNotifications();
+  useReactionSender();
   useTopicUpkeep();
   return null;
 }

@@ -1,0 +1,55 @@
+import { type Choice, CHOICES, type Opinion, type Topic } from '@opinion-spectrum/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/scales';
+import { chooseReaction } from '@/hooks/reactions';
+import { useReaction } from '@/hooks/use-reaction';
+import { haptics } from '@/lib/haptics';
+
+import { ChoiceRow } from './choice-row';
+import { ReactionStatus } from './reaction-status';
+import { shareOf } from './tally-words';
+
+type ReactionPanelProps = {
+  topic: Pick<Topic, 'id'>;
+  opinion: Opinion;
+  /** True for the opinion in front, whose breakdown is kept fresh. */
+  active: boolean;
+};
+
+export function ReactionPanel({ topic, opinion, active }: ReactionPanelProps): ReactNode {
+  const reaction = useReaction(opinion.id, active);
+
+  // Repeating the shown choice still counts: it may overrule a change made on another device.
+  function choose(choice: Choice): void {
+    haptics.commit();
+    void chooseReaction(topic.id, opinion, choice);
+  }
+
+  return (
+    <View role="group" aria-label="Your reaction" style={styles.panel}>
+      <View style={styles.heading}>
+        <Text variant="section" heading={3}>
+          {reaction.tally?.counts ? 'How readers reacted' : 'Your reaction'}
+        </Text>
+        <ReactionStatus reaction={reaction} isLive={active} />
+      </View>
+      {CHOICES.map((choice) => (
+        <ChoiceRow
+          key={choice}
+          choice={choice}
+          isChosen={choice === reaction.choice}
+          percent={reaction.tally ? shareOf(reaction.tally, choice) : null}
+          onPress={() => choose(choice)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: SPACE.xs },
+  heading: { gap: SPACE.xxs, marginBottom: SPACE.xs },
+});

@@ -1,0 +1,95 @@
+import {
+  type Camps,
+  endLabels,
+  type Ends,
+  percentage,
+  type Recap,
+  type Topic,
+} from '@opinion-spectrum/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CardHeading, SHARED_GROUND } from '@/components/reactions/card-heading';
+import { ShareBar } from '@/components/reactions/share-bar';
+import { counted } from '@/components/reactions/tally-words';
+import { PositionTag } from '@/components/spectrum/position-tag';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { BORDER, RADIUS, SPACE } from '@/constants/scales';
+import { themedStyles } from '@/hooks/use-theme';
+
+const SIDE_COLORS = { left: 'position1', right: 'position4' } as const;
+
+const NONE_AGREED = 'No opinion here has won over more than half of the readers on each side.';
+const TOO_FEW_SIDES =
+  'Too few readers on each side have reacted to all four opinions. Come back later.';
+
+type SideSupportProps = { side: keyof Camps; camps: Camps; ends: Ends };
+
+function SideSupport({ side, camps, ends }: SideSupportProps): ReactNode {
+  const styles = useStyles();
+  const { readers, supporters } = camps[side];
+  const percent = percentage(supporters, readers);
+  const end = ends.leftLabel ? endLabels(ends)[side] : side;
+  return (
+    <View accessible style={styles.side}>
+      <Text variant="topicTitle" color={SIDE_COLORS[side]}>{`${percent}%`}</Text>
+      <ShareBar percent={percent} color={SIDE_COLORS[side]} />
+      <Text variant="hint">{`of ${counted(readers, 'reader')} leaning ${end}`}</Text>
+    </View>
+  );
+}
+
+/** The opinion that readers on both sides supported, or why there is none. */
+export function CommonGround({ topic, recap }: { topic: Topic; recap: Recap }): ReactNode {
+  const styles = useStyles();
+  const opinion = topic.opinions.find(({ id }) => id === recap.commonGround);
+  const camps = recap.opinions.find(({ opinionId }) => opinionId === recap.commonGround)?.camps;
+
+  if (!opinion || !camps) {
+    const hint = recap.opinions.some((entry) => entry.camps) ? NONE_AGREED : TOO_FEW_SIDES;
+    return (
+      <Card>
+        <CardHeading icon={SHARED_GROUND} title="No common ground yet" hint={hint} />
+      </Card>
+    );
+  }
+  return (
+    <Card testID="common-ground" style={styles.found}>
+      <View style={styles.top}>
+        <CardHeading icon={SHARED_GROUND} title="Common ground" />
+        <PositionTag position={opinion.position} ends={topic} />
+      </View>
+      <Text variant="cardTitle">{opinion.headline}</Text>
+      <Text variant="hintStrong" color="muted">
+        Supported on both sides, by
+      </Text>
+      <View style={styles.sides}>
+        <SideSupport side="left" camps={camps} ends={topic} />
+        <SideSupport side="right" camps={camps} ends={topic} />
+      </View>
+      <Text variant="hint" color="muted">
+        Sides come from how readers reacted to the other three opinions. Nobody is labelled.
+      </Text>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  found: { gap: SPACE.sm, borderWidth: BORDER.control, borderColor: colors.accent },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.sm,
+  },
+  sides: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  side: {
+    flex: 1,
+    gap: SPACE.xs,
+    padding: SPACE.md,
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.raised,
+  },
+}));
