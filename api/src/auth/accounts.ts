@@ -1,17 +1,38 @@
-import type { User } from '@opinion-spectrum/contract';
+import type { Session } from '@opinion-spectrum/contract';
 
 import type { Config } from '../lib/config';
 import type { Mailer } from '../mail/mailer';
 import type { Storage } from '../storage/storage';
+import type { AuthContext } from './context';
+import { createLinkToken, linkFor, redeemLink } from './email-links';
+import { createIdentify, type Identify } from './identify';
+import { createKeys } from './keys';
+import { createLimits } from './limits';
+import { readOrCreateSecret } from './secret';
 
-export type Caller = User;
+export type { Caller } from './identify';
 
-export type Accounts = { identify: (token: string) => Promise<Caller | null> };
+export type Accounts = AuthContext & {
+  /** Null unless the token is a living session's. */
+  identify: Identify;
+  /** A sign-in link that is not mailed, for the demo. */
+  signInLink: (email: string) => Promise<string>;
+  /** A proven account and its token without any mail, for the demo and benchmarks. */
+  openSession: (email: string) => Promise<Session>;
+};
 
 export async function createAccounts(
-  _config: Config,
-  _storage: Storage,
-  _mailer: Mailer,
+  config: Config,
+  storage: Storage,
+  _mailer?: Mailer,
 ): Promise<Accounts> {
-  return { identify: async () => null };
+  const secret = await readOrCreateSecret(config);
+  const keys = createKeys(secret);
+  const context = { config, storage, secret, keys, limits: createLimits(keys) };
+  return {
+    ...context,
+    identify: createIdentify(config, storage, keys),
+    signInLink: async (email) => linkFor(context, await createLinkToken(context, email)),
+    openSession: async (email) => redeemLink(context, await createLinkToken(context, email)),
+  };
 }

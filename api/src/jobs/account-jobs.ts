@@ -1,3 +1,4 @@
+import { mailJobs } from './mail-jobs';
 import type { Job } from './scheduler';
 
-export const accountJobs: Job[] = [];
+export const accountJobs: Job[] = [...mailJobs];

@@ -1,8 +1,54 @@
+import { PRODUCT_NAME } from '@opinion-spectrum/contract';
+import { createTransport, type SendMailOptions } from 'nodemailer';
+
 import type { Config } from '../lib/config';
 import type { Storage } from '../storage/storage';
+import { relayOptions } from './relay';
+import { saveMail } from './saved-mail';
 
-export type Mailer = { close: () => Promise<void> };
+export type Letter = {
+  subject: string;
+  text: string;
+  html: string;
+  headers?: SendMailOptions['headers'];
+  /** The link or code, which a terminal shows when there is no relay. */
+  gist?: string;
+};
 
-export async function createMailer(_config: Config, _storage: Storage): Promise<Mailer> {
-  return { close: async () => {} };
+/** `id` stays the same over retries, so that a mailbox can drop a repeat. */
+export type Envelope = { id: string; recipient: string };
+
+export type Mailer = {
+  send: (envelope: Envelope, letter: Letter) => Promise<void>;
+  close: () => Promise<void>;
+};
+
+export async function createMailer(config: Config, storage: Storage): Promise<Mailer> {
+  const compose = ({ id, recipient }: Envelope, { gist, ...letter }: Letter): SendMailOptions => ({
+    ...letter,
+    from: config.mailFrom ?? { name: PRODUCT_NAME, address: 'no-reply@localhost' },
+    to: { name: '', address: recipient },
+    messageId: `<${id}@${new URL(config.publicUrl).hostname}>`,
+  });
+
+  if (config.smtpUrl) {
+    const relay = createTransport(relayOptions(config.smtpUrl));
+    return {
+      send: async (envelope, letter) => {
+        await relay.sendMail(compose(envelope, letter));
+      },
+      close: async () => relay.close(),
+    };
+  }
+
+  return {
+    send: async (envelope, letter) => {
+      const path = await saveMail(config.dataDir, envelope.id, compose(envelope, letter));
+      storage.log.info({ path }, 'Saved a message, since SMTP_URL is not set');
+      if (process.stdout.isTTY && letter.gist) {
+        console.log(`Mail to ${envelope.recipient}: ${letter.gist}`);
+      }
+    },
+    close: async () => {},
+  };
 }

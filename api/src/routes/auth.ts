@@ -1,4 +1,75 @@
+import {
+  emailLinkProofSchema,
+  emailLinkRequestSchema,
+  linkSessionSchema,
+  sessionSchema,
+  signInSchema,
+  signUpSchema,
+} from '@opinion-spectrum/contract/schemas';
+
+import { mailLink, redeemLink } from '../auth/email-links';
+import { signOut } from '../auth/leaving';
+import { signIn, signUp } from '../auth/passwords';
+import { clientAddress } from '../middleware/client-address';
 import type { Services } from '../services';
 import type { Endpoint } from './endpoint';
 
-export function authRoutes(_mount: Endpoint, _services: Services): void {}
+export function authRoutes(endpoint: Endpoint, { accounts, config, storage }: Services): void {
+  endpoint(
+    {
+      method: 'post',
+      path: '/auth/sign-up',
+      summary: 'Creates an account with a password',
+      access: 'public',
+      body: signUpSchema,
+      answer: sessionSchema,
+    },
+    ({ c, body }) => signUp(accounts, body, clientAddress(c, config)),
+  );
+
+  endpoint(
+    {
+      method: 'post',
+      path: '/auth/sign-in',
+      summary: 'Signs in with a password',
+      access: 'public',
+      body: signInSchema,
+      answer: sessionSchema,
+    },
+    ({ c, body }) => signIn(accounts, body, clientAddress(c, config)),
+  );
+
+  endpoint(
+    {
+      method: 'post',
+      path: '/auth/email-link',
+      summary: 'Mails a sign-in link to any address',
+      access: 'public',
+      body: emailLinkRequestSchema,
+      status: 202,
+    },
+    ({ c, body }) => mailLink(accounts, body.email, clientAddress(c, config)),
+  );
+
+  endpoint(
+    {
+      method: 'post',
+      path: '/auth/email-link/verify',
+      summary: "Signs in with a link's token, and creates the account if it is new",
+      access: 'public',
+      body: emailLinkProofSchema,
+      answer: linkSessionSchema,
+    },
+    ({ body }) => redeemLink(accounts, body.token),
+  );
+
+  endpoint(
+    {
+      method: 'post',
+      path: '/auth/sign-out',
+      summary: 'Ends this session and removes the push token',
+      access: 'reader',
+    },
+    ({ caller }) => signOut(storage, caller),
+  );
+}

@@ -1,0 +1,30 @@
+import type { Config } from '../lib/config';
+import { notSignedIn } from '../lib/refusal';
+import { writeForAddress } from '../storage/accounts';
+import type { Db } from '../storage/driver';
+import { findSession } from '../storage/sessions';
+import type { Announce, Storage } from '../storage/storage';
+import type { Caller } from './identify';
+import type { Keys } from './keys';
+import type { Limits } from './limits';
+
+/** What every account action works with. */
+export type AuthContext = {
+  config: Config;
+  storage: Storage;
+  secret: string;
+  keys: Keys;
+  limits: Limits;
+};
+
+/** One transaction on the caller's account, refused if their session ended while it waited. */
+export function writeAsCaller<Result>(
+  storage: Storage,
+  caller: Caller,
+  work: (tx: Db, announce: Announce) => Promise<Result>,
+): Promise<Result> {
+  return writeForAddress(storage, caller.email, async (tx, announce) => {
+    if (!(await findSession(tx, caller.sessionId))) throw notSignedIn();
+    return work(tx, announce);
+  });
+}

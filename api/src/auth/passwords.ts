@@ -1,0 +1,83 @@
+import type { Credentials, Session } from '@opinion-spectrum/contract';
+import { hashPassword, verifyPassword } from 'better-auth/crypto';
+
+import { endOf } from '../lib/lifetimes';
+import { Refusal } from '../lib/refusal';
+import { findAccount, storePassword, writeForAddress } from '../storage/accounts';
+import { endOtherSessions, findSession } from '../storage/sessions';
+import { type AuthContext, writeAsCaller } from './context';
+import type { Caller } from './identify';
+import { identityProvider } from './identity-provider';
+import type { Attempt } from './limits';
+
+function addressTaken(): Refusal {
+  const message = 'This address already has an account. Sign in instead.';
+  return new Refusal(422, 'email_taken', message, { fields: { email: message } });
+}
+
+function wrongPassword(): Refusal {
+  return new Refusal(401, 'wrong_password', 'The email address or the password is wrong.');
+}
+
+export async function signUp(
+  context: AuthContext,
+  { email, password }: Credentials,
+  client: string,
+): Promise<Session> {
+  const { storage, limits } = context;
+  await limits.spend(storage.db, { action: 'signUp', client, email });
+  const passwordHash = await hashPassword(password);
+  return writeForAddress(storage, email, async (tx) => {
+    if (await findAccount(tx, email)) throw addressTaken();
+    return identityProvider(context, tx, passwordHash).signUp(email, password);
+  });
+}
+
+/** Takes as long without a hash as with one. */
+async function matches(password: string, hash: string | null | undefined): Promise<boolean> {
+  if (hash) return verifyPassword({ hash, password });
+  await hashPassword(password);
+  return false;
+}
+
+export async function signIn(
+  context: AuthContext,
+  { email, password }: Credentials,
+  client: string,
+): Promise<Session> {
+  const { storage, limits } = context;
+  const attempt: Attempt = { action: 'wrongPassword', client, email };
+  await limits.spend(storage.db, attempt);
+  const checkedHash = (await findAccount(storage.db, email))?.passwordHash;
+  if (!(await matches(password, checkedHash))) throw wrongPassword();
+
+  return writeForAddress(storage, email, async (tx) => {
+    // The password may have been replaced, cancelled or deleted during the check.
+    const passwordHash = (await findAccount(tx, email))?.passwordHash;
+    if (!passwordHash || passwordHash !== checkedHash) throw wrongPassword();
+    await limits.refund(tx, attempt);
+    return identityProvider(context, tx, passwordHash).signIn(email, password);
+  });
+}
+
+export async function setPassword(
+  { storage, limits }: AuthContext,
+  caller: Caller,
+  password: string,
+  client: string,
+): Promise<void> {
+  const { id, email, sessionId } = caller;
+  const session = await findSession(storage.db, sessionId);
+  if (!session?.byLink || endOf('passwordChance', session.createdAt) <= storage.clock()) {
+    throw new Refusal(403, 'link_required', 'Sign in with a new email link to set a password.');
+  }
+  await limits.spend(storage.db, { action: 'newPassword', client, email });
+  const passwordHash = await hashPassword(password);
+
+  await writeAsCaller(storage, caller, async (tx, announce) => {
+    await storePassword(tx, id, passwordHash, storage.clock());
+    await endOtherSessions(tx, id, sessionId);
+    await limits.forgive(tx, { action: 'wrongPassword', client, email });
+    announce('account', id);
+  });
+}

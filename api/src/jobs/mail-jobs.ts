@@ -1,0 +1,93 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@opinion-spectrum/contract';
+
+import { unsubscribeUrl } from '../auth/subscriptions';
+import { codeLetter, linkLetter } from '../mail/account-letters';
+import type { Letter } from '../mail/mailer';
+import { newsletterLetter } from '../mail/newsletter-letter';
+import { SENDERS } from '../mail/relay';
+import type { Services } from '../services';
+import {
+  claimMail,
+  LEASE_MS,
+  type MailKind,
+  postponeMail,
+  type QueuedMail,
+  removeMail,
+} from '../storage/outbox';
+import { readLiveTopics } from '../storage/public-topics';
+import type { Job } from './scheduler';
+
+const EVERY_FIVE_SECONDS = '*/5 * * * * *';
+const RETRY_MS = { first: 5 * SECOND_MS, longest: 5 * MINUTE_MS, afterRejection: DAY_MS };
+
+/** Null for a newsletter whose topic has been withdrawn. */
+async function letterFor(services: Services, mail: QueuedMail): Promise<Letter | null> {
+  const { accounts, config, liveTopics, storage } = services;
+  if (mail.kind === 'link') return linkLetter(await accounts.keys.decrypt(mail.content));
+  if (mail.kind === 'code') return codeLetter(await accounts.keys.decrypt(mail.content));
+
+  // The cache may not have heard yet that another instance published the topic.
+  const topic =
+    (await liveTopics.topic(mail.content)) ?? (await readLiveTopics(storage.db, [mail.content]))[0];
+  if (!topic || !mail.userId) return null;
+  return newsletterLetter(topic, config.publicUrl, unsubscribeUrl(accounts, mail.userId));
+}
+
+/** Keeps the lease for as long as the relay takes. */
+async function sendLeased(services: Services, mail: QueuedMail): Promise<void> {
+  const { storage, mailer } = services;
+  const heartbeat = setInterval(() => {
+    postponeMail(storage, mail, LEASE_MS).catch((error: unknown) =>
+      storage.log.warn({ error }, 'Could not extend the lease on a message'),
+    );
+  }, LEASE_MS / 3);
+  try {
+    const letter = await letterFor(services, mail);
+    if (letter) await mailer.send(mail, letter);
+  } finally {
+    clearInterval(heartbeat);
+  }
+}
+
+/** The relay's reply code, when it refused this one message and may well take the next. */
+function refusalOfMessage(error: unknown): number | undefined {
+  const { command, responseCode } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' || command === 'DATA' ? responseCode : undefined;
+}
+
+/** Even a 5xx is tried again, since a relay that is set up wrongly gives one to everybody. */
+function retryWait({ attempts }: QueuedMail, refusal = 0): number {
+  if (refusal >= 500) return RETRY_MS.afterRejection;
+  return Math.min(RETRY_MS.first * 2 ** (attempts - 1), RETRY_MS.longest);
+}
+
+async function drain(services: Services, kind: MailKind, stopping: AbortSignal): Promise<void> {
+  const { storage } = services;
+  while (!stopping.aborted) {
+    const mail = await claimMail(storage, kind);
+    if (!mail) return;
+    try {
+      await sendLeased(services, mail);
+    } catch (error) {
+      const refusal = refusalOfMessage(error);
+      storage.log.warn({ error, kind, refusal, attempts: mail.attempts }, 'Could not send mail');
+      await postponeMail(storage, mail, retryWait(mail, refusal));
+      if (refusal) continue;
+      // The relay is away, so the rest can wait for the next run.
+      return;
+    }
+    await removeMail(storage.db, mail.id);
+  }
+}
+
+/** Each sender is a job of its own, so a slow message holds up no other. */
+function sendersOf(kind: MailKind): Job[] {
+  return Array.from({ length: SENDERS[kind] }, () => ({
+    name: `send ${kind} mail`,
+    schedule: EVERY_FIVE_SECONDS,
+    wakeOn: ['mail'],
+    run: (services, stopping) => drain(services, kind, stopping),
+  }));
+}
+
+export const mailJobs = [...sendersOf('link'), ...sendersOf('code'), ...sendersOf('newsletter')];

@@ -1,0 +1,16 @@
+import { DAY_MS, MINUTE_MS } from '@opinion-spectrum/contract';
+
+export const LIFETIME_MS = {
+  session: 90 * DAY_MS,
+  link: 15 * MINUTE_MS,
+  /** How long after signing in by link a reader may set a password. */
+  passwordChance: 15 * MINUTE_MS,
+  code: 60 * MINUTE_MS,
+  newsletter: 7 * DAY_MS,
+  notice: 7 * DAY_MS,
+  savedMail: 7 * DAY_MS,
+} as const;
+
+export function endOf(what: keyof typeof LIFETIME_MS, start: Date): Date {
+  return new Date(start.getTime() + LIFETIME_MS[what]);
+}

@@ -1,0 +1,25 @@
+import { index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { moment } from './columns';
+import { settings } from './settings';
+
+export const mailKindType = pgEnum('mail_kind', ['link', 'code', 'newsletter']);
+
+/** Mail that no relay has accepted yet. */
+export const outbox = pgTable(
+  'outbox',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    kind: mailKindType('kind').notNull(),
+    recipient: text('recipient').notNull(),
+    /** The encrypted link or code, or the id of a newsletter's topic. */
+    content: text('content').notNull(),
+    /** Null for a link, which may go to an address with no account. */
+    userId: uuid('user_id').references(() => settings.userId, { onDelete: 'cascade' }),
+    attempts: integer('attempts').notNull().default(0),
+    /** When to try next. While a sender holds the message, the end of its lease. */
+    dueAt: moment('due_at').notNull(),
+    expiresAt: moment('expires_at').notNull(),
+  },
+  (table) => [index().on(table.kind, table.dueAt), index().on(table.userId)],
+);

@@ -1,0 +1,50 @@
+import type { Category } from '@opinion-spectrum/contract';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { users } from './accounts';
+import { moment } from './columns';
+
+/** A row appears with a reader's first change. Their code, notices and newsletters hang on it. */
+export const settings = pgTable('settings', {
+  userId: uuid('user_id')
+    .primaryKey()
+    .references(() => users.id),
+  notifyDaily: boolean('notify_daily').notNull().default(false),
+  notifyMilestones: boolean('notify_milestones').notNull().default(false),
+  newsletter: boolean('newsletter').notNull().default(false),
+  newsletterConfirmedAt: moment('newsletter_confirmed_at'),
+  pushToken: text('push_token'),
+  /** The session that gave the push token. */
+  pushSessionId: uuid('push_session_id'),
+  categoriesFilter: text('categories_filter').array().$type<Category[]>().notNull().default([]),
+});
+
+export const newsletterCodes = pgTable('newsletter_codes', {
+  userId: uuid('user_id')
+    .primaryKey()
+    .references(() => settings.userId, { onDelete: 'cascade' }),
+  hash: text('hash').notNull(),
+  wrongTries: integer('wrong_tries').notNull().default(0),
+  expiresAt: moment('expires_at').notNull(),
+});
+
+/** Notices that no device has collected yet. */
+export const notices = pgTable(
+  'notices',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => settings.userId, { onDelete: 'cascade' }),
+    topicId: uuid('topic_id').notNull(),
+    /** The total that an opinion reached, or null for a new topic. */
+    milestone: integer('milestone'),
+    createdAt: moment('created_at').notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** The topics that readers have been told about. */
+export const announcements = pgTable('announcements', {
+  topicId: uuid('topic_id').primaryKey(),
+});
