@@ -1,7 +1,19 @@
+import { topicPath, WORDING } from '@opinion-spectrum/contract';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { OfflineBanner } from '@/components/topic/offline-banner';
+import { TopicGate } from '@/components/topic/topic-gate';
 import { Screen } from '@/components/ui/screen';
 
+import { Spectrum } from './spectrum';
+
 export function SpectrumScreen(): ReactNode {
-  return <Screen title="Opinion Spectrum" backTo="/" />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen title={WORDING.spectrum} backTo={topicPath(id)} scroll={false}>
+      <OfflineBanner />
+      <TopicGate id={id}>{(topic) => <Spectrum key={topic.id} topic={topic} />}</TopicGate>
+    </Screen>
+  );
 }

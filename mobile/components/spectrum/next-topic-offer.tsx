@@ -1,0 +1,47 @@
+import { type Topic, topicPath } from '@opinion-spectrum/contract';
+import { type Href, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { GUTTER, SPACE } from '@/constants/scales';
+import { useNextTopic } from '@/hooks/topics';
+
+/** Shown once all four are read. The next topic opens on its facts, like any other. */
+export function NextTopicOffer({ topic }: { topic: Topic }): ReactNode {
+  const next = useNextTopic(topic);
+  const lead = next ? 'Next topic' : 'All four read';
+  const destination = next?.title ?? 'Back to the topics';
+
+  function go(): void {
+    if (next) router.replace(topicPath(next.id) as Href);
+    else router.dismissTo('/');
+  }
+
+  return (
+    <Touchable label={`${lead}: ${destination}`} onPress={go} style={styles.offer}>
+      <View style={styles.words}>
+        <Text variant="overline" color="muted">
+          {lead}
+        </Text>
+        <Text variant="label" color="accent" numberOfLines={1}>
+          {destination}
+        </Text>
+      </View>
+      <Icon source="arrowRight" size="lg" color="accent" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: GUTTER + SPACE.xs,
+    paddingBottom: SPACE.md,
+  },
+  words: { flex: 1 },
+});

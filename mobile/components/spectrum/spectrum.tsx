@@ -1,0 +1,100 @@
+import { type Opinion, POSITIONS, type Topic } from '@opinion-spectrum/contract';
+import { type ReactNode, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Pager } from '@/components/ui/pager';
+import { GUTTER, SPACE } from '@/constants/scales';
+import { useOwnChoices } from '@/hooks/reactions';
+import { usePagerMotion } from '@/hooks/use-pager-motion';
+import { useSpectrumPosition } from '@/hooks/use-spectrum-position';
+import { haptics } from '@/lib/haptics';
+import { positionAt } from '@/lib/stops';
+import { markOpinionRead, useTopicProgress } from '@/stores/reading-progress';
+import { noteTurn, useSpectrumPreferences } from '@/stores/spectrum-preferences';
+
+import { type Bump, EndHint, SwipeHint } from './hints';
+import { NextTopicOffer } from './next-topic-offer';
+import { OpinionPage } from './opinion-page';
+import { SpectrumBar } from './spectrum-bar';
+import type { StopState } from './stop-mark';
+import { TopicHeading } from './topic-heading';
+
+/** By position, so that the reader stays put even when an editor moves or replaces an opinion. */
+const keyOf = (opinion: Opinion): string => String(opinion.position);
+
+export function Spectrum({ topic }: { topic: Topic }): ReactNode {
+  const [position, setPosition] = useSpectrumPosition(topic);
+  const stop = POSITIONS.indexOf(position);
+  const motion = usePagerMotion(stop);
+  const { read, firstUnread } = useTopicProgress(topic);
+  const choices = useOwnChoices();
+  const hasTurned = useSpectrumPreferences((preferences) => preferences.hasTurned);
+  const [bump, setBump] = useState<Bump | null>(null);
+
+  const opinionId = topic.opinions[stop]?.id;
+  useEffect(() => {
+    if (opinionId) markOpinionRead(topic.id, opinionId);
+  }, [topic.id, opinionId]);
+
+  function stateOf(opinion: Opinion): StopState {
+    if (choices[opinion.id]) return 'reacted';
+    return read.includes(opinion.position) ? 'read' : 'unread';
+  }
+
+  function turnTo(next: number): void {
+    setPosition(positionAt(next));
+    setBump(null);
+    if (next !== stop) noteTurn();
+  }
+
+  function onPastEnd(step: number): void {
+    haptics.tap();
+    setBump({ step });
+  }
+
+  return (
+    <View style={styles.fill}>
+      <ScrollView style={styles.top} contentContainerStyle={styles.topContent} bounces={false}>
+        <TopicHeading topic={topic} />
+        <SpectrumBar
+          stop={stop}
+          states={topic.opinions.map(stateOf)}
+          ends={topic}
+          motion={motion}
+          onChange={turnTo}
+        />
+      </ScrollView>
+      <View style={styles.fill}>
+        <Pager
+          testID="opinion-deck"
+          layout="deck"
+          items={topic.opinions}
+          keyOf={keyOf}
+          index={stop}
+          motion={motion}
+          onIndexChange={turnTo}
+          onPastEnd={onPastEnd}
+          renderItem={(opinion, { active }) => (
+            <OpinionPage
+              key={opinion.id}
+              topic={topic}
+              opinion={opinion}
+              active={active}
+              hasReacted={stateOf(opinion) === 'reacted'}
+            />
+          )}
+        />
+        <EndHint bump={bump} onDone={() => setBump(null)} />
+      </View>
+      {!firstUnread && <NextTopicOffer topic={topic} />}
+      {firstUnread && !hasTurned && <SwipeHint position={position} ends={topic} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // With large text this part scrolls, so that the opinion always keeps its share of the screen.
+  top: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
+  topContent: { paddingHorizontal: GUTTER, paddingTop: SPACE.md },
+});
