@@ -1,7 +1,107 @@
-import type { ReactNode } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
+import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { SPACE } from '@/constants/scales';
+import { useCalendar, useEditorTopics } from '@/hooks/editor-topics';
+import { useUnsavedWork } from '@/hooks/use-unsaved-work';
+import { localDay, type Span } from '@/lib/editor/local-time';
+import { useUser } from '@/stores/session';
+
+import { TopicRow } from './topic-row';
 
 export function EditorListScreen(): ReactNode {
-  return <Screen title="Editor" />;
+  const editorId = useUser()?.id;
+  const isFocused = useIsFocused();
+  const [team, setTeam] = useState(false);
+
+  return (
+    <Screen
+      title="Editor"
+      actions={
+        <Button
+          label="Feeds"
+          icon="feed"
+          kind="quiet"
+          compact
+          onPress={() => router.push('/editor/sources')}
+        />
+      }
+    >
+      {isFocused && <TomorrowNotice />}
+      <Button label="New topic" icon="add" onPress={() => router.push('/editor/new')} />
+      <SwitchRow
+        label="Team"
+        hint="Everyone's scheduled, live and withdrawn topics"
+        value={team}
+        onChange={setTeam}
+      />
+      {editorId && <TopicList editorId={editorId} team={team} />}
+    </Screen>
+  );
 }
+
+/** Mounted anew on each visit, so that "tomorrow" moves on. */
+function TomorrowNotice(): ReactNode {
+  const [tomorrow] = useState<Span>(() => localDay(new Date(), 1));
+  const topics = useCalendar(tomorrow);
+  if (topics?.length !== 0) return null;
+  return <Banner tone="warning" icon="calendar" message="Tomorrow has no topic yet." />;
+}
+
+function TopicList({ editorId, team }: { editorId: string; team: boolean }): ReactNode {
+  const list = useEditorTopics(team);
+  const works = useUnsavedWork();
+  const topics = list.data ?? [];
+
+  // Unsaved work leads, whichever page its topic is on and even if the server is out of reach.
+  const unlisted = works.filter((work) => !team && !topics.some(({ id }) => id === work.topicId));
+  const rows = [
+    ...unlisted.map((work) => ({ topicId: work.topicId, topic: work.base, work })),
+    ...topics.map((topic) => {
+      return { topicId: topic.id, topic, work: works.find((work) => work.topicId === topic.id) };
+    }),
+  ];
+
+  return (
+    <>
+      {rows.length > 0 && (
+        <View role="list" style={styles.list}>
+          {rows.map((row) => (
+            <TopicRow key={row.topicId} editorId={editorId} {...row} />
+          ))}
+        </View>
+      )}
+      {list.isPending && <LoadingCard label="Loading topics" />}
+      {list.isError && (
+        <FailedCard
+          title="Topics didn't load"
+          error={list.error}
+          onRetry={() => void (list.isFetchNextPageError ? list.fetchNextPage() : list.refetch())}
+        />
+      )}
+      {list.isSuccess && rows.length === 0 && (
+        <StateCard
+          icon="edit"
+          title={team ? 'Nothing scheduled or live' : 'You have no topics yet'}
+          message="Choose New topic to write one."
+        />
+      )}
+      {list.isSuccess && list.hasNextPage && (
+        <Button
+          label="Show older topics"
+          kind="secondary"
+          busy={list.isFetchingNextPage}
+          onPress={() => void list.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: SPACE.md } });

@@ -1,7 +1,68 @@
-import type { ReactNode } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { Screen } from '@/components/ui/screen';
+import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
+import { useEditorTopic } from '@/hooks/editor-topics';
+import { hasStatus } from '@/lib/api-error';
+import { type OpenDraft, openDraft, untouchedWork } from '@/stores/open-draft';
+import { useUser } from '@/stores/session';
+import { findWork } from '@/stores/unsaved-work';
 
+import { TopicForm } from './form/topic-form';
+
+type OpenerProps = { editorId: string; topicId: string; isNew: boolean };
+
+/** `/editor/new` makes up the topic's id here, so that saving it twice makes one draft. */
 export function TopicFormScreen(): ReactNode {
-  return <Screen title="Topic" backTo="/editor" />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const user = useUser();
+  const [editorId] = useState(user?.id);
+  const [newId] = useState(() => randomUUID());
+  const isNew = id === 'new';
+  const topicId = isNew ? newId : id.toLowerCase();
+
+  if (!editorId) return null;
+  return <TopicOpener key={topicId} editorId={editorId} topicId={topicId} isNew={isNew} />;
+}
+
+/** Unsaved work opens at once, with or without a connection. Anything else comes from the server. */
+function TopicOpener({ editorId, topicId, isNew }: OpenerProps): ReactNode {
+  const [draft, setDraft] = useState<OpenDraft | null>(() => {
+    const work = isNew ? untouchedWork(editorId, topicId, null) : findWork({ editorId, topicId });
+    return work ? openDraft(work) : null;
+  });
+  const stored = useEditorTopic(topicId, draft === null);
+  if (!draft && stored.isSuccess && stored.isFetchedAfterMount) {
+    setDraft(openDraft(untouchedWork(editorId, topicId, stored.data)));
+  }
+
+  // From the first change the address names the topic, so that a reload finds it.
+  useEffect(() => {
+    if (!isNew) return;
+    return draft?.status.subscribe(() => router.setParams({ id: topicId }));
+  }, [draft, isNew, topicId]);
+
+  if (draft) return <TopicForm draft={draft} />;
+  return (
+    <Screen title="Edit topic" backTo="/editor">
+      {hasStatus(stored.error, 404, 422) ? (
+        <StateCard
+          icon="edit"
+          title="No such topic"
+          message="It was deleted, or it is another editor's private draft."
+          action={{ label: 'Go to your topics', onPress: () => router.dismissTo('/editor') }}
+        />
+      ) : stored.isError ? (
+        <FailedCard
+          title="This topic didn't load"
+          error={stored.error}
+          onRetry={() => void stored.refetch()}
+        />
+      ) : (
+        <LoadingCard label="Loading the topic" />
+      )}
+    </Screen>
+  );
 }

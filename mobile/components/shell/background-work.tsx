@@ -4,6 +4,7 @@ import { useAccountRefresh, usePendingSignOuts } from '@/hooks/use-me';
 import { useNotifications } from '@/hooks/use-notifications';
 import { useReactionSender } from '@/hooks/use-reaction-sender';
 import { useTopicUpkeep } from '@/hooks/use-topic-upkeep';
+import { useUnsavedWorkErasure } from '@/hooks/use-unsaved-work';
 
 /** Whatever must run on every screen, for as long as the app is open. */
 export function BackgroundWork(): ReactNode {
@@ -12,5 +13,6 @@ export function BackgroundWork(): ReactNode {
   useNotifications();
   useReactionSender();
   useTopicUpkeep();
+  useUnsavedWorkErasure();
   return null;
 }

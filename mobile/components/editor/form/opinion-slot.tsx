@@ -1,0 +1,125 @@
+import { type Article, BULLET_COUNT, LONGEST } from '@opinion-spectrum/contract';
+import { Fragment, type ReactNode, useState } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { Text } from '@/components/ui/text';
+import type { DraftValues } from '@/lib/editor/draft-values';
+
+import { LINK_KEYBOARD } from '../link-keyboard';
+import { DraftTextField } from './draft-text-field';
+import { PositionField } from './position-field';
+import { RemoveButton } from './remove-button';
+import { SuggestionsSheet } from './suggestions-sheet';
+
+type SlotProps = { index: number };
+type OpinionSlotProps = SlotProps & { onRemove?: (index: number) => void };
+
+export function OpinionSlot({ index, onRemove }: OpinionSlotProps): ReactNode {
+  const slot = `opinions.${index}` as const;
+  const name = `Opinion ${index + 1}`;
+
+  return (
+    <Card role="group" aria-label={name}>
+      <Text variant="section" heading={3}>
+        {name}
+      </Text>
+      <SuggestButton index={index} />
+      <DraftTextField
+        {...LINK_KEYBOARD}
+        name={`${slot}.url`}
+        label="Link"
+        spokenLabel={`${name} link`}
+      />
+      <DraftTextField
+        name={`${slot}.headline`}
+        label="Headline"
+        spokenLabel={`${name} headline`}
+        longest={LONGEST.headline}
+      />
+      <DraftTextField
+        name={`${slot}.publication`}
+        label="Publication"
+        spokenLabel={`${name} publication`}
+        longest={LONGEST.publication}
+      />
+      <DraftTextField
+        name={`${slot}.byline`}
+        label="Byline (optional)"
+        spokenLabel={`${name} byline (optional)`}
+        longest={LONGEST.byline}
+      />
+      <PaywallSwitch index={index} />
+      <Bullets index={index} />
+      <PositionField index={index} />
+      {onRemove && (
+        <RemoveButton thing={name.toLowerCase()} path={slot} onRemove={() => onRemove(index)} />
+      )}
+    </Card>
+  );
+}
+
+function SuggestButton({ index }: SlotProps): ReactNode {
+  const { setValue } = useFormContext<DraftValues>();
+  const [isOpen, setOpen] = useState(false);
+
+  function fill(article: Article): void {
+    for (const field of ['url', 'headline', 'publication', 'byline'] as const) {
+      setValue(`opinions.${index}.${field}`, article[field] ?? '');
+    }
+    setOpen(false);
+  }
+
+  return (
+    <>
+      <Button
+        label="Suggest articles"
+        spokenLabel={`Suggest articles for opinion ${index + 1}`}
+        icon="search"
+        kind="secondary"
+        compact
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <SuggestionsSheet onPick={fill} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function PaywallSwitch({ index }: SlotProps): ReactNode {
+  const name = `opinions.${index}.paywalled` as const;
+  const { value, onChange } = useController<DraftValues, typeof name>({ name }).field;
+  return <SwitchRow label="Behind a paywall" value={value} onChange={onChange} />;
+}
+
+function Bullets({ index }: SlotProps): ReactNode {
+  const { control, getValues, setValue } = useFormContext<DraftValues>();
+  const name = `opinions.${index}.bullets` as const;
+  const count = useWatch({ control, name, compute: (bullets) => bullets.length });
+
+  function remove(spare: number): void {
+    const others = getValues(name).filter((_, at) => at !== spare);
+    setValue(name, others);
+  }
+
+  // Keyed by the count too, since the fields after a removed bullet take new text.
+  return Array.from({ length: count }, (_, at) => (
+    <Fragment key={`${at} of ${count}`}>
+      <DraftTextField
+        name={`${name}.${at}`}
+        label={`Bullet ${at + 1}`}
+        spokenLabel={`Opinion ${index + 1} bullet ${at + 1}`}
+        longest={LONGEST.bullet}
+        multiline
+      />
+      {count > BULLET_COUNT && (
+        <RemoveButton
+          thing={`bullet ${at + 1}`}
+          path={`${name}.${at}`}
+          onRemove={() => remove(at)}
+        />
+      )}
+    </Fragment>
+  ));
+}

@@ -1,0 +1,64 @@
+import { type EditorTopic, LONGEST } from '@opinion-spectrum/contract';
+import type { ReactNode } from 'react';
+
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { momentInWords } from '@/lib/editor/local-time';
+import { isCommitted, isLive, type Stage, stageOf } from '@/lib/editor/topic-stage';
+
+import { DateField } from './date-field';
+import { DraftTextField } from './draft-text-field';
+import { FormSection } from './form-section';
+import type { TopicAction } from './topic-actions';
+import type { TopicActions } from './use-topic-actions';
+
+type PublishingSectionProps = {
+  topicId: string;
+  topic: EditorTopic | null;
+  isUnsaved: boolean;
+  actions: TopicActions;
+};
+
+const HINTS: Record<Stage, string> = {
+  draft: 'Schedule it for a date and time, or publish it now.',
+  scheduled: 'It goes out by itself. To move it, change the time and save.',
+  published: 'Readers see your changes as soon as you save.',
+  archived: 'Readers can still find it, and see your changes as soon as you save.',
+  withdrawn: 'Publishing it again keeps its date. Scheduling gives it a new one.',
+};
+
+export function PublishingSection(props: PublishingSectionProps): ReactNode {
+  const { topicId, topic, isUnsaved, actions } = props;
+  const stage = stageOf(topic);
+
+  function doing(action: TopicAction): Pick<ButtonProps, 'busy' | 'onPress'> {
+    return { busy: actions.running === action, onPress: () => actions.run(action) };
+  }
+
+  return (
+    <FormSection title="Publishing" hint={HINTS[stage]}>
+      {(topic?.wasLive || Boolean(topic?.correction)) && (
+        <DraftTextField
+          name="correction"
+          label="Correction note (optional)"
+          hint="Say what was wrong. Readers see it on the topic, with its date."
+          longest={LONGEST.correction}
+          multiline
+        />
+      )}
+      {isLive(stage) && topic?.publishAt ? (
+        <Text>Live since {momentInWords(topic.publishAt)}</Text>
+      ) : (
+        <DateField topicId={topicId} />
+      )}
+      {!isCommitted(stage) && <Button label="Schedule" kind="secondary" {...doing('schedule')} />}
+      {!isLive(stage) && <Button label="Publish" {...doing('publish')} />}
+      {isCommitted(stage) && (
+        <Button label="Withdraw" kind="secondary" destructive {...doing('withdraw')} />
+      )}
+      {isUnsaved && topic && (
+        <Button label="Discard changes" kind="quiet" destructive {...doing('discard')} />
+      )}
+    </FormSection>
+  );
+}

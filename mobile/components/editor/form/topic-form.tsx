@@ -1,0 +1,103 @@
+import { LONGEST } from '@opinion-spectrum/contract';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { SPACE } from '@/constants/scales';
+import { useEditorTopic } from '@/hooks/editor-topics';
+import type { DraftValues } from '@/lib/editor/draft-values';
+import { stageOf } from '@/lib/editor/topic-stage';
+import type { OpenDraft } from '@/stores/open-draft';
+
+import { StageTag } from '../stage-tag';
+import { CategoryField } from './category-field';
+import { DraftTextField } from './draft-text-field';
+import { FactsSection } from './facts-section';
+import { FieldAnchors } from './field-anchors';
+import { OpinionsSection } from './opinions-section';
+import { PlacementSection } from './placement-section';
+import { PreviewSheet } from './preview-sheet';
+import { PublishingSection } from './publishing-section';
+import { SaveBar } from './save-bar';
+import { useQuestion } from './use-question';
+import { useTopicActions } from './use-topic-actions';
+
+/** Nothing here watches the text, so a keystroke renders only its own field. */
+export function TopicForm({ draft }: { draft: OpenDraft }): ReactNode {
+  const form = useForm<DraftValues>({ defaultValues: draft.firstValues });
+  const status = useStore(
+    draft.status,
+    useShallow((state) => state),
+  );
+  const topic = useEditorTopic(draft.topicId, status.base !== null).data ?? status.base;
+  const stage = stageOf(topic);
+  const { ask, sheet } = useQuestion();
+  const actions = useTopicActions({ form, draft, topic, ask });
+  const [isPreviewing, setPreviewing] = useState(false);
+
+  const [anchors] = useState(() => new Map<string, View>());
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const { failure } = actions;
+  useEffect(() => {
+    if (!failure?.firstPath || !content.current) return;
+    form.setFocus(failure.firstPath);
+    anchors.get(failure.firstPath)?.measureLayout(content.current, (_x, y) => {
+      scroller.current?.scrollTo({ y: y - SPACE.xxl, animated: false });
+    });
+  }, [failure, form, anchors]);
+
+  return (
+    <FormProvider {...form}>
+      <FieldAnchors value={anchors}>
+        <Screen
+          title={topic ? 'Edit topic' : 'New topic'}
+          backTo="/editor"
+          scrollRef={scroller}
+          actions={
+            <Button label="Preview" kind="quiet" compact onPress={() => setPreviewing(true)} />
+          }
+          footer={<SaveBar stage={stage} status={status} actions={actions} />}
+        >
+          <View ref={content} collapsable={false} style={styles.sections}>
+            <View style={styles.basics}>
+              <View style={styles.stage}>
+                <StageTag stage={stage} />
+              </View>
+              <DraftTextField name="title" label="Title" longest={LONGEST.title} />
+              <CategoryField />
+              <DraftTextField
+                name="summary"
+                label="Summary"
+                hint="What the debate is, without taking a side."
+                longest={LONGEST.summary}
+                multiline
+              />
+            </View>
+            <FactsSection />
+            <OpinionsSection />
+            <PlacementSection />
+            <PublishingSection
+              topicId={draft.topicId}
+              topic={topic}
+              isUnsaved={status.isUnsaved}
+              actions={actions}
+            />
+          </View>
+        </Screen>
+        {sheet}
+        {isPreviewing && <PreviewSheet topic={topic} onClose={() => setPreviewing(false)} />}
+      </FieldAnchors>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACE.xxl },
+  basics: { gap: SPACE.lg },
+  stage: { flexDirection: 'row' },
+});

@@ -1,0 +1,18 @@
+import type { FieldErrors } from '@opinion-spectrum/contract';
+import { publishingProblems } from '@opinion-spectrum/contract/rules';
+
+import { loadSchemas } from '../forms';
+import type { DraftValues } from './draft-values';
+
+/** What the server would refuse, by its own schema and rules. Empty when there is nothing. */
+export async function draftProblems(
+  values: DraftValues,
+  mustBeComplete: boolean,
+): Promise<FieldErrors> {
+  // Offline, the schemas may not load. The server checks the same rules.
+  const schemas = await loadSchemas().catch(() => null);
+  if (!schemas) return {};
+  const parsed = schemas.draftSchema.safeParse(values);
+  if (!parsed.success) return schemas.fieldErrors(parsed.error);
+  return (mustBeComplete && publishingProblems(parsed.data)) || {};
+}
