@@ -17,7 +17,7 @@ export type ServerClock = {
   /** The server's time, asked for only when the last answer can't be trusted. */
   now(): Promise<ServerMoment>;
   timeTap(): TapTime;
-  /** The time to send with a tap. Every tap made from now on gets a later one. */
+  /** The time to send with a tap, the same on each retry. Every new tap gets a later one. */
   stamp(tap: TapTime, now: ServerMoment): number;
 };
 
@@ -36,10 +36,13 @@ const PROMPT_ANSWER_MS = 400;
 export function createServerClock({ readDevice, askServer, memory }: ClockParts): ServerClock {
   let trusted: ServerMoment | null = null;
   let asking: Promise<ServerMoment> | null = null;
+  const stamps = new WeakMap<TapTime, number>();
 
   async function ask(): Promise<ServerMoment> {
     const asked = readDevice();
     const contact = { server: await askServer(), ...readDevice() };
+    // The answer may have lain unread while the device slept.
+    if (!ranSteadily(asked, contact)) return ask();
     trusted = leastElapsed(asked, contact) <= PROMPT_ANSWER_MS ? contact : null;
     // If the server's own clock was put back, times from its future must not linger here.
     memory.setState(({ lastSent }) => ({ contact, lastSent: Math.min(lastSent, contact.server) }));
@@ -59,7 +62,8 @@ export function createServerClock({ readDevice, askServer, memory }: ClockParts)
       return timeTap(readDevice(), trusted ?? contact, lastSent);
     },
     stamp(tap, now) {
-      const time = serverTimeOf(tap, now);
+      const time = stamps.get(tap) ?? serverTimeOf(tap, now);
+      stamps.set(tap, time);
       memory.setState(({ lastSent }) => ({ lastSent: Math.max(lastSent, time) }));
       return time;
     },

@@ -48,6 +48,14 @@ const placeOf = (tap: Pick<Tap, 'owner' | 'opinionId'>): string =>
 
 const oldestFirst = (a: Tap, b: Tap): number => a.order - b.order || (a.id < b.id ? -1 : 1);
 
+function parseTap(text: string | null): Tap | null {
+  try {
+    return JSON.parse(text ?? 'null');
+  } catch {
+    return null;
+  }
+}
+
 /**
  * Every tap has a key of its own, written once and removed once. Nothing is read, changed and
  * written back, so two browser tabs cannot undo each other's work.
@@ -58,13 +66,10 @@ export function createTapQueue(disk: TapDisk): TapQueue {
   let tapCount = 0;
 
   function read(name: string): Tap[] {
-    try {
-      const tap: Tap = known.get(name) ?? JSON.parse(disk.getItem(name) ?? '');
-      return nameOf(tap) === name ? [tap] : [];
-    } catch {
-      disk.removeItem(name);
-      return [];
-    }
+    const tap = known.get(name) ?? parseTap(disk.getItem(name));
+    if (tap && nameOf(tap) === name) return [tap];
+    disk.removeItem(name);
+    return [];
   }
 
   function newestOnDisk(): Map<string, Tap> {
