@@ -25,7 +25,7 @@ export async function openMailbox() {
     onData(stream, session, done) {
       simpleParser(stream)
         .then(async (mail) => {
-          const letter = { ...mail, recipient: session.envelope.rcptTo[0].address };
+          const letter = { ...mail, recipient: session.envelope.rcptTo[0]!.address };
           await behaviour.beforeAccepting(letter);
           letters.push(letter);
           arrivals.emit('letter');
