@@ -1,17 +1,105 @@
+import { existsSync } from 'node:fs';
+
 import { serveStatic } from '@hono/node-server/serve-static';
+import {
+  APP_SHELL_PATH,
+  isAppAddress,
+  type PageData,
+  SERVICE_WORKER_PATH,
+} from '@opinion-spectrum/contract';
+import { idSchema } from '@opinion-spectrum/contract/schemas';
+import type { Context } from 'hono';
 
 import { WEB_BUILD_DIR } from '../lib/paths';
+import { ReadyBody, readyJson } from '../lib/ready-body';
+import { appPage, type PageContent, readWebBuild } from '../pages/app-page';
 import type { Services } from '../services';
-import type { App } from './endpoint';
+import { readOverview } from '../storage/public-topics';
+import type { App, AppEnv } from './endpoint';
+import { answerReady } from './ready-answer';
 
-export function webRoutes(app: App, _services: Services): void {
+/** Enough to swipe on before the app's first call returns. */
+const TOPICS_IN_PAGE = 3;
+
+const FILE = /\.\w+$/;
+
+function cacheRuleFor(path: string): string {
+  if (path === SERVICE_WORKER_PATH) return 'no-cache';
+  const isNamedByContent = /^\/(_expo|assets)\//.test(path);
+  return isNamedByContent ? 'public, max-age=31536000, immutable' : 'public, max-age=86400';
+}
+
+function serveFiles(app: App, policy: string): void {
+  const serve = serveStatic({ root: WEB_BUILD_DIR, precompressed: true });
   app.get('*', async (c, next) => {
-    await next();
-    c.header('Content-Security-Policy', "default-src 'self' 'unsafe-inline' data:");
+    const { path } = c.req;
+    const file = FILE.test(path) && path !== '/index.html' && (await serve(c, async () => {}));
+    if (!file) return next();
+    file.headers.set('Cache-Control', cacheRuleFor(path));
+    file.headers.set('Vary', 'Accept-Encoding');
+    // A worker obeys the policy that its own script came with.
+    if (path === SERVICE_WORKER_PATH) file.headers.set('Content-Security-Policy', policy);
+    return file;
   });
-  app.get(
-    '*',
-    serveStatic({ root: WEB_BUILD_DIR }),
-    serveStatic({ root: WEB_BUILD_DIR, path: 'index.html' }),
-  );
+}
+
+export function webRoutes(app: App, { config, liveTopics, storage, samples }: Services): void {
+  const build = readWebBuild(WEB_BUILD_DIR);
+  const policy = build.contentSecurityPolicy ?? "default-src 'none'; frame-ancestors 'none'";
+  const pageOf = (content: PageContent): ReadyBody =>
+    new ReadyBody(appPage(build, config.publicUrl, content), 'text/html; charset=utf-8');
+  const barePage = pageOf({});
+  const shell = pageOf({ screen: 'topics' });
+
+  async function send(c: Context<AppEnv>, page: ReadyBody): Promise<Response> {
+    const response = await answerReady(c, page);
+    response.headers.set('Content-Security-Policy', policy);
+    return response;
+  }
+
+  /** The app itself then says that there is nothing here. */
+  function sendNotFound(c: Context<AppEnv>): Response {
+    const headers = { 'Content-Security-Policy': policy, 'Cache-Control': 'no-store' };
+    return c.html(barePage.bytes.toString(), 404, headers);
+  }
+
+  async function overview(): Promise<PageData['overview']> {
+    const body = await liveTopics.remember('web overview', async () => {
+      const { counts, newest } = await readOverview(storage.db);
+      return readyJson({ counts, newest, samples });
+    });
+    return JSON.parse(body.bytes.toString());
+  }
+
+  app.get('/', async (c) => {
+    const page = await liveTopics.remember('web /', async () => {
+      const newest = await liveTopics.page({ limit: TOPICS_IN_PAGE });
+      return pageOf({ screen: 'topics', data: { newest, overview: await overview() } });
+    });
+    return send(c, page);
+  });
+
+  for (const [path, screen] of [
+    ['/topic/:id', 'topic'],
+    ['/topic/:id/spectrum', 'spectrum'],
+    ['/topic/:id/recap', undefined],
+  ] as const) {
+    app.get(path, async (c) => {
+      const { data: id } = idSchema.safeParse(c.req.param('id'));
+      const page = await liveTopics.remember(`web ${path} ${id}`, async () => {
+        const topic = id && (await liveTopics.topic(id));
+        return topic ? pageOf({ screen, data: { topic, overview: await overview() } }) : null;
+      });
+      return page ? send(c, page) : sendNotFound(c);
+    });
+  }
+
+  app.get(APP_SHELL_PATH, (c) => send(c, shell));
+  if (existsSync(WEB_BUILD_DIR)) serveFiles(app, policy);
+  app.get('*', async (c, next) => {
+    const { path } = c.req;
+    if (FILE.test(path)) return next();
+    if (/^\/topic\/[\w/-]+\/$/.test(path)) return c.redirect(path.slice(0, -1), 308);
+    return isAppAddress(path) && !path.startsWith('/topic') ? send(c, barePage) : sendNotFound(c);
+  });
 }

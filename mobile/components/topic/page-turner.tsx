@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { OPACITY } from '@/constants/scales';
+import { OPACITY, SPACE } from '@/constants/scales';
 import { useLayout } from '@/hooks/use-layout';
 
 type PageTurnerProps = {
@@ -20,12 +20,13 @@ const LARGEST_COUNT_SCALE = 1.2;
 
 /** Arrows for whoever cannot swipe. At an end one dims but keeps the focus, which disabling would drop. */
 export function PageTurner({ index, lastIndex, total, onTurn }: PageTurnerProps): ReactNode {
-  const { columnWidth } = useLayout();
+  const { columnWidth, isRoomy } = useLayout();
   const isFirst = index === 0;
   const isLast = index === lastIndex;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isRoomy && styles.roomy]}>
       <IconButton
+        tinted={isRoomy}
         icon="chevronLeft"
         label="Newer topic"
         onPress={() => !isFirst && onTurn(index - 1)}
@@ -41,6 +42,7 @@ export function PageTurner({ index, lastIndex, total, onTurn }: PageTurnerProps)
         {isLast ? 'End' : `${index + 1} of ${total}`}
       </Text>
       <IconButton
+        tinted={isRoomy}
         icon="chevronRight"
         label="Older topic"
         onPress={() => !isLast && onTurn(index + 1)}
@@ -52,6 +54,7 @@ export function PageTurner({ index, lastIndex, total, onTurn }: PageTurnerProps)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  roomy: { gap: SPACE.md, paddingEnd: SPACE.md },
   atEnd: { opacity: OPACITY.disabled },
   count: { fontVariant: ['tabular-nums'] },
   spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },

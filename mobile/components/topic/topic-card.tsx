@@ -70,6 +70,8 @@ const useStyles = themedStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACE.sm,
+    rowGap: SPACE.xs,
+    paddingVertical: SPACE.sm,
   },
   summary: { marginTop: SPACE.sm },
   correction: {

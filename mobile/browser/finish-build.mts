@@ -1,0 +1,146 @@
+// Turns Expo's web export into what the server sends. docs/web-and-offline.md describes the result.
+import { hash } from 'node:crypto';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join, sep } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+
+import {
+  SCREEN_SCRIPT_SLOT,
+  SERVICE_WORKER_PATH,
+  WEB_RELEASE_FILE,
+  type WebRelease,
+} from '@opinion-spectrum/contract';
+import { type BuildOptions, buildSync, transformSync } from 'esbuild';
+
+import { themeVariables } from './theme-variables';
+
+const DIST = 'dist';
+const BROWSERS = ['chrome100', 'firefox100', 'safari15'];
+const FIRST_FONTS = ['/fonts/inter-800.woff2', '/fonts/inter-400.woff2'];
+
+const read = (path: string): string => readFileSync(join(DIST, path), 'utf8');
+const write = (path: string, content: string | Buffer): void =>
+  writeFileSync(join(DIST, path), content);
+
+function exportedFiles(): string[] {
+  const paths = readdirSync(DIST, { recursive: true, encoding: 'utf8' });
+  return paths
+    .filter((path) => /\.\w+$/.test(path))
+    .map((path) => `/${path.replaceAll(sep, '/')}`)
+    .sort();
+}
+
+function bundle(entry: string, define: BuildOptions['define'] = {}): string {
+  const options = { bundle: true, minify: true, target: BROWSERS, define };
+  const { outputFiles } = buildSync({
+    ...options,
+    entryPoints: [`browser/${entry}`],
+    write: false,
+  });
+  return outputFiles.map(({ text }) => text).join('');
+}
+
+const chunks = exportedFiles()
+  .filter((path) => path.endsWith('.js'))
+  .map((path) => ({ path, code: read(path) }));
+
+/** Expo names a route's chunk after its file, and several are called index, so go by what it exports. */
+function scriptFor(component: string): string {
+  const exported = new RegExp(`\\.${component}=`);
+  const chunk = chunks.find(({ code }) => exported.test(code));
+  if (!chunk) throw new Error(`No chunk of the web build exports ${component}.`);
+  return `<script src="${chunk.path}" defer></script>`;
+}
+
+function policyFor(inlineScript: string): string {
+  const { EXPO_PUBLIC_API_URL, EXPO_PUBLIC_SENTRY_DSN } = process.env;
+  const origins = [EXPO_PUBLIC_API_URL, EXPO_PUBLIC_SENTRY_DSN].flatMap((url) =>
+    url ? new URL(url).origin : [],
+  );
+  return [
+    "default-src 'none'",
+    `script-src 'self' 'sha256-${hash('sha256', inlineScript, 'base64')}'`,
+    // React Native for Web writes its style sheets as it runs.
+    "style-src 'self' 'unsafe-inline'",
+    "img-src 'self' data:",
+    "font-src 'self'",
+    ["connect-src 'self'", ...origins].join(' '),
+    "base-uri 'none'",
+    "form-action 'self'",
+    "frame-ancestors 'none'",
+  ].join('; ');
+}
+
+/** Inlines all that the first paint needs, and asks for the layouts at once instead of one by one. */
+function finishPage(inlineScript: string): void {
+  const sheets = [
+    read('global.css'),
+    themeVariables(),
+    readFileSync('browser/first-paint.css', 'utf8'),
+  ];
+  const css = transformSync(sheets.join('\n'), {
+    loader: 'css',
+    minify: true,
+    target: BROWSERS,
+  }).code;
+  const fonts = FIRST_FONTS.map(
+    (font) => `<link rel="preload" href="${font}" as="font" crossorigin />`,
+  );
+  const withoutScripts = '<noscript><style>:root{--unfitted:visible}</style></noscript>';
+  const layouts = scriptFor('RootLayout') + scriptFor('TabsLayout');
+
+  const edits: [RegExp, (found: string) => string][] = [
+    [
+      /<link rel="stylesheet" href="\/global.css" \/>/,
+      () => `<style>${css}</style>${withoutScripts}${fonts.join('')}`,
+    ],
+    [/<div id="root"><\/div>/, (root) => `${root}<script>${inlineScript}</script>`],
+    [/<script src="[^"]+\/entry-/, (entry) => layouts + SCREEN_SCRIPT_SLOT + entry],
+  ];
+  let page = read('index.html');
+  for (const [place, edit] of edits) {
+    if (!place.test(page)) throw new Error(`The exported page has no ${place}.`);
+    page = page.replace(place, edit);
+  }
+  write('index.html', page);
+  rmSync(join(DIST, 'global.css'));
+}
+
+function writeServiceWorker(): void {
+  const all = exportedFiles();
+  // Crash reports have nowhere to go offline, and theirs is the largest chunk.
+  const files = all.filter(
+    (path) => /\.(js|css|woff2|ico)$/.test(path) && !path.includes('/sentry-'),
+  );
+  const contents = Buffer.concat(all.map((path) => readFileSync(join(DIST, path))));
+  const RELEASE = JSON.stringify({
+    name: `release-${hash('sha256', contents).slice(0, 16)}`,
+    files,
+  });
+  write(SERVICE_WORKER_PATH, bundle('service-worker.ts', { RELEASE }));
+}
+
+async function compress(path: string): Promise<void> {
+  const bytes = readFileSync(join(DIST, path));
+  write(`${path}.br`, await promisify(brotliCompress)(bytes));
+  write(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+const inlineScript = bundle('first-paint.ts');
+finishPage(inlineScript);
+const release: WebRelease = {
+  contentSecurityPolicy: policyFor(inlineScript),
+  scripts: {
+    topics: scriptFor('TopicsScreen'),
+    topic: scriptFor('TopicScreen'),
+    spectrum: scriptFor('SpectrumScreen'),
+  },
+};
+write(WEB_RELEASE_FILE, JSON.stringify(release));
+writeServiceWorker();
+await Promise.all(
+  exportedFiles()
+    .filter((path) => /\.(js|css|ico)$/.test(path))
+    .map(compress),
+);
