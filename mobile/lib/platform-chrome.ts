@@ -12,3 +12,7 @@ export function applyAppearance(appearance: Appearance, scheme: 'light' | 'dark'
 
 /** Only a browser has a window title. */
 export const setWindowTitle: (title: string) => void = () => undefined;
+
+export function startAfresh(redraw: () => void): void {
+  redraw();
+}

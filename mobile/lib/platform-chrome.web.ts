@@ -12,3 +12,8 @@ export function applyAppearance(_appearance: Appearance, scheme: 'light' | 'dark
 export function setWindowTitle(title: string): void {
   document.title = title === PRODUCT_NAME ? title : `${title} · ${PRODUCT_NAME}`;
 }
+
+/** React remembers a screen whose script failed to load, so only a reload fetches it again. */
+export function startAfresh(_redraw: () => void): void {
+  location.reload();
+}

@@ -6,6 +6,7 @@ import { StateCard } from '@/components/ui/state-card';
 import { GUTTER, SIZE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/use-theme';
 import { reportCrash } from '@/lib/crash-reports';
+import { startAfresh } from '@/lib/platform-chrome';
 
 import { ThemeProvider } from './theme-provider';
 
@@ -31,7 +32,7 @@ function Apology({ retry }: ErrorBoundaryProps): ReactNode {
         icon="warning"
         title="Something went wrong"
         message="This screen could not be shown. What you saved is still here."
-        action={{ label: 'Try again', onPress: () => void retry() }}
+        action={{ label: 'Try again', onPress: () => startAfresh(retry) }}
       />
     </ScrollView>
   );

@@ -1,13 +1,19 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+import { useTheme as usePaperDefaults } from 'react-native-paper';
 
 import { TYPE } from '@/constants/type';
 import type { Theme } from '@/hooks/use-theme';
 
-export function paperTheme({ scheme, colors }: Theme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+/**
+ * Our scales as Paper's theme. The rest comes from Paper's hook, because importing its theme
+ * objects by name defeats its Babel plugin and bundles every component it has.
+ */
+export function usePaperTheme({ scheme, colors }: Theme): MD3Theme {
+  const base = usePaperDefaults();
   const fonts = { ...base.fonts, labelLarge: TYPE.button, bodyMedium: TYPE.label };
   return {
     ...base,
+    dark: scheme === 'dark',
     fonts: fonts as MD3Theme['fonts'],
     colors: {
       ...base.colors,
@@ -19,6 +25,8 @@ export function paperTheme({ scheme, colors }: Theme): MD3Theme {
       surface: colors.canvas,
       onSurface: colors.ink,
       onSurfaceVariant: colors.muted,
+      surfaceDisabled: colors.hairline,
+      onSurfaceDisabled: colors.muted,
       outline: colors.outline,
       error: colors.warning,
       backdrop: colors.backdrop,

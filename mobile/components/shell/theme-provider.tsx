@@ -10,7 +10,7 @@ import { ThemeContext, THEMES } from '@/hooks/use-theme';
 import { applyAppearance } from '@/lib/platform-chrome';
 import { useAppearanceStore } from '@/stores/appearance';
 
-import { paperTheme } from './paper-theme';
+import { usePaperTheme } from './paper-theme';
 
 /** Paper's own icons are named like ours, so no icon font is shipped. */
 const PAPER_SETTINGS = {
@@ -23,6 +23,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const systemScheme = useColorScheme();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
   const theme = isDark ? THEMES.dark : THEMES.light;
+  const paperTheme = usePaperTheme(theme);
   const navigation = isDark ? DarkTheme : DefaultTheme;
 
   useLayoutEffect(() => applyAppearance(appearance, theme.scheme), [appearance, theme]);
@@ -32,7 +33,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
       <NavigationTheme
         value={{ ...navigation, colors: { ...navigation.colors, background: theme.colors.canvas } }}
       >
-        <PaperProvider theme={paperTheme(theme)} settings={PAPER_SETTINGS}>
+        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
           <StatusBar style={isDark ? 'light' : 'dark'} />
           {children}
         </PaperProvider>
