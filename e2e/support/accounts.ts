@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
 import { PASSWORD, type Person } from '../../api/test/client';
-import { storageKey } from '../../mobile/constants/storage';
+
+const SESSION_KEY = 'opinion-spectrum.v1.session';
 
 export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByLabel(name, { exact: true });
@@ -18,10 +19,7 @@ export async function enterPassword(page: Page, email: string, password = PASSWO
 export async function openAs(page: Page, { token, user }: Person, path: string) {
   await page.goto('/api/v1/health');
   const saved = JSON.stringify({ state: { session: { token, user } }, version: 0 });
-  await page.evaluate(
-    ([key, value]) => localStorage.setItem(key, value),
-    [storageKey('session'), saved],
-  );
+  await page.evaluate(([key, value]) => localStorage.setItem(key, value), [SESSION_KEY, saved]);
   await page.goto(path);
 }
 

@@ -54,7 +54,7 @@ function LinkConfirmation({ token }: { token?: string }): ReactNode {
     );
   }
 
-  if (!token || hasStatus(signIn.error, 400, 401, 422)) {
+  if (!token || hasStatus(signIn.error, 422)) {
     const lead = `A link works once, for ${LINK_MINUTES} minutes, and only when it is copied whole.`;
     return (
       <AccountFrame title="Sign in" heading="This link no longer works" lead={lead} backTo="/">

@@ -6,6 +6,7 @@ import { StateCard } from '@/components/ui/state-card';
 import { GUTTER, SIZE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/use-theme';
 import { reportCrash } from '@/lib/crash-reports';
+import { removeFirstPaint } from '@/lib/first-paint';
 import { startAfresh } from '@/lib/platform-chrome';
 
 import { ThemeProvider } from './theme-provider';
@@ -14,6 +15,7 @@ import { ThemeProvider } from './theme-provider';
 export function ErrorScreen(props: ErrorBoundaryProps): ReactNode {
   useEffect(() => {
     reportCrash(props.error);
+    removeFirstPaint();
     void SplashScreen.hideAsync();
   }, [props.error]);
 
