@@ -1,4 +1,4 @@
-import { categoryLabel, type Topic, WORDING } from '@opinion-spectrum/contract';
+import { type Category, categoryLabel, type Topic, WORDING } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,8 +12,12 @@ import { dateLabel, dayLabel } from '@/lib/dates';
 
 import { QuickFacts, type ShownFact } from './quick-facts';
 
-export type ShownTopic = Pick<Topic, 'title' | 'category' | 'summary' | 'publishAt'> &
-  Partial<Pick<Topic, 'correction' | 'correctedAt'>> & { facts: readonly ShownFact[] };
+export type ShownTopic = Pick<Topic, 'title' | 'summary' | 'publishAt'> &
+  Partial<Pick<Topic, 'correction' | 'correctedAt'>> & {
+    /** An editor's preview may have none yet. */
+    category: Category | null;
+    facts: readonly ShownFact[];
+  };
 
 type TopicCardProps = {
   topic: ShownTopic;
@@ -32,7 +36,9 @@ export function TopicCard({ topic, marks, action }: TopicCardProps): ReactNode {
     <View style={styles.card}>
       <View style={styles.topRow}>
         <View style={styles.labels}>
-          <Tag label={categoryLabel(topic.category)} color="onAccent" ground="accent" />
+          {topic.category && (
+            <Tag label={categoryLabel(topic.category)} color="onAccent" ground="accent" />
+          )}
           <Text variant="hintStrong" color="muted">
             {dayLabel(topic.publishAt, today)}
           </Text>
