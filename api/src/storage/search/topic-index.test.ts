@@ -90,3 +90,50 @@ test('any title with a letter in it finds its own topic', () => {
   });
   fc.assert(property, { seed: 6, numRuns: 500 });
 });
+
+test('paging gives what a plain scan gives, for rare and common words, after edits and removals', () => {
+  const WORDS = ['ant', 'antler', 'bee', 'beetle', 'cow'];
+  const word = fc.oneof(
+    { weight: 60, arbitrary: fc.constantFrom(...WORDS) },
+    { weight: 1, arbitrary: fc.constant('rare') },
+  );
+  const change = fc.record({
+    number: fc.nat(200),
+    day: fc.nat(20),
+    title: word,
+    summary: fc.array(word, { maxLength: 3 }).map((words) => words.join(' ')),
+    removes: fc.nat(9).map((roll) => roll === 0),
+  });
+  const changes = fc.array(change, { minLength: 100, maxLength: 400, size: 'max' });
+
+  const property = fc.property(changes, fc.constantFrom('ant', 'bee', 'rare'), (list, term) => {
+    const index = new TopicIndex();
+    const topics = new Map();
+    for (const { number, day, removes, ...text } of list) {
+      const id = `00000000-0000-0000-0000-${String(number).padStart(12, '0')}`;
+      const publishAt = new Date(Date.UTC(2030, 0, day)).toISOString();
+      topics.set(id, { id, publishAt, facts: [], opinions: [], ...text });
+      index.put(topics.get(id), '1');
+      if (removes && topics.delete(id)) index.remove(id);
+    }
+
+    const rankOf = ({ title, summary }) =>
+      [
+        title === term,
+        title.includes(term),
+        summary.split(' ').includes(term),
+        summary.includes(term),
+      ].indexOf(true);
+    const expected = [...topics.values()]
+      .filter((topic) => rankOf(topic) >= 0)
+      .sort(
+        (a, b) => rankOf(a) - rankOf(b) || (b.publishAt + b.id).localeCompare(a.publishAt + a.id),
+      );
+
+    const pages = [index.search(term)];
+    while (pages.at(-1)!.nextCursor) pages.push(index.search(term, pages.at(-1)!.nextCursor!));
+    const found = pages.flatMap(({ results }) => results);
+    expect(found.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
+  });
+  fc.assert(property, { seed: 7, numRuns: 50 });
+});

@@ -30,7 +30,7 @@ function fold(text: string): string {
     .replace(/[\p{M}\p{Cf}]/gu, '')
     .replace(UNSPLIT_LETTER, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/\b[a-z](?:\.[a-z])+\b/g, (initials) => initials.replaceAll('.', ''))
-    .replace(/(?<=[\p{L}\p{N}.])'s\b/gu, '');
+    .replace(/(?<=[a-z\d.])'s\b/g, '');
 }
 
 /** The words that find a text. "E-mail" is found by "e", "mail" and "email". */
