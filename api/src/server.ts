@@ -15,6 +15,7 @@ import type { Config } from './lib/config';
 import { createLog, errorCode, type Log } from './lib/log';
 import { SetupError } from './lib/refusal';
 import { securityHeaders } from './middleware/security-headers';
+import { createShortcut } from './routes/shortcut';
 import { openServices, type Services } from './services';
 
 export type ServerOptions = {
@@ -43,7 +44,9 @@ export async function startServer(
   const services = await openServices(config, { clock, log, samples, inMemory });
   const respond = getRequestListener(createApp(services, options.inFront).fetch);
   const headers = securityHeaders(config);
+  const shortcut = options.inFront ? null : createShortcut(services, headers);
   const http = createServer((request, response) => {
+    if (shortcut?.(request, response)) return;
     response.setHeaders(headers);
     void respond(request, response);
   });

@@ -133,6 +133,27 @@ describe('caching', () => {
     }
   });
 
+  test.each(['identity', 'br'])(
+    'a repeated %s answer equals the first, and is logged alike',
+    async (encoding) => {
+      const { id } = await newsroom.publish();
+      async function ask() {
+        const { headers, ...answer } = await guest.get(`/topics/${id}`, {
+          'accept-encoding': encoding,
+        });
+        const { time, ms, ...logged } = newsroom.logLines
+          .map((line) => JSON.parse(line))
+          .findLast((line) => line.route);
+        return { ...answer, logged, headers: [...headers].filter(([name]) => name !== 'date') };
+      }
+      const first = await ask();
+      expect(first.logged.route).toBe('/api/v1/topics/:id');
+      newsroom.logLines.length = 0;
+      expect(await ask()).toEqual(first);
+      expect((await guest.delete(`/topics/${id}`)).status).toBe(404);
+    },
+  );
+
   test('a withdrawn topic leaves every cached answer at once', async () => {
     const topic = await newsroom.publish();
     const appearances = async () => [

@@ -6,14 +6,19 @@ import {
   topicsQuerySchema,
 } from '@opinion-spectrum/contract/schemas';
 
-import { readyJson } from '../lib/ready-body';
+import { type ReadyBody, readyJson } from '../lib/ready-body';
 import { notFound } from '../lib/refusal';
 import type { Services } from '../services';
 import { readOverview } from '../storage/public-topics';
 import type { Endpoint } from './endpoint';
-import { answerReady } from './ready-answer';
+import { answerWithShortcut } from './shortcut';
 
 export function topicRoutes(endpoint: Endpoint, { liveTopics, storage, samples }: Services): void {
+  const overviewBody = (): Promise<ReadyBody> =>
+    liveTopics.remember('overview', async () =>
+      readyJson({ ...(await readOverview(storage.db)), samples }),
+    );
+
   endpoint(
     {
       method: 'get',
@@ -23,7 +28,7 @@ export function topicRoutes(endpoint: Endpoint, { liveTopics, storage, samples }
       query: topicsQuerySchema,
       answer: topicPageSchema,
     },
-    async ({ c, query }) => answerReady(c, await liveTopics.pageBody(query)),
+    ({ c, query }) => answerWithShortcut(c, liveTopics, () => liveTopics.pageBody(query)),
   );
 
   endpoint(
@@ -35,11 +40,12 @@ export function topicRoutes(endpoint: Endpoint, { liveTopics, storage, samples }
       params: idParamsSchema,
       answer: topicSchema,
     },
-    async ({ c, params }) => {
-      const body = await liveTopics.topicBody(params.id);
-      if (!body) throw notFound('topic');
-      return answerReady(c, body);
-    },
+    ({ c, params }) =>
+      answerWithShortcut(c, liveTopics, async () => {
+        const body = await liveTopics.topicBody(params.id);
+        if (!body) throw notFound('topic');
+        return body;
+      }),
   );
 
   endpoint(
@@ -50,11 +56,6 @@ export function topicRoutes(endpoint: Endpoint, { liveTopics, storage, samples }
       access: 'public',
       answer: overviewSchema,
     },
-    async ({ c }) => {
-      const body = await liveTopics.remember('overview', async () =>
-        readyJson({ ...(await readOverview(storage.db)), samples }),
-      );
-      return answerReady(c, body);
-    },
+    ({ c }) => answerWithShortcut(c, liveTopics, overviewBody),
   );
 }

@@ -1,4 +1,4 @@
-import { canonicalFilter, type Topic, type TopicPage } from '@opinion-spectrum/contract';
+import { canonicalFilter, MINUTE_MS, type Topic, type TopicPage } from '@opinion-spectrum/contract';
 import { LRUCache } from 'lru-cache';
 
 import { type ReadyBody, readyJson } from '../lib/ready-body';
@@ -9,6 +9,8 @@ import type { Storage } from './storage';
 /** Of uncompressed bodies. Their compressed forms add up to two thirds as much again. */
 const CACHE_BYTES = 12 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1024;
+/** Only a backstop, should a database connection die without a sign and bring no more signals. */
+const LONGEST_KEPT_MS = MINUTE_MS;
 
 /** What readers may see, cached until any live topic changes on any instance. */
 export type LiveTopics = {
@@ -23,12 +25,15 @@ export type LiveTopics = {
     key: string,
     build: () => Promise<Body>,
   ) => Promise<Body>;
+  /** What `remember` has under this key, without building it. */
+  recall: (key: string) => ReadyBody | undefined;
 };
 
-function rememberUntilChange(storage: Storage): LiveTopics['remember'] {
+function cacheUntilChange(storage: Storage): Pick<LiveTopics, 'remember' | 'recall'> {
   const kept = new LRUCache<string, ReadyBody>({
     maxSize: CACHE_BYTES,
-    sizeCalculation: (body) => body.bytes.length + ENTRY_OVERHEAD_BYTES,
+    sizeCalculation: (body, key) => body.bytes.length + key.length + ENTRY_OVERHEAD_BYTES,
+    ttl: LONGEST_KEPT_MS,
   });
   const building = new Map<string, Promise<ReadyBody | null>>();
   storage.watch('topic', () => {
@@ -36,7 +41,10 @@ function rememberUntilChange(storage: Storage): LiveTopics['remember'] {
     building.clear();
   });
 
-  return async <Body extends ReadyBody | null>(key: string, build: () => Promise<Body>) => {
+  async function remember<Body extends ReadyBody | null>(
+    key: string,
+    build: () => Promise<Body>,
+  ): Promise<Body> {
     const known = kept.get(key) ?? building.get(key);
     if (known) return known as Body | Promise<Body>;
 
@@ -51,11 +59,12 @@ function rememberUntilChange(storage: Storage): LiveTopics['remember'] {
     } finally {
       if (isCurrent()) building.delete(key);
     }
-  };
+  }
+  return { remember, recall: (key) => kept.get(key) };
 }
 
 export async function createLiveTopics(storage: Storage): Promise<LiveTopics> {
-  const remember = rememberUntilChange(storage);
+  const { remember, recall } = cacheUntilChange(storage);
 
   function pageBody({ categories = [], cursor = '', limit }: PageQuery): Promise<ReadyBody> {
     const filter = canonicalFilter(categories);
@@ -73,6 +82,7 @@ export async function createLiveTopics(storage: Storage): Promise<LiveTopics> {
 
   return {
     remember,
+    recall,
     search: new TopicSearch(storage),
     pageBody,
     topicBody,
