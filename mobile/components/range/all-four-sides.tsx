@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { counted } from '@/components/reactions/tally-words';
+import { grouped } from '@/components/reactions/tally-words';
 import { positionColor } from '@/components/spectrum/spectrum-track';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -53,7 +53,7 @@ export function AllFourSides({ range }: { range: ReaderRange }): ReactNode {
           {`${debatesCompleted === 1 ? 'debate' : 'debates'} taken in from all four sides`}
         </Text>
         <Text variant="hint" color="muted">
-          {`Out of ${counted(debatesStarted, 'debate')} you reacted to.`}
+          {`Out of ${grouped(debatesStarted)} you reacted to.`}
         </Text>
       </View>
     </Card>
@@ -63,5 +63,5 @@ export function AllFourSides({ range }: { range: ReaderRange }): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.lg },
   ring: { alignItems: 'center', justifyContent: 'center' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: RING.size, gap: SPACE.xs },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: RING.size, minWidth: 'auto', gap: SPACE.xs },
 });

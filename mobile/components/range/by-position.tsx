@@ -12,7 +12,6 @@ import { View } from 'react-native';
 
 import { CardHeading } from '@/components/reactions/card-heading';
 import { CellText, SpectrumGrid } from '@/components/reactions/spectrum-grid';
-import { counted } from '@/components/reactions/tally-words';
 import { positionColor } from '@/components/spectrum/spectrum-track';
 import { Card } from '@/components/ui/card';
 import { RADIUS, SPACE } from '@/constants/scales';
@@ -57,14 +56,14 @@ export function ByPosition({ range }: { range: ReaderRange }): ReactNode {
       <CardHeading
         icon="spectrum"
         title="How you reacted"
-        hint="At each position, in debates that run from left to right."
+        hint="At each position, in left–right debates."
       />
       <SpectrumGrid
         description={description}
         renderCell={(position, choice) => (
           <Count position={position} count={countAt(position, choice)} most={most} />
         )}
-        totalOf={(position) => counted(totalAt(position), 'reaction')}
+        totalOf={totalAt}
       />
     </Card>
   );

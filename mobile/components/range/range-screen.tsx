@@ -56,7 +56,7 @@ export function RangeScreen(): ReactNode {
       <View style={styles.privacy}>
         <Icon source="lock" size="sm" color="muted" />
         <Text variant="hint" color="muted">
-          Only you can see this. It never labels or scores you.
+          Only you see this. No labels, no scores.
         </Text>
       </View>
       {user ? (

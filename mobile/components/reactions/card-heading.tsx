@@ -33,6 +33,6 @@ export function CardHeading({ icon, title, hint }: CardHeadingProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACE.xs },
+  heading: { maxWidth: '100%', gap: SPACE.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
 });

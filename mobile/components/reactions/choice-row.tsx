@@ -16,6 +16,8 @@ type ChoiceRowProps = {
   isChosen: boolean;
   /** Null until there is a breakdown to show. */
   percent: number | null;
+  /** Stands in the bar's place, to say why there is none. */
+  note?: string;
   onPress: () => void;
 };
 
@@ -25,14 +27,14 @@ const CHOSEN_STATE = Platform.select({ web: 'aria-pressed', default: 'aria-selec
 const BAR_HEIGHT = 6;
 
 /** A choice that becomes its own bar of the chart, so the result appears under the finger. */
-export function ChoiceRow({ choice, isChosen, percent, onPress }: ChoiceRowProps): ReactNode {
+export function ChoiceRow({ choice, isChosen, percent, note, onPress }: ChoiceRowProps): ReactNode {
   const styles = useStyles();
   const label = CHOICE_LABELS[choice];
   const ink = isChosen ? 'accent' : 'ink';
 
   return (
     <Touchable
-      label={percent === null ? label : `${label} ${percent}%`}
+      label={[label, percent !== null && `${percent}%`, note].filter(Boolean).join(' ')}
       {...{ [CHOSEN_STATE]: isChosen }}
       onPress={onPress}
       style={[styles.row, isChosen && styles.chosenRow]}
@@ -55,6 +57,11 @@ export function ChoiceRow({ choice, isChosen, percent, onPress }: ChoiceRowProps
         {percent !== null && (
           <ShareBar percent={percent} color={isChosen ? 'accent' : 'outline'} height={BAR_HEIGHT} />
         )}
+        {note && (
+          <Text variant="chip" color="muted" style={styles.note}>
+            {note}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
@@ -65,7 +72,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.xs - BORDER.thin,
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.tile,
     borderWidth: BORDER.control,
@@ -78,5 +85,6 @@ const useStyles = themedStyles((colors) => ({
   body: { flex: 1, gap: SPACE.xs },
   line: { flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1 },
+  note: { marginTop: -SPACE.xs },
   figure: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 }));

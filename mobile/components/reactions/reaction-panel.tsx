@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
 import { chooseReaction } from '@/hooks/reactions';
-import { useReaction } from '@/hooks/use-reaction';
+import { type Reaction, useReaction } from '@/hooks/use-reaction';
 import { haptics } from '@/lib/haptics';
 
 import { ChoiceRow } from './choice-row';
 import { ReactionStatus } from './reaction-status';
-import { shareOf } from './tally-words';
+import { shareOf, TOO_FEW, WAITING } from './tally-words';
 
 type ReactionPanelProps = {
   topic: Pick<Topic, 'id'>;
@@ -18,6 +18,12 @@ type ReactionPanelProps = {
   /** True for the opinion in front, whose breakdown is kept fresh. */
   active: boolean;
 };
+
+/** Goes in the chosen row, which is in view even when a small phone has scrolled the heading away. */
+function noteOn({ stage, tally }: Reaction): string | undefined {
+  if (stage === 'waiting' || stage === 'withdrawn') return WAITING;
+  return tally && !tally.counts ? TOO_FEW : undefined;
+}
 
 export function ReactionPanel({ topic, opinion, active }: ReactionPanelProps): ReactNode {
   const reaction = useReaction(opinion.id, active);
@@ -42,6 +48,7 @@ export function ReactionPanel({ topic, opinion, active }: ReactionPanelProps): R
           choice={choice}
           isChosen={choice === reaction.choice}
           percent={reaction.tally ? shareOf(reaction.tally, choice) : null}
+          note={choice === reaction.choice ? noteOn(reaction) : undefined}
           onPress={() => choose(choice)}
         />
       ))}

@@ -6,21 +6,21 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
 import type { Reaction, UncountedStage } from '@/hooks/use-reaction';
 
-import { counted, describeTally, TOO_FEW, WAITING } from './tally-words';
+import { counted, describeTally } from './tally-words';
 
 const STAGE_WORDS: Record<UncountedStage, string> = {
   unchosen: 'Pick one to see how others reacted.',
   sending: 'Sending…',
-  waiting: WAITING,
-  withdrawn: `${WAITING}. This debate was withdrawn, so your reaction is kept for seven days.`,
+  waiting: 'Not sent yet. It will go by itself.',
+  withdrawn: 'This debate was withdrawn. Your reaction waits seven days in case it returns.',
   loading: 'Saved. Counting the others…',
   unavailable: "Saved. The breakdown can't be loaded now.",
 };
 
 function wordsFor({ stage, choice, tally }: Reaction): { shown: string; spoken: string } {
   if (stage !== 'counted') return { shown: STAGE_WORDS[stage], spoken: STAGE_WORDS[stage] };
-  const total = counted(tally.total, 'reaction');
-  const shown = tally.counts ? `${total}, including yours` : `${TOO_FEW} · ${total}`;
+  const whose = tally.total === 1 ? 'yours' : 'including yours';
+  const shown = `${counted(tally.total, 'reaction')}, ${whose}`;
   return { shown, spoken: describeTally(tally, choice) };
 }
 

@@ -14,18 +14,18 @@ import { SPACE } from '@/constants/scales';
 import { useTheme } from '@/hooks/use-theme';
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
+const GROUND_OPACITY = 0.18;
 const GROWTH = { duration: 500, easing: Easing.out(Easing.cubic) };
 
 type ShareBarProps = {
   percent: number;
   color: keyof Palette;
-  ground?: keyof Palette;
   height?: number;
 };
 
 /** One bar of a chart. It grows to its share, and the text beside it gives the figure. */
 export function ShareBar(props: ShareBarProps): ReactNode {
-  const { percent, color, ground = 'card', height = SPACE.sm } = props;
+  const { percent, color, height = SPACE.sm } = props;
   const { colors } = useTheme();
   const isStill = useReducedMotion();
   const drawn = useSharedValue(isStill ? percent : 0);
@@ -35,7 +35,13 @@ export function ShareBar(props: ShareBarProps): ReactNode {
   return (
     <View aria-hidden>
       <Svg width="100%" height={height}>
-        <Rect width="100%" height={height} rx={height / 2} fill={colors[ground]} />
+        <Rect
+          width="100%"
+          height={height}
+          rx={height / 2}
+          fill={colors[color]}
+          opacity={GROUND_OPACITY}
+        />
         <AnimatedRect
           testID="share-bar"
           animatedProps={grown}

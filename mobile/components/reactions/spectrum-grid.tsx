@@ -18,14 +18,14 @@ import { RADIUS, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { CHOICE_ICONS } from './choice-look';
+import { grouped } from './tally-words';
 
 type SpectrumGridProps = {
   ends?: Ends;
   /** Everything the grid shows, for a screen reader. */
   description: string;
   renderCell: (position: Position, choice: Choice) => ReactNode;
-  /** Stands under each position's column. */
-  totalOf: (position: Position) => string;
+  totalOf: (position: Position) => number;
 };
 
 /** Four columns fit a small phone only if their text stops growing here. */
@@ -83,7 +83,12 @@ export function SpectrumGrid(props: SpectrumGridProps): ReactNode {
           <Columns render={(position) => renderCell(position, choice)} />
         </View>
       ))}
-      <Columns render={(position) => <CellText color="muted">{totalOf(position)}</CellText>} />
+      <View style={styles.group}>
+        <Text variant="hint" color="muted">
+          Reactions in all
+        </Text>
+        <Columns render={(position) => <CellText>{grouped(totalOf(position))}</CellText>} />
+      </View>
     </View>
   );
 }

@@ -9,8 +9,12 @@ import {
 export const TOO_FEW = 'Too few reactions yet';
 export const WAITING = 'Waiting to send';
 
+export function grouped(count: number): string {
+  return count.toLocaleString('en-US');
+}
+
 export function counted(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${grouped(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** A choice's percentage, or null while the server withholds the counts. */

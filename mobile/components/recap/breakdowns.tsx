@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { CardHeading } from '@/components/reactions/card-heading';
 import { ShareBar } from '@/components/reactions/share-bar';
 import { CellText, SpectrumGrid } from '@/components/reactions/spectrum-grid';
-import { counted, describeTally, shareOf, TOO_FEW } from '@/components/reactions/tally-words';
+import { describeTally, shareOf, TOO_FEW } from '@/components/reactions/tally-words';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -30,12 +30,7 @@ function Share({ percent, isOwn }: { percent: number | null; isOwn: boolean }): 
         </CellText>
       </View>
       {percent !== null && (
-        <ShareBar
-          percent={percent}
-          color={isOwn ? 'onAccent' : 'outline'}
-          ground={isOwn ? 'outline' : 'card'}
-          height={SPACE.xs}
-        />
+        <ShareBar percent={percent} color={isOwn ? 'onAccent' : 'outline'} height={SPACE.xs} />
       )}
     </View>
   );
@@ -68,7 +63,7 @@ export function Breakdowns({ topic, recap }: { topic: Topic; recap: Recap }): Re
         ends={topic}
         description={description}
         renderCell={renderCell}
-        totalOf={(position) => counted(entryAt(position)?.tally.total ?? 0, 'reaction')}
+        totalOf={(position) => entryAt(position)?.tally.total ?? 0}
       />
       {withheld.length > 0 && (
         <Text variant="hint" color="muted">{`${TOO_FEW}: ${withheld.join(', ')}.`}</Text>

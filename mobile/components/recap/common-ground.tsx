@@ -30,12 +30,12 @@ function SideSupport({ side, camps, ends }: SideSupportProps): ReactNode {
   const styles = useStyles();
   const { readers, supporters } = camps[side];
   const percent = percentage(supporters, readers);
-  const end = ends.leftLabel ? endLabels(ends)[side] : side;
+  const leaning = ends.leftLabel ? `favouring “${endLabels(ends)[side]}”` : `leaning ${side}`;
   return (
     <View accessible style={styles.side}>
       <Text variant="topicTitle" color={SIDE_COLORS[side]}>{`${percent}%`}</Text>
       <ShareBar percent={percent} color={SIDE_COLORS[side]} />
-      <Text variant="hint">{`of ${counted(readers, 'reader')} leaning ${end}`}</Text>
+      <Text variant="hint">{`of ${counted(readers, 'reader')}\n${leaning}`}</Text>
     </View>
   );
 }
@@ -87,6 +87,9 @@ const useStyles = themedStyles((colors) => ({
   sides: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   side: {
     flex: 1,
+    // Large text moves the second side below the first.
+    minWidth: 'auto',
+    maxWidth: '100%',
     gap: SPACE.xs,
     padding: SPACE.md,
     borderRadius: RADIUS.tile,
