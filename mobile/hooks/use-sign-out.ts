@@ -2,9 +2,9 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { accountDeleted, signedOut, signOutWarnings } from '@/lib/account-events';
 import { accountApi } from '@/lib/api';
-import { deviceStorage } from '@/lib/device-storage';
+import { TAP_PREFIX } from '@/lib/reactions/tap-queue';
 import { askToConfirm } from '@/stores/confirmation';
-import { resetDeviceStores } from '@/stores/device-store';
+import { clearDevice } from '@/stores/device-store';
 import { showMessage } from '@/stores/messages';
 import { retireToken } from '@/stores/retired-tokens';
 import { currentSession, setSession } from '@/stores/session';
@@ -26,17 +26,15 @@ export async function confirmSignOut(userId: string): Promise<void> {
   showMessage('You are signed out.');
 }
 
-function clearDevice(userId: string): void {
-  accountDeleted.call(userId);
-  resetDeviceStores();
-  deviceStorage.names().forEach((name) => deviceStorage.removeItem(name));
-}
+/** These may hold other accounts' unsent work. Their owners erase the deleted account's share. */
+const SHARED_BY_ACCOUNTS = [TAP_PREFIX, 'unsaved-work', 'retired-tokens'];
 
 export function useAccountDeletion(userId: string): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: () => accountApi.delete('/me', { userId }),
     onSuccess: () => {
-      clearDevice(userId);
+      accountDeleted.call(userId);
+      clearDevice(SHARED_BY_ACCOUNTS);
       showMessage('Your account has been deleted.');
     },
   });

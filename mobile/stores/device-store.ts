@@ -6,7 +6,7 @@ import type { KeyValueStorage } from '@/lib/secret-storage';
 
 export type DeviceStore<State> = UseBoundStore<StoreApi<State>>;
 
-const resets: (() => void)[] = [];
+const resets = new Map<string, () => void>();
 
 /** A zustand store of plain data that survives a restart and stays in step across browser tabs. */
 export function createDeviceStore<State extends object>(
@@ -39,11 +39,13 @@ export function createDeviceStore<State extends object>(
     write(...change);
   }) as typeof write;
 
-  resets.push(() => write(initial, true));
+  resets.set(name, () => write(initial, true));
   return store;
 }
 
-/** Returns every store to how a new install has it. */
-export function resetDeviceStores(): void {
-  resets.forEach((reset) => reset());
+/** Leaves the device as a new install has it, but for the names that begin with one of `spared`. */
+export function clearDevice(spared: string[] = []): void {
+  const goes = (name: string): boolean => !spared.some((prefix) => name.startsWith(prefix));
+  resets.forEach((reset, name) => goes(name) && reset());
+  deviceStorage.names().filter(goes).forEach(deviceStorage.removeItem);
 }

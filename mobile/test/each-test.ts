@@ -1,9 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
+import { deviceStorage } from '@/lib/device-storage';
 import { queryClient } from '@/lib/query-client';
 import { useConfirmationStore } from '@/stores/confirmation';
-import { resetDeviceStores } from '@/stores/device-store';
+import { clearDevice } from '@/stores/device-store';
 import { useMessageStore } from '@/stores/messages';
 import { trackCurrentPath } from '@/stores/sign-in-return';
 
@@ -18,13 +19,14 @@ queryClient.setDefaultOptions({
   mutations: { ...mutations, gcTime: Infinity },
 });
 
-beforeEach(() => {
+beforeEach(async () => {
   jest.clearAllMocks();
   serve({});
   queryClient.clear();
-  resetDeviceStores();
+  clearDevice();
   useMessageStore.setState({ waiting: [] });
   useConfirmationStore.setState({ open: null });
   trackCurrentPath('/');
   onlineManager.setOnline(true);
+  await deviceStorage.flush();
 });

@@ -3,7 +3,9 @@ import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
 import { signOutWarnings } from '@/lib/account-events';
+import { useAppearanceStore } from '@/stores/appearance';
 import { currentSession } from '@/stores/session';
+import { findWork, keepWork } from '@/stores/unsaved-work';
 import { currentAddress, NO_ANSWER, renderApp, serve, signInAs } from '@/test/render';
 
 const NOTICE = { id: '1', kind: 'daily', title: "Today's debate", body: 'Buses', topicId: 'buses' };
@@ -104,4 +106,17 @@ test('a deletion that fails says so, and leaves the reader signed in', async () 
   await press('Delete my account');
   expect(await screen.findByText(/Not deleted/)).toBeVisible();
   expect(currentSession()).not.toBeNull();
+});
+
+test("deletion clears the device, except for another account's unsaved work", async () => {
+  const works = ['reader-id', 'colleague'].map((editorId) => ({ editorId, topicId: '1' }) as any);
+  works.forEach(keepWork);
+  useAppearanceStore.setState({ appearance: 'dark' });
+  await openSettings({ 'DELETE /me': '' });
+  await press('Delete account');
+  await press('Delete my account');
+
+  await waitFor(() => expect(currentSession()).toBeNull());
+  expect(useAppearanceStore.getState().appearance).toBe('system');
+  expect(works.map(findWork)).toEqual([undefined, works[1]]);
 });
