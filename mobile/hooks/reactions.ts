@@ -8,12 +8,12 @@ import {
   type Tally,
 } from '@opinion-spectrum/contract';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import { accountApi } from '@/lib/api';
 import { hasStatus } from '@/lib/api-error';
 import { KEEP_ON_DEVICE, queryClient } from '@/lib/query-client';
-import { GUEST } from '@/lib/reactions/tap-queue';
+import { GUEST, type Tap } from '@/lib/reactions/tap-queue';
 import { showMessage } from '@/stores/messages';
 import { serverClock, tapQueue, useQueuedTaps } from '@/stores/reaction-queue';
 import { currentSession, useUser } from '@/stores/session';
@@ -48,11 +48,16 @@ export function useSavedChoices(): UseQueryResult<OwnChoices> {
   return useQuery(choicesQuery(useUser()?.id));
 }
 
+export function withQueued(saved: OwnChoices | undefined, queued: Tap[]): OwnChoices {
+  return { ...saved, ...Object.fromEntries(queued.map((tap) => [tap.opinionId, tap.choice])) };
+}
+
 /** Every choice of the signed-in reader by opinion id, queued ones included. */
 export function useOwnChoices(): OwnChoices {
   const { data: saved } = useSavedChoices();
-  const queued = useQueuedTaps().map((tap) => [tap.opinionId, tap.choice]);
-  return { ...saved, ...Object.fromEntries(queued) };
+  const queued = useQueuedTaps();
+  // Deferred, so that the tapped row is drawn before the rest of the screen follows.
+  return useDeferredValue(withQueued(saved, queued));
 }
 
 /** One acknowledged choice. Cards come and go with each swipe, so this leaves refreshing to others. */

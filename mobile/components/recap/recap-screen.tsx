@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { StateCard } from '@/components/ui/state-card';
 import { Text } from '@/components/ui/text';
 import { GUTTER, SPACE } from '@/constants/scales';
-import { useOwnChoices, useRecap, useSavedChoices } from '@/hooks/reactions';
+import { useRecap, useSavedChoices, withQueued } from '@/hooks/reactions';
 import { useNextTopic } from '@/hooks/topics';
 import { useQueuedTaps } from '@/stores/reaction-queue';
 import { useUser } from '@/stores/session';
@@ -51,8 +51,8 @@ function NextTopic({ topic }: { topic: Topic }): ReactNode {
 
 function ReaderRecap({ topic }: { topic: Topic }): ReactNode {
   const saved = useSavedChoices();
-  const choices = useOwnChoices();
-  const unsent = useQueuedTaps().filter((tap) => tap.topicId === topic.id).length;
+  const unsent = useQueuedTaps().filter((tap) => tap.topicId === topic.id);
+  const choices = withQueued(saved.data, unsent);
   const recap = useRecap(
     topic.id,
     topic.opinions.every(({ id }) => saved.data?.[id]),
@@ -80,7 +80,7 @@ function ReaderRecap({ topic }: { topic: Topic }): ReactNode {
   }
   return (
     <>
-      <AnswerGate query={recap} name="The recap" unsent={unsent}>
+      <AnswerGate query={recap} name="The recap" unsent={unsent.length}>
         {(answer) => (
           <>
             <CommonGround topic={topic} recap={answer} />
