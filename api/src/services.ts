@@ -30,7 +30,7 @@ export async function openServices(
     storage,
     mailer,
     newsSource,
-    accounts: await createAccounts(config, storage, mailer),
+    accounts: await createAccounts(config, storage),
     liveTopics: await createLiveTopics(storage),
     samples: options.samples,
     close: async () => {

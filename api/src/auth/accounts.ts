@@ -1,14 +1,13 @@
 import type { Session } from '@opinion-spectrum/contract';
 
 import type { Config } from '../lib/config';
-import type { Mailer } from '../mail/mailer';
+import { loadSecret } from '../lib/secret';
 import type { Storage } from '../storage/storage';
 import type { AuthContext } from './context';
 import { createLinkToken, linkFor, redeemLink } from './email-links';
 import { createIdentify, type Identify } from './identify';
 import { createKeys } from './keys';
 import { createLimits } from './limits';
-import { readOrCreateSecret } from './secret';
 
 export type { Caller } from './identify';
 
@@ -21,12 +20,8 @@ export type Accounts = AuthContext & {
   openSession: (email: string) => Promise<Session>;
 };
 
-export async function createAccounts(
-  config: Config,
-  storage: Storage,
-  _mailer?: Mailer,
-): Promise<Accounts> {
-  const secret = await readOrCreateSecret(config);
+export async function createAccounts(config: Config, storage: Storage): Promise<Accounts> {
+  const secret = await loadSecret(config);
   const keys = createKeys(secret);
   const context = { config, storage, secret, keys, limits: createLimits(keys) };
   return {

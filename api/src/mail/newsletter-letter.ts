@@ -35,7 +35,7 @@ function asText(topic: Topic, spectrumUrl: string, unsubscribeUrl: string): stri
   const paragraphs = [
     `${topic.title}\n${categoryLabel(topic.category)}`,
     topic.summary,
-    topic.correction && `Correction: ${topic.correction}`,
+    topic.correction && `${WORDING.correction}: ${topic.correction}`,
     [WORDING.quickFacts, ...facts].join('\n'),
     WORDING.spectrum,
     ...opinions,
@@ -69,7 +69,7 @@ function asHtml(topic: Topic, spectrumUrl: string, unsubscribeUrl: string): Prom
   );
   const body = html`<p style="color:${palette.muted}">${categoryLabel(topic.category)}</p>
     <p>${topic.summary}</p>
-    ${topic.correction && html`<p><strong>Correction:</strong> ${topic.correction}</p>`}
+    ${topic.correction && html`<p><strong>${WORDING.correction}:</strong> ${topic.correction}</p>`}
     <h2>${WORDING.quickFacts}</h2>
     <ul>
       ${facts}

@@ -1,4 +1,18 @@
+import { noticeListSchema } from '@opinion-spectrum/contract/schemas';
+
 import type { Services } from '../services';
+import { collectNotices } from '../storage/notices';
 import type { Endpoint } from './endpoint';
 
-export function noticeRoutes(_mount: Endpoint, _services: Services): void {}
+export function noticeRoutes(endpoint: Endpoint, { storage }: Services): void {
+  endpoint(
+    {
+      method: 'post',
+      path: '/me/notices/collect',
+      summary: "Hands over the reader's waiting notices, each once",
+      access: 'reader',
+      answer: noticeListSchema,
+    },
+    async ({ caller }) => ({ notices: await collectNotices(storage.db, caller.id) }),
+  );
+}

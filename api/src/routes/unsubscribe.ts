@@ -1,4 +1,28 @@
+import type { Context } from 'hono';
+
+import { unsubscribe, UNSUBSCRIBE_PATH } from '../auth/subscriptions';
+import { UNSUBSCRIBE_POLICY, unsubscribePage, type UnsubscribeStep } from '../pages/unsubscribe';
 import type { Services } from '../services';
 import type { App } from './endpoint';
 
-export function unsubscribeRoutes(_mount: App, _services: Services): void {}
+function show(c: Context, step: UnsubscribeStep): Response {
+  return c.html(unsubscribePage(step), step === 'broken' ? 404 : 200, {
+    'Content-Security-Policy': UNSUBSCRIBE_POLICY,
+    'Cache-Control': 'no-store',
+  });
+}
+
+export function unsubscribeRoutes(app: App, { accounts }: Services): void {
+  const subscriberOf = (c: Context): string | null =>
+    accounts.keys.unsign('unsubscribe', c.req.query('token') ?? '');
+
+  // Mail scanners follow links, so a GET only asks.
+  app.get(UNSUBSCRIBE_PATH, (c) => show(c, subscriberOf(c) ? 'asking' : 'broken'));
+
+  // Serves the page's button and RFC 8058's one-click request alike.
+  app.post(UNSUBSCRIBE_PATH, async (c) => {
+    const userId = subscriberOf(c);
+    if (userId) await unsubscribe(accounts, userId);
+    return show(c, userId ? 'done' : 'broken');
+  });
+}

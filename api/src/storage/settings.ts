@@ -34,27 +34,25 @@ export async function writeSettings(
 
 /** Also drops any pending code, and whatever newsletters have not left yet. */
 export async function endSubscription(tx: Db, userId: string): Promise<void> {
-  // The stronger lock waits for an announcement in progress, so that its mail is dropped too.
-  await tx.select().from(settings).where(eq(settings.userId, userId)).for('update');
   await tx
     .update(settings)
     .set({ newsletter: false, newsletterConfirmedAt: null })
     .where(eq(settings.userId, userId));
-  await dropCode(tx, userId);
+  await dropCodeAndMail(tx, userId);
 }
 
 export async function confirmSubscription(tx: Db, userId: string, now: Date): Promise<void> {
   await tx.update(settings).set({ newsletterConfirmedAt: now }).where(eq(settings.userId, userId));
-  await dropCode(tx, userId);
+  await dropCodeAndMail(tx, userId);
 }
 
-async function dropCode(tx: Db, userId: string): Promise<void> {
+async function dropCodeAndMail(tx: Db, userId: string): Promise<void> {
   await tx.delete(newsletterCodes).where(eq(newsletterCodes.userId, userId));
   await removeSubscriberMail(tx, userId);
 }
 
 export async function replaceCode(tx: Db, code: Omit<StoredCode, 'wrongTries'>): Promise<void> {
-  await dropCode(tx, code.userId);
+  await dropCodeAndMail(tx, code.userId);
   await tx.insert(newsletterCodes).values(code);
 }
 

@@ -1,0 +1,35 @@
+import { lte, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+import { LIFETIME_MS } from '../lib/lifetimes';
+import type { Db } from './driver';
+import { rateLimits, sessions, verifications } from './schema/accounts';
+import { outbox } from './schema/outbox';
+import { newsletterCodes, notices } from './schema/settings';
+import type { Storage } from './storage';
+
+/** Skips rows in use, so that it can never deadlock with a request. */
+async function removeUpTo(db: Db, column: PgColumn, moment: Date): Promise<number> {
+  const { rows } = await db.execute<{ count: number }>(sql`
+    with removed as (
+      delete from ${column.table} where ctid = any(array(
+        select ctid from ${column.table} where ${lte(column, moment)} for update skip locked
+      )) returning 1
+    ) select count(*)::int from removed`);
+  return rows[0]?.count ?? 0;
+}
+
+export async function removeExpired({ db, clock, log }: Storage): Promise<void> {
+  const now = clock();
+  const deadlines = [
+    sessions.expiresAt,
+    verifications.expiresAt,
+    newsletterCodes.expiresAt,
+    rateLimits.expire,
+  ];
+  for (const column of deadlines) await removeUpTo(db, column, now);
+  await removeUpTo(db, notices.createdAt, new Date(now.getTime() - LIFETIME_MS.notice));
+
+  const messages = await removeUpTo(db, outbox.expiresAt, now);
+  if (messages > 0) log.warn({ messages }, 'Gave up on mail that no relay accepted in time');
+}
