@@ -156,9 +156,9 @@ test.describe('with a keyboard', () => {
       await slider.press(key);
       await expect(slider).toHaveAttribute('aria-valuetext', words);
     }
-    await button(page, 'Further right').press('Enter');
+    await button(page, 'Further right, towards Owners').press('Enter');
     await expectPosition(page, 2);
-    await button(page, 'Further left').click();
+    await button(page, 'Further left, towards Players').click();
     await expectPosition(page, 1);
     await expectAccessible(page);
   });
@@ -234,6 +234,7 @@ test.describe('on the smallest phone', () => {
         })
         .map((text) => text.textContent);
     });
+    await page.screenshot({ path: '/tmp/sp/c1.png' });
     expect(spilling).toEqual([]);
 
     for (const name of [
@@ -242,8 +243,9 @@ test.describe('on the smallest phone', () => {
       'How we place opinions',
       'Strongly oppose',
     ]) {
-      await button(page, name).scrollIntoViewIfNeeded();
-      await expect(button(page, name)).toBeInViewport({ ratio: 0.9 });
+      const control = page.getByRole('button', { name });
+      await control.scrollIntoViewIfNeeded();
+      await expect(control).toBeInViewport({ ratio: 0.9 });
     }
   });
 });

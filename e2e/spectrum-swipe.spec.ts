@@ -151,12 +151,12 @@ test('it does not loop, and a swipe against an end points the other way', async 
 }) => {
   await openSpectrum(page, newsroom);
   await swipe(page, { dx: -150 });
-  await expect(page.getByText('This is the left end. Swipe right for the others.')).toBeVisible();
+  await expect(page.getByText('No further left. Swipe right.')).toBeVisible();
   await expectPosition(page, 1);
 
   await sliderOf(page).press('End');
   await swipe(page, { dx: 150 });
-  await expect(page.getByText('This is the right end. Swipe left for the others.')).toBeVisible();
+  await expect(page.getByText('No further right. Swipe left.')).toBeVisible();
   await expectPosition(page, 4);
 });
 

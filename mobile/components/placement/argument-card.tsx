@@ -5,12 +5,13 @@ import { View } from 'react-native';
 import { BulletList } from '@/components/spectrum/bullet-list';
 import { PositionTag } from '@/components/spectrum/position-tag';
 import { positionColor } from '@/components/spectrum/spectrum-track';
-import { StepButton } from '@/components/spectrum/step-button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { BORDER, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/use-theme';
 import { withoutSource } from '@/lib/hide-source';
+
+import { StepButton } from './step-button';
 
 export type Slot = {
   bullets: string[];

@@ -5,15 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
 
-/** The names under a track's two ends, with any children between them. */
-export function EndLabels({ ends, children }: { ends: Ends; children?: ReactNode }): ReactNode {
+/** The names under a track's two ends. */
+export function EndLabels({ ends }: { ends: Ends }): ReactNode {
   const { left, right } = endLabels(ends);
   return (
     <View style={styles.row}>
       <Text variant="hintStrong" color="position1" style={styles.left}>
         {left}
       </Text>
-      {children}
       <Text variant="hintStrong" color="position4" style={styles.right}>
         {right}
       </Text>

@@ -48,7 +48,7 @@ async function openSpectrum(position?: number) {
 it('goes right with the finger, ticks at each stop, and does not loop', async () => {
   await openSpectrum();
   await dragBy(-500);
-  expect(await screen.findByText(/This is the left end/)).toBeOnTheScreen();
+  expect(await screen.findByText('No further left. Swipe right.')).toBeOnTheScreen();
   await expectOpinion(1);
   expect(selectionAsync).not.toHaveBeenCalled();
 

@@ -8,12 +8,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '@/components/ui/icon';
 import { BORDER, RADIUS, SIZE } from '@/constants/scales';
 import { glideTo, type PagerMotion } from '@/hooks/use-pager-motion';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { haptics } from '@/lib/haptics';
 import { SLOP } from '@/lib/pointer';
 import { LAST_STOP, nearestStop, positionAt } from '@/lib/stops';
 
-import { SpectrumTrack } from './spectrum-track';
+import { positionColor, SpectrumTrack } from './spectrum-track';
 import { STOP_WORDS, StopMark, type StopState } from './stop-mark';
 
 export type SliderProps = {
@@ -47,6 +47,7 @@ export function SpectrumSlider(props: SliderProps): ReactNode {
   const { stop, states, ends, motion, width, onChange } = props;
   const { position } = motion;
   const styles = useStyles();
+  const outlineColor = useTheme().colors[positionColor(positionAt(stop))];
   const spacing = (width - 2 * INSET) / LAST_STOP;
   const { tick } = haptics;
 
@@ -122,8 +123,15 @@ export function SpectrumSlider(props: SliderProps): ReactNode {
           <StopMark state={state} />
         </View>
       ))}
-      <Animated.View testID="spectrum-marker" style={[styles.onTrack, styles.marker, marker]}>
-        {states[stop] === 'reacted' && <Icon source="check" size="sm" color="trackMiddle" />}
+      <Animated.View
+        testID="spectrum-marker"
+        style={[styles.onTrack, styles.marker, { outlineColor }, marker]}
+      >
+        {states[stop] === 'reacted' && (
+          <View style={styles.tick}>
+            <Icon source="check" size="sm" color="trackMiddle" />
+          </View>
+        )}
       </Animated.View>
     </View>
   );
@@ -150,6 +158,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.marker,
     outlineWidth: BORDER.thick,
     outlineStyle: 'solid',
-    outlineColor: colors.ink,
   },
+  tick: { transform: [{ scale: 0.8 }] },
 }));

@@ -12,11 +12,11 @@ import { positionAt } from '@/lib/stops';
 import { markOpinionRead, useTopicProgress } from '@/stores/reading-progress';
 import { noteTurn, useSpectrumPreferences } from '@/stores/spectrum-preferences';
 
-import { type Bump, EndHint, SwipeHint } from './hints';
 import { NextTopicOffer } from './next-topic-offer';
 import { OpinionPage } from './opinion-page';
 import { SpectrumBar } from './spectrum-bar';
 import type { StopState } from './stop-mark';
+import { type Bump, SwipeHint } from './swipe-hint';
 import { TopicHeading } from './topic-heading';
 
 /** By position, so that the reader stays put even when an editor moves or replaces an opinion. */
@@ -47,9 +47,9 @@ export function Spectrum({ topic }: { topic: Topic }): ReactNode {
     if (next !== stop) noteTurn();
   }
 
-  function onPastEnd(step: number): void {
+  function onPastEnd(): void {
     haptics.tap();
-    setBump({ step });
+    setBump({ at: position });
   }
 
   return (
@@ -84,10 +84,15 @@ export function Spectrum({ topic }: { topic: Topic }): ReactNode {
             />
           )}
         />
-        <EndHint bump={bump} onDone={() => setBump(null)} />
+        <SwipeHint
+          position={position}
+          ends={topic}
+          isNewcomer={!hasTurned}
+          bump={bump}
+          onBumpOver={() => setBump(null)}
+        />
       </View>
       {!firstUnread && <NextTopicOffer topic={topic} />}
-      {firstUnread && !hasTurned && <SwipeHint position={position} ends={topic} />}
     </View>
   );
 }
@@ -96,5 +101,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   // With large text this part scrolls, so that the opinion always keeps its share of the screen.
   top: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
-  topContent: { paddingHorizontal: GUTTER, paddingTop: SPACE.md },
+  topContent: { paddingHorizontal: GUTTER, paddingTop: SPACE.md, paddingBottom: SPACE.xxs },
 });

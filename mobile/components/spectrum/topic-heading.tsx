@@ -14,7 +14,7 @@ import { setArgumentFirst, useSpectrumPreferences } from '@/stores/spectrum-pref
 /** Below this height the title gives up some room to the opinion. */
 const SHORT_WINDOW = 700;
 /** A switch's row would otherwise take a whole line. */
-const SWITCH_LABEL_WIDTH = 118;
+const SWITCH_LABEL_WIDTH = 130;
 
 /** What is being debated, with the facts one tap away and the Argument first switch. */
 export function TopicHeading({ topic }: { topic: Topic }): ReactNode {
@@ -34,10 +34,10 @@ export function TopicHeading({ topic }: { topic: Topic }): ReactNode {
           onPress={() => setShowsFacts(true)}
           style={styles.facts}
         >
-          <Icon source="facts" color="accent" />
           <Text variant="label" color="accent">
             {WORDING.quickFacts}
           </Text>
+          <Icon source="chevronRight" color="accent" />
         </Touchable>
         <SwitchRow
           label="Argument first"
@@ -58,8 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: SPACE.sm,
   },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
+  facts: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   switch: { gap: SPACE.sm, minWidth: 'auto', maxWidth: '100%' },
 });

@@ -1,7 +1,7 @@
 import type { SharedValue } from 'react-native-reanimated';
 import type { CarouselItemAnimation } from 'react-native-reanimated-carousel';
 
-const TILT_DEGREES = 7;
+const TILT_RADIANS = 0.1;
 const COVERED = { shrink: 0.07, fade: 0.6 };
 /** A tilted card reaches further than its width. */
 const EXIT_WIDTHS = 1.12;
@@ -28,7 +28,9 @@ export function deckLayout(width: number, origin: SharedValue<number>): Carousel
       opacity: away === 1 ? 0 : 1 - depth * COVERED.fade,
       transform: [
         { translateX: travel * width * EXIT_WIDTHS ** away },
-        { rotate: `${travel * TILT_DEGREES}deg` },
+        // It sinks as far as the tilt lifts its trailing corner, which would be cut off.
+        { translateY: (Math.abs(travel) * TILT_RADIANS * width) / 2 },
+        { rotate: `${travel * TILT_RADIANS}rad` },
         { scale: 1 - depth * COVERED.shrink },
       ],
     };

@@ -28,8 +28,8 @@ type PagerProps<Item> = {
   layout?: 'strip' | 'deck';
   /** For a control that follows the pager, or moves it, on the UI thread. */
   motion?: PagerMotion;
-  /** A swipe or key asked for the page before the first (-1) or after the last (1). */
-  onPastEnd?: (step: number) => void;
+  /** A swipe or key asked for the page before the first or after the last. */
+  onPastEnd?: () => void;
   testID?: string;
 };
 
@@ -66,7 +66,7 @@ export function Pager<Item>(props: PagerProps<Item>): ReactNode {
 
   function askFor(page: number): void {
     if (page in items) onIndexChange(page);
-    else onPastEnd?.(Math.sign(page));
+    else onPastEnd?.();
   }
 
   function onSwipe(page: number): void {
