@@ -7,10 +7,14 @@ import { SLOP } from '@/lib/pointer';
 const STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 const USES_ARROWS = 'input:not([role=switch]), textarea, select, [role=slider]';
 
-/** A browser clicks whatever a drag began on, however far the pointer went. */
-function ignoreDraggedClicks(frame: HTMLElement, signal: AbortSignal): void {
+/**
+ * Left alone, a browser clicks whatever a drag began on. Chromium also starts an unseen fling after
+ * a sideways flick, and spends the reader's next tap on stopping it.
+ */
+function keepDragsAndTapsApart(frame: HTMLElement, signal: AbortSignal): void {
   let press = { x: 0, y: 0 };
   let hasDragged = false;
+  let isSideways = false;
   const early = { capture: true, signal };
 
   function onPress({ x, y }: PointerEvent): void {
@@ -19,6 +23,11 @@ function ignoreDraggedClicks(frame: HTMLElement, signal: AbortSignal): void {
   }
   function onMove({ x, y }: PointerEvent): void {
     hasDragged ||= Math.hypot(x - press.x, y - press.y) > SLOP;
+    isSideways = Math.abs(x - press.x) > Math.abs(y - press.y);
+  }
+  function onTouchMove(event: TouchEvent): void {
+    const isPaging = hasDragged && isSideways && event.touches.length === 1;
+    if (isPaging && event.cancelable) event.preventDefault();
   }
   function onClick(event: MouseEvent): void {
     // A click from a keyboard or a screen reader has no count.
@@ -29,6 +38,7 @@ function ignoreDraggedClicks(frame: HTMLElement, signal: AbortSignal): void {
 
   frame.addEventListener('pointerdown', onPress, early);
   frame.addEventListener('pointermove', onMove, early);
+  frame.addEventListener('touchmove', onTouchMove, { ...early, passive: false });
   frame.addEventListener('click', onClick, early);
 }
 
@@ -57,7 +67,7 @@ export function usePagerInput(
     if (!isShowing) return;
     const listening = new AbortController();
     const { signal } = listening;
-    ignoreDraggedClicks(frame.current as unknown as HTMLElement, signal);
+    keepDragsAndTapsApart(frame.current as unknown as HTMLElement, signal);
     document.addEventListener('keydown', onKeyDown, { signal });
     return () => listening.abort();
   }, [frame, isShowing]);

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { GUTTER, SPACE } from '@/constants/scales';
+import { SPACE } from '@/constants/scales';
 import { useNextTopic } from '@/hooks/topics';
 
 /** Shown once all four are read. The next topic opens on its facts, like any other. */
@@ -23,14 +23,14 @@ export function NextTopicOffer({ topic }: { topic: Topic }): ReactNode {
   return (
     <Touchable label={`${lead}: ${destination}`} onPress={go} style={styles.offer}>
       <View style={styles.words}>
-        <Text variant="overline" color="muted">
+        <Text variant="chip" color="muted" numberOfLines={1}>
           {lead}
         </Text>
         <Text variant="label" color="accent" numberOfLines={1}>
           {destination}
         </Text>
       </View>
-      <Icon source="arrowRight" size="lg" color="accent" />
+      <Icon source="arrowRight" color="accent" />
     </Touchable>
   );
 }
@@ -39,9 +39,9 @@ const styles = StyleSheet.create({
   offer: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.md,
-    paddingHorizontal: GUTTER + SPACE.xs,
-    paddingBottom: SPACE.md,
+    flex: 1,
+    gap: SPACE.xs,
+    paddingStart: SPACE.xs,
   },
   words: { flex: 1 },
 });

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { ReactionPanel } from '@/components/reactions/reaction-panel';
-import { RecapLink } from '@/components/reactions/recap-link';
 import { BORDER, GUTTER, RADIUS, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/use-theme';
 import { useSpectrumPreferences } from '@/stores/spectrum-preferences';
@@ -29,7 +28,6 @@ export function OpinionPage({ topic, opinion, active, hasReacted }: OpinionPageP
           style={styles.unframed}
         >
           <ReactionPanel topic={topic} opinion={opinion} active={active} />
-          <RecapLink topic={topic} />
         </OpinionCard>
       </ScrollView>
     </View>

@@ -2,6 +2,7 @@ import { type Opinion, POSITIONS, type Topic } from '@opinion-spectrum/contract'
 import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { RecapLink } from '@/components/reactions/recap-link';
 import { Pager } from '@/components/ui/pager';
 import { GUTTER, SPACE } from '@/constants/scales';
 import { useOwnChoices } from '@/hooks/reactions';
@@ -26,7 +27,7 @@ export function Spectrum({ topic }: { topic: Topic }): ReactNode {
   const [position, setPosition] = useSpectrumPosition(topic);
   const stop = POSITIONS.indexOf(position);
   const motion = usePagerMotion(stop);
-  const { read, firstUnread } = useTopicProgress(topic);
+  const { read } = useTopicProgress(topic);
   const choices = useOwnChoices();
   const hasTurned = useSpectrumPreferences((preferences) => preferences.hasTurned);
   const [bump, setBump] = useState<Bump | null>(null);
@@ -40,6 +41,8 @@ export function Spectrum({ topic }: { topic: Topic }): ReactNode {
     if (choices[opinion.id]) return 'reacted';
     return read.includes(opinion.position) ? 'read' : 'unread';
   }
+
+  const states = topic.opinions.map(stateOf);
 
   function turnTo(next: number): void {
     setPosition(positionAt(next));
@@ -56,13 +59,7 @@ export function Spectrum({ topic }: { topic: Topic }): ReactNode {
     <View style={styles.fill}>
       <ScrollView style={styles.top} contentContainerStyle={styles.topContent} bounces={false}>
         <TopicHeading topic={topic} />
-        <SpectrumBar
-          stop={stop}
-          states={topic.opinions.map(stateOf)}
-          ends={topic}
-          motion={motion}
-          onChange={turnTo}
-        />
+        <SpectrumBar stop={stop} states={states} ends={topic} motion={motion} onChange={turnTo} />
       </ScrollView>
       <View style={styles.fill}>
         <Pager
@@ -92,13 +89,26 @@ export function Spectrum({ topic }: { topic: Topic }): ReactNode {
           onBumpOver={() => setBump(null)}
         />
       </View>
-      {!firstUnread && <NextTopicOffer topic={topic} />}
+      {!states.includes('unread') && (
+        <View style={styles.onward}>
+          <NextTopicOffer topic={topic} />
+          <RecapLink topic={topic} compact style={styles.recap} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  onward: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: GUTTER,
+    paddingBottom: SPACE.sm,
+  },
+  recap: { maxWidth: '58%' },
   // With large text this part scrolls, so that the opinion always keeps its share of the screen.
   top: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
   topContent: { paddingHorizontal: GUTTER, paddingTop: SPACE.md, paddingBottom: SPACE.xxs },

@@ -1,4 +1,4 @@
-import { endLabels, type Ends, type Position } from '@opinion-spectrum/contract';
+import type { Ends, Position } from '@opinion-spectrum/contract';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
@@ -29,7 +29,7 @@ export function SwipeHint(props: SwipeHintProps): ReactNode {
     position === 4 ? (['left', 'right'] as const) : (['right', 'left'] as const);
   const atEnd = `No further ${otherSide}. Swipe ${side}.`;
   const advice = ends.leftLabel
-    ? `Swipe ${side} towards “${endLabels(ends)[side]}”`
+    ? `Swipe ${side} for another view`
     : `Swipe ${side} to go further ${side}`;
   const onBumpOver = useEffectEvent(props.onBumpOver);
 
