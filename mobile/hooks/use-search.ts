@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { publicApi } from '@/lib/api';
 
-export const SEARCH_DELAY_MS = 300;
+const SEARCH_DELAY_MS = 300;
 
 /** The term to look for, once typing has paused. It is null as soon as the text is too short. */
 export function useSearchTerm(text: string): string | null {

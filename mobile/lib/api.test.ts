@@ -7,7 +7,7 @@ import { NO_ANSWER, refusal, serve, signInAs } from '@/test/server';
 
 import { accountApi, publicApi } from './api';
 
-jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+jest.spyOn(router, 'push').mockImplementation(() => {});
 
 test('only account calls carry the token, and never for another account', async () => {
   signInAs('reader', 'one');

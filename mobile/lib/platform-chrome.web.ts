@@ -1,6 +1,7 @@
 import { PALETTES, PRODUCT_NAME } from '@opinion-spectrum/contract';
 
 import type { Appearance } from '@/stores/appearance';
+import { lastShownPath } from '@/stores/sign-in-return';
 
 export function applyAppearance(_appearance: Appearance, scheme: 'light' | 'dark'): void {
   const { style } = document.documentElement;
@@ -15,5 +16,6 @@ export function setWindowTitle(title: string): void {
 
 /** React remembers a screen whose script failed to load, so only a reload fetches it again. */
 export function startAfresh(_redraw: () => void): void {
-  location.reload();
+  // The router has already forgotten its address.
+  location.replace(lastShownPath());
 }

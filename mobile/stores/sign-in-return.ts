@@ -17,6 +17,10 @@ export function trackCurrentPath(path: string): void {
   currentPath = path;
 }
 
+export function lastShownPath(): string {
+  return currentPath;
+}
+
 export function rememberReturn(path: string, reason: string | null = null): void {
   returnStore.setState({ path, reason, at: Date.now() });
 }

@@ -19,8 +19,8 @@ import { PasswordField } from './password-field';
 
 const WAYS = {
   signIn: {
-    heading: 'Welcome back',
-    lead: 'Sign in to react, and to see how other readers did.',
+    heading: 'Have your say',
+    lead: 'Sign in to react, then see where others stand.',
     submit: 'Sign in',
     resolver: schemaResolver((schemas) => schemas.signInSchema),
   },

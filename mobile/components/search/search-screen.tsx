@@ -67,6 +67,6 @@ export function SearchScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: GUTTER, paddingVertical: SPACE.md },
+  field: { paddingHorizontal: GUTTER, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
   idle: { padding: GUTTER, paddingTop: SPACE.xs },
 });

@@ -4,12 +4,14 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/scales';
+import { useLayout } from '@/hooks/use-layout';
 import { dismissMessage, useMessageStore } from '@/stores/messages';
 
 const SHOWN_MS = { plain: 5 * SECOND_MS, withAction: 10 * SECOND_MS, hurried: 2 * SECOND_MS };
 
 export function MessageBar(): ReactNode {
   const [message, next] = useMessageStore((state) => state.waiting);
+  const { isWide } = useLayout();
   if (!message) return null;
   const plainMs = next ? SHOWN_MS.hurried : SHOWN_MS.plain;
   return (
@@ -21,7 +23,7 @@ export function MessageBar(): ReactNode {
       duration={message.action ? SHOWN_MS.withAction : plainMs}
       onDismiss={() => dismissMessage(message.id)}
       elevation={0}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, isWide && styles.besideSidebar]}
       style={styles.bar}
     >
       {message.text}
@@ -31,6 +33,7 @@ export function MessageBar(): ReactNode {
 
 const styles = StyleSheet.create({
   wrapper: { bottom: SIZE.tabBar + SPACE.md, maxWidth: SIZE.dialog, alignSelf: 'center' },
+  besideSidebar: { bottom: SPACE.xl, transform: [{ translateX: SIZE.sidebar / 2 }] },
   // A message must not swallow a tap meant for what lies under it; its action still takes one.
   bar: { borderRadius: RADIUS.card, pointerEvents: 'box-none' },
   action: { minHeight: SIZE.target },

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
 import type { IconSource } from '@/constants/glyphs';
@@ -8,6 +7,7 @@ import { TYPE } from '@/constants/type';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
+import { OutOfReach } from './out-of-reach';
 import { Touchable } from './touchable';
 import { WRAPPING_LABEL } from './wrapping-label';
 
@@ -36,7 +36,7 @@ export function Chip(props: ChipProps): ReactNode {
       disabled={props.disabled}
       style={styles.target}
     >
-      <View aria-hidden style={styles.drawing}>
+      <OutOfReach when style={styles.drawing}>
         <PaperChip
           accessibilityRole="none"
           icon={icon && (() => <Icon source={icon} size="sm" color={ink} />)}
@@ -45,7 +45,7 @@ export function Chip(props: ChipProps): ReactNode {
         >
           {label}
         </PaperChip>
-      </View>
+      </OutOfReach>
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { type Href, router } from 'expo-router';
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,6 +30,8 @@ type ScreenProps = {
   children?: ReactNode;
 };
 
+const SCROLL_REPORT_MS = 50;
+
 export function goBack(fallback: string): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback as Href);
@@ -39,6 +41,7 @@ export function Screen(props: ScreenProps): ReactNode {
   const { title, backTo, header, footer, scroll = true, scrollRef, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setScrolled] = useState(false);
   useWindowTitle(props.windowTitle ?? title);
 
   // Under a tab, the tab bar already clears the home bar.
@@ -47,11 +50,13 @@ export function Screen(props: ScreenProps): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.fill, safeArea]}>
-        {header === undefined ? <ScreenHeader {...props} /> : header}
+        {header === undefined ? <ScreenHeader {...props} isScrolled={isScrolled} /> : header}
         {scroll ? (
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
+            onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+            scrollEventThrottle={SCROLL_REPORT_MS}
             refreshControl={props.refreshControl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -67,11 +72,12 @@ export function Screen(props: ScreenProps): ReactNode {
   );
 }
 
-function ScreenHeader({ title, backTo, onBack, actions }: ScreenProps): ReactNode {
+function ScreenHeader(props: ScreenProps & { isScrolled: boolean }): ReactNode {
+  const { title, backTo, onBack, actions, isScrolled } = props;
   const styles = useStyles();
   if (backTo === undefined) {
     return (
-      <View style={[styles.header, styles.tabHeader]}>
+      <View style={[styles.header, styles.tabHeader, isScrolled && styles.ruled]}>
         <Text variant="pageTitle" color="accent" heading={1} style={styles.title}>
           {title}
         </Text>
@@ -80,7 +86,7 @@ function ScreenHeader({ title, backTo, onBack, actions }: ScreenProps): ReactNod
     );
   }
   return (
-    <View style={[styles.header, styles.stackHeader]}>
+    <View style={[styles.header, styles.stackHeader, styles.ruled]}>
       <IconButton icon="back" label="Back" onPress={onBack ?? (() => goBack(backTo))} />
       <Text variant="section" heading={1} centered style={styles.title}>
         {title}
@@ -93,13 +99,17 @@ function ScreenHeader({ title, backTo, onBack, actions }: ScreenProps): ReactNod
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, minHeight: SIZE.header },
-  tabHeader: { paddingHorizontal: GUTTER, paddingTop: SPACE.md },
-  stackHeader: {
-    paddingHorizontal: SPACE.xs,
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    minHeight: SIZE.header,
     borderBottomWidth: BORDER.thin,
-    borderBottomColor: colors.hairline,
+    borderBottomColor: colors.canvas,
   },
+  ruled: { borderBottomColor: colors.hairline },
+  tabHeader: { paddingHorizontal: GUTTER, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  stackHeader: { paddingHorizontal: SPACE.xs },
   title: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', minWidth: SIZE.target },
   content: { gap: SPACE.lg, padding: GUTTER, paddingBottom: SPACE.xxl },

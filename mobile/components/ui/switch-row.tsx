@@ -58,5 +58,5 @@ export function SwitchRow(props: SwitchRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: SIZE.target },
-  words: { flex: 1, gap: SPACE.xxs, pointerEvents: 'none' },
+  words: { flex: 1, gap: SPACE.xxs, paddingVertical: SPACE.xs, pointerEvents: 'none' },
 });
