@@ -23,5 +23,5 @@ export function useFilterSync(): void {
   const userId = settings?.userId;
   useEffect(() => {
     if (isOwn && userId && isOnline) copyToAccount();
-  }, [categories, isOnline, isOwn, userId]);
+  }, [accountFilter, categories, isOnline, isOwn, userId]);
 }

@@ -98,7 +98,7 @@ export function webRoutes(app: App, { config, liveTopics, storage, samples }: Se
   if (existsSync(WEB_BUILD_DIR)) serveFiles(app, policy);
   app.get('*', async (c, next) => {
     const { path } = c.req;
-    if (FILE.test(path)) return next();
+    if (FILE.test(path) && !isAppAddress(path)) return next();
     if (/^\/topic\/[\w/-]+\/$/.test(path)) return c.redirect(path.slice(0, -1), 308);
     return isAppAddress(path) && !path.startsWith('/topic') ? send(c, barePage) : sendNotFound(c);
   });
