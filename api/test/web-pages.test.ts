@@ -68,7 +68,7 @@ describe("the server's pages", () => {
     const published = await newsroom.publish({
       title: text,
       summary: text,
-      leftLabel: text,
+      leftLabel: text.slice(0, 20),
       rightLabel: 'No',
       facts: [1, 2, 3].map(() => ({ text, sourceUrl: 'https://example.org/?q="><mark>' })),
     });

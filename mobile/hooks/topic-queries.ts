@@ -101,6 +101,7 @@ export function overviewQuery(): UseQueryOptions<PageData['overview']> {
     ...KEEP_ON_DEVICE,
     ...KEPT_FRESH,
     queryKey: OVERVIEW,
+    refetchOnMount: 'always',
     queryFn: async ({ signal }) => {
       const { withdrawnIds, ...overview } = await publicApi.get<Overview>('/overview', { signal });
       forgetTopics(withdrawnIds);
@@ -143,7 +144,6 @@ export function adoptPageData({ overview, newest, topic }: PageData): void {
   const stale = { updatedAt: 1 };
   queryClient.setQueryDefaults(OVERVIEW, KEEP_ON_DEVICE);
   queryClient.setQueryData(OVERVIEW, overview);
-  void queryClient.invalidateQueries({ queryKey: OVERVIEW, refetchType: 'none' });
   if (newest) queryClient.setQueryData(feedKey([]), newest, stale);
   if (topic) queryClient.setQueryData(topicKey(topic.id), topic, stale);
 }

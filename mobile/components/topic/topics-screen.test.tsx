@@ -15,7 +15,10 @@ const heading = (name: string) => screen.findByRole('heading', { name });
 const tap = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 const isSport = (number: number) => (number % 2 ? {} : { category: 'Sports' as const });
 
-beforeEach(() => deviceStorage.removeItem('topics'));
+beforeEach(async () => {
+  deviceStorage.removeItem('topics');
+  await deviceStorage.flush();
+});
 
 test('a swipe to the left brings the older topic, whose button opens its spectrum', async () => {
   serve(archiveOf(dailyTopics(3)));
@@ -70,6 +73,7 @@ test('a later topic waits behind the pill', async () => {
 test('with no answer, saved topics show under the banner and the filter works on them', async () => {
   saveNewest({ topics: dailyTopics(4, isSport), nextCursor: null }, []);
   chooseFilter(['Sports']);
+  await deviceStorage.flush();
   serve({ 'GET /topics': NO_ANSWER, 'GET /overview': NO_ANSWER, 'GET /health': NO_ANSWER });
   await renderApp();
   await heading('Topic 2');
@@ -104,6 +108,7 @@ test('a topic is marked as read once it has been in front for a while', async ()
 test("a link opens its topic whatever the filter, and Share hands it to the system's sheet", async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   chooseFilter(['Sports']);
+  await deviceStorage.flush();
   serve({ ...archiveOf([]), 'GET /topics/topic-9': dailyTopic(9) });
   await renderApp('/topic/topic-9');
   await heading('Topic 9');
