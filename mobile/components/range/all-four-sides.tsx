@@ -53,7 +53,7 @@ export function AllFourSides({ range }: { range: ReaderRange }): ReactNode {
           {`${debatesCompleted === 1 ? 'debate' : 'debates'} taken in from all four sides`}
         </Text>
         <Text variant="hint" color="muted">
-          {`Out of ${grouped(debatesStarted)} you reacted to.`}
+          {`Out of ${grouped(debatesStarted)} you began.`}
         </Text>
       </View>
     </Card>

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CHOICES, POSITIONS } from '@opinion-spectrum/contract';
+import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo, Platform } from 'react-native';
@@ -52,6 +53,9 @@ const press = async (name: string | RegExp, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
 const tapsOnDisk = async () =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.includes(TAP_PREFIX));
+
+// React Query tells its screens on a timer, which may fire between two of a test's steps.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 afterEach(() => deviceStorage.names(TAP_PREFIX).forEach(deviceStorage.removeItem));
 
