@@ -1,9 +1,10 @@
 import { DAY_MS, type User } from '@opinion-spectrum/contract';
 
+import { batched } from '../lib/batcher';
 import type { Config } from '../lib/config';
 import { endOf } from '../lib/lifetimes';
 import { createSessionCache, type KnownSession } from '../storage/session-cache';
-import { renewSession } from '../storage/sessions';
+import { renewSessions } from '../storage/sessions';
 import type { Storage } from '../storage/storage';
 import type { Keys } from './keys';
 
@@ -22,15 +23,19 @@ export function createIdentify(config: Config, storage: Storage, keys: Keys): Id
   const isRenewalDue = ({ expiresAt }: KnownSession): boolean =>
     endOf('session', storage.clock()).getTime() - expiresAt.getTime() > RENEW_EVERY_MS;
 
-  async function renew(session: KnownSession): Promise<void> {
-    session.expiresAt = endOf('session', storage.clock());
+  // Every daily reader is due each morning, so those who arrive together share one commit.
+  const renew = batched(async (due: KnownSession[]) => {
+    const expiresAt = endOf('session', storage.clock());
+    const ids = due.map(({ id }) => id);
     try {
-      await renewSession(storage.db, session.id, session.expiresAt);
+      await renewSessions(storage.db, ids, expiresAt);
+      for (const session of due) session.expiresAt = expiresAt;
     } catch (error) {
       // A full disk must not stop a reader from reading.
-      storage.log.warn({ error }, 'Could not renew a session');
+      storage.log.warn({ error }, 'Could not renew sessions');
     }
-  }
+    return due;
+  });
 
   async function lookUp(bearer: string): Promise<KnownSession | undefined> {
     const token = keys.unsign('session', bearer);

@@ -11,7 +11,8 @@ const withoutPort = (entry: string): string =>
 /** One IPv6 subscriber holds a whole /64, so that counts as one address. */
 function networkOf(address: string): string {
   const parsed = ipaddr.process(address);
-  return parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
+  if (!(parsed instanceof ipaddr.IPv6)) return parsed.toString();
+  return new ipaddr.IPv6(parsed.parts.fill(0, 4)).toString();
 }
 
 /** Who to count a request against. Entries left of the trusted proxies' are the client's own claims. */

@@ -21,13 +21,10 @@ async function removeUpTo(db: Db, column: PgColumn, moment: Date): Promise<numbe
 
 export async function removeExpired({ db, clock, log }: Storage): Promise<void> {
   const now = clock();
-  const deadlines = [
-    sessions.expiresAt,
-    verifications.expiresAt,
-    newsletterCodes.expiresAt,
-    rateLimits.expire,
-  ];
+  const deadlines = [sessions.expiresAt, verifications.expiresAt, newsletterCodes.expiresAt];
   for (const column of deadlines) await removeUpTo(db, column, now);
+  // The limiter keeps the machine's own time.
+  await removeUpTo(db, rateLimits.expire, new Date());
   await removeUpTo(db, notices.createdAt, new Date(now.getTime() - LIFETIME_MS.notice));
 
   const messages = await removeUpTo(db, outbox.expiresAt, now);

@@ -2,12 +2,13 @@ import { MINUTE_MS } from '@opinion-spectrum/contract';
 import { eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
+import { batched } from '../lib/batcher';
 import { sessions, users } from './schema/accounts';
 import type { Storage } from './storage';
 
 const MOST_SESSIONS = 50_000;
-/** Only a backstop, for a connection that died without a sign and so brings no signals. */
-const LONGEST_KEPT_MS = MINUTE_MS;
+/** Only a backstop, for rows changed outside the server, which send no signal. */
+const LONGEST_KEPT_MS = 10 * MINUTE_MS;
 
 export type KnownSession = {
   id: string;
@@ -23,10 +24,11 @@ export type SessionCache = {
   load: (bearer: string, token: string) => Promise<KnownSession | undefined>;
 };
 
-/** Sessions in use, each forgotten when its account's signal comes from any instance. */
-export function createSessionCache(storage: Storage): SessionCache {
-  const select = storage.db
+/** In a rush most sessions are new to the cache, so those asked for together share one query. */
+function sessionReader({ db }: Storage): (token: string) => Promise<KnownSession | undefined> {
+  const select = db
     .select({
+      token: sessions.token,
       id: sessions.id,
       userId: sessions.userId,
       email: sql<string>`${users.email}`,
@@ -35,9 +37,19 @@ export function createSessionCache(storage: Storage): SessionCache {
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.token, sql.placeholder('token')))
-    .prepare('session_by_token');
+    .where(sql`${sessions.token} = any(${sql.placeholder('tokens')}::text[])`)
+    .prepare('sessions_by_token');
 
+  return batched(async (tokens: string[]) => {
+    const rows = await select.execute({ tokens });
+    const found = new Map(rows.map(({ token, ...session }) => [token, session]));
+    return tokens.map((token) => found.get(token));
+  });
+}
+
+/** Sessions in use, each forgotten when its account's signal comes from any instance. */
+export function createSessionCache(storage: Storage): SessionCache {
+  const readSession = sessionReader(storage);
   const bearersOf = new Map<string, string[]>();
   const kept = new LRUCache<string, KnownSession>({
     max: MOST_SESSIONS,
@@ -60,7 +72,7 @@ export function createSessionCache(storage: Storage): SessionCache {
     recall: (bearer) => kept.get(bearer),
     load: async (bearer, token) => {
       const heardBefore = signalsHeard;
-      const [session] = await select.execute({ token });
+      const session = await readSession(token);
       // A read that began before a session ended must not bring it back.
       if (session && signalsHeard === heardBefore) {
         kept.set(bearer, session);

@@ -1,4 +1,4 @@
-import { and, eq, ne, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, notInArray } from 'drizzle-orm';
 
 import type { Db } from './driver';
 import { sessions } from './schema/accounts';
@@ -17,13 +17,14 @@ export async function findSession(
   return session;
 }
 
-/** Does not wait for the disk: a renewal that a crash loses is simply made again. */
-export async function renewSession(db: Db, id: string, expiresAt: Date): Promise<void> {
-  const withoutFlush = sql`set_config('synchronous_commit', 'off', true) is not null`;
-  await db
-    .update(sessions)
-    .set({ expiresAt })
-    .where(and(eq(sessions.id, id), withoutFlush));
+/** Skips locked rows, which are being ended or renewed already, and so cannot deadlock. */
+export async function renewSessions(db: Db, ids: string[], expiresAt: Date): Promise<void> {
+  const free = db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(inArray(sessions.id, ids))
+    .for('update', { skipLocked: true });
+  await db.update(sessions).set({ expiresAt }).where(inArray(sessions.id, free));
 }
 
 export async function endSession(tx: Db, userId: string, sessionId: string): Promise<void> {
