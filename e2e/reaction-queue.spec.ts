@@ -279,7 +279,7 @@ test('a gone opinion is dropped, a withdrawn topic waits seven days, and neither
   await page.goto('/api/v1/health');
   await page.unrouteAll();
 
-  delete topic.opinions[0].id;
+  Object.assign(topic.opinions[0], { id: null, url: 'https://example.org/another-article' });
   await succeeded(editor.put(`/editor/topics/${topic.id}`, { ...topic, reactions: 'discard' }));
   for (const { id } of [returning, lost]) await editor.post(`/editor/topics/${id}/withdraw`);
   await page.goto('/range');
