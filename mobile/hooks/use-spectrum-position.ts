@@ -15,7 +15,10 @@ export function useSpectrumPosition(topic: Topic): [Position, (position: Positio
   const [opening] = useState(firstUnread ?? POSITIONS[0]);
 
   useEffect(() => {
-    if (!named) navigation.setParams({ position: String(opening) });
+    if (named) return;
+    // When a link opens this screen, its effects run before the router's, which would undo this.
+    const timer = setTimeout(() => navigation.setParams({ position: String(opening) }));
+    return () => clearTimeout(timer);
   }, [named, navigation, opening]);
 
   return [named ?? opening, (position) => navigation.setParams({ position: String(position) })];

@@ -43,6 +43,7 @@ export function Spectrum({ topic }: { topic: Topic }): ReactNode {
   }
 
   const states = topic.opinions.map(stateOf);
+  const hasReadAll = !states.includes('unread');
 
   function turnTo(next: number): void {
     setPosition(positionAt(next));
@@ -84,12 +85,12 @@ export function Spectrum({ topic }: { topic: Topic }): ReactNode {
         <SwipeHint
           position={position}
           ends={topic}
-          isNewcomer={!hasTurned}
+          isNewcomer={!hasTurned && !hasReadAll}
           bump={bump}
           onBumpOver={() => setBump(null)}
         />
       </View>
-      {!states.includes('unread') && (
+      {hasReadAll && (
         <View style={styles.onward}>
           <NextTopicOffer topic={topic} />
           <RecapLink topic={topic} compact style={styles.recap} />
@@ -108,7 +109,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingBottom: SPACE.sm,
   },
-  recap: { maxWidth: '58%' },
+  recap: { maxWidth: '64%' },
   // With large text this part scrolls, so that the opinion always keeps its share of the screen.
   top: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
   topContent: { paddingHorizontal: GUTTER, paddingTop: SPACE.md, paddingBottom: SPACE.xxs },
