@@ -20,6 +20,11 @@ async function setPermission(page: Page, setting: 'granted' | 'denied') {
   });
 }
 
+async function openWithPermission(page: Page, reader) {
+  await setPermission(page, 'granted');
+  await openAs(page, reader, '/settings');
+}
+
 test('check 12: the newsletter mails a code, and is pending until it is entered', async ({
   page,
   newsroom,
@@ -71,8 +76,7 @@ test('with permission, a token is stored, notices show, and a tap opens the topi
   newsroom,
 }) => {
   const reader = await newsroom.reader();
-  await setPermission(page, 'granted');
-  await openAs(page, reader, '/settings');
+  await openWithPermission(page, reader);
   await expect(toggle(page, 'Daily topic')).not.toBeChecked();
   await expect(toggle(page, 'Reaction milestones')).not.toBeChecked();
 
@@ -96,8 +100,7 @@ test('without permission the toggles say where to enable it, and no token is kep
   newsroom,
 }) => {
   const reader = await newsroom.reader();
-  await setPermission(page, 'granted');
-  await openAs(page, reader, '/settings');
+  await openWithPermission(page, reader);
   await toggle(page, 'Reaction milestones').tap();
   await expect.poll(async () => (await settingsOf(reader)).pushToken).not.toBeNull();
 
@@ -117,8 +120,7 @@ test('signing out asks first, then revokes the token and removes the push token'
 }) => {
   const reader = await newsroom.signInByLink('reader@example.org');
   const otherDevice = await newsroom.signInByLink('reader@example.org');
-  await setPermission(page, 'granted');
-  await openAs(page, reader, '/settings');
+  await openWithPermission(page, reader);
   await toggle(page, 'Daily topic').tap();
   await expect.poll(async () => (await settingsOf(reader)).pushToken).not.toBeNull();
 

@@ -22,19 +22,19 @@
   font-family: 'Inter Fallback';
   font-weight: 400;
   src: local('Arial'), local('Liberation Sans'), local('Roboto');
-  size-adjust: 107%;
+  size-adjust: 106.7%;
 }
 @font-face {
   font-family: 'Inter Fallback';
   font-weight: 600;
   src: local('Arial Bold'), local('Liberation Sans Bold'), local('Roboto Bold');
-  size-adjust: 101%;
+  size-adjust: 100.9%;
 }
 @font-face {
   font-family: 'Inter Fallback';
   font-weight: 800;
   src: local('Arial Bold'), local('Liberation Sans Bold'), local('Roboto Bold');
-  size-adjust: 104%;
+  size-adjust: 103%;
 }
 
 html,

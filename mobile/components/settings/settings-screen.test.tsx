@@ -13,6 +13,8 @@ const NOTICE = { id: '1', kind: 'daily', title: "Today's debate", body: 'Buses',
 const press = (name: string) =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const toggle = (name: string) => screen.getByRole('switch', { name });
+// iOS and Android name the native property differently.
+const isOn = (name: string) => toggle(name).props.value ?? toggle(name).props.on;
 const flip = (name: string) => act(async () => fireEvent(toggle(name), 'valueChange', true));
 
 function permitNotifications(answer: 'granted' | 'denied') {
@@ -81,11 +83,11 @@ test('a switch moves at once, and moves back with a message when the save fails'
   let answer;
   await openSettings({ 'PUT /settings': () => new Promise((resolve) => (answer = resolve)) });
   await flip('Newsletter');
-  await waitFor(() => expect(toggle('Newsletter').props.value).toBe(true));
+  await waitFor(() => expect(isOn('Newsletter')).toBe(true));
 
   await act(async () => answer(NO_ANSWER));
   expect(await screen.findByText(/Not saved/)).toBeVisible();
-  expect(toggle('Newsletter').props.value).toBe(false);
+  expect(isOn('Newsletter')).toBe(false);
 });
 
 test('signing out warns of unsent work first', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { TextInput } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { tabRetapped } from '@/hooks/use-tab-retap';
 import { setSession } from '@/stores/session';
@@ -34,18 +35,14 @@ test('the Editor tab follows the role that the server gives now', async () => {
 });
 
 test("the system's back swipe is off on the spectrum, and only there", async () => {
-  const backSwipes = () =>
-    screen.UNSAFE_root.findAll(
-      (node) => typeof node.type !== 'string' && node.props.screenId?.includes('topic/'),
-    ).map(({ props }) => [props.gestureEnabled, props.fullScreenSwipeEnabled]);
+  const topScreen = () => screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)!.props;
   await renderApp('/search');
 
   await act(async () => router.push('/topic/1/spectrum'));
-  expect(backSwipes()).not.toEqual([]);
-  backSwipes().forEach((swipes) => expect(swipes).toEqual([false, false]));
+  expect(topScreen()).toMatchObject({ gestureEnabled: false, fullScreenSwipeEnabled: false });
 
   await act(async () => router.replace('/topic/1'));
-  backSwipes().forEach(([, fullScreen]) => expect(fullScreen).not.toBe(false));
+  expect(topScreen().fullScreenSwipeEnabled).toBeUndefined();
 });
 
 test('typed text outlasts an expired sign-in, and is never shown to another editor', async () => {

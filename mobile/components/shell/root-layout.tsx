@@ -17,7 +17,7 @@ void SplashScreen.preventAutoHideAsync();
 startCrashReports();
 
 /** A swipe to the right turns the spectrum, so the system must not read it as Back. */
-export const SPECTRUM_OPTIONS = { gestureEnabled: false, fullScreenGestureEnabled: false };
+const SPECTRUM_OPTIONS = { gestureEnabled: false, fullScreenGestureEnabled: false };
 
 /** True once everything saved on the device is in memory, so that no default flashes first. */
 function useDeviceReady(): boolean {

@@ -23,15 +23,8 @@ export function Sidebar(): ReactNode {
         <Text variant="section">{WORDING.spectrum}</Text>
       </View>
       <View role="tablist" aria-orientation="vertical" style={styles.tabs}>
-        {tabs.map(({ path, label, icon, isCurrent, open }) => (
-          <Touchable
-            key={path}
-            role="tab"
-            label={label}
-            aria-selected={isCurrent}
-            onPress={open}
-            style={[styles.tab, isCurrent && styles.current]}
-          >
+        {tabs.map(({ path, label, icon, isCurrent, control }) => (
+          <Touchable key={path} {...control} style={[styles.tab, isCurrent && styles.current]}>
             <Icon source={icon} size="lg" color={isCurrent ? 'accent' : 'muted'} />
             <Text variant={isCurrent ? 'button' : 'label'} color={isCurrent ? 'accent' : 'ink'}>
               {label}

@@ -19,15 +19,8 @@ export function TabBar(): ReactNode {
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ path, label, icon, isCurrent, open }) => (
-          <Touchable
-            key={path}
-            role="tab"
-            label={label}
-            aria-selected={isCurrent}
-            onPress={open}
-            style={styles.tab}
-          >
+        {tabs.map(({ path, label, icon, isCurrent, control }) => (
+          <Touchable key={path} {...control} style={styles.tab}>
             <View style={[styles.pill, isCurrent && styles.currentPill]}>
               <Icon source={icon} size="lg" color={isCurrent ? 'accent' : 'muted'} />
             </View>

@@ -1,5 +1,6 @@
 import { router, usePathname } from 'expo-router';
 
+import type { TouchableProps } from '@/components/ui/touchable';
 import type { IconSource } from '@/constants/glyphs';
 import { type TabPath, tabRetapped } from '@/hooks/use-tab-retap';
 import { haptics } from '@/lib/haptics';
@@ -7,7 +8,7 @@ import { useUser } from '@/stores/session';
 
 type TabPlace = { path: TabPath; label: string; icon: IconSource; owns: RegExp };
 
-export type Tab = TabPlace & { isCurrent: boolean; open: () => void };
+export type Tab = TabPlace & { isCurrent: boolean; control: TouchableProps };
 
 const PLACES: TabPlace[] = [
   { path: '/', label: 'Topics', icon: 'topics', owns: /^\/($|topic\/)/ },
@@ -28,9 +29,13 @@ function openTab(path: TabPath, from: string): void {
 export function useTabs(): Tab[] {
   const pathname = usePathname();
   const isEditor = useUser()?.role === 'editor';
-  return PLACES.filter(({ path }) => isEditor || path !== '/editor').map((place) => ({
-    ...place,
-    isCurrent: place.owns.test(pathname),
-    open: () => openTab(place.path, pathname),
-  }));
+  return PLACES.filter(({ path }) => isEditor || path !== '/editor').map((place) => {
+    const isCurrent = place.owns.test(pathname);
+    const onPress = (): void => openTab(place.path, pathname);
+    return {
+      ...place,
+      isCurrent,
+      control: { role: 'tab', label: place.label, 'aria-selected': isCurrent, onPress },
+    };
+  });
 }

@@ -44,7 +44,7 @@ export function LoadingCard({ label }: { label: string }): ReactNode {
   const { colors } = useTheme();
   return (
     <View role="status" style={styles.card}>
-      <ActivityIndicator aria-label={label} size="large" color={colors.accent} />
+      <ActivityIndicator accessible accessibilityLabel={label} size="large" color={colors.accent} />
       <Text aria-hidden variant="hint" color="muted" style={styles.action}>
         {label}
       </Text>

@@ -46,7 +46,9 @@ export function SwitchRow(props: SwitchRowProps): ReactNode {
         ) : null}
       </View>
       <Switch
-        aria-label={label}
+        // The phone's switch does not read `aria-label`.
+        accessibilityLabel={label}
+        accessible
         value={value}
         disabled={disabled}
         onValueChange={flip}
