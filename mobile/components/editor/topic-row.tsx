@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -81,23 +82,29 @@ export function TopicRow(props: TopicRowProps): ReactNode {
       <Touchable
         label={`Edit ${title}`}
         onPress={() => router.push(`/editor/${topicId}`)}
-        style={styles.words}
+        style={styles.title}
       >
         <Text variant="section">{title}</Text>
-        {details.length > 0 && (
-          <Text variant="hint" color="muted">
-            {details.join(' · ')}
-          </Text>
-        )}
+        <Icon source="chevronRight" color="accent" />
       </Touchable>
+      {details.length > 0 && (
+        <Text variant="hint" color="muted">
+          {details.join(' · ')}
+        </Text>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.sm },
+  card: { gap: SPACE.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   delete: { marginVertical: -SPACE.md, marginEnd: -SPACE.md },
-  words: { gap: SPACE.xs },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.sm,
+  },
 });

@@ -25,6 +25,7 @@ export function PreviewSheet({ topic, onClose }: PreviewSheetProps): ReactNode {
 
   const shownTopic = {
     title: values.title.trim() || 'Untitled topic',
+    category: values.category,
     summary: values.summary.trim(),
     publishAt: values.publishAt ?? now,
     correction,
@@ -47,11 +48,7 @@ export function PreviewSheet({ topic, onClose }: PreviewSheetProps): ReactNode {
 
   return (
     <FormSheet title="Preview" onClose={onClose}>
-      {values.category ? (
-        <TopicCard topic={{ ...shownTopic, category: values.category }} />
-      ) : (
-        <Banner message="The topic's card shows here once it has a category." />
-      )}
+      <TopicCard topic={shownTopic} />
       <Text variant="cardTitle" heading={2}>
         {WORDING.spectrum}
       </Text>

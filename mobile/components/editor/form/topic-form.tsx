@@ -36,7 +36,9 @@ export function TopicForm({ draft }: { draft: OpenDraft }): ReactNode {
   const topic = useEditorTopic(draft.topicId, status.base !== null).data ?? status.base;
   const stage = stageOf(topic);
   const { ask, sheet } = useQuestion();
-  const actions = useTopicActions({ form, draft, topic, ask });
+  const pending = useTopicActions({ form, draft, topic, ask });
+  // Nothing spins while it is the editor's turn to answer.
+  const actions = sheet ? { ...pending, running: null } : pending;
   const [isPreviewing, setPreviewing] = useState(false);
 
   const [anchors] = useState(() => new Map<string, View>());
