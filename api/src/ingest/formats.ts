@@ -54,15 +54,28 @@ function atomText({ type = 'text', value = '' }: AtomFeed.Content = {}): string 
   return type.includes('html') ? withoutMarkup(value) : value;
 }
 
+/** A feed's author stands in for its entries', unless that is just the site's own name. */
+function inheritedAuthors(people: { name?: string }[] | undefined, link: URL | null): string[] {
+  const siteNames = link?.hostname.split('.').slice(0, -1) ?? [];
+  const namesTheSite = (name: string): boolean =>
+    name
+      .toLowerCase()
+      .split(' ')
+      .some((word) => siteNames.includes(word));
+  return names(people).filter((name) => !namesTheSite(name));
+}
+
 function fromAtom(feed: AtomFeed.Feed<string>, url: URL): Channel {
   const entries = (feed.entries ?? []).map((entry) => {
     const page = entry.links?.find(({ rel = 'alternate' }) => rel === 'alternate');
     const base = baseOf(entry, baseOf(feed, url));
+    const link = webAddress(entry.feedburner?.origLink) ?? webAddress(page?.href, base);
+    const ownAuthors = entry.dc?.creators ?? names(entry.authors ?? entry.source?.authors);
     return {
-      link: webAddress(entry.feedburner?.origLink) ?? webAddress(page?.href, base),
+      link,
       title: atomText(entry.title),
       snippet: atomText(entry.summary ?? entry.content),
-      authors: entry.dc?.creators ?? names(entry.authors ?? entry.source?.authors ?? feed.authors),
+      authors: ownAuthors.length > 0 ? ownAuthors : inheritedAuthors(feed.authors, link),
       date: entry.published ?? entry.updated,
       origin: atomText(entry.source?.title),
     };

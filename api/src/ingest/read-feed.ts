@@ -43,13 +43,13 @@ function articleOf(entry: Entry, publication: string): ListedArticle | null {
 export function listingOf(file: Download, publication?: string | null): Listing {
   const channel = readChannel(file.text, file.url);
   const title = publication || oneLine(channel.title, LONGEST.publication) || file.url.hostname;
+  const items = channel.entries.flatMap((entry) => articleOf(entry, title) ?? []);
   const articles = new Map<string, ListedArticle>();
-  for (const entry of channel.entries) {
-    const article = articleOf(entry, title);
-    if (article && !articles.has(article.identity)) articles.set(article.identity, article);
+  for (const item of items) {
+    if (!articles.has(item.identity)) articles.set(item.identity, item);
   }
   const { etag, lastModified } = file;
-  return { title, articles: [...articles.values()], etag, lastModified };
+  return { title, itemCount: items.length, articles: [...articles.values()], etag, lastModified };
 }
 
 /** Null when the feed is unchanged. */

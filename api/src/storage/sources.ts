@@ -11,7 +11,7 @@ export type SourceRow = typeof sources.$inferSelect;
 
 /** What a conditional request sends back. */
 export type Validators = Pick<SourceRow, 'etag' | 'lastModified'>;
-export type Listing = Validators & { title: string; articles: ListedArticle[] };
+export type Listing = Validators & { title: string; itemCount: number; articles: ListedArticle[] };
 
 export const REFRESH_EVERY_MS = 30 * MINUTE_MS;
 export const MOST_SOURCES = 100;
@@ -58,7 +58,7 @@ async function applyReading(
 
   const news = listing && {
     title: listing.title,
-    itemCount: listing.articles.length,
+    itemCount: listing.itemCount,
     etag: listing.etag,
     lastModified: listing.lastModified,
   };
