@@ -1,7 +1,7 @@
 import { type AtomFeed, type JsonFeed, parseFeed, type RdfFeed, type RssFeed } from 'feedsmith';
 
 import { FeedProblem } from './feed-problem';
-import { withoutMarkup } from './plain-text';
+import { withoutEntities, withoutMarkup } from './plain-text';
 import { webAddress } from './web-address';
 
 /** An item of any format, with its markup gone but not yet checked or cut to length. */
@@ -51,7 +51,7 @@ function fromRss(feed: RssFeed.Feed<string> | RdfFeed.Feed<string>, url: URL): C
 }
 
 function atomText({ type = 'text', value = '' }: AtomFeed.Content = {}): string {
-  return type.includes('html') ? withoutMarkup(value) : value;
+  return type.includes('html') ? withoutMarkup(value) : withoutEntities(value);
 }
 
 /** A feed's author stands in for its entries', unless that is just the site's own name. */
@@ -86,12 +86,12 @@ function fromAtom(feed: AtomFeed.Feed<string>, url: URL): Channel {
 function fromJson(feed: JsonFeed.Feed<string>, url: URL): Channel {
   const entries = (feed.items ?? []).map((item) => ({
     link: webAddress(item.url ?? item.external_url, url) ?? webAddress(item.id),
-    title: item.title ?? '',
+    title: withoutEntities(item.title),
     snippet: item.summary ?? item.content_text ?? withoutMarkup(item.content_html),
-    authors: names(item.authors ?? feed.authors),
+    authors: names(item.authors ?? feed.authors).map((name) => withoutEntities(name)),
     date: item.date_published ?? item.date_modified,
   }));
-  return { title: feed.title ?? '', entries };
+  return { title: withoutEntities(feed.title), entries };
 }
 
 function parse(text: string): ReturnType<typeof parseFeed<string>> {

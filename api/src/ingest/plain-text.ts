@@ -34,6 +34,11 @@ export function withoutMarkup(html = ''): string {
   return convert(html.slice(0, MOST_MARKUP_READ));
 }
 
+/** For fields that are meant to be plain, in which blog software still writes `&#8216;`. */
+export function withoutEntities(text = ''): string {
+  return withoutMarkup(text.replaceAll('<', '&lt;'));
+}
+
 /** One line of at most `longest` characters, with nothing that the database cannot store. */
 export function oneLine(text: string, longest: number): string {
   const line = text

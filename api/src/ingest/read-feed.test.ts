@@ -40,12 +40,17 @@ test("a site's own name is not inherited as a byline", () => {
   expect(articles).toMatchObject([{ byline: null }]);
 });
 
-test('a JSON feed is read, with characters that cannot be stored left out', () => {
-  const item = { id: '1', url: '/a', title: 'A\0B\ud800', authors: [{ name: 'X' }, { name: 'Y' }] };
+test('a JSON feed is read, with entities decoded and characters that cannot be stored left out', () => {
+  const item = {
+    id: '1',
+    url: '/a',
+    title: 'A\0&#8216;B&#8217; <i>\ud800',
+    authors: [{ name: 'X' }, { name: 'Y' }],
+  };
   const feed = { version: 'https://jsonfeed.org/version/1.1', items: [item] };
   expect(read(JSON.stringify(feed))).toMatchObject({
     title: 'example.org',
-    articles: [{ headline: 'A B', url: 'https://example.org/a', byline: 'X, Y' }],
+    articles: [{ headline: 'A ‘B’ <i>', url: 'https://example.org/a', byline: 'X, Y' }],
   });
 });
 
