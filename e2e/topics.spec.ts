@@ -30,6 +30,16 @@ const longFacts = Array.from({ length: 8 }, (_, index) => ({
 }));
 const scrollOf = (page: Page) => card(page).evaluate((element) => element.scrollTop);
 
+/** As a phone's largest text setting does: the type grows, and nothing else. */
+const doubleText = (page: Page) =>
+  card(page).evaluate((article) => {
+    for (const text of article.querySelectorAll<HTMLElement>('[dir]')) {
+      const { fontSize, lineHeight } = getComputedStyle(text);
+      text.style.lineHeight = `calc(2 * ${lineHeight})`;
+      text.style.fontSize = `calc(2 * ${fontSize})`;
+    }
+  });
+
 test('check 1: an empty database shows "No topics yet"', async ({ page, newsroom }) => {
   await openApp(page);
   await expect(page.getByRole('heading', { name: WORDING.noTopics })).toBeVisible();
@@ -235,7 +245,7 @@ test.describe('in a wide window', () => {
 test.describe('on the smallest phone', () => {
   test.use(SMALL_PHONE);
 
-  test('the longest text in every field stays inside the card and within reach', async ({
+  test('the longest text in every field, at 200%, stays inside the card and within reach', async ({
     page,
     newsroom,
   }) => {
@@ -256,6 +266,7 @@ test.describe('on the smallest phone', () => {
 
     for (const { title } of topics) {
       await expectTopic(page, title);
+      await doubleText(page);
       const spilled = await card(page).evaluate((article) =>
         [...article.querySelectorAll('[dir]')]
           .filter((text) => {

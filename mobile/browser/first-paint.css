@@ -241,6 +241,9 @@ html {
   }
 
   @media (min-width: 700px) {
+    header .name {
+      margin: 16px 16px 4px;
+    }
     main {
       width: 642px;
       border-inline: 1px solid var(--hairline);

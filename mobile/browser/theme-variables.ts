@@ -1,6 +1,5 @@
 import { type Palette, PALETTES } from '@opinion-spectrum/contract';
 
-import { FONT as PHONE_FONT } from '../constants/fonts';
 import { FONT } from '../constants/fonts.web';
 import { MARK_BARS, MARK_SIZE } from '../constants/mark';
 import { TYPE } from '../constants/type';
@@ -24,8 +23,8 @@ function colorVariables(scheme: keyof typeof PALETTES): string {
 
 /** Node reads the type scale as a phone would, where a weight is a family of its own. */
 function webFaceOf(family: string | undefined): typeof FONT.regular {
-  const weights = Object.keys(FONT) as (keyof typeof FONT)[];
-  return FONT[weights.find((weight) => PHONE_FONT[weight].fontFamily === family) ?? 'regular'];
+  if (family === TYPE.section.fontFamily) return FONT.heavy;
+  return family === TYPE.bodyStrong.fontFamily ? FONT.semibold : FONT.regular;
 }
 
 function typeVariables(): string {

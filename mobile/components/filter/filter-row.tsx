@@ -51,6 +51,6 @@ export function FilterRow({ onApplied }: { onApplied: () => void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0 },
+  row: { flex: 1 },
   chips: { gap: SPACE.sm, paddingHorizontal: GUTTER },
 });

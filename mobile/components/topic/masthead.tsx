@@ -12,13 +12,14 @@ const LARGEST_NAME_SCALE = 1.2;
 
 /** The top row of the first screen. In a wide window the sidebar carries the name instead. */
 export function Masthead({ children }: { children: ReactNode }): ReactNode {
-  const { isWide } = useLayout();
+  const { isWide, isRoomy } = useLayout();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isRoomy && styles.roomy]}>
       {!isWide && <BrandMark size={ICON_SIZE.lg} />}
       <Text
         variant={isWide ? 'cardTitle' : 'section'}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={LARGEST_NAME_SCALE}
         style={styles.name}
       >
@@ -39,5 +40,6 @@ const styles = StyleSheet.create({
     paddingStart: GUTTER,
     paddingEnd: SPACE.xs,
   },
+  roomy: { marginTop: SPACE.lg, marginBottom: SPACE.xs },
   name: { flex: 1 },
 });

@@ -4,26 +4,26 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { BORDER, RADIUS, SPACE } from '@/constants/scales';
+import { GUTTER, RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/use-theme';
 
-/** Floats over the pager, so that its arrival moves nothing. */
-export function NewTopicPill({
-  shown,
-  onPress,
-}: {
-  shown: boolean;
-  onPress: () => void;
-}): ReactNode {
+type NewTopicPillProps = { shown: boolean; onPress: () => void };
+
+const LARGEST_LABEL_SCALE = 1.3;
+
+/** Takes the end of the chip row, where its arrival neither moves nor covers the topic. */
+export function NewTopicPill({ shown, onPress }: NewTopicPillProps): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-live="polite" style={styles.perch}>
+    <View aria-live="polite">
       {shown && (
-        <Touchable label="New topic" onPress={onPress} style={styles.pill}>
-          <Icon source="arrowLeft" color="onAccent" />
-          <Text variant="button" color="onAccent">
-            New topic
-          </Text>
+        <Touchable label="New topic" onPress={onPress} style={styles.target}>
+          <View style={styles.pill}>
+            <Icon source="arrowLeft" size="sm" color="onAccent" />
+            <Text variant="hintStrong" color="onAccent" maxFontSizeMultiplier={LARGEST_LABEL_SCALE}>
+              New topic
+            </Text>
+          </View>
         </Touchable>
       )}
     </View>
@@ -31,15 +31,14 @@ export function NewTopicPill({
 }
 
 const useStyles = themedStyles((colors) => ({
-  perch: { position: 'absolute', top: SPACE.xs, alignSelf: 'center', zIndex: 1 },
+  target: { marginStart: SPACE.xs, marginEnd: GUTTER, borderRadius: RADIUS.round },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
+    gap: SPACE.xs,
+    minHeight: SIZE.chip,
+    paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.round,
-    borderWidth: BORDER.thick,
-    borderColor: colors.canvas,
     backgroundColor: colors.accent,
   },
 }));

@@ -1,6 +1,6 @@
 import { PRODUCT_NAME, type Topic } from '@opinion-spectrum/contract';
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { FilterRow } from '@/components/filter/filter-row';
@@ -33,6 +33,12 @@ const LAST_CARD = 'last card';
 type Page = Topic | typeof LAST_CARD;
 const keyOf = (page: Page): string => (page === LAST_CARD ? page : page.id);
 
+/** A card beside the one in view is drawn in spare time, so that it delays no start and no swipe. */
+function Unhurried({ unless, children }: { unless: boolean; children: ReactNode }): ReactNode {
+  const isDue = useDeferredValue(true, unless);
+  return (isDue || unless) && children;
+}
+
 export function TopicsScreen(): ReactNode {
   const styles = useStyles();
   const filter = useFilter();
@@ -60,7 +66,10 @@ export function TopicsScreen(): ReactNode {
           <PageTurner index={index} lastIndex={topics.length} total={total} onTurn={goTo} />
         )}
       </Masthead>
-      <FilterRow onApplied={goToNewest} />
+      <View style={styles.chipRow}>
+        <FilterRow onApplied={goToNewest} />
+        <NewTopicPill shown={hasNew} onPress={goToNewest} />
+      </View>
       <HiddenTopicLine />
     </View>
   );
@@ -72,30 +81,29 @@ export function TopicsScreen(): ReactNode {
       ) : (
         <>
           <OfflineBanner />
-          <View style={styles.stage}>
-            <NewTopicPill shown={hasNew} onPress={goToNewest} />
-            <Pager<Page>
-              key={list}
-              testID="topic-pager"
-              items={[...topics, LAST_CARD]}
-              keyOf={keyOf}
-              index={index}
-              onIndexChange={goTo}
-              renderItem={(page, { active }) =>
-                page === LAST_CARD ? (
-                  <StatePage isInFront={active}>
-                    <LastCard
-                      isComplete={feed.isComplete}
-                      error={olderError ?? feed.error}
-                      onRestart={goToNewest}
-                    />
-                  </StatePage>
-                ) : (
+          <Pager<Page>
+            key={list}
+            testID="topic-pager"
+            items={[...topics, LAST_CARD]}
+            keyOf={keyOf}
+            index={index}
+            onIndexChange={goTo}
+            renderItem={(page, { active }) =>
+              page === LAST_CARD ? (
+                <StatePage isInFront={active}>
+                  <LastCard
+                    isComplete={feed.isComplete}
+                    error={olderError ?? feed.error}
+                    onRestart={goToNewest}
+                  />
+                </StatePage>
+              ) : (
+                <Unhurried unless={active}>
                   <TopicPage topic={page} isInFront={active && isFocused} />
-                )
-              }
-            />
-          </View>
+                </Unhurried>
+              )
+            }
+          />
         </>
       )}
     </Screen>
@@ -108,5 +116,5 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: BORDER.thin,
     borderBottomColor: colors.hairline,
   },
-  stage: { flex: 1 },
+  chipRow: { flexDirection: 'row', alignItems: 'center' },
 }));
