@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@opinion-spectrum/contract';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { EDITOR_EMAIL, PASSWORD } from '../api/test/client';
 import type { Newsroom } from '../api/test/newsroom';
@@ -41,7 +41,13 @@ test('creating an account shows errors beside their fields, then leads back', as
 
   await field(page, 'Email').fill('  Reader@Example.ORG ');
   await field(page, 'Password').fill(PASSWORD);
+  const sent = new Promise<Route>((resolve) => void page.route('**/auth/sign-up', resolve));
   await field(page, 'Password').press('Enter');
+  // Held, so that the button is checked while it is busy.
+  const held = await sent;
+  await expect(page.locator('[role=progressbar]')).toHaveCount(1);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await held.continue();
   await expectSignedIn(page);
   await page.reload();
   await expect(page.getByText(EMAIL, { exact: true })).toBeVisible();

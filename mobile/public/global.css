@@ -62,18 +62,17 @@ body {
 :is([tabindex='-1'], input[dir], textarea[dir]):focus-visible {
   outline: none !important;
 }
-/* A switch's real input is invisible, so its track takes the ring. */
-div:has(> input[role='switch']:focus-visible) {
-  outline: 2px solid var(--focus, Highlight);
+/* A switch is too small to hold its ring. */
+[data-toggle] > :focus-visible {
   outline-offset: 3px;
   border-radius: 14px;
 }
 /* Its track fills the control and holds the thumb, as phones draw it. */
-div:has(> input[role='switch']) > :first-child {
+[data-toggle] > :first-child {
   height: 100% !important;
   border-radius: 14px !important;
 }
-div:has(> input[role='switch']) > :nth-child(2) {
+[data-toggle] > :nth-child(2) {
   scale: 0.8;
   box-shadow: none !important;
 }

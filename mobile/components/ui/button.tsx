@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
 import type { IconSource } from '@/constants/glyphs';
@@ -36,15 +36,17 @@ export function Button(props: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const hue = props.destructive ? 'warning' : 'accent';
   const ink = kind === 'primary' ? 'onAccent' : hue;
+  const glyph = icon && (() => <Icon source={icon} color={disabled ? 'muted' : ink} />);
+  // Paper's own spinner is a progress bar without a name.
+  const spinner = (): ReactNode => <ActivityIndicator aria-hidden color={colors[ink]} />;
 
   return (
     <PaperButton
       mode={MODES[kind]}
       accessibilityLabel={props.spokenLabel ?? label}
       onPress={() => !busy && props.onPress()}
-      loading={busy}
       disabled={disabled}
-      icon={icon && (() => <Icon source={icon} color={disabled ? 'muted' : ink} />)}
+      icon={busy ? spinner : glyph}
       buttonColor={kind === 'primary' ? colors[hue] : undefined}
       textColor={colors[ink]}
       maxFontSizeMultiplier={LARGEST_LABEL_SCALE}

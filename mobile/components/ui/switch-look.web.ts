@@ -9,5 +9,6 @@ export function switchLook(colors: Palette): object {
     thumbColor: colors.marker,
     activeThumbColor: colors.marker,
     style: SIZE.toggle,
+    dataSet: { toggle: true },
   };
 }
