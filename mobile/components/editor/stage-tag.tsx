@@ -4,10 +4,10 @@ import { Tag } from '@/components/ui/tag';
 import type { Stage } from '@/lib/editor/topic-stage';
 
 const LOOKS: Record<Stage, ComponentProps<typeof Tag>> = {
-  draft: { label: 'Draft', color: 'muted', ground: 'raised' },
-  scheduled: { label: 'Scheduled', icon: 'clock', ground: 'raised' },
+  draft: { label: 'Draft', color: 'muted', ground: 'accentSoft' },
+  scheduled: { label: 'Scheduled', icon: 'clock' },
   published: { label: 'Published', color: 'onAccent', ground: 'accent' },
-  archived: { label: 'Archived', color: 'muted', ground: 'raised' },
+  archived: { label: 'Archived', color: 'muted', ground: 'accentSoft' },
   withdrawn: { label: 'Withdrawn', color: 'warning', ground: 'warningSoft' },
 };
 

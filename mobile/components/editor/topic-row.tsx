@@ -98,7 +98,7 @@ export function TopicRow(props: TopicRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.xs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginBottom: SPACE.sm },
   tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   delete: { marginVertical: -SPACE.md, marginEnd: -SPACE.md },
   title: {
