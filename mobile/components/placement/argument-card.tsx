@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { BulletList } from '@/components/spectrum/bullet-list';
 import { PositionTag } from '@/components/spectrum/position-tag';
-import { positionColor } from '@/components/spectrum/spectrum-track';
+import { positionColor } from '@/components/spectrum/gradient-track';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { BORDER, SPACE } from '@/constants/scales';

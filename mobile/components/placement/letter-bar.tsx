@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { EndLabels } from '@/components/spectrum/end-labels';
-import { positionColor, SpectrumTrack } from '@/components/spectrum/spectrum-track';
+import { positionColor, GradientTrack } from '@/components/spectrum/gradient-track';
 import { Text } from '@/components/ui/text';
 import { BORDER, GUTTER, RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { useLayout } from '@/hooks/use-layout';
@@ -30,7 +30,7 @@ export function LetterBar({ order, ends, isLocked, onMove }: LetterBarProps): Re
   return (
     <View aria-hidden style={styles.bar}>
       <View style={styles.rail}>
-        <SpectrumTrack />
+        <GradientTrack />
         {[...order].sort().map((letter) => (
           <Letter
             key={letter}

@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { EndLabels } from '@/components/spectrum/end-labels';
-import { positionColor, SpectrumTrack } from '@/components/spectrum/spectrum-track';
+import { positionColor, GradientTrack } from '@/components/spectrum/gradient-track';
 import { Icon } from '@/components/ui/icon';
 import { Text, type TextProps } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/scales';
@@ -58,7 +58,7 @@ function Axis({ ends }: { ends: Ends }): ReactNode {
       {/* An editor's names for the ends are too long for a column each. */}
       {ends.leftLabel ? <EndLabels ends={ends} /> : <Columns render={nameColumn} />}
       <View>
-        <SpectrumTrack />
+        <GradientTrack />
         <View style={styles.stops}>
           <Columns render={() => <View style={styles.stop} />} />
         </View>

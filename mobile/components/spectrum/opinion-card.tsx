@@ -13,7 +13,7 @@ import { withoutSource } from '@/lib/hide-source';
 
 import { BulletList } from './bullet-list';
 import { PositionTag } from './position-tag';
-import { positionColor } from './spectrum-track';
+import { positionColor } from './gradient-track';
 
 type OpinionCardProps = {
   opinion: Omit<Opinion, 'id'>;

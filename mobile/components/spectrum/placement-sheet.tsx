@@ -9,7 +9,7 @@ import { RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { EndLabels } from './end-labels';
-import { SpectrumTrack } from './spectrum-track';
+import { GradientTrack } from './gradient-track';
 import { STOP_WORDS, StopMark, type StopState } from './stop-mark';
 
 export const PLACEMENT_TITLE = 'How we place opinions';
@@ -43,7 +43,7 @@ export function PlacementSheet({ visible, ends, onClose }: PlacementSheetProps):
       ))}
       <Card>
         <View style={styles.point}>
-          <SpectrumTrack />
+          <GradientTrack />
           <EndLabels ends={ends} />
         </View>
         <View style={styles.legend}>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Tag } from '@/components/ui/tag';
 
-import { positionColor } from './spectrum-track';
+import { positionColor } from './gradient-track';
 
 export function PositionTag({ position, ends }: { position: Position; ends: Ends }): ReactNode {
   return (

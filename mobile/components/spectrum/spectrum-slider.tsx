@@ -13,7 +13,7 @@ import { haptics } from '@/lib/haptics';
 import { SLOP } from '@/lib/pointer';
 import { LAST_STOP, nearestStop, positionAt } from '@/lib/stops';
 
-import { positionColor, SpectrumTrack } from './spectrum-track';
+import { positionColor, GradientTrack } from './gradient-track';
 import { STOP_WORDS, StopMark, type StopState } from './stop-mark';
 
 export type SliderProps = {
@@ -109,7 +109,7 @@ export function SpectrumSlider(props: SliderProps): ReactNode {
           style={styles.slider}
           {...{ onKeyDown }}
         >
-          <SpectrumTrack />
+          <GradientTrack />
         </View>
       </GestureDetector>
       {states.map((state, index) => (

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { EndLabels } from '@/components/spectrum/end-labels';
-import { SpectrumTrack } from '@/components/spectrum/spectrum-track';
+import { GradientTrack } from '@/components/spectrum/gradient-track';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -30,7 +30,7 @@ export function SpectrumInvitation({ topic }: { topic: Topic }): ReactNode {
       </Text>
       <View aria-hidden style={styles.bar}>
         <View style={styles.track}>
-          <SpectrumTrack />
+          <GradientTrack />
         </View>
         {POSITIONS.map((position) => (
           <View key={position} style={styles.stop}>

@@ -12,7 +12,7 @@ export function positionColor(position: Position): `position${Position}` {
 }
 
 /** The blue, violet and red bar, as decoration. It fills its parent's width. */
-export function SpectrumTrack({ size = SIZE.track }: { size?: number }): ReactNode {
+export function GradientTrack({ size = SIZE.track }: { size?: number }): ReactNode {
   const { colors } = useTheme();
   // A gradient's id is global to a web page, and one in a hidden screen draws nothing.
   const gradient = useId();
