@@ -3,7 +3,7 @@ import checkFile from 'eslint-plugin-check-file';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'api/faults/**', 'e2e/**'];
 
 /** Highest first. A folder may import from its own row and the rows below. */
 const APP_LAYERS = [['app'], ['components'], ['hooks'], ['stores', 'lib'], ['constants']];

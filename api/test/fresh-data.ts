@@ -23,7 +23,7 @@ import { openStorage } from '../src/storage/storage';
 
 const CACHE = fileURLToPath(new URL('../../node_modules/.cache/spectrum-tests', import.meta.url));
 
-export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'spectrum-'));
+export const scratchFolder = (parent = tmpdir()) => mkdtempSync(join(parent, 'spectrum-'));
 
 /** Copying a migrated, empty database is several times quicker than making one. */
 async function embeddedTemplate() {

@@ -32,10 +32,10 @@ export type Cluster = {
 };
 
 /** A throwaway cluster on loopback. `settings` are `name=value` pairs for the server. */
-export async function startCluster(settings: string[] = []): Promise<Cluster> {
+export async function startCluster(settings: string[] = [], parent = tmpdir()): Promise<Cluster> {
   const programs = findPostgres();
   if (!programs) throw new Error('PostgreSQL is not installed.');
-  const folder = mkdtempSync(join(tmpdir(), 'spectrum-postgres-'));
+  const folder = mkdtempSync(join(parent, 'spectrum-postgres-'));
   const owner = clusterOwner();
   if (owner) chownSync(folder, owner.uid, owner.gid);
   const run = (program: string, ...args: string[]): void => {

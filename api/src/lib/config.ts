@@ -17,14 +17,19 @@ const commaSeparated = z
       .filter(Boolean),
   );
 
-function wholeNumber(fallback: number, most: number): z.ZodType<number> {
-  const message = `must be a whole number from 0 to ${most}`;
-  return z.coerce.number(message).int(message).min(0, message).max(most, message).default(fallback);
+function wholeNumber(fallback: number, least: number, most: number): z.ZodType<number> {
+  const message = `must be a whole number from ${least} to ${most}`;
+  return z.coerce
+    .number(message)
+    .int(message)
+    .min(least, message)
+    .max(most, message)
+    .default(fallback);
 }
 
 const environmentSchema = z
   .object({
-    PORT: wholeNumber(3000, 65535),
+    PORT: wholeNumber(3000, 1, 65535),
     HOST: z.string().default('127.0.0.1'),
     PUBLIC_URL: z
       .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address', abort: true })
@@ -37,7 +42,10 @@ const environmentSchema = z
     DATA_DIR: z.string().default('./data'),
     DATABASE_URL: z
       .string()
-      .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+      .refine(
+        (url) => /^postgres(ql)?:/.test(url) && URL.canParse(url),
+        'must be a postgres:// address, with special characters in the password percent-encoded',
+      )
       .optional(),
     AUTH_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
     EDITOR_EMAILS: commaSeparated.pipe(z.array(emailSchema)),
@@ -48,7 +56,7 @@ const environmentSchema = z
       .string()
       .regex(/^[^\r\n]+@[^\r\n]+$/, 'must hold an email address')
       .optional(),
-    TRUST_PROXY: wholeNumber(0, 10),
+    TRUST_PROXY: wholeNumber(0, 0, 10),
     FEED_PRIVATE_HOSTS: commaSeparated,
   })
   .superRefine((env, context) => {

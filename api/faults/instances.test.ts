@@ -1,0 +1,134 @@
+import { setTimeout } from 'node:timers/promises';
+
+import pg from 'pg';
+import { expect, test } from 'vitest';
+
+import { DATA_VERSION } from '../src/storage/migrations';
+import { apiClient, succeeded } from '../test/client';
+import { validDraft } from '../test/drafts';
+import { prepareSite, type Site } from './server-process';
+import { prepareTraffic } from './traffic';
+
+async function threeInstances() {
+  const site = await prepareSite('postgres');
+  const instances = await Promise.all([
+    site.startInstance(),
+    site.startInstance(),
+    site.startInstance(),
+  ]);
+  return { site, instances };
+}
+
+async function askDatabase(site: Site, query: string) {
+  const client = new pg.Client(site.cluster.url);
+  await client.connect();
+  return (await client.query(query).finally(() => client.end())).rows;
+}
+
+test('three instances started at once migrate once, publish once and mail each subscriber once', async () => {
+  const { site, instances } = await threeInstances();
+  const [first] = instances;
+  expect(await askDatabase(site, 'select version from migrations')).toHaveLength(DATA_VERSION);
+
+  const addresses = Array.from({ length: 30 }, (_, index) => `subscriber-${index}@example.org`);
+  for (const address of addresses) {
+    const reader = await first.reader(address);
+    await succeeded(reader.put('/settings', { newsletter: true }));
+    const code = /\b\d{6}\b/.exec((await site.mailbox.next(address)).text!)![0];
+    await succeeded(reader.post('/newsletter/confirm', { code }));
+  }
+  const editor = await first.editor();
+  const { id, title } = await succeeded(editor.post('/editor/topics', validDraft()));
+  const publishAt = new Date(Date.now() + 5000);
+  await succeeded(editor.post(`/editor/topics/${id}/schedule`, { publishAt }));
+
+  // The minute job also runs at start, so all three find the topic due together.
+  await Promise.all(instances.map((instance) => instance.signal('SIGTERM')));
+  await setTimeout(Math.max(0, publishAt.getTime() - Date.now()));
+  await Promise.all(instances.map((instance) => instance.start()));
+  await Promise.all(addresses.map((address) => site.mailbox.next(address)));
+  expect((await first.guest.get('/topics')).body.topics).toMatchObject([
+    { id, publishAt: publishAt.toISOString() },
+  ]);
+
+  await Promise.all(instances.map((instance) => instance.signal('SIGTERM')));
+  const newsletters = site.mailbox.letters.filter(({ subject }) => subject?.includes(title));
+  expect(newsletters.map(({ recipient }) => recipient).sort()).toEqual(addresses.sort());
+});
+
+test.for(['kept', 'dropped'])(
+  'a change on one instance shows on the others, with connections %s',
+  async (connections) => {
+    const { site, instances } = await threeInstances();
+    const [writer, ...others] = instances;
+    const editor = await writer.editor();
+
+    /** Fills the others' caches with `before`, makes the change, and waits for `after`. */
+    async function expectToSpread(
+      look: (url: string) => Promise<unknown>,
+      change: () => Promise<unknown>,
+      after: unknown,
+    ) {
+      const lookEverywhere = () => Promise.all(others.map(({ url }) => look(url)));
+      expect(await lookEverywhere()).not.toContain(after);
+      if (connections === 'dropped') {
+        await askDatabase(
+          site,
+          `select pg_terminate_backend(pid, 5000) from pg_stat_activity
+        where backend_type = 'client backend' and pid <> pg_backend_pid()`,
+        );
+        await expect.poll(async () => (await writer.guest.get('/health')).status).toBe(200);
+      }
+      await change();
+      await expect.poll(lookEverywhere, { timeout: 10_000 }).toEqual([after, after]);
+    }
+
+    const newest = async (url: string) =>
+      (await apiClient(url).get('/topics')).body.topics?.[0]?.title ?? 'none';
+    let topic;
+    await expectToSpread(
+      newest,
+      async () => (topic = await writer.publish({ title: 'First' })),
+      'First',
+    );
+    await expectToSpread(
+      newest,
+      () => succeeded(editor.put(`/editor/topics/${topic.id}`, { ...topic, title: 'Corrected' })),
+      'Corrected',
+    );
+    await expectToSpread(
+      newest,
+      () => succeeded(editor.post(`/editor/topics/${topic.id}/withdraw`)),
+      'none',
+    );
+
+    const endings = [
+      (reader) => succeeded(reader.post('/auth/sign-out')),
+      (reader) => succeeded(reader.delete('/me')),
+      (reader) => writer.signInByLink(reader.user.email),
+    ];
+    for (const end of endings) {
+      const reader = await writer.reader();
+      await expectToSpread(
+        async (url) => (await apiClient(url, reader.token).get('/me')).status,
+        () => end(reader),
+        401,
+      );
+    }
+  },
+);
+
+test('killing one instance under load loses nothing', async () => {
+  const { site, instances } = await threeInstances();
+  const traffic = await prepareTraffic(instances[0]);
+  for (const victim of instances) {
+    await traffic.runInto(
+      () => victim.signal('SIGKILL'),
+      300,
+      instances.map(({ url }) => url),
+    );
+    await traffic.expectNothingLost(instances.find((instance) => instance !== victim)!.url);
+    await victim.start();
+  }
+  expect(await site.recount()).toEqual([]);
+});

@@ -1,0 +1,39 @@
+import fs from 'node:fs';
+
+import { sql } from 'drizzle-orm';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+
+import { freshData } from '../../test/fresh-data';
+import { createLog } from '../lib/log';
+import { openEmbedded } from './embedded';
+
+const { DATA_DIR } = await freshData();
+const log = createLog({ write: () => {} });
+const driver = await openEmbedded(DATA_DIR, log);
+await driver.db.execute(sql`create table notes (note text)`);
+afterAll(async () => {
+  await driver.close();
+  fs.rmSync(DATA_DIR, { recursive: true });
+});
+
+const addNote = (note: string) =>
+  driver.transaction((tx) => tx.execute(sql`insert into notes values (${note})`));
+
+function spyOn(name: 'fsyncSync' | 'writeSync') {
+  const spy = vi.spyOn(fs, name);
+  onTestFinished(() => spy.mockRestore());
+  return spy;
+}
+
+test('a commit returns only after fsync on the file that it last wrote', async () => {
+  const [written, synced] = [spyOn('writeSync'), spyOn('fsyncSync')];
+  await addNote('durable');
+  expect(synced.mock.lastCall![0]).toBe(written.mock.lastCall![0]);
+  expect(synced.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
+    written.mock.invocationCallOrder.at(-1)!,
+  );
+});
+
+test('the folder cannot be opened twice', async () => {
+  await expect(openEmbedded(DATA_DIR, log)).rejects.toThrow(`Another server is using ${DATA_DIR}`);
+});
