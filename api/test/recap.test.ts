@@ -92,6 +92,8 @@ test('replacing an opinion empties its tally and the camps, and keeps the other 
       reactions: 'discard',
     }),
   );
+  // A tap that was still queued for the old article.
+  expect((await react(readers[1], topic.opinions[0], 'disagree')).status).toBe(404);
   await react(readers[0], edited.opinions[0], 'disagree');
 
   expect((await recap()).opinions.map(({ tally, camps }) => [tally.total, camps])).toEqual([

@@ -6,6 +6,7 @@ import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { freshData } from '../../test/fresh-data';
 import { createLog } from '../lib/log';
 import { openEmbedded } from './embedded';
+import { isOutage } from './outage';
 
 const { DATA_DIR } = await freshData();
 const log = createLog({ write: () => {} });
@@ -32,6 +33,19 @@ test('a commit returns only after fsync on the file that it last wrote', async (
   expect(synced.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
     written.mock.invocationCallOrder.at(-1)!,
   );
+});
+
+test('when the log cannot be written the commit is an outage, and the database then restarts whole', async () => {
+  await addNote('before');
+  const fullDisk = spyOn('writeSync').mockImplementation(() => {
+    throw Object.assign(new Error('No space left'), { code: 'ENOSPC' });
+  });
+  expect(await addNote('refused').catch(isOutage)).toBe(true);
+  fullDisk.mockRestore();
+
+  await addNote('after');
+  const { rows } = await driver.db.execute(sql`select note from notes where note <> 'durable'`);
+  expect(rows).toEqual([{ note: 'before' }, { note: 'after' }]);
 });
 
 test('the folder cannot be opened twice', async () => {

@@ -70,10 +70,23 @@ async function settleReactions(
   throw new Refusal(409, 'has_reactions', message, { fields });
 }
 
+/** Another article gets another id, so that a reaction still queued for the old one can't count on it. */
+function renewRelinked(stored: EditorTopic, slots: IdentifiedSlot[]): IdentifiedSlot[] {
+  return slots.map((slot) => {
+    const relinked = stored.opinions.some(({ id, url }) => id === slot.id && url !== slot.url);
+    return relinked ? { ...slot, id: randomUUID() } : slot;
+  });
+}
+
 async function overwrite(tx: Db, stored: EditorTopic, edit: TopicEdit, now: Date): Promise<void> {
   const slots = await identifySlots(tx, stored, edit.opinions);
   await settleReactions(tx, stored, slots, edit.reactions);
-  await replaceParts(tx, stored, edit, slots);
+  await replaceParts(
+    tx,
+    stored,
+    edit,
+    edit.reactions === 'discard' ? renewRelinked(stored, slots) : slots,
+  );
   const noteChanged = edit.correction !== stored.correction;
   await tx
     .update(topics)
