@@ -20,6 +20,7 @@ import { currentSession, useUser } from '@/stores/session';
 import { requestSignIn } from '@/stores/sign-in-return';
 
 import { type OwnChoices, reactionKeys, readAgain, recordChoice } from './reaction-cache';
+import { refreshTopics } from './topic-queries';
 
 /** Another device may have reacted at any time, so every return asks again. */
 const ALWAYS_REFRESHED = { ...KEEP_ON_DEVICE, staleTime: 0 };
@@ -84,7 +85,9 @@ export function useTally(opinionId: string, need: TallyNeed): UseQueryResult<Tal
       try {
         return await accountApi.get(`/opinions/${opinionId}/tally`, { signal, userId });
       } catch (error) {
-        if (!userId || signal.aborted || !hasStatus(error, 403)) throw error;
+        if (!userId || signal.aborted || !hasStatus(error, 403, 404)) throw error;
+        // An editor has replaced the article, or withdrawn its topic.
+        if (error.status === 404) await refreshTopics();
         recordChoice(userId, opinionId, undefined);
         return null;
       }
@@ -111,7 +114,10 @@ export function useRecap(topicId: string, isUnlocked: boolean): UseQueryResult<R
         return await accountApi.get(`/topics/${topicId}/recap`, { signal, userId });
       } catch (error) {
         // An editor discarded one of the four reactions.
-        if (hasStatus(error, 403)) readAgain(reactionKeys.choices(userId));
+        if (hasStatus(error, 403)) {
+          readAgain(reactionKeys.choices(userId));
+          void refreshTopics();
+        }
         throw error;
       }
     },
