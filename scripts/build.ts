@@ -63,8 +63,9 @@ await buildIfStale({
       format: 'esm',
       target: 'node20',
       legalComments: 'linked',
-      // These load WebAssembly and native code from files beside their own.
-      external: ['@electric-sql/pglite', 'fs-native-extensions', 'pg-native'],
+      // The first two load files beside their own, and the rate limiter imports Drizzle, which
+      // needs pg, by a computed name.
+      external: ['@electric-sql/pglite', 'fs-native-extensions', 'drizzle-orm', 'pg'],
       // Bundled CommonJS packages still ask for Node's modules with require().
       banner: {
         js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",

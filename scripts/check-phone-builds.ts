@@ -31,7 +31,9 @@ function generateNativeProjects(): void {
     recursive: true,
     filter: (path) => !leftOut.includes(basename(path)),
   });
-  symlinkSync(resolve('node_modules'), join(scratch, 'node_modules'), 'junction');
+  for (const shared of ['node_modules', 'contract']) {
+    symlinkSync(resolve(shared), join(scratch, shared), 'junction');
+  }
   run('expo prebuild --no-install', {
     cwd: join(scratch, 'mobile'),
     env: { ...QUIET_EXPO, CI: '1' },
