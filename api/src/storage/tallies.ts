@@ -8,6 +8,7 @@ import { sql } from 'drizzle-orm';
 
 import { notFound, Refusal } from '../lib/refusal';
 import type { Db } from './driver';
+import { LIVE_STATES } from './schema/topics';
 
 export type StoredCounts = Partial<ChoiceCounts> | null;
 
@@ -17,7 +18,7 @@ export const COUNTS_OF_OPINION = sql.raw(
 );
 
 /** Whether readers can see the topic that the enclosing query calls `t`. */
-export const TOPIC_IS_LIVE = sql.raw("t.state in ('published', 'archived')");
+export const TOPIC_IS_LIVE = sql.raw(`t.state in ${LIVE_STATES}`);
 
 export function completeCounts(stored: StoredCounts): ChoiceCounts {
   return Object.fromEntries(

@@ -18,8 +18,11 @@ import { moment } from './columns';
 export const categoryType = pgEnum('category', CATEGORIES);
 export const topicStateType = pgEnum('topic_state', TOPIC_STATES);
 
+/** The states that readers can see, as an SQL list. */
+export const LIVE_STATES = "('published', 'archived')";
+
 /** Readers see these topics and no others. */
-export const IS_LIVE = sql`"topics"."state" in ('published', 'archived')`;
+export const IS_LIVE = sql.raw(`"topics"."state" in ${LIVE_STATES}`);
 
 /** Only its author sees a draft that was never live. */
 export const IS_PRIVATE = sql`("topics"."state" = 'draft' and not "topics"."was_live")`;
