@@ -1,5 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test } from 'vitest';
 
+import { createRecapReader } from '../src/storage/recap';
+import { createTallyReader } from '../src/storage/tallies';
 import { succeeded } from './client';
 import { react, reactAcross, readersOf } from './crowd';
 import { miscounts } from './recount';
@@ -103,4 +107,33 @@ test('replacing an opinion empties its tally and the camps, and keeps the other 
     [10, null],
   ]);
   expect(await miscounts(newsroom.services.storage.db)).toEqual([]);
+});
+
+test('readers who ask at the same moment each get their own recap and tally, or their own refusal', async () => {
+  const [divided, other] = [await dividedDebate(), await newsroom.publish()];
+  const [left, right] = [divided.readers[0], divided.readers[9]];
+  const [stranger] = await readersOf(newsroom, 1);
+  await reactAcross(stranger, other, Array(4).fill('not_full_picture'));
+
+  const { db } = newsroom.services.storage;
+  const questions = (...ids: string[]) =>
+    ids.flatMap((id) => [left, stranger, right].map(({ user }) => ({ id, userId: user.id })));
+  const unknown = randomUUID();
+  const statusOf = ({ status }) => status;
+
+  const readRecap = createRecapReader(db);
+  const recaps = questions(divided.topic.id, other.id, unknown).map((question) =>
+    readRecap(question).then(({ opinions }) => opinions.map(({ choice }) => choice), statusOf),
+  );
+  expect(await Promise.all(recaps)).toEqual([
+    ...[LEFT_READER, 403, RIGHT_READER],
+    ...[403, Array(4).fill('not_full_picture'), 403],
+    ...[404, 404, 404],
+  ]);
+
+  const readTally = createTallyReader(db);
+  const tallies = questions(divided.topic.opinions[0].id, other.opinions[0].id, unknown).map(
+    (question) => readTally(question).then(({ total }) => total, statusOf),
+  );
+  expect(await Promise.all(tallies)).toEqual([10, 403, 10, 403, 1, 403, 404, 404, 404]);
 });

@@ -19,7 +19,11 @@ function describeError(error: unknown): object {
   return { type: cause.constructor.name, code: errorCode(cause), stack: frames?.trim() };
 }
 
+/** A write for each line would cost a busy server more than its cached answers do. */
+const standardOutput = (): DestinationStream =>
+  pino.destination({ sync: false, minLength: 2048, periodicFlush: 250 });
+
 /** JSON lines. Log a failure as `log.error({ error }, 'What failed')`. */
-export function createLog(destination: DestinationStream = pino.destination({ sync: false })): Log {
+export function createLog(destination: DestinationStream = standardOutput()): Log {
   return pino({ serializers: { error: describeError } }, destination);
 }

@@ -15,8 +15,8 @@ import { tooManyRequests } from '../lib/refusal';
 import type { Services } from '../services';
 import { createReactionWriter } from '../storage/reaction-writer';
 import { readOwnReactions, readRange } from '../storage/reader-history';
-import { readRecap } from '../storage/recap';
-import { readTally } from '../storage/tallies';
+import { createRecapReader } from '../storage/recap';
+import { createTallyReader } from '../storage/tallies';
 import type { Endpoint } from './endpoint';
 
 /** Far above any person, so that a long offline queue drains. Counted in each process. */
@@ -24,6 +24,8 @@ const REACTIONS_PER_MINUTE = 300;
 
 export function reactionRoutes(endpoint: Endpoint, { storage }: Services): void {
   const record = createReactionWriter(storage);
+  const readTally = createTallyReader(storage.db);
+  const readRecap = createRecapReader(storage.db);
   const limiter = new RateLimiterMemory({ points: REACTIONS_PER_MINUTE, duration: 60 });
 
   endpoint(
@@ -66,7 +68,7 @@ export function reactionRoutes(endpoint: Endpoint, { storage }: Services): void 
       params: idParamsSchema,
       answer: tallySchema,
     },
-    ({ caller, params }) => readTally(storage.db, params.id, caller.id),
+    ({ caller, params }) => readTally({ id: params.id, userId: caller.id }),
   );
 
   endpoint(
@@ -78,7 +80,7 @@ export function reactionRoutes(endpoint: Endpoint, { storage }: Services): void 
       params: idParamsSchema,
       answer: recapSchema,
     },
-    ({ caller, params }) => readRecap(storage.db, params.id, caller.id),
+    ({ caller, params }) => readRecap({ id: params.id, userId: caller.id }),
   );
 
   endpoint(

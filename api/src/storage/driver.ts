@@ -19,13 +19,19 @@ export type SignalListener = {
   onGap: () => void;
 };
 
+export type TransactionOptions = {
+  /** Without a time limit, as a migration needs. */
+  unhurried?: boolean;
+  /** The work's first queries change nothing, so they need not wait for BEGIN's answer. */
+  readsFirst?: boolean;
+};
+
 /** What differs between the embedded database and PostgreSQL. */
 export type Driver = {
   db: Db;
-  /** An unhurried one, such as a migration, has no time limit. */
   transaction: <Result>(
     work: (tx: Db) => Promise<Result>,
-    options?: { unhurried: boolean },
+    options?: TransactionOptions,
   ) => Promise<Result>;
   close: () => Promise<void>;
 };

@@ -56,7 +56,10 @@ async function superviseDatabase(folder: string | null, log: Log): Promise<Drive
     });
   }
 
-  const inTransaction = drizzleOver(query);
+  // Queries that a transaction sends together must not reach a database that the first one crashed.
+  const inOrder = takingTurns();
+  const queryInOrder: Query = (...args) => inOrder(() => query(...args));
+  const inTransaction = drizzleOver(queryInOrder);
   return {
     db: drizzleOver((...args) => whenRunning(() => query(...args))),
     transaction: (work) =>
@@ -64,10 +67,10 @@ async function superviseDatabase(folder: string | null, log: Log): Promise<Drive
         await query('begin');
         try {
           const result = await work(inTransaction);
-          await query('commit');
+          await queryInOrder('commit');
           return result;
         } catch (error) {
-          await query('rollback');
+          await queryInOrder('rollback');
           throw error;
         }
       }),

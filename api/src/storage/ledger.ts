@@ -1,4 +1,5 @@
 import { type Choice, CHOICES, POSITIONS } from '@opinion-spectrum/contract';
+import type { Crowd } from '@opinion-spectrum/contract/rules';
 import { type SQL, sql } from 'drizzle-orm';
 
 /** One reader's reactions to one topic, by opinion id. */
@@ -13,10 +14,14 @@ function patternOf(ballot: Ballot): string | null {
     .join('');
 }
 
-/** The reverse of `patternOf`: the choices in the order of `opinionIds`. */
-export function choicesIn(pattern: string, opinionIds: string[]): Choice[] {
+/** The reverse of `patternOf` for a topic's counted patterns, with choices in the order of `opinionIds`. */
+export function crowdIn(patterns: Record<string, number>, opinionIds: string[]): Crowd {
   const stored = opinionIds.toSorted();
-  return opinionIds.flatMap((id) => CHOICES[Number(pattern[stored.indexOf(id)])] ?? []);
+  const places = opinionIds.map((id) => stored.indexOf(id));
+  return Object.entries(patterns).map(([pattern, readers]) => ({
+    choices: places.map((place) => CHOICES[Number(pattern[place])] as Choice),
+    readers,
+  }));
 }
 
 class Changes {
@@ -28,11 +33,27 @@ class Changes {
     this.rows.set(id + key, row);
   }
 
-  asTable(): SQL {
-    const moved = [...this.rows.values()].filter(({ change }) => change !== 0);
-    return sql`json_to_recordset(${JSON.stringify(moved)}::text::json) as moved(id uuid, key text, change int)`;
+  toJson(): string {
+    return JSON.stringify([...this.rows.values()].filter(({ change }) => change !== 0));
   }
 }
+
+export type LedgerValues = { tallies: string; patterns: string };
+
+const movedRows = (name: keyof LedgerValues): SQL =>
+  sql`json_to_recordset(${sql.placeholder(name)}::text::json) as moved(id uuid, key text, change int)`;
+
+/** A `with` clause that applies a ledger's values, for the statement that changes the reactions. */
+export const APPLY_LEDGER = sql`
+  with moved_tallies as (
+    insert into tallies (opinion_id, choice, count)
+    select id, key::choice, change from ${movedRows('tallies')}
+    on conflict (opinion_id, choice) do update set count = tallies.count + excluded.count
+  ), moved_patterns as (
+    insert into patterns (topic_id, pattern, readers)
+    select id, key, change from ${movedRows('patterns')}
+    on conflict (topic_id, pattern) do update set readers = patterns.readers + excluded.readers
+  )`;
 
 /**
  * Collects what changed ballots do to the tallies and patterns. Whoever applies it holds the row
@@ -49,17 +70,7 @@ export class Ledger {
     if (pattern) this.patterns.add(topicId, pattern, sign);
   }
 
-  /** A `with` clause, to go before the statement that changes the reactions themselves. */
-  asClause(): SQL {
-    return sql`
-      with moved_tallies as (
-        insert into tallies (opinion_id, choice, count)
-        select id, key::choice, change from ${this.tallies.asTable()}
-        on conflict (opinion_id, choice) do update set count = tallies.count + excluded.count
-      ), moved_patterns as (
-        insert into patterns (topic_id, pattern, readers)
-        select id, key, change from ${this.patterns.asTable()}
-        on conflict (topic_id, pattern) do update set readers = patterns.readers + excluded.readers
-      )`;
+  values(): LedgerValues {
+    return { tallies: this.tallies.toJson(), patterns: this.patterns.toJson() };
   }
 }

@@ -37,15 +37,20 @@ function cannotConnect(error: unknown): never {
 async function transactionOn<Result>(
   pool: pg.Pool,
   work: (tx: Db) => Promise<Result>,
+  readsFirst = false,
 ): Promise<Result> {
   const client = await pool.connect();
   try {
-    const result = await (drizzle(client) as unknown as Db).transaction(work);
+    const begun = client.query('begin');
+    if (!readsFirst) await begun;
+    const [, result] = await Promise.all([begun, work(drizzle(client) as unknown as Db)]);
+    await client.query('commit');
     client.release();
     return result;
   } catch (error) {
     // After a timeout the transaction may still be open, so that connection is closed, not reused.
-    client.release(isOutage(error));
+    const ended = !isOutage(error) && (await client.query('rollback').catch(() => null));
+    client.release(!ended);
     throw error;
   }
 }
@@ -71,6 +76,7 @@ export async function openPostgres(
 
   // An instance that hangs in a transaction must not hold its locks against the others for ever.
   const pool = openPool({
+    pipeline: true,
     query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
   });
@@ -78,8 +84,8 @@ export async function openPostgres(
 
   return {
     db: drizzle(pool) as unknown as Db,
-    transaction: (work, { unhurried } = { unhurried: false }) =>
-      transactionOn(unhurried ? unhurriedPool : pool, work),
+    transaction: (work, { unhurried, readsFirst } = {}) =>
+      transactionOn(unhurried ? unhurriedPool : pool, work, readsFirst),
     close: async () => {
       await Promise.all([stopListening(), pool.end(), unhurriedPool.end()]);
     },

@@ -1,9 +1,15 @@
 import { and, eq, exists, inArray, sql } from 'drizzle-orm';
 
 import type { Db } from './driver';
-import { type Ballot, Ledger } from './ledger';
+import { APPLY_LEDGER, type Ballot, Ledger, type LedgerValues } from './ledger';
 import { patterns, reactions, tallies } from './schema/reactions';
 import { opinions, topics } from './schema/topics';
+import { statement } from './statement';
+
+const deleteReactions = statement<LedgerValues & { userId: string }>(
+  'delete_reactions',
+  sql`${APPLY_LEDGER} delete from reactions where user_id = ${sql.placeholder('userId')}`,
+);
 
 /** Takes a reader out of every tally. The caller holds the user's row lock, so no new reaction can arrive. */
 export async function removeReaderReactions(tx: Db, userId: string): Promise<void> {
@@ -22,7 +28,7 @@ export async function removeReaderReactions(tx: Db, userId: string): Promise<voi
   }
   const ledger = new Ledger();
   for (const [topicId, ballot] of ballots) ledger.enter(topicId, ballot, -1);
-  await tx.execute(sql`${ledger.asClause()} delete from reactions where user_id = ${userId}`);
+  await deleteReactions(tx, { ...ledger.values(), userId });
 }
 
 /** Those of these opinions that anyone has reacted to. */

@@ -1,28 +1,13 @@
-import {
-  type Choice,
-  type ChoiceCounts,
-  MILESTONES,
-  type ReactionResult,
-} from '@opinion-spectrum/contract';
-import { sql } from 'drizzle-orm';
+import { type ChoiceCounts, MILESTONES, type ReactionResult } from '@opinion-spectrum/contract';
 
 import { batched } from '../lib/batcher';
 import { notFound, notSignedIn, Refusal } from '../lib/refusal';
 import type { Db } from './driver';
 import { Ledger } from './ledger';
+import { lockReaders, lockTopics, readTapped, type Tap, writeTaps } from './reaction-statements';
 import { milestones } from './schema/reactions';
 import type { Storage } from './storage';
-import {
-  completeCounts,
-  COUNTS_OF_OPINION,
-  shownTally,
-  type StoredCounts,
-  TOPIC_IS_LIVE,
-  totalOf,
-} from './tallies';
-
-/** One reader's tap. `chosenAt` is in milliseconds, on the server's clock. */
-export type Tap = { userId: string; opinionId: string; choice: Choice; chosenAt: number };
+import { completeCounts, shownTally, totalOf } from './tallies';
 
 type TimedBallot = Map<string, Tap>;
 type OpinionState = { topicId: string; live: boolean; counts: ChoiceCounts };
@@ -40,50 +25,22 @@ type Outcome = {
   reached: { opinionId: string; total: number }[];
 };
 
-const idsOf = (taps: Tap[], key: 'userId' | 'opinionId'): unknown =>
-  sql.param(taps.map((tap) => tap[key]));
-
-/** Deleting an account waits for this lock, and editing a topic for the next. */
-async function lockReadersAndTopics(
-  tx: Db,
-  taps: Tap[],
-): Promise<{ readers: string[]; topicIds: string[] }> {
-  const readers = await tx.execute<{ id: string }>(sql`
-    select id from users where id = any(${idsOf(taps, 'userId')}::uuid[]) and not deleted
-    order by id for share`);
-  const topics = await tx.execute<{ id: string }>(sql`
-    select id from topics
-    where was_live and id in (select topic_id from opinions where id = any(${idsOf(taps, 'opinionId')}::uuid[]))
-    order by id for no key update`);
-  return { readers: readers.rows.map(({ id }) => id), topicIds: topics.rows.map(({ id }) => id) };
-}
+const idsIn = (rows: { id: string }[]): Set<string> => new Set(rows.map(({ id }) => id));
 
 async function readStanding(tx: Db, taps: Tap[]): Promise<Standing> {
-  const { readers, topicIds } = await lockReadersAndTopics(tx, taps);
-  const { rows } = await tx.execute<{
-    id: string;
-    topicId: string;
-    live: boolean;
-    counts: StoredCounts;
-    earlier: Tap[] | null;
-  }>(sql`
-    select o.id, o.topic_id as "topicId", ${TOPIC_IS_LIVE} as live, ${COUNTS_OF_OPINION} as counts, (
-      select json_agg(json_build_object('userId', r.user_id, 'opinionId', r.opinion_id,
-        'choice', r.choice, 'chosenAt', extract(epoch from r.chosen_at) * 1000))
-      from unnest(tapped.user_ids) tapper, lateral (
-        select * from reactions where user_id = tapper and topic_id = o.topic_id offset 0
-      ) r
-    ) as earlier
-    from (
-      select opinion_id, array_agg(user_id) as user_ids
-      from unnest(${idsOf(taps, 'opinionId')}::uuid[], ${idsOf(taps, 'userId')}::uuid[]) tap(opinion_id, user_id)
-      group by opinion_id
-    ) tapped
-    join opinions o on o.id = tapped.opinion_id
-    join topics t on t.id = o.topic_id and t.id = any(${sql.param(topicIds)}::uuid[])`);
+  const userIds = taps.map(({ userId }) => userId);
+  const opinionIds = taps.map(({ opinionId }) => opinionId);
+  // Sent together and run in order, so the read sees all that was committed before the locks.
+  const [readers, topics, tapped] = await Promise.all([
+    lockReaders(tx, { userIds }),
+    lockTopics(tx, { opinionIds: [...new Set(opinionIds)] }),
+    readTapped(tx, { opinionIds, userIds }),
+  ]);
 
-  const standing: Standing = { readers: new Set(readers), opinions: new Map(), ballots: new Map() };
-  for (const { id, topicId, live, counts, earlier } of rows) {
+  const lockedTopics = idsIn(topics);
+  const standing: Standing = { readers: idsIn(readers), opinions: new Map(), ballots: new Map() };
+  for (const { id, topicId, live, counts, earlier } of tapped) {
+    if (!lockedTopics.has(topicId)) continue;
     standing.opinions.set(id, { topicId, live, counts: completeCounts(counts) });
     for (const tap of earlier ?? [])
       ballotOf(standing, tap.userId, topicId).set(tap.opinionId, tap);
@@ -128,14 +85,8 @@ async function writeOutcome(
   { ledger, written, reached }: Outcome,
   now: Date,
 ): Promise<void> {
-  await tx.execute(sql`${ledger.asClause()}
-    insert into reactions (opinion_id, user_id, topic_id, choice, chosen_at, created_at, updated_at)
-    select "opinionId", "userId", "topicId", choice, to_timestamp("chosenAt" / 1000), now, now
-    from json_to_recordset(${JSON.stringify([...written.values()])}::text::json)
-      as tap("opinionId" uuid, "userId" uuid, "topicId" uuid, choice choice, "chosenAt" float8),
-      cast(${now.toISOString()} as timestamptz) as now
-    on conflict (opinion_id, user_id) do update
-    set choice = excluded.choice, chosen_at = excluded.chosen_at, updated_at = excluded.updated_at`);
+  const taps = JSON.stringify([...written.values()]);
+  await writeTaps(tx, { ...ledger.values(), taps, now: now.toISOString() });
   if (reached.length > 0) {
     await tx
       .insert(milestones)
@@ -146,13 +97,16 @@ async function writeOutcome(
 
 /** Records taps, in order, in one transaction. */
 export function recordTaps(storage: Storage, taps: Tap[]): Promise<(ReactionResult | Refusal)[]> {
-  return storage.write(async (tx) => {
-    const standing = await readStanding(tx, taps);
-    const outcome: Outcome = { ledger: new Ledger(), written: new Map(), reached: [] };
-    const results = taps.map((tap) => applyTap(tap, standing, outcome));
-    await writeOutcome(tx, outcome, storage.clock());
-    return results;
-  });
+  return storage.write(
+    async (tx) => {
+      const standing = await readStanding(tx, taps);
+      const outcome: Outcome = { ledger: new Ledger(), written: new Map(), reached: [] };
+      const results = taps.map((tap) => applyTap(tap, standing, outcome));
+      await writeOutcome(tx, outcome, storage.clock());
+      return results;
+    },
+    { readsFirst: true },
+  );
 }
 
 /** Taps that arrive together share a commit, and each is answered only after it. */

@@ -1,7 +1,7 @@
 import type { Clock } from '../lib/clock';
 import type { Config } from '../lib/config';
 import type { Log } from '../lib/log';
-import type { Db, Driver } from './driver';
+import type { Db, Driver, TransactionOptions } from './driver';
 import { migrate } from './migrations';
 import { type Signal, type SignalKind, Signals, type Watcher } from './signals';
 
@@ -15,7 +15,10 @@ export type Storage = {
    * One transaction. Use only `tx` inside it: the embedded database has one connection, so `db`
    * would wait for ever. Locks are taken in one order, users before topics, and each by id.
    */
-  write: <Result>(work: (tx: Db, announce: Announce) => Promise<Result>) => Promise<Result>;
+  write: <Result>(
+    work: (tx: Db, announce: Announce) => Promise<Result>,
+    options?: TransactionOptions,
+  ) => Promise<Result>;
   /** Hears what writes announce: this process's before `write` returns, other processes' soon after. */
   watch: (kind: SignalKind, watcher: Watcher) => void;
   close: () => Promise<void>;
@@ -46,14 +49,14 @@ export async function openStorage(config: Config, options: StorageOptions): Prom
     throw error;
   }
 
-  const write: Storage['write'] = async (work) => {
+  const write: Storage['write'] = async (work, transactionOptions) => {
     const announced: Signal[] = [];
     try {
       return await driver.transaction(async (tx) => {
         const result = await work(tx, (kind, id) => announced.push({ kind, id }));
         if (announced.length > 0) await tx.execute(signals.statementFor(announced));
         return result;
-      });
+      }, transactionOptions);
     } finally {
       // Also after an error, because a commit whose answer was lost may have happened.
       for (const signal of announced) signals.deliver(signal);

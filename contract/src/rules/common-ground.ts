@@ -6,18 +6,17 @@ export type Crowd = { choices: Choice[]; readers: number }[];
 
 const FEWEST_READERS_IN_A_CAMP = 5;
 
-const mean = (scores: number[]): number =>
-  scores.reduce((sum, score) => sum + score, 0) / scores.length;
+/** Of the two opinions from this index on, or of one if the other is left out. */
+function meanOfPair(choices: Choice[], first: number, leftOut: number): number {
+  const score = (index: number): number => CHOICE_SCORES[choices[index] as Choice];
+  if (leftOut === first) return score(first + 1);
+  if (leftOut === first + 1) return score(first);
+  return (score(first) + score(first + 1)) / 2;
+}
 
 /** Judged by the other three opinions, or supporting one would put a reader in its camp. */
 function campOf(choices: Choice[], leftOut: number): keyof Camps | null {
-  const meanOf = (indexes: number[]): number =>
-    mean(
-      choices
-        .filter((_, index) => index !== leftOut && indexes.includes(index))
-        .map((choice) => CHOICE_SCORES[choice]),
-    );
-  const lean = meanOf([2, 3]) - meanOf([0, 1]);
+  const lean = meanOfPair(choices, 2, leftOut) - meanOfPair(choices, 0, leftOut);
   if (lean === 0) return null;
   return lean > 0 ? 'right' : 'left';
 }
