@@ -64,12 +64,12 @@ export async function createDatabase(clusterUrl: string) {
 }
 
 /** Settings for an empty database, of whichever kind this run is testing. */
-export async function freshData(): Promise<Record<string, string>> {
+export async function freshData({ migrated = true } = {}): Promise<Record<string, string>> {
   const DATA_DIR = scratchFolder();
   const clusterUrl = process.env.TEST_POSTGRES_URL;
   if (clusterUrl) {
     return { DATA_DIR, DATABASE_URL: await createDatabase(clusterUrl), AUTH_SECRET: randomUUID() };
   }
-  cpSync(await embeddedTemplate(), join(DATA_DIR, 'database'), { recursive: true });
+  if (migrated) cpSync(await embeddedTemplate(), join(DATA_DIR, 'database'), { recursive: true });
   return { DATA_DIR };
 }

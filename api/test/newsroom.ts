@@ -22,14 +22,14 @@ export async function testSettings(mailbox: Mailbox) {
 /** The real server in this process, on an empty database, with a mail relay and a clock that can jump. */
 export async function openNewsroom(
   settings: Record<string, string> = {},
-  options: ServerOptions = {},
+  { startAt, ...options }: ServerOptions & { startAt?: Date } = {},
 ) {
   const mailbox = await openMailbox();
   const data = await freshData();
   const environment = { ...data, ...(await testSettings(mailbox)), ...settings };
   const url = `http://127.0.0.1:${environment.PORT}`;
   const logLines: string[] = [];
-  let aheadMs = 0;
+  let aheadMs = startAt ? startAt.getTime() - Date.now() : 0;
 
   const now = () => new Date(Date.now() + aheadMs);
   const log = createLog({ write: (line) => void logLines.push(line) });

@@ -1,4 +1,4 @@
-/** Raising the version sets aside everything that earlier releases saved on the device. */
+/** A release that raises this must carry over what earlier ones saved, as `frozen/` tests. */
 const STORAGE_VERSION = 1;
 
 export const STORAGE_PREFIX = `opinion-spectrum.v${STORAGE_VERSION}.`;

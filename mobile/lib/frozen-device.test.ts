@@ -1,0 +1,44 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+const FROZEN_DIR = join(__dirname, '../../frozen');
+
+// A phone holds the same values as the browser that they were saved from, in two places.
+const isInKeychain = (key: string) => /\.(session|retired-tokens)$/.test(key);
+
+test.each(readdirSync(FROZEN_DIR))('a phone keeps all that release %s saved', async (release) => {
+  const read = (name: string) => JSON.parse(readFileSync(join(FROZEN_DIR, release, name), 'utf8'));
+  const { sessions, topics } = read('record.json');
+  const { opinions } = topics.debated;
+
+  // A fresh start of the app, on a device that holds the copy.
+  jest.resetModules();
+  for (const [key, value] of Object.entries(read('device.json'))) {
+    const store = isInKeychain(key)
+      ? 'expo-secure-store'
+      : '@react-native-async-storage/async-storage';
+    await require(store).setItem(key, value);
+  }
+  await require('./device-storage').deviceStorage.load();
+  require('./query-persistence').restoreQueries();
+
+  expect(require('@/stores/session').currentSession()).toEqual(sessions.editor);
+  expect(require('@/stores/filter').currentFilter()).toEqual(['Sports']);
+  expect(require('@/stores/appearance').useAppearanceStore.getState().appearance).toBe('dark');
+  expect(require('@/stores/unsaved-work').useUnsavedWorkStore.getState().works).toMatchObject([
+    { values: { title: 'Half a thought' } },
+  ]);
+  expect(require('./saved-topics').savedTopics().recent[0].title).toBe(topics.debated.title);
+
+  const { tapQueue } = require('@/stores/reaction-queue');
+  tapQueue.reload();
+  expect(tapQueue.store.getState().taps).toMatchObject([
+    { owner: sessions.editor.user.id, opinionId: opinions[1].id, choice: 'not_full_picture' },
+  ]);
+  const choicesKey = require('@/hooks/reaction-cache').reactionKeys.choices(
+    sessions.editor.user.id,
+  );
+  expect(require('./query-client').queryClient.getQueryData(choicesKey)).toEqual({
+    [opinions[0].id]: 'strong_support',
+  });
+});
