@@ -3,10 +3,13 @@ import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 import { expect, test } from 'vitest';
 
+import { SENDERS } from '../src/mail/relay';
 import { DATA_VERSION } from '../src/storage/migrations';
+import { LEASE_MS } from '../src/storage/outbox';
+import { codeIn, recipientsOf } from '../test/account-helpers';
 import { apiClient, succeeded } from '../test/client';
 import { validDraft } from '../test/drafts';
-import { prepareSite, type Site } from './server-process';
+import { type Instance, prepareSite, type Site } from './server-process';
 import { prepareTraffic } from './traffic';
 
 async function threeInstances() {
@@ -25,18 +28,23 @@ async function askDatabase(site: Site, query: string) {
   return (await client.query(query).finally(() => client.end())).rows;
 }
 
+async function subscribe(site: Site, instance: Instance, count: number) {
+  const addresses = Array.from({ length: count }, (_, index) => `subscriber-${index}@example.org`);
+  for (const address of addresses) {
+    const reader = await instance.reader(address);
+    await succeeded(reader.put('/settings', { newsletter: true }));
+    const code = codeIn(await site.mailbox.next(address));
+    await succeeded(reader.post('/newsletter/confirm', { code }));
+  }
+  return addresses.sort();
+}
+
 test('three instances started at once migrate once, publish once and mail each subscriber once', async () => {
   const { site, instances } = await threeInstances();
   const [first] = instances;
   expect(await askDatabase(site, 'select version from migrations')).toHaveLength(DATA_VERSION);
 
-  const addresses = Array.from({ length: 30 }, (_, index) => `subscriber-${index}@example.org`);
-  for (const address of addresses) {
-    const reader = await first.reader(address);
-    await succeeded(reader.put('/settings', { newsletter: true }));
-    const code = /\b\d{6}\b/.exec((await site.mailbox.next(address)).text!)![0];
-    await succeeded(reader.post('/newsletter/confirm', { code }));
-  }
+  const addresses = await subscribe(site, first, 30);
   const editor = await first.editor();
   const { id, title } = await succeeded(editor.post('/editor/topics', validDraft()));
   const publishAt = new Date(Date.now() + 5000);
@@ -53,7 +61,7 @@ test('three instances started at once migrate once, publish once and mail each s
 
   await Promise.all(instances.map((instance) => instance.signal('SIGTERM')));
   const newsletters = site.mailbox.letters.filter(({ subject }) => subject?.includes(title));
-  expect(newsletters.map(({ recipient }) => recipient).sort()).toEqual(addresses.sort());
+  expect(newsletters.map(({ recipient }) => recipient).sort()).toEqual(addresses);
 });
 
 test.for(['kept', 'dropped'])(
@@ -131,4 +139,30 @@ test('killing one instance under load loses nothing', async () => {
     await victim.start();
   }
   expect(await site.recount()).toEqual([]);
+});
+
+test("a slow sender keeps its messages, and a killed one's go out from another instance", async () => {
+  const site = await prepareSite('postgres');
+  const sender = await site.startInstance();
+  const addresses = await subscribe(site, sender, 10);
+  await sender.editor();
+
+  const stuck: string[] = [];
+  site.mailbox.behaviour.beforeAccepting = async ({ recipient }) => {
+    if (stuck.length < SENDERS.newsletter) await new Promise(() => stuck.push(recipient));
+  };
+  const { title } = await sender.publish();
+  await expect.poll(() => stuck).toHaveLength(SENDERS.newsletter);
+  const survivor = await site.startInstance();
+  const delivered = () => recipientsOf(site, title);
+  const others = addresses.filter((address) => !stuck.includes(address));
+  await expect.poll(delivered).toEqual(others);
+
+  await setTimeout(LEASE_MS * 1.3);
+  expect(delivered()).toEqual(others);
+
+  await sender.signal('SIGKILL');
+  await expect.poll(delivered).toEqual(addresses);
+  await survivor.signal('SIGTERM');
+  expect(await askDatabase(site, 'select id from outbox')).toEqual([]);
 });

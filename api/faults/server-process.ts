@@ -35,8 +35,8 @@ export async function prepareSite(database: (typeof DATABASES)[number], parentFo
   });
 
   /** The shipped server as a process of its own. */
-  async function startInstance() {
-    const env = { ...settings, ...(await testSettings(mailbox)) };
+  async function startInstance(changes: Record<string, string> = {}) {
+    const env = { ...settings, ...(await testSettings(mailbox)), ...changes };
     const url = `http://127.0.0.1:${env.PORT}`;
     let child: ReturnType<typeof spawn>;
     let exit: Promise<unknown[]>;

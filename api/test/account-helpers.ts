@@ -34,8 +34,8 @@ export async function subscriber(newsroom: Newsroom) {
   return reader;
 }
 
-export const recipientsOf = (newsroom: Newsroom, subject: string) =>
-  newsroom.mailbox.letters
+export const recipientsOf = ({ mailbox }: Pick<Newsroom, 'mailbox'>, subject: string) =>
+  mailbox.letters
     .filter((letter) => letter.subject === subject)
     .map(({ recipient }) => recipient)
     .sort();

@@ -1,14 +1,14 @@
 import { EventEmitter, once } from 'node:events';
 
 import { type ParsedMail, simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 import { freePort } from './free-port';
 
 export type Letter = ParsedMail & { recipient: string };
 
 /** A real SMTP server on loopback that keeps what it is sent. */
-export async function openMailbox() {
+export async function openMailbox(options: SMTPServerOptions = {}) {
   const port = await freePort();
   const letters: Letter[] = [];
   const taken = new Set<Letter>();
@@ -22,6 +22,7 @@ export async function openMailbox() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    ...options,
     onData(stream, session, done) {
       simpleParser(stream)
         .then(async (mail) => {
