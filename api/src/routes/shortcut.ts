@@ -41,7 +41,8 @@ export function createShortcut(
     const { status, headers, encoding } = replyTo(request, body);
 
     const send = (bytes?: Buffer): void => {
-      const list = fixedHeaders.concat(...Object.entries(headers));
+      const list = [...fixedHeaders];
+      for (const name in headers) list.push(name, headers[name] as string);
       if (bytes) list.push('Content-Length', String(bytes.length));
       response.writeHead(status, list).end(bytes);
       storage.log.info({ method: 'GET', route: routeOf.get(body), status, ms: 0 });

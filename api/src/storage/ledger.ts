@@ -8,10 +8,10 @@ export type Ballot = Map<string, { choice: Choice }>;
 /** Null until the reader has reacted to all four opinions. */
 function patternOf(ballot: Ballot): string | null {
   if (ballot.size < POSITIONS.length) return null;
-  return [...ballot]
-    .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([, { choice }]) => CHOICES.indexOf(choice))
-    .join('');
+  let pattern = '';
+  for (const id of [...ballot.keys()].sort())
+    pattern += CHOICES.indexOf(ballot.get(id)?.choice as Choice);
+  return pattern;
 }
 
 /** The reverse of `patternOf` for a topic's counted patterns, with choices in the order of `opinionIds`. */
@@ -25,16 +25,19 @@ export function crowdIn(patterns: Record<string, number>, opinionIds: string[]):
 }
 
 class Changes {
-  private readonly rows = new Map<string, { id: string; key: string; change: number }>();
+  private readonly byId = new Map<string, Map<string, number>>();
 
-  add(id: string, key: string, change: number): void {
-    const row = this.rows.get(id + key) ?? { id, key, change: 0 };
-    row.change += change;
-    this.rows.set(id + key, row);
+  add(id: string, key: string | null | undefined, change: number): void {
+    if (!key) return;
+    const changes = this.byId.get(id) ?? new Map<string, number>();
+    this.byId.set(id, changes.set(key, (changes.get(key) ?? 0) + change));
   }
 
   toJson(): string {
-    return JSON.stringify([...this.rows.values()].filter(({ change }) => change !== 0));
+    const rows = [...this.byId].flatMap(([id, changes]) =>
+      [...changes].map(([key, change]) => ({ id, key, change })),
+    );
+    return JSON.stringify(rows.filter(({ change }) => change !== 0));
   }
 }
 
@@ -63,11 +66,18 @@ export class Ledger {
   private readonly tallies = new Changes();
   private readonly patterns = new Changes();
 
-  /** A change is the old ballot entered with -1, then the new one with +1. */
-  enter(topicId: string, ballot: Ballot, sign: 1 | -1): void {
-    for (const [opinionId, { choice }] of ballot) this.tallies.add(opinionId, choice, sign);
-    const pattern = patternOf(ballot);
-    if (pattern) this.patterns.add(topicId, pattern, sign);
+  /** Puts a choice on a ballot, in place of any earlier one for that opinion. */
+  choose(topicId: string, ballot: Ballot, chosen: { opinionId: string; choice: Choice }): void {
+    const { opinionId, choice } = chosen;
+    this.tallies.add(opinionId, ballot.get(opinionId)?.choice, -1);
+    this.tallies.add(opinionId, choice, 1);
+    this.patterns.add(topicId, patternOf(ballot), -1);
+    this.patterns.add(topicId, patternOf(ballot.set(opinionId, chosen)), 1);
+  }
+
+  remove(topicId: string, ballot: Ballot): void {
+    for (const [opinionId, { choice }] of ballot) this.tallies.add(opinionId, choice, -1);
+    this.patterns.add(topicId, patternOf(ballot), -1);
   }
 
   values(): LedgerValues {

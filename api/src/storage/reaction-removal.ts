@@ -27,7 +27,7 @@ export async function removeReaderReactions(tx: Db, userId: string): Promise<voi
     ballots.set(reaction.topicId, ballot.set(reaction.opinionId, reaction));
   }
   const ledger = new Ledger();
-  for (const [topicId, ballot] of ballots) ledger.enter(topicId, ballot, -1);
+  for (const [topicId, ballot] of ballots) ledger.remove(topicId, ballot);
   await deleteReactions(tx, { ...ledger.values(), userId });
 }
 

@@ -68,8 +68,7 @@ function applyTap(tap: Tap, standing: Standing, outcome: Outcome): ReactionResul
   if (earlier && earlier.chosenAt > tap.chosenAt)
     return { choice: earlier.choice, tally: shownTally(opinionId, counts) };
 
-  outcome.ledger.enter(topicId, ballot, -1);
-  outcome.ledger.enter(topicId, ballot.set(opinionId, tap), 1);
+  outcome.ledger.choose(topicId, ballot, tap);
   outcome.written.set(userId + opinionId, { ...tap, topicId });
 
   counts[tap.choice] += 1;

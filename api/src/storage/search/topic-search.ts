@@ -9,8 +9,9 @@ import { IS_LIVE, topics } from '../schema/topics';
 import type { Storage } from '../storage';
 import { TopicIndex } from './topic-index';
 
-/** Few enough that other requests wait only milliseconds while an archive is being indexed. */
 const TOPICS_PER_READ = 50;
+/** Few enough that other requests wait only milliseconds while an archive is being indexed. */
+const TOPICS_PER_TURN = 4;
 
 const EVERYTHING = Symbol('everything');
 
@@ -79,9 +80,10 @@ export class TopicSearch {
     const missing = [...versions.keys()].filter((id) => !index.versionOf(id));
     while (missing.length > 0 && !stopping?.aborted) {
       const batch = await readLiveTopics(this.storage.db, missing.splice(-TOPICS_PER_READ));
-      for (const topic of batch) index.put(topic, versions.get(topic.id) as string);
-      // The embedded database answers without ever returning to the event loop.
-      await nextTurn();
+      for (const [place, topic] of batch.entries()) {
+        if (place % TOPICS_PER_TURN === 0) await nextTurn();
+        index.put(topic, versions.get(topic.id) as string);
+      }
     }
     return missing.length === 0;
   }
