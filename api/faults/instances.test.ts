@@ -6,6 +6,7 @@ import { expect, test } from 'vitest';
 import { SENDERS } from '../src/mail/relay';
 import { DATA_VERSION } from '../src/storage/migrations';
 import { LEASE_MS } from '../src/storage/outbox';
+import { QUERY_TIMEOUT_MS } from '../src/storage/postgres';
 import { codeIn, recipientsOf } from '../test/account-helpers';
 import { apiClient, succeeded } from '../test/client';
 import { validDraft } from '../test/drafts';
@@ -165,4 +166,18 @@ test("a slow sender keeps its messages, and a killed one's go out from another i
   await expect.poll(delivered).toEqual(addresses);
   await survivor.signal('SIGTERM');
   expect(await askDatabase(site, 'select id from outbox')).toEqual([]);
+});
+
+test('a newsletter goes out even if queueing it takes longer than any request may', async () => {
+  const site = await prepareSite('postgres');
+  const instance = await site.startInstance();
+  const addresses = await subscribe(site, instance, 1);
+  await askDatabase(
+    site,
+    `create function as_for_a_million_readers() returns trigger language plpgsql as
+      'begin perform pg_sleep(${QUERY_TIMEOUT_MS / 1000 + 1}); return null; end';
+    create trigger slow after insert on notices execute function as_for_a_million_readers()`,
+  );
+  const { title } = await instance.publish();
+  await expect.poll(() => recipientsOf(site, title)).toEqual(addresses);
 });

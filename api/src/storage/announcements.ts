@@ -2,7 +2,7 @@ import { DAY_MS } from '@opinion-spectrum/contract';
 import { and, eq, gt, notExists, sql } from 'drizzle-orm';
 
 import { endOf } from '../lib/lifetimes';
-import type { Db } from './driver';
+import { type Db, GROWS_WITH_READERS } from './driver';
 import { milestones } from './schema/reactions';
 import { announcements } from './schema/settings';
 import { IS_LIVE, topics } from './schema/topics';
@@ -44,7 +44,7 @@ export async function announceNewTopics(storage: Storage): Promise<void> {
       if (claimed.length === 0) return;
       await tellOfTopic(tx, topicId, clock());
       announce('mail', 'newsletter');
-    });
+    }, GROWS_WITH_READERS);
   }
 }
 

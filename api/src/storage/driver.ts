@@ -26,6 +26,9 @@ export type TransactionOptions = {
   readsFirst?: boolean;
 };
 
+/** For work that touches a row for every reader, which a time limit would fail on every try. */
+export const GROWS_WITH_READERS: TransactionOptions = { unhurried: true };
+
 /** What differs between the embedded database and PostgreSQL. */
 export type Driver = {
   db: Db;

@@ -8,7 +8,7 @@ import { isOutage } from './outage';
 import { listenForSignals } from './postgres-listener';
 
 const CONNECT_TIMEOUT_MS = 5000;
-const QUERY_TIMEOUT_MS = 20_000;
+export const QUERY_TIMEOUT_MS = 20_000;
 const ON_THIS_MACHINE = ['', 'localhost', '127.0.0.1', '[::1]'];
 
 /** Verified TLS, unless the database is on this machine or the address turns TLS off. */
@@ -80,7 +80,7 @@ export async function openPostgres(
     query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
   });
-  const unhurriedPool = openPool({ max: 1, maxUses: 1 });
+  const unhurriedPool = openPool({ max: 2, maxUses: 1 });
 
   return {
     db: drizzle(pool) as unknown as Db,
