@@ -1,3 +1,5 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 import type { Locator, Page } from '@playwright/test';
 
 export type Point = { x: number; y: number };
@@ -60,6 +62,11 @@ export async function press(page: Page, { from, by = 'touch' }: Stroke = {}) {
         time += ms / steps;
         await send('move');
       }
+    },
+    /** Keeps still in real time, so that the next event carries the moment when it is sent. */
+    async hold(ms: number) {
+      await pause(ms);
+      time = Date.now();
     },
     async lift() {
       await send('up');
