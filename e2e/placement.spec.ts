@@ -40,6 +40,7 @@ for (const by of ['touch', 'mouse'] as const) {
       await button(page, 'Place and reveal sources').click();
       await expect(argument('C')).toContainText(leftToRight[0]);
       await button(page, 'Done').click();
+      await expect(page).not.toHaveTitle(/Blind placement/);
       await button(page, 'Save draft').click();
 
       const saved = async () =>
