@@ -123,7 +123,7 @@ test('a first visit takes under 700 kB until swipes work, with no call waited fo
       .map(({ name, encodedBodySize }) => ({ name, bytes: encodedBodySize }));
   });
   const total = loads.reduce((sum, { bytes }) => sum + bytes, 0);
-  expect(loads.filter(({ name, bytes }) => /woff2$/.test(name) && bytes > 0)).toHaveLength(3);
+  expect(loads.filter(({ name, bytes }) => /woff2$/.test(name) && bytes > 0)).toHaveLength(1);
   expect(total, JSON.stringify(loads, null, 1)).toBeLessThan(BYTE_BUDGET);
 });
 

@@ -9,4 +9,9 @@ config.cacheVersion = [process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_
 
 config.resolver.resolveRequest = slimResolver;
 
+// In a browser a module runs when it is first used, so a start skips what it never calls.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 module.exports = config;

@@ -9,15 +9,12 @@ import { markSvg } from './theme-variables';
 const { path, ...viewport } = PREVIEW_IMAGE;
 const { card, ink, muted, marker, trackLeft, trackMiddle, trackRight } = PALETTES.dark;
 
-function face(weight: number): string {
-  const font = readFileSync(`public/fonts/inter-${weight}.woff2`, 'base64');
-  return `@font-face { font-family: Inter; font-weight: ${weight}; src: url(data:font/woff2;base64,${font}) }`;
-}
+const font = readFileSync('public/fonts/inter.woff2', 'base64');
 
 const browser = await chromium.launch({ executablePath: process.argv[2] });
 const page = await browser.newPage({ viewport });
 await page.setContent(`<style>
-  ${face(400)} ${face(800)}
+  @font-face { font-family: Inter; font-weight: 400 800; src: url(data:font/woff2;base64,${font}) }
   body { margin: 84px 96px; background: ${card}; color: ${muted}; font: 36px/50px Inter }
   svg { display: block; width: 104px }
   h1 { margin: 36px 0 16px; color: ${ink}; font: 800 80px/88px Inter; letter-spacing: -2px }

@@ -17,7 +17,7 @@ import { themeVariables } from './theme-variables';
 
 const DIST = 'dist';
 const BROWSERS = ['chrome100', 'firefox100', 'safari15'];
-const FIRST_FONTS = ['/fonts/inter-800.woff2', '/fonts/inter-400.woff2'];
+const FONT_PRELOAD = '<link rel="preload" href="/fonts/inter.woff2" as="font" crossorigin />';
 
 const read = (path: string): string => readFileSync(join(DIST, path), 'utf8');
 const write = (path: string, content: string | Buffer): void =>
@@ -84,16 +84,13 @@ function finishPage(inlineScript: string): void {
     minify: true,
     target: BROWSERS,
   }).code;
-  const fonts = FIRST_FONTS.map(
-    (font) => `<link rel="preload" href="${font}" as="font" crossorigin />`,
-  );
   const withoutScripts = '<noscript><style>:root{--unfitted:visible}</style></noscript>';
   const layouts = scriptFor('RootLayout') + scriptFor('TabsLayout');
 
   const edits: [RegExp, (found: string) => string][] = [
     [
       /<link rel="stylesheet" href="\/global.css" \/>/,
-      () => `<style>${css}</style>${withoutScripts}${fonts.join('')}`,
+      () => `<style>${css}</style>${withoutScripts}${FONT_PRELOAD}`,
     ],
     [/<div id="root"><\/div>/, (root) => `${root}<script>${inlineScript}</script>`],
     [/<script src="[^"]+\/entry-/, (entry) => layouts + SCREEN_SCRIPT_SLOT + entry],

@@ -32,3 +32,6 @@ if (paint) {
   }
   paint.classList.add('fitted');
 }
+
+// The router sorts by locale as it starts. Loading that table now uses the wait for the app's code.
+requestAnimationFrame(() => setTimeout(() => 'a'.localeCompare('b')));

@@ -2,16 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
-import { readPageData, removeFirstPaint } from '@/lib/first-paint';
+import { removeFirstPaint } from '@/lib/first-paint';
 import { keepAppOffline } from '@/lib/offline-app';
 import { useFilter } from '@/stores/filter';
 
-import { adoptPageData, feedQuery, overviewQuery } from './topic-queries';
+import { feedQuery, overviewQuery } from './topic-queries';
 import { useFilterSync } from './use-filter-sync';
-
-// As the app loads, so that its very first render has the topic that the page is showing.
-const pageData = readPageData();
-if (pageData) adoptPageData(pageData);
 
 const TAKES_OVER_FIRST_PAINT = /^\/(topic\/[^/]+)?$/;
 

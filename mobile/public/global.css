@@ -1,20 +1,9 @@
+/* Inter's variable font, cut down to Latin and these weights: half the bytes of three fixed ones. */
 @font-face {
   font-family: Inter;
-  font-weight: 400;
+  font-weight: 400 800;
   font-display: swap;
-  src: url(/fonts/inter-400.woff2) format('woff2');
-}
-@font-face {
-  font-family: Inter;
-  font-weight: 600;
-  font-display: swap;
-  src: url(/fonts/inter-600.woff2) format('woff2');
-}
-@font-face {
-  font-family: Inter;
-  font-weight: 800;
-  font-display: swap;
-  src: url(/fonts/inter-800.woff2) format('woff2');
+  src: url(/fonts/inter.woff2) format('woff2');
 }
 
 /* Arial, stretched to Inter's widths, so that lines break alike before and after Inter arrives. */

@@ -18,16 +18,26 @@ type ChoiceRowProps = {
   percent: number | null;
   /** Stands in the bar's place, to say why there is none. */
   note?: string;
-  onPress: () => void;
+  /** The same for every row, so that a tap draws only the rows that it changes. */
+  onChoose: (choice: Choice) => void;
 };
 
 // Toggle buttons rather than radios, whose arrow keys belong to the spectrum here.
 const CHOSEN_STATE = Platform.select({ web: 'aria-pressed', default: 'aria-selected' });
 
+/** Moving a browser's focus would draw two rows again before the tap itself could show. */
+const KEEPS_FOCUS = { onMouseDown: (event: Event): void => event.preventDefault() };
+
 const BAR_HEIGHT = 6;
 
 /** A choice that becomes its own bar of the chart, so the result appears under the finger. */
-export function ChoiceRow({ choice, isChosen, percent, note, onPress }: ChoiceRowProps): ReactNode {
+export function ChoiceRow({
+  choice,
+  isChosen,
+  percent,
+  note,
+  onChoose,
+}: ChoiceRowProps): ReactNode {
   const styles = useStyles();
   const label = CHOICE_LABELS[choice];
   const ink = isChosen ? 'accent' : 'ink';
@@ -35,8 +45,8 @@ export function ChoiceRow({ choice, isChosen, percent, note, onPress }: ChoiceRo
   return (
     <Touchable
       label={[label, percent !== null && `${percent}%`, note].filter(Boolean).join(' ')}
-      {...{ [CHOSEN_STATE]: isChosen }}
-      onPress={onPress}
+      {...{ [CHOSEN_STATE]: isChosen, ...KEEPS_FOCUS }}
+      onPress={() => onChoose(choice)}
       style={[styles.row, isChosen && styles.chosenRow]}
     >
       <View style={[styles.badge, isChosen && styles.chosenBadge]}>

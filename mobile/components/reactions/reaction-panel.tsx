@@ -49,7 +49,7 @@ export function ReactionPanel({ topic, opinion, active }: ReactionPanelProps): R
           isChosen={choice === reaction.choice}
           percent={reaction.tally ? shareOf(reaction.tally, choice) : null}
           note={choice === reaction.choice ? noteOn(reaction) : undefined}
-          onPress={() => choose(choice)}
+          onChoose={choose}
         />
       ))}
     </View>

@@ -2,9 +2,11 @@ import { SplashScreen, Stack, useUnstableGlobalHref } from 'expo-router';
 import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { adoptPageData } from '@/hooks/topic-queries';
 import { watchConnectivity } from '@/lib/connectivity';
 import { startCrashReports } from '@/lib/crash-reports';
 import { deviceStorage } from '@/lib/device-storage';
+import { readPageData } from '@/lib/first-paint';
 import { loadFonts } from '@/lib/load-fonts';
 import { keepSavingQueries, restoreQueries } from '@/lib/query-persistence';
 import { trackCurrentPath } from '@/stores/sign-in-return';
@@ -15,6 +17,10 @@ import { WindowFrame } from './window-frame';
 
 void SplashScreen.preventAutoHideAsync();
 startCrashReports();
+
+// As the app loads, so that its very first render has the topic that the page is showing.
+const pageData = readPageData();
+if (pageData) adoptPageData(pageData);
 
 /** A swipe to the right turns the spectrum, so the system must not read it as Back. */
 const SPECTRUM_OPTIONS = { gestureEnabled: false, fullScreenGestureEnabled: false };

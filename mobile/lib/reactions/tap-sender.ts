@@ -78,6 +78,8 @@ export function startTapSender(parts: SenderParts): TapSender {
 
   async function deliver(tap: Tap): Promise<void> {
     await queue.stored();
+    // Lets the screen show the choice before the work of sending it.
+    await new Promise((resolve) => setTimeout(resolve));
     const now = await clock.now();
     if (!running.has(tap)) return;
     const chosenAt = clock.stamp(tap.time, now);
