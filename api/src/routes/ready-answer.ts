@@ -13,26 +13,32 @@ const ACCEPTS: [Encoding, RegExp][] = [
   ['gzip', /\bgzip\b(?!\s*;\s*q=0(?![.\d]*[1-9]))/i],
 ];
 
-type Reply = { status: 200 | 304; headers: Record<string, string>; encoding?: Encoding };
+/** The forms in which one body can be sent. */
+export type Variant = Encoding | 'plain' | 'unchanged';
 
-/** The best encoding that the client takes, or a 304 if it has the body already. */
-export function replyTo(request: IncomingMessage, body: ReadyBody): Reply {
-  const { 'accept-encoding': accepted = '', 'if-none-match': known } = request.headers;
+/** The best encoding that the client takes, unless it has the body already. */
+export function variantFor({ headers }: IncomingMessage, body: ReadyBody): Variant {
+  const { 'accept-encoding': accepted, 'if-none-match': known } = headers;
+  if (known?.includes(body.etag.slice('W/'.length))) return 'unchanged';
+  return (accepted && ACCEPTS.find(([, pattern]) => pattern.test(accepted))?.[0]) || 'plain';
+}
+
+export type Reply = { status: 200 | 304; headers: Record<string, string>; bytes?: Buffer };
+
+export async function replyWith(body: ReadyBody, variant: Variant): Promise<Reply> {
   const headers: Reply['headers'] = {
     ETag: body.etag,
     'Cache-Control': SHARED_BRIEFLY,
     Vary: 'Accept-Encoding',
   };
-  if (known?.includes(body.etag.slice('W/'.length))) return { status: 304, headers };
+  if (variant === 'unchanged') return { status: 304, headers };
   headers['Content-Type'] = body.contentType;
-  const encoding = ACCEPTS.find(([, pattern]) => pattern.test(accepted))?.[0];
-  if (encoding) headers['Content-Encoding'] = encoding;
-  return { status: 200, headers, encoding };
+  if (variant === 'plain') return { status: 200, headers, bytes: body.bytes };
+  headers['Content-Encoding'] = variant;
+  return { status: 200, headers, bytes: await body.compressed(variant) };
 }
 
 export async function answerReady(c: Context<AppEnv>, body: ReadyBody): Promise<Response> {
-  const { status, headers, encoding } = replyTo(c.env.incoming, body);
-  if (status === 304) return new Response(null, { status, headers });
-  const bytes = encoding ? await body.compressed(encoding) : body.bytes;
-  return new Response(bytes as Uint8Array<ArrayBuffer>, { headers });
+  const { bytes, ...init } = await replyWith(body, variantFor(c.env.incoming, body));
+  return new Response((bytes as Uint8Array<ArrayBuffer> | undefined) ?? null, init);
 }

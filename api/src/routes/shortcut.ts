@@ -3,14 +3,20 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { Context } from 'hono';
 import { routePath } from 'hono/route';
 
+import type { Log } from '../lib/log';
 import type { ReadyBody } from '../lib/ready-body';
 import type { Services } from '../services';
 import type { LiveTopics } from '../storage/live-topics';
 import type { AppEnv } from './endpoint';
-import { answerReady, replyTo } from './ready-answer';
+import { answerReady, replyWith, type Variant, variantFor } from './ready-answer';
 
-/** For the log, which names a route and never an address. */
-const routeOf = new WeakMap<ReadyBody, string>();
+/** All that one answer takes. Its log has the line's fields encoded already. */
+type Repeat = { status: number; head: string[]; bytes?: Buffer; log: Log };
+
+/** The route is for the log, which never names an address. */
+type Repeats = { route: string } & Partial<Record<Variant, Repeat>>;
+
+const repeatsOf = new WeakMap<ReadyBody, Repeats>();
 
 const keyOf = (request: IncomingMessage): string => `address ${request.url}`;
 
@@ -21,8 +27,13 @@ export async function answerWithShortcut(
   find: () => Promise<ReadyBody>,
 ): Promise<Response> {
   const body = await liveTopics.remember(keyOf(c.env.incoming), find);
-  routeOf.set(body, routePath(c));
+  if (!repeatsOf.has(body)) repeatsOf.set(body, { route: routePath(c) });
   return answerReady(c, body);
+}
+
+function send(response: ServerResponse, { status, head, bytes, log }: Repeat): void {
+  response.writeHead(status, head).end(bytes);
+  log.info({});
 }
 
 /**
@@ -33,22 +44,28 @@ export function createShortcut(
   { liveTopics, storage }: Services,
   securityHeaders: Map<string, string>,
 ): (request: IncomingMessage, response: ServerResponse) => boolean {
-  const fixedHeaders = [...securityHeaders].flat();
+  async function prepare(body: ReadyBody, variant: Variant, repeats: Repeats): Promise<Repeat> {
+    const { status, headers, bytes } = await replyWith(body, variant);
+    const head = [...securityHeaders, ...Object.entries(headers)].flat();
+    if (bytes) head.push('Content-Length', String(bytes.length));
+    const log = storage.log.child({ method: 'GET', route: repeats.route, status, ms: 0 });
+    return (repeats[variant] = { status, head, bytes, log });
+  }
 
   return (request, response) => {
     const body = request.method === 'GET' && liveTopics.recall(keyOf(request));
-    if (!body) return false;
-    const { status, headers, encoding } = replyTo(request, body);
+    const repeats = body && repeatsOf.get(body);
+    if (!body || !repeats) return false;
 
-    const send = (bytes?: Buffer): void => {
-      const list = [...fixedHeaders];
-      for (const name in headers) list.push(name, headers[name] as string);
-      if (bytes) list.push('Content-Length', String(bytes.length));
-      response.writeHead(status, list).end(bytes);
-      storage.log.info({ method: 'GET', route: routeOf.get(body), status, ms: 0 });
-    };
-    if (encoding) body.compressed(encoding).then(send, () => response.destroy());
-    else send(status === 200 ? body.bytes : undefined);
+    const variant = variantFor(request, body);
+    const known = repeats[variant];
+    if (known) send(response, known);
+    else {
+      prepare(body, variant, repeats).then(
+        (repeat) => send(response, repeat),
+        () => response.destroy(),
+      );
+    }
     return true;
   };
 }
