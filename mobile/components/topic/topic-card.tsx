@@ -27,7 +27,7 @@ type TopicCardProps = {
   action?: ReactNode;
 };
 
-/** A topic's words. The server's first paint (web/first-paint.css) has the same measures. */
+/** A topic's words. The server's first paint (browser/first-paint.css) has the same measures. */
 export function TopicCard({ topic, marks, action }: TopicCardProps): ReactNode {
   const styles = useStyles();
   const { isRoomy } = useLayout();
