@@ -56,6 +56,8 @@ export async function openNewsroom(
     stopJobs: () => server.jobs.stop(),
     /** Moves the server's clock forward, and runs the jobs as the next minute would. */
     async advance(ms: number) {
+      // A job that is under way would otherwise date its work after the jump.
+      await server.jobs.runAll();
       aheadMs += ms;
       await server.jobs.runAll();
     },
