@@ -7,6 +7,7 @@ import { COUNTS_OF_OPINION, type StoredCounts, TOPIC_IS_LIVE } from './tallies';
 
 /** One reader's tap. `chosenAt` is in milliseconds, on the server's clock. */
 export type Tap = { userId: string; opinionId: string; choice: Choice; chosenAt: number };
+export type PlacedTap = Tap & { topicId: string };
 
 const userIds = sql`${sql.placeholder('userIds')}::uuid[]`;
 const opinionIds = sql`${sql.placeholder('opinionIds')}::uuid[]`;
@@ -17,43 +18,39 @@ export const lockReaders = statement<{ userIds: string[] }, { id: string }>(
   sql`select id from users where id = any(${userIds}) and not deleted order by id for share`,
 );
 
+/** The subquery hides the list's length, for which PostgreSQL would plan every call anew. */
+const isTappedOpinion = sql`o.id = any((select ${opinionIds})::uuid[])`;
+
 /** Editing a topic waits for this lock, as do other instances' reactions to it. */
 export const lockTopics = statement<{ opinionIds: string[] }, { id: string }>(
   'lock_topics',
   sql`select id from topics
-    where was_live and id = any(array(select topic_id from opinions where id = any(${opinionIds})))
+    where was_live and id = any(array(select topic_id from opinions o where ${isTappedOpinion}))
     order by id for no key update`,
 );
 
-type TappedOpinion = {
-  id: string;
-  topicId: string;
-  live: boolean;
-  counts: StoredCounts;
-  /** What those who tapped it had chosen so far, in the whole topic. */
-  earlier: Tap[] | null;
-};
+type TappedOpinion = { id: string; topicId: string; live: boolean; counts: StoredCounts };
 
-/** Takes one pair of ids for each tap. */
-export const readTapped = statement<{ opinionIds: string[]; userIds: string[] }, TappedOpinion>(
-  'read_tapped',
-  sql`select o.id, o.topic_id as "topicId", ${TOPIC_IS_LIVE} as live, ${COUNTS_OF_OPINION} as counts, (
-      select json_agg(json_build_object('userId', r.user_id, 'opinionId', r.opinion_id,
-        'choice', r.choice, 'chosenAt', round(date_part('epoch', r.chosen_at) * 1000)))
-      from unnest(tapped.user_ids) tapper, lateral (
-        select * from reactions where user_id = tapper and topic_id = o.topic_id offset 0
-      ) r
-    ) as earlier
-    from (
-      select opinion_id, array_agg(user_id) as user_ids
-      from unnest(${opinionIds}, ${userIds}) tap(opinion_id, user_id)
-      group by opinion_id
-    ) tapped
-    join opinions o on o.id = tapped.opinion_id
-    join topics t on t.id = o.topic_id`,
+export const readOpinions = statement<{ opinionIds: string[] }, TappedOpinion>(
+  'read_opinions',
+  sql`select o.id, o.topic_id as "topicId", ${TOPIC_IS_LIVE} as live, ${COUNTS_OF_OPINION} as counts
+    from opinions o join topics t on t.id = o.topic_id where ${isTappedOpinion}`,
 );
 
-/** `taps` is a JSON list of taps, each with its `topicId`. */
+/** What each reader had chosen so far in the tapped opinion's whole topic. Takes a pair of ids a tap. */
+export const readBallots = statement<{ opinionIds: string[]; userIds: string[] }, PlacedTap>(
+  'read_ballots',
+  sql`select r.* from unnest(${opinionIds}, ${userIds}) tap(opinion_id, user_id), lateral (
+      select user_id as "userId", opinion_id as "opinionId", topic_id as "topicId", choice,
+        round(date_part('epoch', chosen_at) * 1000) as "chosenAt"
+      from reactions
+      where user_id = tap.user_id
+        and topic_id = (select topic_id from opinions where id = tap.opinion_id)
+      offset 0
+    ) r`,
+);
+
+/** `taps` is a JSON list of `PlacedTap`s. */
 export const writeTaps = statement<LedgerValues & { taps: string; now: string }>(
   'write_taps',
   sql`${APPLY_LEDGER}

@@ -4,7 +4,15 @@ import { batched } from '../lib/batcher';
 import { notFound, notSignedIn, Refusal } from '../lib/refusal';
 import type { Db } from './driver';
 import { Ledger } from './ledger';
-import { lockReaders, lockTopics, readTapped, type Tap, writeTaps } from './reaction-statements';
+import {
+  lockReaders,
+  lockTopics,
+  type PlacedTap,
+  readBallots,
+  readOpinions,
+  type Tap,
+  writeTaps,
+} from './reaction-statements';
 import { milestones } from './schema/reactions';
 import type { Storage } from './storage';
 import { completeCounts, shownTally, totalOf } from './tallies';
@@ -12,16 +20,16 @@ import { completeCounts, shownTally, totalOf } from './tallies';
 type TimedBallot = Map<string, Tap>;
 type OpinionState = { topicId: string; live: boolean; counts: ChoiceCounts };
 
-/** What a batch may change, read under its locks. Ballots are keyed by user id + topic id. */
+/** What a batch may change, read under its locks. Ballots are keyed by topic id, then user id. */
 type Standing = {
   readers: Set<string>;
   opinions: Map<string, OpinionState>;
-  ballots: Map<string, TimedBallot>;
+  ballots: Map<string, Map<string, TimedBallot>>;
 };
 
 type Outcome = {
   ledger: Ledger;
-  written: Map<string, Tap & { topicId: string }>;
+  written: Map<string, PlacedTap>;
   reached: { opinionId: string; total: number }[];
 };
 
@@ -30,27 +38,29 @@ const idsIn = (rows: { id: string }[]): Set<string> => new Set(rows.map(({ id })
 async function readStanding(tx: Db, taps: Tap[]): Promise<Standing> {
   const userIds = taps.map(({ userId }) => userId);
   const opinionIds = taps.map(({ opinionId }) => opinionId);
-  // Sent together and run in order, so the read sees all that was committed before the locks.
-  const [readers, topics, tapped] = await Promise.all([
+  const tapped = { opinionIds: [...new Set(opinionIds)] };
+  // Sent together and run in order, so the reads see all that was committed before the locks.
+  const [readers, topics, opinions, earlier] = await Promise.all([
     lockReaders(tx, { userIds }),
-    lockTopics(tx, { opinionIds: [...new Set(opinionIds)] }),
-    readTapped(tx, { opinionIds, userIds }),
+    lockTopics(tx, tapped),
+    readOpinions(tx, tapped),
+    readBallots(tx, { opinionIds, userIds }),
   ]);
 
   const lockedTopics = idsIn(topics);
   const standing: Standing = { readers: idsIn(readers), opinions: new Map(), ballots: new Map() };
-  for (const { id, topicId, live, counts, earlier } of tapped) {
-    if (!lockedTopics.has(topicId)) continue;
-    standing.opinions.set(id, { topicId, live, counts: completeCounts(counts) });
-    for (const tap of earlier ?? [])
-      ballotOf(standing, tap.userId, topicId).set(tap.opinionId, tap);
+  for (const { id, topicId, live, counts } of opinions) {
+    if (lockedTopics.has(topicId))
+      standing.opinions.set(id, { topicId, live, counts: completeCounts(counts) });
   }
+  for (const tap of earlier) ballotOf(standing, tap.userId, tap.topicId).set(tap.opinionId, tap);
   return standing;
 }
 
 function ballotOf({ ballots }: Standing, userId: string, topicId: string): TimedBallot {
-  const ballot: TimedBallot = ballots.get(userId + topicId) ?? new Map();
-  ballots.set(userId + topicId, ballot);
+  const ofTopic = ballots.get(topicId) ?? new Map<string, TimedBallot>();
+  const ballot: TimedBallot = ofTopic.get(userId) ?? new Map();
+  ballots.set(topicId, ofTopic.set(userId, ballot));
   return ballot;
 }
 
