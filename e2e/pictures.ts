@@ -53,7 +53,7 @@ async function readToday(page: Page, newsroom: Newsroom) {
     await choose(page, CHOICES_MADE[position - 1]!);
   }
   await panel(page).getByText('How readers reacted').waitFor();
-  await topCard(page).evaluate((card) => card.scrollTo(0, card.scrollHeight));
+  await topCard(page).evaluate((card) => (card.scrollTop = card.scrollHeight));
   await page.emulateMedia({ colorScheme: 'dark' });
   const breakdown = await still(page);
 

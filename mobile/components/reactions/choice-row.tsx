@@ -25,9 +25,6 @@ type ChoiceRowProps = {
 // Toggle buttons rather than radios, whose arrow keys belong to the spectrum here.
 const CHOSEN_STATE = Platform.select({ web: 'aria-pressed', default: 'aria-selected' });
 
-/** Moving a browser's focus would draw two rows again before the tap itself could show. */
-const KEEPS_FOCUS = { onMouseDown: (event: Event): void => event.preventDefault() };
-
 const BAR_HEIGHT = 6;
 
 /** A choice that becomes its own bar of the chart, so the result appears under the finger. */
@@ -45,7 +42,7 @@ export function ChoiceRow({
   return (
     <Touchable
       label={[label, percent !== null && `${percent}%`, note].filter(Boolean).join(' ')}
-      {...{ [CHOSEN_STATE]: isChosen, ...KEEPS_FOCUS }}
+      {...{ [CHOSEN_STATE]: isChosen }}
       onPress={() => onChoose(choice)}
       style={[styles.row, isChosen && styles.chosenRow]}
     >
