@@ -68,7 +68,11 @@ export async function dropExpiredArticles(tx: Db, sourceId: string, now: Date): 
 /** The BM25 score of each article in `pool` that holds any of the terms. */
 function scores(terms: string[]): SQL {
   const wanted = sql`${sql.param(terms)}::text[]`;
+  // Materialized, or a plan made without statistics adds the whole pool up again for every hit.
   return sql`
+    with corpus as materialized (
+      select count(*) as total, avg(cardinality(terms))::float8 as usual_words from pool
+    )
     select identity, sum(
       ln(1 + (total - holders + 0.5) / (holders + 0.5))
       * uses * (${K1} + 1) / (uses + ${K1} * (1 - ${B} + ${B} * words / usual_words))
@@ -79,8 +83,7 @@ function scores(terms: string[]): SQL {
       from pool, unnest(terms) as term
       where terms && ${wanted} and term = any(${wanted})
       group by identity, cardinality(terms), term
-    ) as hits,
-    (select count(*) as total, avg(cardinality(terms))::float8 as usual_words from pool) as corpus
+    ) as hits, corpus
     group by identity`;
 }
 
