@@ -3,38 +3,34 @@ import checkFile from 'eslint-plugin-check-file';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
+const importPlugin = expo.find(({ plugins }) => plugins?.import).plugins.import;
+
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'api/faults/**', 'e2e/**'];
 
 /** Highest first. A folder may import from its own row and the rows below. */
 const APP_LAYERS = [['app'], ['components'], ['hooks'], ['stores', 'lib'], ['constants']];
 const SERVER_LAYERS = [
   ['routes', 'jobs'],
-  ['middleware'],
+  ['http'],
   ['auth'],
   ['mail', 'ingest', 'pages'],
   ['storage'],
   ['lib'],
 ];
 
-function oneWayImports(root, layers, prefix, otherSide) {
-  return layers.map((folders, depth) => {
-    const above = layers.slice(0, depth).flat();
-    const patterns = [
-      { regex: otherSide, message: 'The app and the server meet only in the contract.' },
-    ];
-    if (above.length > 0) {
-      patterns.push({
-        regex: `^${prefix}(${above.join('|')})(/|$)`,
-        message: 'Imports run one way.',
-      });
-    }
-    return {
-      files: folders.map((folder) => `${root}/${folder}/**`),
-      ignores: TESTS,
-      rules: { 'no-restricted-imports': ['error', { patterns }] },
-    };
-  });
-}
+const layerZones = (root, layers) =>
+  layers.slice(1).map((folders, index) => ({
+    target: folders.map((folder) => `${root}/${folder}`),
+    from: layers.slice(0, index + 1).flatMap((above) => above.map((folder) => `${root}/${folder}`)),
+    message: 'Imports run one way.',
+  }));
+
+const ZONES = [
+  ...layerZones('mobile', APP_LAYERS),
+  ...layerZones('api/src', SERVER_LAYERS),
+  { target: 'mobile', from: 'api', message: 'The app and the server meet only in the contract.' },
+  { target: 'api', from: 'mobile', message: 'The app and the server meet only in the contract.' },
+];
 
 export default defineConfig(
   globalIgnores([
@@ -87,8 +83,13 @@ export default defineConfig(
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
   },
-  oneWayImports('mobile', APP_LAYERS, '(@/|(\\.\\./)+)', '(^@opinion-spectrum/api|/api/src/)'),
-  oneWayImports('api/src', SERVER_LAYERS, '(\\.\\./)+', '(^@opinion-spectrum/mobile|/mobile/)'),
+  {
+    files: ['{mobile,api,contract}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { import: importPlugin },
+    settings: { 'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } } },
+    rules: { 'import/no-restricted-paths': ['error', { zones: ZONES }] },
+  },
   {
     files: TESTS,
     rules: {

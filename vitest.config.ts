@@ -1,12 +1,12 @@
 import { defineConfig } from 'vitest/config';
 
-import { findPostgres } from './api/test/postgres-cluster.ts';
+import { findPostgres } from './api/test/support/postgres-cluster.ts';
 
 const patient = { testTimeout: 60_000, hookTimeout: 60_000, expect: { poll: { timeout: 20_000 } } };
 const apiSuite = {
   ...patient,
   include: ['api/test/**/*.test.ts'],
-  setupFiles: ['api/test/choose-database.ts'],
+  setupFiles: ['api/test/support/choose-database.ts'],
 };
 
 export default defineConfig({
@@ -15,7 +15,15 @@ export default defineConfig({
       { test: { ...patient, name: 'units', include: ['{contract,api}/src/**/*.test.ts'] } },
       { test: { ...apiSuite, name: 'embedded' } },
       ...(findPostgres()
-        ? [{ test: { ...apiSuite, name: 'postgres', globalSetup: 'api/test/postgres-setup.ts' } }]
+        ? [
+            {
+              test: {
+                ...apiSuite,
+                name: 'postgres',
+                globalSetup: 'api/test/support/postgres-setup.ts',
+              },
+            },
+          ]
         : []),
     ],
   },

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
-import { PASSWORD } from '../api/test/client';
+import { PASSWORD } from '../api/test/support/client';
 import { button, enterPassword, field, tab } from './support/accounts';
 import { expect, test as base } from './support/fixtures';
 

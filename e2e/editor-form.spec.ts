@@ -1,5 +1,5 @@
-import { SECOND_EDITOR_EMAIL, succeeded } from '../api/test/client';
-import { validDraft } from '../api/test/drafts';
+import { SECOND_EDITOR_EMAIL, succeeded } from '../api/test/support/client';
+import { validDraft } from '../api/test/support/drafts';
 import { expectAccessible } from './support/accessibility';
 import { button, confirmIn, field, openAs } from './support/accounts';
 import {

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@opinion-spectrum/contract';
 
-import { succeeded } from '../api/test/client';
+import { succeeded } from '../api/test/support/client';
 import { button, confirmIn, field, openAs } from './support/accounts';
 import { draftIn, expectSaved, row } from './support/desk';
 import { expect, test } from './support/fixtures';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { EDITOR_EMAIL, PASSWORD, SECOND_EDITOR_EMAIL, succeeded } from '../api/test/client';
+import { EDITOR_EMAIL, PASSWORD, SECOND_EDITOR_EMAIL, succeeded } from '../api/test/support/client';
 import { expectAccessible } from './support/accessibility';
 import { button, confirmIn, enterPassword, field, openAs, tab } from './support/accounts';
 import { draftIn, expectSaved, row } from './support/desk';

@@ -1,7 +1,7 @@
 import { CATEGORIES, categoryLabel } from '@opinion-spectrum/contract';
 import type { Page } from '@playwright/test';
 
-import { succeeded } from '../api/test/client';
+import { succeeded } from '../api/test/support/client';
 import { expectAccessible } from './support/accessibility';
 import { button, openAs } from './support/accounts';
 import {

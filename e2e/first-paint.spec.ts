@@ -2,7 +2,7 @@ import { LONGEST, PALETTES, PREVIEW_IMAGE, SERVICE_WORKER_PATH } from '@opinion-
 import type { Page } from '@playwright/test';
 
 import { sampleDrafts } from '../api/src/demo/sample-drafts';
-import { succeeded } from '../api/test/client';
+import { succeeded } from '../api/test/support/client';
 import { expectAccessible } from './support/accessibility';
 import { card, expectTopic, swipeToOlder, storageKey, titleOf } from './support/carousel';
 import { expect, test } from './support/fixtures';

@@ -1,4 +1,4 @@
-import { frozenCopies, thaw } from '../api/test/frozen';
+import { frozenCopies, thaw } from '../api/test/support/frozen';
 import { button, field, tab } from './support/accounts';
 import { expectTopic } from './support/carousel';
 import { expect, test } from './support/fixtures';

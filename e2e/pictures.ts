@@ -5,7 +5,7 @@ import { PALETTES } from '@opinion-spectrum/contract';
 import { type Browser, chromium, type Page } from '@playwright/test';
 
 import { seed } from '../api/src/demo/seed';
-import { type Newsroom, openNewsroom } from '../api/test/newsroom';
+import { type Newsroom, openNewsroom } from '../api/test/support/newsroom';
 import { button, openAs } from './support/accounts';
 import { LAUNCH_OPTIONS, PHONE } from './support/browser';
 import { press } from './support/gestures';

@@ -1,4 +1,4 @@
-import { validDraft } from '../api/test/drafts';
+import { validDraft } from '../api/test/support/drafts';
 import { expectAccessible } from './support/accessibility';
 import { button, openAs } from './support/accounts';
 import { LAPTOP } from './support/browser';

@@ -1,7 +1,7 @@
 import { DAY_MS, WORDING } from '@opinion-spectrum/contract';
 import type { Page } from '@playwright/test';
 
-import { succeeded } from '../api/test/client';
+import { succeeded } from '../api/test/support/client';
 import { expectAccessible } from './support/accessibility';
 import { button, confirmIn, enterPassword } from './support/accounts';
 import { expect, test } from './support/fixtures';

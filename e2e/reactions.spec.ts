@@ -1,7 +1,7 @@
 import { CHOICE_LABELS, CHOICES, MINUTE_MS } from '@opinion-spectrum/contract';
 import type { Page } from '@playwright/test';
 
-import { succeeded } from '../api/test/client';
+import { succeeded } from '../api/test/support/client';
 import { expectAccessible } from './support/accessibility';
 import { button, enterPassword, field } from './support/accounts';
 import { SMALL_PHONE } from './support/browser';

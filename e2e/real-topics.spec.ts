@@ -1,7 +1,7 @@
 import { CHOICE_LABELS, WORDING } from '@opinion-spectrum/contract';
 
-import { succeeded } from '../api/test/client';
-import { readRealData, REAL_DATA_DIR } from '../api/test/drafts';
+import { succeeded } from '../api/test/support/client';
+import { readRealData, REAL_DATA_DIR } from '../api/test/support/drafts';
 import { button, openAs } from './support/accounts';
 import {
   applyFilter,

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@opinion-spectrum/contract';
 import type { Page, Route } from '@playwright/test';
 
-import { EDITOR_EMAIL, PASSWORD } from '../api/test/client';
-import type { Newsroom } from '../api/test/newsroom';
+import { EDITOR_EMAIL, PASSWORD } from '../api/test/support/client';
+import type { Newsroom } from '../api/test/support/newsroom';
 import { expectAccessible } from './support/accessibility';
 import { button, enterPassword, field, openAs, tab } from './support/accounts';
 import { expect, test } from './support/fixtures';

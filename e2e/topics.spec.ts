@@ -1,7 +1,7 @@
 import { LONGEST, WORDING } from '@opinion-spectrum/contract';
 import type { Page } from '@playwright/test';
 
-import { succeeded } from '../api/test/client';
+import { succeeded } from '../api/test/support/client';
 import { expectAccessible } from './support/accessibility';
 import { button, tab } from './support/accounts';
 import { LAPTOP, SMALL_PHONE } from './support/browser';

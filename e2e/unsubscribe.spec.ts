@@ -1,4 +1,4 @@
-import { subscriber } from '../api/test/account-helpers';
+import { subscriber } from '../api/test/support/account-helpers';
 import { expectAccessible } from './support/accessibility';
 import { button } from './support/accounts';
 import { expect, test } from './support/fixtures';

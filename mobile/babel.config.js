@@ -11,5 +11,7 @@ module.exports = (api) => ({
   // Paper's plugin keeps its unused components out of a release bundle.
   plugins: api.env('production') ? ['react-native-paper/babel'] : [],
   // Jest cannot run the `import()` that loads the schemas.
-  overrides: api.env('test') ? [{ test: './lib/forms.ts', plugins: ['dynamic-import-node'] }] : [],
+  overrides: api.env('test')
+    ? [{ test: './lib/ui/forms.ts', plugins: ['dynamic-import-node'] }]
+    : [],
 });

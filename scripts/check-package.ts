@@ -8,7 +8,7 @@ import { pathToFileURL } from 'node:url';
 
 import { API_PREFIX } from '@opinion-spectrum/contract';
 
-import { freePort } from '../api/test/free-port';
+import { freePort } from '../api/test/support/free-port';
 import manifest from '../package.json';
 import { run } from './shell';
 

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
-import { findPostgres } from '../api/test/postgres-cluster';
+import { findPostgres } from '../api/test/support/postgres-cluster';
 import { findBrowser } from '../e2e/support/browser';
 import { run, succeeds } from './shell';
 

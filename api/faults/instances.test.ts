@@ -4,12 +4,12 @@ import pg from 'pg';
 import { expect, test } from 'vitest';
 
 import { SENDERS } from '../src/mail/relay';
-import { DATA_VERSION } from '../src/storage/migrations';
-import { LEASE_MS } from '../src/storage/outbox';
-import { QUERY_TIMEOUT_MS } from '../src/storage/postgres';
-import { codeIn, recipientsOf } from '../test/account-helpers';
-import { apiClient, succeeded } from '../test/client';
-import { validDraft } from '../test/drafts';
+import { DATA_VERSION } from '../src/storage/database/migrations';
+import { LEASE_MS } from '../src/storage/mail/outbox';
+import { QUERY_TIMEOUT_MS } from '../src/storage/database/postgres';
+import { codeIn, recipientsOf } from '../test/support/account-helpers';
+import { apiClient, succeeded } from '../test/support/client';
+import { validDraft } from '../test/support/drafts';
 import { type Instance, prepareSite, type Site } from './server-process';
 import { prepareTraffic } from './traffic';
 

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { API_PREFIX } from '@opinion-spectrum/contract';
 import { expect, test } from 'vitest';
 
-import { freePort } from '../test/free-port';
+import { freePort } from '../test/support/free-port';
 import { COMMAND, DATABASES, prepareSite } from './server-process';
 import { prepareTraffic } from './traffic';
 

@@ -5,9 +5,9 @@ import { join } from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { react } from '../test/crowd';
-import { validDraft } from '../test/drafts';
-import { scratchFolder } from '../test/fresh-data';
+import { react } from '../test/support/crowd';
+import { validDraft } from '../test/support/drafts';
+import { scratchFolder } from '../test/support/fresh-data';
 import { DATABASES, prepareSite } from './server-process';
 import { prepareTraffic } from './traffic';
 

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { succeeded } from '../test/client';
-import { openMailbox } from '../test/mailbox';
+import { succeeded } from '../test/support/client';
+import { openMailbox } from '../test/support/mailbox';
 import { prepareSite } from './server-process';
 
 function selfSignedIn(folder: string) {

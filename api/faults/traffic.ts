@@ -1,8 +1,8 @@
 import { CHOICES } from '@opinion-spectrum/contract';
 import { expect } from 'vitest';
 
-import { apiClient, succeeded } from '../test/client';
-import { react } from '../test/crowd';
+import { apiClient, succeeded } from '../test/support/client';
+import { react } from '../test/support/crowd';
 import type { Instance } from './server-process';
 
 const READERS = 12;

@@ -2,12 +2,12 @@ import { OpenAPIHono } from '@hono/zod-openapi';
 import type { MiddlewareHandler } from 'hono';
 
 import { notFound } from './lib/refusal';
-import { answerErrors } from './middleware/errors';
-import { limitBody } from './middleware/request-body';
-import { logRequests } from './middleware/request-log';
+import { answerErrors } from './http/errors';
+import { limitBody } from './http/request-body';
+import { logRequests } from './http/request-log';
 import { authRoutes } from './routes/auth';
 import { editorTopicRoutes } from './routes/editor-topics';
-import { type App, endpointsOn } from './routes/endpoint';
+import { type App, endpointsOn } from './http/endpoint';
 import { healthRoutes } from './routes/health';
 import { meRoutes } from './routes/me';
 import { newsletterRoutes } from './routes/newsletter';

@@ -14,7 +14,7 @@ import { type Clock, systemClock } from './lib/clock';
 import type { Config } from './lib/config';
 import { createLog, errorCode, type Log } from './lib/log';
 import { SetupError } from './lib/refusal';
-import { securityHeaders } from './middleware/security-headers';
+import { securityHeaders } from './http/security-headers';
 import { createShortcut } from './routes/shortcut';
 import { openServices, type Services } from './services';
 

@@ -2,7 +2,7 @@ import { type Accounts, createAccounts } from './auth/accounts';
 import { createNewsSource, type NewsSource } from './ingest/news-source';
 import type { Config } from './lib/config';
 import { createMailer, type Mailer } from './mail/mailer';
-import { createLiveTopics, type LiveTopics } from './storage/live-topics';
+import { createLiveTopics, type LiveTopics } from './storage/topics/live-topics';
 import { openStorage, type Storage, type StorageOptions } from './storage/storage';
 
 /** Everything with a life as long as the server's, built once and handed to routes and jobs. */

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { PASSWORD, type Person } from '../../api/test/client';
+import { PASSWORD, type Person } from '../../api/test/support/client';
 
 const SESSION_KEY = 'opinion-spectrum.v1.session';
 

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@opinion-spectrum/contract';
 import { expect, type Page } from '@playwright/test';
 
-import type { Newsroom } from '../../api/test/newsroom';
+import type { Newsroom } from '../../api/test/support/newsroom';
 import { button } from './accounts';
 import { swipe } from './gestures';
 

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { succeeded } from '../../api/test/client';
-import { validDraft } from '../../api/test/drafts';
-import type { Newsroom } from '../../api/test/newsroom';
+import { succeeded } from '../../api/test/support/client';
+import { validDraft } from '../../api/test/support/drafts';
+import type { Newsroom } from '../../api/test/support/newsroom';
 import { button, confirmIn, field, openAs } from './accounts';
 
 export const slot = (page: Page, number: number) =>

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
-import { type Newsroom, openNewsroom } from '../../api/test/newsroom';
+import { type Newsroom, openNewsroom } from '../../api/test/support/newsroom';
 import type { ServerOptions } from '../../api/src/server';
 
 type Fixtures = {

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { type Choice, CHOICE_LABELS, CHOICES } from '@opinion-spectrum/contract';
 import { expect, type Page, type Route } from '@playwright/test';
 
-import { type Person, succeeded } from '../../api/test/client';
-import type { Newsroom } from '../../api/test/newsroom';
+import { type Person, succeeded } from '../../api/test/support/client';
+import type { Newsroom } from '../../api/test/support/newsroom';
 import { openAs } from './accounts';
 import { expectPosition } from './spectrum';
 

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Person } from '../../api/test/client';
-import type { Newsroom } from '../../api/test/newsroom';
+import type { Person } from '../../api/test/support/client';
+import type { Newsroom } from '../../api/test/support/newsroom';
 import { openAs } from './accounts';
 
 export const sliderOf = (page: Page) => page.getByRole('slider');

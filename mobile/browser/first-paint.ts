@@ -2,8 +2,8 @@
 import { type Category, PAGE_PARTS } from '@opinion-spectrum/contract';
 
 import { storageKey } from '../constants/storage';
-import { dateLabel, dayLabel } from '../lib/dates';
-import { passesFilter } from '../lib/topic-lists';
+import { dateLabel, dayLabel } from '../lib/ui/dates';
+import { passesFilter } from '../lib/topics/topic-lists';
 
 function savedState<State>(name: string): State | undefined {
   try {

@@ -19,8 +19,8 @@ test.each(readdirSync(FROZEN_DIR))('a phone keeps all that release %s saved', as
       : '@react-native-async-storage/async-storage';
     await require(store).setItem(key, value);
   }
-  await require('./device-storage').deviceStorage.load();
-  require('./query-persistence').restoreQueries();
+  await require('./device/device-storage').deviceStorage.load();
+  require('./api/query-persistence').restoreQueries();
 
   expect(require('@/stores/session').currentSession()).toEqual(sessions.editor);
   expect(require('@/stores/filter').currentFilter()).toEqual(['Sports']);
@@ -28,17 +28,17 @@ test.each(readdirSync(FROZEN_DIR))('a phone keeps all that release %s saved', as
   expect(require('@/stores/unsaved-work').useUnsavedWorkStore.getState().works).toMatchObject([
     { values: { title: 'Half a thought' } },
   ]);
-  expect(require('./saved-topics').savedTopics().recent[0].title).toBe(topics.debated.title);
+  expect(require('./topics/saved-topics').savedTopics().recent[0].title).toBe(topics.debated.title);
 
   const { tapQueue } = require('@/stores/reaction-queue');
   tapQueue.reload();
   expect(tapQueue.store.getState().taps).toMatchObject([
     { owner: sessions.editor.user.id, opinionId: opinions[1].id, choice: 'not_full_picture' },
   ]);
-  const choicesKey = require('@/hooks/reaction-cache').reactionKeys.choices(
+  const choicesKey = require('@/hooks/reactions/reaction-cache').reactionKeys.choices(
     sessions.editor.user.id,
   );
-  expect(require('./query-client').queryClient.getQueryData(choicesKey)).toEqual({
+  expect(require('./api/query-client').queryClient.getQueryData(choicesKey)).toEqual({
     [opinions[0].id]: 'strong_support',
   });
 });

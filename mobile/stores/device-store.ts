@@ -1,8 +1,8 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { deviceStorage } from '@/lib/device-storage';
-import type { KeyValueStorage } from '@/lib/secret-storage';
+import { deviceStorage } from '@/lib/device/device-storage';
+import type { KeyValueStorage } from '@/lib/device/secret-storage';
 
 export type DeviceStore<State> = UseBoundStore<StoreApi<State>>;
 

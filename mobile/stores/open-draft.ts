@@ -1,8 +1,8 @@
 import type { EditorTopic } from '@opinion-spectrum/contract';
 import { createStore, type StoreApi } from 'zustand';
 
-import { ApiError } from '@/lib/api-error';
-import { deviceStorage } from '@/lib/device-storage';
+import { ApiError } from '@/lib/api/api-error';
+import { deviceStorage } from '@/lib/device/device-storage';
 import { differsFrom, type DraftValues, draftValues, wordingOf } from '@/lib/editor/draft-values';
 import { type ReactionsChoice, saveDraft } from '@/lib/editor/save-draft';
 

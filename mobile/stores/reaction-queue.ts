@@ -1,7 +1,7 @@
 import { create, useStore } from 'zustand';
 
-import { publicApi } from '@/lib/api';
-import { deviceStorage } from '@/lib/device-storage';
+import { publicApi } from '@/lib/api/client';
+import { deviceStorage } from '@/lib/device/device-storage';
 import { type ClockMemory, createServerClock } from '@/lib/reactions/server-clock';
 import { createTapQueue, type Tap } from '@/lib/reactions/tap-queue';
 import type { Delay } from '@/lib/reactions/tap-sender';

@@ -1,6 +1,6 @@
-import { revokeToken } from '@/lib/api';
-import { hasStatus } from '@/lib/api-error';
-import { secretStorage } from '@/lib/secret-storage';
+import { revokeToken } from '@/lib/api/client';
+import { hasStatus } from '@/lib/api/api-error';
+import { secretStorage } from '@/lib/device/secret-storage';
 
 import { createDeviceStore } from './device-store';
 

@@ -1,6 +1,6 @@
 import type { Session, User } from '@opinion-spectrum/contract';
 
-import { secretStorage } from '@/lib/secret-storage';
+import { secretStorage } from '@/lib/device/secret-storage';
 
 import { createDeviceStore } from './device-store';
 

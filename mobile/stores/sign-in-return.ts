@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@opinion-spectrum/contract';
 import { type Href, router } from 'expo-router';
 
-import { isSignInPath, safeReturnPath } from '@/lib/in-app-path';
+import { isSignInPath, safeReturnPath } from '@/lib/accounts/in-app-path';
 
 import { createDeviceStore } from './device-store';
 

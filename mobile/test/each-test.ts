@@ -1,8 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
-import { deviceStorage } from '@/lib/device-storage';
-import { queryClient } from '@/lib/query-client';
+import { deviceStorage } from '@/lib/device/device-storage';
+import { queryClient } from '@/lib/api/query-client';
 import { useConfirmationStore } from '@/stores/confirmation';
 import { clearDevice } from '@/stores/device-store';
 import { useMessageStore } from '@/stores/messages';

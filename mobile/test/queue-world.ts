@@ -2,7 +2,7 @@ import { type Choice, type ReactionRequest } from '@opinion-spectrum/contract';
 import { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 
-import { ApiError } from '@/lib/api-error';
+import { ApiError } from '@/lib/api/api-error';
 import { type ClockMemory, createServerClock } from '@/lib/reactions/server-clock';
 import { createTapQueue, type Tap, type TapDisk } from '@/lib/reactions/tap-queue';
 import { startTapSender } from '@/lib/reactions/tap-sender';

@@ -1,6 +1,6 @@
 import { AxiosError } from 'axios';
 
-import { http } from '@/lib/api';
+import { http } from '@/lib/api/client';
 import { setSession } from '@/stores/session';
 
 export type SeenRequest = { call: string; params: any; body: any; token?: string };

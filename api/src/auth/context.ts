@@ -1,8 +1,8 @@
 import type { Config } from '../lib/config';
 import { notSignedIn } from '../lib/refusal';
-import { writeForAddress } from '../storage/accounts';
-import type { Db } from '../storage/driver';
-import { findSession } from '../storage/sessions';
+import { writeForAddress } from '../storage/accounts/accounts';
+import type { Db } from '../storage/database/driver';
+import { findSession } from '../storage/accounts/sessions';
 import type { Announce, Storage } from '../storage/storage';
 import type { Caller } from './identify';
 import type { Keys } from './keys';

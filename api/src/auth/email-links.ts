@@ -3,10 +3,10 @@ import { isAPIError } from 'better-auth/api';
 
 import { endOf } from '../lib/lifetimes';
 import { Refusal } from '../lib/refusal';
-import { findAccount, findLink, writeForAddress } from '../storage/accounts';
-import type { Db } from '../storage/driver';
-import { queueMail } from '../storage/outbox';
-import { dropOrphanedPushToken } from '../storage/sessions';
+import { findAccount, findLink, writeForAddress } from '../storage/accounts/accounts';
+import type { Db } from '../storage/database/driver';
+import { queueMail } from '../storage/mail/outbox';
+import { dropOrphanedPushToken } from '../storage/accounts/sessions';
 import type { AuthContext } from './context';
 import { identityProvider } from './identity-provider';
 

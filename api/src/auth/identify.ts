@@ -3,8 +3,8 @@ import { DAY_MS, type User } from '@opinion-spectrum/contract';
 import { batched } from '../lib/batcher';
 import type { Config } from '../lib/config';
 import { endOf } from '../lib/lifetimes';
-import { createSessionCache, type KnownSession } from '../storage/session-cache';
-import { renewSessions } from '../storage/sessions';
+import { createSessionCache, type KnownSession } from '../storage/accounts/session-cache';
+import { renewSessions } from '../storage/accounts/sessions';
 import type { Storage } from '../storage/storage';
 import type { Keys } from './keys';
 

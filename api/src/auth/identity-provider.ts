@@ -4,7 +4,7 @@ import { betterAuth } from 'better-auth/minimal';
 import { magicLink } from 'better-auth/plugins/magic-link';
 
 import { endOf } from '../lib/lifetimes';
-import type { Db } from '../storage/driver';
+import type { Db } from '../storage/database/driver';
 import { credentials, sessions, users, verifications } from '../storage/schema/accounts';
 import type { AuthContext } from './context';
 import { roleOf } from './identify';

@@ -1,5 +1,5 @@
-import { eraseAccount } from '../storage/accounts';
-import { endSession } from '../storage/sessions';
+import { eraseAccount } from '../storage/accounts/accounts';
+import { endSession } from '../storage/accounts/sessions';
 import type { Storage } from '../storage/storage';
 import { writeAsCaller } from './context';
 import type { Caller } from './identify';

@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from '@opinion-spectrum/contract';
 import { RateLimiterDrizzle, RateLimiterRes } from 'rate-limiter-flexible';
 
 import { tooManyRequests } from '../lib/refusal';
-import type { Db } from '../storage/driver';
+import type { Db } from '../storage/database/driver';
 import { rateLimits } from '../storage/schema/accounts';
 import type { Keys } from './keys';
 

@@ -3,8 +3,8 @@ import { hashPassword, verifyPassword } from 'better-auth/crypto';
 
 import { endOf } from '../lib/lifetimes';
 import { Refusal } from '../lib/refusal';
-import { findAccount, storePassword, writeForAddress } from '../storage/accounts';
-import { endOtherSessions, findSession } from '../storage/sessions';
+import { findAccount, storePassword, writeForAddress } from '../storage/accounts/accounts';
+import { endOtherSessions, findSession } from '../storage/accounts/sessions';
 import { type AuthContext, writeAsCaller } from './context';
 import type { Caller } from './identify';
 import { identityProvider } from './identity-provider';

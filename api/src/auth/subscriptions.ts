@@ -8,9 +8,9 @@ import {
 
 import { endOf } from '../lib/lifetimes';
 import { Refusal } from '../lib/refusal';
-import { findAddress, writeForAddress } from '../storage/accounts';
-import type { Db } from '../storage/driver';
-import { queueMail } from '../storage/outbox';
+import { findAddress, writeForAddress } from '../storage/accounts/accounts';
+import type { Db } from '../storage/database/driver';
+import { queueMail } from '../storage/mail/outbox';
 import {
   confirmSubscription,
   countWrongTry,
@@ -19,7 +19,7 @@ import {
   readSettings,
   replaceCode,
   writeSettings,
-} from '../storage/settings';
+} from '../storage/settings/settings';
 import type { Announce } from '../storage/storage';
 import { type AuthContext, writeAsCaller } from './context';
 import type { Caller } from './identify';

@@ -6,10 +6,10 @@ import { type Config, type Environment, readConfig } from '../lib/config';
 import { createLog } from '../lib/log';
 import { SetupError } from '../lib/refusal';
 import { loadSecret } from '../lib/secret';
-import { writeBackup } from '../storage/backup-file';
-import { requestBackup } from '../storage/backup-requests';
-import { embeddedFolder } from '../storage/driver';
-import { isFolderInUse } from '../storage/folder-lock';
+import { writeBackup } from '../storage/backup/backup-file';
+import { requestBackup } from '../storage/backup/backup-requests';
+import { embeddedFolder } from '../storage/database/driver';
+import { isFolderInUse } from '../storage/database/folder-lock';
 import { openStorage } from '../storage/storage';
 
 async function backUpDirectly(config: Config, file: string): Promise<void> {

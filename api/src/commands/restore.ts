@@ -5,7 +5,7 @@ import { type Environment, readConfig } from '../lib/config';
 import { createLog } from '../lib/log';
 import { SetupError } from '../lib/refusal';
 import { saveSecret, secretFile } from '../lib/secret';
-import { readBackup } from '../storage/backup-file';
+import { readBackup } from '../storage/backup/backup-file';
 import { openDriver } from '../storage/storage';
 
 export async function restore(environment: Environment, file: string): Promise<void> {

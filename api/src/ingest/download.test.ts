@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib';
 
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 
-import { openFeedSite } from '../../test/feed-site';
+import { openFeedSite } from '../../test/support/feed-site';
 import { download } from './download';
 
 const site = await openFeedSite();

@@ -2,7 +2,7 @@ import type { Article, Source } from '@opinion-spectrum/contract';
 
 import type { Config } from '../lib/config';
 import { invalid } from '../lib/refusal';
-import { rankArticles } from '../storage/articles';
+import { rankArticles } from '../storage/feeds/articles';
 import {
   addSource,
   claimDueSource,
@@ -12,7 +12,7 @@ import {
   recordReading,
   releaseSource,
   type SourceRow,
-} from '../storage/sources';
+} from '../storage/feeds/sources';
 import type { Storage } from '../storage/storage';
 import { FeedProblem } from './feed-problem';
 import { termsOf } from './terms';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { rss } from '../../test/feed-site';
+import { rss } from '../../test/support/feed-site';
 import { listingOf } from './read-feed';
 import { feedAddress } from './web-address';
 

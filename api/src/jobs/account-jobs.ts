@@ -1,7 +1,7 @@
 import { LIFETIME_MS } from '../lib/lifetimes';
 import { removeMailSavedBefore } from '../mail/saved-mail';
-import { announceNewTopics, announceNextMilestone } from '../storage/announcements';
-import { removeExpired } from '../storage/expiry';
+import { announceNewTopics, announceNextMilestone } from '../storage/notices/announcements';
+import { removeExpired } from '../storage/accounts/expiry';
 import { mailJobs } from './mail-jobs';
 import { EVERY_MINUTE, type Job } from './scheduler';
 

@@ -13,8 +13,8 @@ import {
   postponeMail,
   type QueuedMail,
   removeMail,
-} from '../storage/outbox';
-import { readLiveTopics } from '../storage/public-topics';
+} from '../storage/mail/outbox';
+import { readLiveTopics } from '../storage/topics/public-topics';
 import type { Job } from './scheduler';
 
 const EVERY_FIVE_SECONDS = '*/5 * * * * *';

@@ -1,7 +1,7 @@
 import { Cron } from 'croner';
 
 import type { Services } from '../services';
-import type { SignalKind } from '../storage/signals';
+import type { SignalKind } from '../storage/database/signals';
 
 export type Job = {
   name: string;

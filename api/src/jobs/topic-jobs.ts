@@ -1,4 +1,4 @@
-import { advanceTopics } from '../storage/topic-states';
+import { advanceTopics } from '../storage/topics/topic-states';
 import { EVERY_MINUTE, type Job } from './scheduler';
 
 export const topicJobs: Job[] = [

@@ -4,10 +4,10 @@ import { join } from 'node:path';
 
 import { loadSecret } from '../lib/secret';
 import type { Services } from '../services';
-import { writeBackup } from '../storage/backup-file';
-import { answerBackupRequests } from '../storage/backup-requests';
-import { holdsRows } from '../storage/table-dump';
-import { vacuum } from '../storage/vacuum';
+import { writeBackup } from '../storage/backup/backup-file';
+import { answerBackupRequests } from '../storage/backup/backup-requests';
+import { holdsRows } from '../storage/backup/table-dump';
+import { vacuum } from '../storage/database/vacuum';
 import type { Job } from './scheduler';
 
 const BACKUPS_KEPT = 7;

@@ -4,7 +4,7 @@ import { createTransport } from 'nodemailer';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { freePort } from '../../test/free-port';
+import { freePort } from '../../test/support/free-port';
 import { relayOptions } from './relay';
 
 /** A relay on loopback that notes each login. Its certificate is smtp-server's self-signed one. */

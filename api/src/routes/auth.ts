@@ -10,9 +10,9 @@ import {
 import { mailLink, redeemLink } from '../auth/email-links';
 import { signOut } from '../auth/leaving';
 import { signIn, signUp } from '../auth/passwords';
-import { clientAddress } from '../middleware/client-address';
+import { clientAddress } from '../http/client-address';
 import type { Services } from '../services';
-import type { Endpoint } from './endpoint';
+import type { Endpoint } from '../http/endpoint';
 
 export function authRoutes(endpoint: Endpoint, { accounts, config, storage }: Services): void {
   endpoint(

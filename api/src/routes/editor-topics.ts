@@ -17,11 +17,11 @@ import {
   readCalendar,
   readEditorTopic,
   type TopicAccess,
-} from '../storage/editor-topics';
+} from '../storage/editor/editor-topics';
 import type { Storage } from '../storage/storage';
-import { createDraft, deleteDraft, editTopic } from '../storage/topic-edits';
-import { publishTopic, scheduleTopic, withdrawTopic } from '../storage/topic-states';
-import type { Endpoint } from './endpoint';
+import { createDraft, deleteDraft, editTopic } from '../storage/editor/topic-edits';
+import { publishTopic, scheduleTopic, withdrawTopic } from '../storage/topics/topic-states';
+import type { Endpoint } from '../http/endpoint';
 
 const ONE_TOPIC = { access: 'editor', params: idParamsSchema, answer: editorTopicSchema } as const;
 

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
 import type { Services } from '../services';
-import { pingDatabase } from '../storage/health';
-import type { Endpoint } from './endpoint';
+import { pingDatabase } from '../storage/database/health';
+import type { Endpoint } from '../http/endpoint';
 
 export function healthRoutes(endpoint: Endpoint, { storage }: Services): void {
   endpoint(

@@ -2,9 +2,9 @@ import { passwordChangeSchema, userSchema } from '@opinion-spectrum/contract/sch
 
 import { deleteAccount } from '../auth/leaving';
 import { setPassword } from '../auth/passwords';
-import { clientAddress } from '../middleware/client-address';
+import { clientAddress } from '../http/client-address';
 import type { Services } from '../services';
-import type { Endpoint } from './endpoint';
+import type { Endpoint } from '../http/endpoint';
 
 export function meRoutes(endpoint: Endpoint, { accounts, config, storage }: Services): void {
   endpoint(

@@ -1,9 +1,9 @@
 import { newsletterCodeSchema, settingsSchema } from '@opinion-spectrum/contract/schemas';
 
 import { confirmCode, resendCode } from '../auth/subscriptions';
-import { clientAddress } from '../middleware/client-address';
+import { clientAddress } from '../http/client-address';
 import type { Services } from '../services';
-import type { Endpoint } from './endpoint';
+import type { Endpoint } from '../http/endpoint';
 
 export function newsletterRoutes(endpoint: Endpoint, { accounts, config }: Services): void {
   endpoint(

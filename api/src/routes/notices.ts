@@ -1,8 +1,8 @@
 import { noticeListSchema } from '@opinion-spectrum/contract/schemas';
 
 import type { Services } from '../services';
-import { collectNotices } from '../storage/notices';
-import type { Endpoint } from './endpoint';
+import { collectNotices } from '../storage/notices/notices';
+import type { Endpoint } from '../http/endpoint';
 
 export function noticeRoutes(endpoint: Endpoint, { storage }: Services): void {
   endpoint(

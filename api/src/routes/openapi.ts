@@ -1,6 +1,6 @@
 import { API_PREFIX, PRODUCT_NAME } from '@opinion-spectrum/contract';
 
-import type { App } from './endpoint';
+import type { App } from '../http/endpoint';
 
 export function openApiRoute(app: App): void {
   app.openAPIRegistry.registerComponent('securitySchemes', 'bearer', {

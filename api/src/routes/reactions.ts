@@ -13,11 +13,11 @@ import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
 import { tooManyRequests } from '../lib/refusal';
 import type { Services } from '../services';
-import { createReactionWriter } from '../storage/reaction-writer';
-import { readOwnReactions, readRange } from '../storage/reader-history';
-import { createRecapReader } from '../storage/recap';
-import { createTallyReader } from '../storage/tallies';
-import type { Endpoint } from './endpoint';
+import { createReactionWriter } from '../storage/reactions/reaction-writer';
+import { readOwnReactions, readRange } from '../storage/reactions/reader-history';
+import { createRecapReader } from '../storage/reactions/recap';
+import { createTallyReader } from '../storage/reactions/tallies';
+import type { Endpoint } from '../http/endpoint';
 
 /** Far above any person, so that a long offline queue drains. Counted in each process. */
 const REACTIONS_PER_MINUTE = 300;

@@ -1,8 +1,8 @@
 import { ReadyBody } from '../lib/ready-body';
 import { RSS_PATH, rssFeed } from '../pages/rss';
 import type { Services } from '../services';
-import type { App } from './endpoint';
-import { answerReady } from './ready-answer';
+import type { App } from '../http/endpoint';
+import { answerReady } from '../http/ready-answer';
 
 const TOPICS_IN_FEED = 30;
 

@@ -1,7 +1,7 @@
 import { searchPageSchema, searchQuerySchema } from '@opinion-spectrum/contract/schemas';
 
 import type { Services } from '../services';
-import type { Endpoint } from './endpoint';
+import type { Endpoint } from '../http/endpoint';
 
 export function searchRoutes(endpoint: Endpoint, { liveTopics }: Services): void {
   endpoint(

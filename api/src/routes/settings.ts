@@ -1,10 +1,10 @@
 import { settingsChangeSchema, settingsSchema } from '@opinion-spectrum/contract/schemas';
 
 import { changeSettings } from '../auth/subscriptions';
-import { clientAddress } from '../middleware/client-address';
+import { clientAddress } from '../http/client-address';
 import type { Services } from '../services';
-import { readSettings } from '../storage/settings';
-import type { Endpoint } from './endpoint';
+import { readSettings } from '../storage/settings/settings';
+import type { Endpoint } from '../http/endpoint';
 
 export function settingsRoutes(endpoint: Endpoint, { accounts, config, storage }: Services): void {
   endpoint(

@@ -6,9 +6,9 @@ import { routePath } from 'hono/route';
 import type { Log } from '../lib/log';
 import type { ReadyBody } from '../lib/ready-body';
 import type { Services } from '../services';
-import type { LiveTopics } from '../storage/live-topics';
-import type { AppEnv } from './endpoint';
-import { answerReady, replyWith, type Variant, variantFor } from './ready-answer';
+import type { LiveTopics } from '../storage/topics/live-topics';
+import type { AppEnv } from '../http/endpoint';
+import { answerReady, replyWith, type Variant, variantFor } from '../http/ready-answer';
 
 /** All that one answer takes. Its log has the line's fields encoded already. */
 type Repeat = { status: number; head: string[]; bytes?: Buffer; log: Log };

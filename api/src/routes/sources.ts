@@ -9,8 +9,8 @@ import {
 
 import { STARTER_FEEDS } from '../ingest/starter-feeds';
 import type { Services } from '../services';
-import { listSources, queueSources, removeSource } from '../storage/sources';
-import type { Endpoint } from './endpoint';
+import { listSources, queueSources, removeSource } from '../storage/feeds/sources';
+import type { Endpoint } from '../http/endpoint';
 
 export function sourceRoutes(mount: Endpoint, { storage, newsSource }: Services): void {
   mount(

@@ -9,8 +9,8 @@ import {
 import { type ReadyBody, readyJson } from '../lib/ready-body';
 import { notFound } from '../lib/refusal';
 import type { Services } from '../services';
-import { readOverview } from '../storage/public-topics';
-import type { Endpoint } from './endpoint';
+import { readOverview } from '../storage/topics/public-topics';
+import type { Endpoint } from '../http/endpoint';
 import { answerWithShortcut } from './shortcut';
 
 export function topicRoutes(endpoint: Endpoint, { liveTopics, storage, samples }: Services): void {

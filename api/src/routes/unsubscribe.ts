@@ -3,7 +3,7 @@ import type { Context } from 'hono';
 import { unsubscribe, UNSUBSCRIBE_PATH } from '../auth/subscriptions';
 import { UNSUBSCRIBE_POLICY, unsubscribePage, type UnsubscribeStep } from '../pages/unsubscribe';
 import type { Services } from '../services';
-import type { App } from './endpoint';
+import type { App } from '../http/endpoint';
 
 function show(c: Context, step: UnsubscribeStep): Response {
   return c.html(unsubscribePage(step), step === 'broken' ? 404 : 200, {

@@ -14,9 +14,9 @@ import { WEB_BUILD_DIR } from '../lib/paths';
 import { ReadyBody, readyJson } from '../lib/ready-body';
 import { appPage, type PageContent, readWebBuild } from '../pages/app-page';
 import type { Services } from '../services';
-import { readOverview } from '../storage/public-topics';
-import type { App, AppEnv } from './endpoint';
-import { answerReady } from './ready-answer';
+import { readOverview } from '../storage/topics/public-topics';
+import type { App, AppEnv } from '../http/endpoint';
+import { answerReady } from '../http/ready-answer';
 
 /** Enough to swipe on before the app's first call returns. */
 const TOPICS_IN_PAGE = 3;

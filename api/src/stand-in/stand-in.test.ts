@@ -3,10 +3,10 @@ import { join } from 'node:path';
 
 import { afterAll, afterEach, expect, test } from 'vitest';
 
-import { apiClient, PASSWORD, succeeded } from '../../test/client';
-import { validDraft } from '../../test/drafts';
-import { freePort } from '../../test/free-port';
-import { openNewsroom } from '../../test/newsroom';
+import { apiClient, PASSWORD, succeeded } from '../../test/support/client';
+import { validDraft } from '../../test/support/drafts';
+import { freePort } from '../../test/support/free-port';
+import { openNewsroom } from '../../test/support/newsroom';
 import { createLog } from '../lib/log';
 import { STAND_IN_EDITOR, startStandIn } from './stand-in';
 

@@ -1,9 +1,9 @@
 import type { Clock } from '../lib/clock';
 import type { Config } from '../lib/config';
 import type { Log } from '../lib/log';
-import type { Db, Driver, TransactionOptions } from './driver';
-import { migrate } from './migrations';
-import { type Signal, type SignalKind, Signals, type Watcher } from './signals';
+import type { Db, Driver, TransactionOptions } from './database/driver';
+import { migrate } from './database/migrations';
+import { type Signal, type SignalKind, Signals, type Watcher } from './database/signals';
 
 export type Announce = (kind: SignalKind, id: string) => void;
 
@@ -32,10 +32,10 @@ export async function openDriver(
   { log, inMemory }: Omit<StorageOptions, 'clock'>,
   signals = new Signals(),
 ): Promise<Driver> {
-  if (inMemory) return (await import('./embedded')).openInMemory(log);
+  if (inMemory) return (await import('./database/embedded')).openInMemory(log);
   if (config.databaseUrl)
-    return (await import('./postgres')).openPostgres(config.databaseUrl, signals, log);
-  return (await import('./embedded')).openEmbedded(config.dataDir, log);
+    return (await import('./database/postgres')).openPostgres(config.databaseUrl, signals, log);
+  return (await import('./database/embedded')).openEmbedded(config.dataDir, log);
 }
 
 export async function openStorage(config: Config, options: StorageOptions): Promise<Storage> {

@@ -1,1 +1,1 @@
-export { TopicsScreen as default } from '@/components/topic/topics-screen';
+export { TopicsScreen as default } from '@/components/topics/topics-screen';

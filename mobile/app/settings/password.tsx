@@ -1,1 +1,1 @@
-export { PasswordScreen as default } from '@/components/account/password-screen';
+export { PasswordScreen as default } from '@/components/accounts/password-screen';

@@ -1,1 +1,1 @@
-export { SignInScreen as default } from '@/components/account/sign-in-screen';
+export { SignInScreen as default } from '@/components/accounts/sign-in-screen';

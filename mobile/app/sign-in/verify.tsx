@@ -1,1 +1,1 @@
-export { VerifyScreen as default } from '@/components/account/verify-screen';
+export { VerifyScreen as default } from '@/components/accounts/verify-screen';

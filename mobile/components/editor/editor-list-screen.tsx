@@ -8,8 +8,8 @@ import { Screen } from '@/components/ui/screen';
 import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { SPACE } from '@/constants/scales';
-import { useCalendar, useEditorTopics } from '@/hooks/editor-topics';
-import { useUnsavedWork } from '@/hooks/use-unsaved-work';
+import { useCalendar, useEditorTopics } from '@/hooks/editor/editor-topics';
+import { useUnsavedWork } from '@/hooks/editor/use-unsaved-work';
 import { localDay, type Span } from '@/lib/editor/local-time';
 import { useUser } from '@/stores/session';
 

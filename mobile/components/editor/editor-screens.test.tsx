@@ -3,8 +3,8 @@ import { Picker } from '@react-native-picker/picker';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { accountDeleted } from '@/lib/account-events';
-import { deviceStorage } from '@/lib/device-storage';
+import { accountDeleted } from '@/lib/accounts/account-events';
+import { deviceStorage } from '@/lib/device/device-storage';
 import { tomorrowMorning } from '@/lib/editor/local-time';
 import { useUnsavedWorkStore } from '@/stores/unsaved-work';
 import { NO_ANSWER, refusal, renderApp, renderScreen, serve, signInAs } from '@/test/render';
@@ -12,8 +12,8 @@ import { NO_ANSWER, refusal, renderApp, renderScreen, serve, signInAs } from '@/
 import { SourcesScreen } from './sources-screen';
 import { TopicFormScreen } from './topic-form-screen';
 
-jest.mock('@/lib/forms', () => ({
-  ...jest.requireActual('@/lib/forms'),
+jest.mock('@/lib/ui/forms', () => ({
+  ...jest.requireActual('@/lib/ui/forms'),
   loadSchemas: async () => require('@opinion-spectrum/contract/schemas'),
 }));
 

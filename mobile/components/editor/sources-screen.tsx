@@ -8,8 +8,8 @@ import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/scales';
-import { useAddSource, useAddStarterSources, useSources } from '@/hooks/editor-sources';
-import { ApiError, errorMessage } from '@/lib/api-error';
+import { useAddSource, useAddStarterSources, useSources } from '@/hooks/feeds/editor-sources';
+import { ApiError, errorMessage } from '@/lib/api/api-error';
 import { showMessage } from '@/stores/messages';
 
 import { LINK_KEYBOARD } from './link-keyboard';

@@ -4,8 +4,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { Screen } from '@/components/ui/screen';
 import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
-import { useEditorTopic } from '@/hooks/editor-topics';
-import { hasStatus } from '@/lib/api-error';
+import { useEditorTopic } from '@/hooks/editor/editor-topics';
+import { hasStatus } from '@/lib/api/api-error';
 import { type OpenDraft, openDraft, untouchedWork } from '@/stores/open-draft';
 import { useUser } from '@/stores/session';
 import { findWork } from '@/stores/unsaved-work';

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { IconSource } from '@/constants/glyphs';
 import { BORDER, ICON_SIZE, RADIUS, SIZE, SPACE } from '@/constants/scales';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 type FilterOptionProps = {
   label: string;

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { GUTTER, SPACE } from '@/constants/scales';
-import { haptics } from '@/lib/haptics';
+import { haptics } from '@/lib/platform/haptics';
 import { chooseFilter, useFilter } from '@/stores/filter';
 
 import { CATEGORY_GLYPHS } from './category-glyphs';

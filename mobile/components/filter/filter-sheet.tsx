@@ -10,9 +10,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACE } from '@/constants/scales';
-import { useOverview } from '@/hooks/topics';
-import { haptics } from '@/lib/haptics';
-import { countUnder } from '@/lib/topic-lists';
+import { useOverview } from '@/hooks/topics/topics';
+import { haptics } from '@/lib/platform/haptics';
+import { countUnder } from '@/lib/topics/topic-lists';
 
 import { CATEGORY_GLYPHS } from './category-glyphs';
 import { FilterOption } from './filter-option';

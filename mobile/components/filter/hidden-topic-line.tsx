@@ -7,10 +7,10 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { GUTTER, SPACE } from '@/constants/scales';
-import { useOverview } from '@/hooks/topics';
-import { useToday } from '@/hooks/use-today';
-import { daysSince } from '@/lib/dates';
-import { passesFilter } from '@/lib/topic-lists';
+import { useOverview } from '@/hooks/topics/topics';
+import { useToday } from '@/hooks/topics/use-today';
+import { daysSince } from '@/lib/ui/dates';
+import { passesFilter } from '@/lib/topics/topic-lists';
 import { useFilter } from '@/stores/filter';
 
 const MESSAGE = "Your filter hides today's topic.";

@@ -8,8 +8,8 @@ import { positionColor } from '@/components/spectrum/gradient-track';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { BORDER, SPACE } from '@/constants/scales';
-import { themedStyles } from '@/hooks/use-theme';
-import { withoutSource } from '@/lib/hide-source';
+import { themedStyles } from '@/hooks/ui/use-theme';
+import { withoutSource } from '@/lib/spectrum/hide-source';
 
 import { StepButton } from './step-button';
 

@@ -9,9 +9,9 @@ import { EndLabels } from '@/components/spectrum/end-labels';
 import { positionColor, GradientTrack } from '@/components/spectrum/gradient-track';
 import { Text } from '@/components/ui/text';
 import { BORDER, GUTTER, RADIUS, SIZE, SPACE } from '@/constants/scales';
-import { useLayout } from '@/hooks/use-layout';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { LAST_STOP, positionAt } from '@/lib/stops';
+import { useLayout } from '@/hooks/ui/use-layout';
+import { themedStyles, useTheme } from '@/hooks/ui/use-theme';
+import { LAST_STOP, positionAt } from '@/lib/spectrum/stops';
 
 type LetterBarProps = {
   /** The arguments' letters, from left to right. */

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useLayout } from '@/hooks/use-layout';
-import { haptics } from '@/lib/haptics';
-import { movedTo, shuffled } from '@/lib/ordering';
-import { positionAt } from '@/lib/stops';
+import { useLayout } from '@/hooks/ui/use-layout';
+import { haptics } from '@/lib/platform/haptics';
+import { movedTo, shuffled } from '@/lib/editor/ordering';
+import { positionAt } from '@/lib/spectrum/stops';
 
 import { ArgumentCard, type Slot } from './argument-card';
 import { LetterBar } from './letter-bar';

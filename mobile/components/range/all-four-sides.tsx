@@ -8,7 +8,7 @@ import { positionColor } from '@/components/spectrum/gradient-track';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 const RING = { size: 104, radius: 46, stroke: 10, gap: 16 };
 const CENTRE = RING.size / 2;

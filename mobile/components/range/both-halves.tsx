@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/scales';
-import { dayLabel } from '@/lib/dates';
+import { dayLabel } from '@/lib/ui/dates';
 
 const LATEST = 'The last time you supported arguments from both halves of one debate.';
 const NOT_YET = 'When you support arguments from both halves of one debate, it will show here.';

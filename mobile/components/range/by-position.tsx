@@ -15,7 +15,7 @@ import { CellText, SpectrumGrid } from '@/components/reactions/spectrum-grid';
 import { positionColor } from '@/components/spectrum/gradient-track';
 import { Card } from '@/components/ui/card';
 import { RADIUS, SPACE } from '@/constants/scales';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useTheme } from '@/hooks/ui/use-theme';
 
 /** The narrowest that still holds its figure, as a share of the column. */
 const NARROWEST_PERCENT = 30;

@@ -9,8 +9,8 @@ import { Screen } from '@/components/ui/screen';
 import { StateCard } from '@/components/ui/state-card';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
-import { useRange } from '@/hooks/reactions';
-import { useTabRetap } from '@/hooks/use-tab-retap';
+import { useRange } from '@/hooks/reactions/reactions';
+import { useTabRetap } from '@/hooks/ui/use-tab-retap';
 import { useQueuedTaps } from '@/stores/reaction-queue';
 import { useUser } from '@/stores/session';
 

@@ -6,7 +6,7 @@ import { CardHeading } from '@/components/reactions/card-heading';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { BORDER, SPACE } from '@/constants/scales';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { PositionLinks } from './position-links';
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/banner';
 import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
-import { useIsOnline } from '@/hooks/use-is-online';
-import { checkConnection } from '@/lib/connectivity';
+import { useIsOnline } from '@/hooks/ui/use-is-online';
+import { checkConnection } from '@/lib/api/connectivity';
 
 import { counted, WAITING } from './tally-words';
 

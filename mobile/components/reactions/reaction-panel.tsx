@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
-import { chooseReaction } from '@/hooks/reactions';
-import { type Reaction, useReaction } from '@/hooks/use-reaction';
-import { haptics } from '@/lib/haptics';
+import { chooseReaction } from '@/hooks/reactions/reactions';
+import { type Reaction, useReaction } from '@/hooks/reactions/use-reaction';
+import { haptics } from '@/lib/platform/haptics';
 
 import { ChoiceRow } from './choice-row';
 import { ReactionStatus } from './reaction-status';

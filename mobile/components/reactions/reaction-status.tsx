@@ -4,7 +4,7 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
-import type { Reaction, UncountedStage } from '@/hooks/use-reaction';
+import type { Reaction, UncountedStage } from '@/hooks/reactions/use-reaction';
 
 import { counted, describeTally } from './tally-words';
 

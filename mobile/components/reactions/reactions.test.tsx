@@ -5,8 +5,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-import { checkConnection } from '@/lib/connectivity';
-import { deviceStorage } from '@/lib/device-storage';
+import { checkConnection } from '@/lib/api/connectivity';
+import { deviceStorage } from '@/lib/device/device-storage';
 import { TAP_PREFIX } from '@/lib/reactions/tap-queue';
 import { currentAddress, NO_ANSWER, refusal, renderApp, serve, signInAs } from '@/test/render';
 

@@ -11,7 +11,7 @@ import Animated, {
 import Svg, { Rect } from 'react-native-svg';
 
 import { SPACE } from '@/constants/scales';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 const GROUND_OPACITY = 0.18;

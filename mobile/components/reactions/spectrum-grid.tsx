@@ -15,7 +15,7 @@ import { positionColor, GradientTrack } from '@/components/spectrum/gradient-tra
 import { Icon } from '@/components/ui/icon';
 import { Text, type TextProps } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/scales';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { CHOICE_ICONS } from './choice-look';
 import { grouped } from './tally-words';

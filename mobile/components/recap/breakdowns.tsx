@@ -16,7 +16,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { BORDER, RADIUS, SPACE } from '@/constants/scales';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 function Share({ percent, isOwn }: { percent: number | null; isOwn: boolean }): ReactNode {
   const styles = useStyles();

@@ -16,7 +16,7 @@ import { PositionTag } from '@/components/spectrum/position-tag';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { BORDER, RADIUS, SPACE } from '@/constants/scales';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 const SIDE_COLORS = { left: 'position1', right: 'position4' } as const;
 

@@ -17,8 +17,8 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { BORDER, SPACE } from '@/constants/scales';
-import type { OwnChoices } from '@/hooks/reaction-cache';
-import { themedStyles } from '@/hooks/use-theme';
+import type { OwnChoices } from '@/hooks/reactions/reaction-cache';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 type OpinionRowProps = { topic: Topic; opinion: Opinion; choice: Choice | undefined };
 

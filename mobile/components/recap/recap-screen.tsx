@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AnswerGate } from '@/components/reactions/answer-gate';
-import { TopicGate } from '@/components/topic/topic-gate';
+import { TopicGate } from '@/components/topics/topic-gate';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { StateCard } from '@/components/ui/state-card';
 import { Text } from '@/components/ui/text';
 import { GUTTER, SPACE } from '@/constants/scales';
-import { useRecap, useSavedChoices, withQueued } from '@/hooks/reactions';
-import { useNextTopic } from '@/hooks/topics';
+import { useRecap, useSavedChoices, withQueued } from '@/hooks/reactions/reactions';
+import { useNextTopic } from '@/hooks/topics/topics';
 import { useQueuedTaps } from '@/stores/reaction-queue';
 import { useUser } from '@/stores/session';
 import { requestSignIn } from '@/stores/sign-in-return';

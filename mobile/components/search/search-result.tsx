@@ -8,7 +8,7 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/scales';
-import { dayLabel } from '@/lib/dates';
+import { dayLabel } from '@/lib/ui/dates';
 
 export function SearchResult({ topic }: { topic: TopicStub }): ReactNode {
   const category = categoryLabel(topic.category);

@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/button';
 import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { Text } from '@/components/ui/text';
 import { GUTTER, SPACE } from '@/constants/scales';
-import { useSearch } from '@/hooks/use-search';
-import { hasStatus } from '@/lib/api-error';
+import { useSearch } from '@/hooks/search/use-search';
+import { hasStatus } from '@/lib/api/api-error';
 
 import { SearchResult } from './search-result';
 

@@ -7,9 +7,9 @@ import { Screen } from '@/components/ui/screen';
 import { StateCard } from '@/components/ui/state-card';
 import { TextField } from '@/components/ui/text-field';
 import { GUTTER, SPACE } from '@/constants/scales';
-import { useIsOnline } from '@/hooks/use-is-online';
-import { useSearchTerm } from '@/hooks/use-search';
-import { useTabRetap } from '@/hooks/use-tab-retap';
+import { useIsOnline } from '@/hooks/ui/use-is-online';
+import { useSearchTerm } from '@/hooks/search/use-search';
+import { useTabRetap } from '@/hooks/ui/use-tab-retap';
 
 import { SearchResults } from './search-results';
 

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorText } from '@/components/ui/error-text';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
-import { confirmSignOut, useAccountDeletion } from '@/hooks/use-sign-out';
-import { errorMessage } from '@/lib/api-error';
+import { confirmSignOut, useAccountDeletion } from '@/hooks/accounts/use-sign-out';
+import { errorMessage } from '@/lib/api/api-error';
 import { askToConfirm } from '@/stores/confirmation';
 
 import { ActionRow } from './action-row';

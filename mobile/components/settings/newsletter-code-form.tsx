@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { FormField } from '@/components/ui/form-field';
 import { SPACE } from '@/constants/scales';
-import { useConfirmNewsletter, useResendNewsletterCode } from '@/hooks/use-settings';
-import { schemaResolver, showRefusal } from '@/lib/forms';
+import { useConfirmNewsletter, useResendNewsletterCode } from '@/hooks/settings/use-settings';
+import { schemaResolver, showRefusal } from '@/lib/ui/forms';
 import { showMessage } from '@/stores/messages';
 
 const resolver = schemaResolver((schemas) => schemas.newsletterCodeSchema);

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { ErrorText } from '@/components/ui/error-text';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { useChangeSettings } from '@/hooks/use-settings';
-import { errorMessage } from '@/lib/api-error';
+import { useChangeSettings } from '@/hooks/settings/use-settings';
+import { errorMessage } from '@/lib/api/api-error';
 
 import { NewsletterCodeForm } from './newsletter-code-form';
 import { SettingsGroup } from './settings-group';

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { ErrorText } from '@/components/ui/error-text';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { askForPushToken, useNotificationPermission } from '@/hooks/use-notifications';
-import { useChangeSettings } from '@/hooks/use-settings';
-import { errorMessage } from '@/lib/api-error';
+import { askForPushToken, useNotificationPermission } from '@/hooks/notices/use-notifications';
+import { useChangeSettings } from '@/hooks/settings/use-settings';
+import { errorMessage } from '@/lib/api/api-error';
 import { fireTestNotification } from '@/lib/push';
 import { systemNotifications } from '@/lib/push/system-notifications';
 

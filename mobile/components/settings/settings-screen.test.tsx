@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
-import { signOutWarnings } from '@/lib/account-events';
+import { signOutWarnings } from '@/lib/accounts/account-events';
 import { useAppearanceStore } from '@/stores/appearance';
 import { currentSession } from '@/stores/session';
 import { findWork, keepWork } from '@/stores/unsaved-work';

@@ -5,9 +5,9 @@ import type { ScrollView } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Screen } from '@/components/ui/screen';
 import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
-import { useIsOnline } from '@/hooks/use-is-online';
-import { useShownSettings } from '@/hooks/use-settings';
-import { useTabRetap } from '@/hooks/use-tab-retap';
+import { useIsOnline } from '@/hooks/ui/use-is-online';
+import { useShownSettings } from '@/hooks/settings/use-settings';
+import { useTabRetap } from '@/hooks/ui/use-tab-retap';
 import { useUser } from '@/stores/session';
 import { requestSignIn } from '@/stores/sign-in-return';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { queryClient } from '@/lib/query-client';
+import { queryClient } from '@/lib/api/query-client';
 import { useConfirmationStore } from '@/stores/confirmation';
 
 import { MessageBar } from './message-bar';

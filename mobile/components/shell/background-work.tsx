@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { useAccountRefresh, usePendingSignOuts } from '@/hooks/use-me';
-import { useNotifications } from '@/hooks/use-notifications';
-import { useReactionSender } from '@/hooks/use-reaction-sender';
-import { useTopicUpkeep } from '@/hooks/use-topic-upkeep';
-import { useUnsavedWorkErasure } from '@/hooks/use-unsaved-work';
+import { useAccountRefresh, usePendingSignOuts } from '@/hooks/accounts/use-me';
+import { useNotifications } from '@/hooks/notices/use-notifications';
+import { useReactionSender } from '@/hooks/reactions/use-reaction-sender';
+import { useTopicUpkeep } from '@/hooks/topics/use-topic-upkeep';
+import { useUnsavedWorkErasure } from '@/hooks/editor/use-unsaved-work';
 
 /** Whatever must run on every screen, for as long as the app is open. */
 export function BackgroundWork(): ReactNode {

@@ -4,10 +4,10 @@ import { ScrollView } from 'react-native';
 
 import { StateCard } from '@/components/ui/state-card';
 import { GUTTER, SIZE } from '@/constants/scales';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 import { reportCrash } from '@/lib/crash-reports';
-import { removeFirstPaint } from '@/lib/first-paint';
-import { startAfresh } from '@/lib/platform-chrome';
+import { removeFirstPaint } from '@/lib/platform/first-paint';
+import { startAfresh } from '@/lib/platform/platform-chrome';
 
 import { ThemeProvider } from './theme-provider';
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/scales';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/hooks/ui/use-layout';
 import { dismissMessage, useMessageStore } from '@/stores/messages';
 
 const SHOWN_MS = { plain: 5 * SECOND_MS, withAction: 10 * SECOND_MS, hurried: 2 * SECOND_MS };

@@ -2,7 +2,7 @@ import type { MD3Theme } from 'react-native-paper';
 import { useTheme as usePaperDefaults } from 'react-native-paper';
 
 import { TYPE } from '@/constants/type';
-import type { Theme } from '@/hooks/use-theme';
+import type { Theme } from '@/hooks/ui/use-theme';
 
 /**
  * Our scales as Paper's theme. The rest comes from Paper's hook, because importing its theme

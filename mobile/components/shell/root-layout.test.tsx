@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { TextInput } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
-import { tabRetapped } from '@/hooks/use-tab-retap';
+import { tabRetapped } from '@/hooks/ui/use-tab-retap';
 import { setSession } from '@/stores/session';
 import { currentAddress, renderApp, renderScreen, serve, signInAs } from '@/test/render';
 

@@ -2,13 +2,13 @@ import { SplashScreen, Stack, useUnstableGlobalHref } from 'expo-router';
 import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { adoptPageData } from '@/hooks/topic-queries';
-import { watchConnectivity } from '@/lib/connectivity';
+import { adoptPageData } from '@/hooks/topics/topic-queries';
+import { watchConnectivity } from '@/lib/api/connectivity';
 import { startCrashReports } from '@/lib/crash-reports';
-import { deviceStorage } from '@/lib/device-storage';
-import { readPageData } from '@/lib/first-paint';
-import { loadFonts } from '@/lib/load-fonts';
-import { keepSavingQueries, restoreQueries } from '@/lib/query-persistence';
+import { deviceStorage } from '@/lib/device/device-storage';
+import { readPageData } from '@/lib/platform/first-paint';
+import { loadFonts } from '@/lib/platform/load-fonts';
+import { keepSavingQueries, restoreQueries } from '@/lib/api/query-persistence';
 import { trackCurrentPath } from '@/stores/sign-in-return';
 
 import { AppProviders } from './app-providers';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { OutOfReach } from '@/components/ui/out-of-reach';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/hooks/ui/use-layout';
 
 import { TabBar } from './tab-bar';
 

@@ -2,8 +2,8 @@ import { router, usePathname } from 'expo-router';
 
 import type { TouchableProps } from '@/components/ui/touchable';
 import type { IconSource } from '@/constants/glyphs';
-import { type TabPath, tabRetapped } from '@/hooks/use-tab-retap';
-import { haptics } from '@/lib/haptics';
+import { type TabPath, tabRetapped } from '@/hooks/ui/use-tab-retap';
+import { haptics } from '@/lib/platform/haptics';
 import { useUser } from '@/stores/session';
 
 type TabPlace = { path: TabPath; label: string; icon: IconSource; owns: RegExp };

@@ -6,8 +6,8 @@ import { PaperProvider } from 'react-native-paper';
 
 import { Icon } from '@/components/ui/icon';
 import { GLYPHS } from '@/constants/glyphs';
-import { ThemeContext, THEMES } from '@/hooks/use-theme';
-import { applyAppearance } from '@/lib/platform-chrome';
+import { ThemeContext, THEMES } from '@/hooks/ui/use-theme';
+import { applyAppearance } from '@/lib/platform/platform-chrome';
 import { useAppearanceStore } from '@/stores/appearance';
 
 import { usePaperTheme } from './paper-theme';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BORDER } from '@/constants/scales';
-import { useLayout } from '@/hooks/use-layout';
-import { themedStyles } from '@/hooks/use-theme';
+import { useLayout } from '@/hooks/ui/use-layout';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { Sidebar } from './sidebar';
 

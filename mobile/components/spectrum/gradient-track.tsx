@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { SIZE } from '@/constants/scales';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 /** The palette's name for a position's colour. */
 export function positionColor(position: Position): `position${Position}` {

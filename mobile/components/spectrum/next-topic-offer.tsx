@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/scales';
-import { useNextTopic } from '@/hooks/topics';
+import { useNextTopic } from '@/hooks/topics/topics';
 
 /** Shown once all four are read. The next topic opens on its facts, like any other. */
 export function NextTopicOffer({ topic }: { topic: Topic }): ReactNode {

@@ -9,7 +9,7 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/scales';
-import { withoutSource } from '@/lib/hide-source';
+import { withoutSource } from '@/lib/spectrum/hide-source';
 
 import { BulletList } from './bullet-list';
 import { PositionTag } from './position-tag';

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { ReactionPanel } from '@/components/reactions/reaction-panel';
 import { BORDER, GUTTER, RADIUS, SPACE } from '@/constants/scales';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 import { useSpectrumPreferences } from '@/stores/spectrum-preferences';
 
 import { OpinionCard } from './opinion-card';

@@ -6,9 +6,9 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { GUTTER, OPACITY, RADIUS, SPACE } from '@/constants/scales';
-import { useLayout } from '@/hooks/use-layout';
-import { themedStyles } from '@/hooks/use-theme';
-import { LAST_STOP, nearestStop } from '@/lib/stops';
+import { useLayout } from '@/hooks/ui/use-layout';
+import { themedStyles } from '@/hooks/ui/use-theme';
+import { LAST_STOP, nearestStop } from '@/lib/spectrum/stops';
 
 import { PLACEMENT_TITLE, PlacementSheet } from './placement-sheet';
 import { type SliderProps, SpectrumSlider } from './spectrum-slider';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { queryClient } from '@/lib/query-client';
+import { queryClient } from '@/lib/api/query-client';
 import { currentAddress, renderApp, serve } from '@/test/render';
 import { dragBy } from '@/test/swipe';
 

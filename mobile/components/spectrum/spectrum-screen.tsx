@@ -2,8 +2,8 @@ import { topicPath, WORDING } from '@opinion-spectrum/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/topic/offline-banner';
-import { TopicGate } from '@/components/topic/topic-gate';
+import { OfflineBanner } from '@/components/topics/offline-banner';
+import { TopicGate } from '@/components/topics/topic-gate';
 import { Screen } from '@/components/ui/screen';
 
 import { Spectrum } from './spectrum';

@@ -7,11 +7,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/icon';
 import { BORDER, RADIUS, SIZE } from '@/constants/scales';
-import { glideTo, type PagerMotion } from '@/hooks/use-pager-motion';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { haptics } from '@/lib/haptics';
-import { SLOP } from '@/lib/pointer';
-import { LAST_STOP, nearestStop, positionAt } from '@/lib/stops';
+import { glideTo, type PagerMotion } from '@/hooks/ui/use-pager-motion';
+import { themedStyles, useTheme } from '@/hooks/ui/use-theme';
+import { haptics } from '@/lib/platform/haptics';
+import { SLOP } from '@/lib/platform/pointer';
+import { LAST_STOP, nearestStop, positionAt } from '@/lib/spectrum/stops';
 
 import { positionColor, GradientTrack } from './gradient-track';
 import { STOP_WORDS, StopMark, type StopState } from './stop-mark';

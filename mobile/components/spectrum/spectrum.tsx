@@ -5,11 +5,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { RecapLink } from '@/components/reactions/recap-link';
 import { Pager } from '@/components/ui/pager';
 import { GUTTER, SPACE } from '@/constants/scales';
-import { useOwnChoices } from '@/hooks/reactions';
-import { usePagerMotion } from '@/hooks/use-pager-motion';
-import { useSpectrumPosition } from '@/hooks/use-spectrum-position';
-import { haptics } from '@/lib/haptics';
-import { positionAt } from '@/lib/stops';
+import { useOwnChoices } from '@/hooks/reactions/reactions';
+import { usePagerMotion } from '@/hooks/ui/use-pager-motion';
+import { useSpectrumPosition } from '@/hooks/spectrum/use-spectrum-position';
+import { haptics } from '@/lib/platform/haptics';
+import { positionAt } from '@/lib/spectrum/stops';
 import { markOpinionRead, useTopicProgress } from '@/stores/reading-progress';
 import { noteTurn, useSpectrumPreferences } from '@/stores/spectrum-preferences';
 

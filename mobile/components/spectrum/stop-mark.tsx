@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { BORDER, RADIUS, SPACE } from '@/constants/scales';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 export const STOP_WORDS = { unread: 'Not read yet', read: 'Read', reacted: 'Reacted to' } as const;
 

@@ -5,7 +5,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { GUTTER, RADIUS, SPACE } from '@/constants/scales';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 /** One swipe against an end. Each is a new object, which starts the hint's time afresh. */
 export type Bump = { at: Position };

@@ -2,7 +2,7 @@ import { type Topic, WORDING } from '@opinion-spectrum/contract';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { QuickFacts } from '@/components/topic/quick-facts';
+import { QuickFacts } from '@/components/topics/quick-facts';
 import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 
 import { MARK_BARS, MARK_SIZE } from '@/constants/mark';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 export function BrandMark({ size }: { size: number }): ReactNode {
   const { scheme } = useTheme();

@@ -5,7 +5,7 @@ import { Button as PaperButton } from 'react-native-paper';
 import type { IconSource } from '@/constants/glyphs';
 import { BORDER, RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { TYPE } from '@/constants/type';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useTheme } from '@/hooks/ui/use-theme';
 
 import { Icon } from './icon';
 import { WRAPPING_LABEL } from './wrapping-label';

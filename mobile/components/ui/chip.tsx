@@ -4,7 +4,7 @@ import { Chip as PaperChip } from 'react-native-paper';
 import type { IconSource } from '@/constants/glyphs';
 import { BORDER, RADIUS, SIZE } from '@/constants/scales';
 import { TYPE } from '@/constants/type';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { Icon } from './icon';
 import { OutOfReach } from './out-of-reach';

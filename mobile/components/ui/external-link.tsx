@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/scales';
 import type { TypeVariant } from '@/constants/type';
-import { openLink } from '@/lib/open-link';
+import { openLink } from '@/lib/platform/open-link';
 
 import { Icon } from './icon';
 import { Text } from './text';

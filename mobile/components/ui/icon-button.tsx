@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { IconSource } from '@/constants/glyphs';
 import { BORDER, RADIUS, SIZE } from '@/constants/scales';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { Icon } from './icon';
 import { Touchable, type TouchableProps } from './touchable';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { GLYPHS, type IconSource } from '@/constants/glyphs';
 import { ICON_SIZE } from '@/constants/scales';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import { GlyphView } from './glyph-view';
 

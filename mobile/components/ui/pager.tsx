@@ -3,16 +3,16 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { useLayout } from '@/hooks/use-layout';
-import { usePagerDrag } from '@/hooks/use-pager-drag';
-import { usePagerInput } from '@/hooks/use-pager-input';
+import { useLayout } from '@/hooks/ui/use-layout';
+import { usePagerDrag } from '@/hooks/ui/use-pager-drag';
+import { usePagerInput } from '@/hooks/ui/use-pager-input';
 import {
   glideTo,
   jumpTo,
   type PagerMotion,
   renumber,
   usePagerMotion,
-} from '@/hooks/use-pager-motion';
+} from '@/hooks/ui/use-pager-motion';
 
 import { OutOfReach } from './out-of-reach';
 import { deckLayout, stripLayout } from './pager-layouts';

@@ -4,8 +4,8 @@ import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BORDER, GUTTER, SIZE, SPACE } from '@/constants/scales';
-import { themedStyles } from '@/hooks/use-theme';
-import { useWindowTitle } from '@/hooks/use-window-title';
+import { themedStyles } from '@/hooks/ui/use-theme';
+import { useWindowTitle } from '@/hooks/ui/use-window-title';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';

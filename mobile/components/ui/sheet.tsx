@@ -5,8 +5,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BORDER, RADIUS, SIZE, SPACE } from '@/constants/scales';
-import { useLayout } from '@/hooks/use-layout';
-import { themedStyles } from '@/hooks/use-theme';
+import { useLayout } from '@/hooks/ui/use-layout';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';

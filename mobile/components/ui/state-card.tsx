@@ -3,8 +3,8 @@ import { ActivityIndicator, View } from 'react-native';
 
 import type { IconSource } from '@/constants/glyphs';
 import { RADIUS, SIZE, SPACE } from '@/constants/scales';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { errorMessage } from '@/lib/api-error';
+import { themedStyles, useTheme } from '@/hooks/ui/use-theme';
+import { errorMessage } from '@/lib/api/api-error';
 
 import { Button } from './button';
 import { Card } from './card';

@@ -3,8 +3,8 @@ import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'rea
 import { Switch } from 'react-native-paper';
 
 import { SIZE, SPACE } from '@/constants/scales';
-import { useTheme } from '@/hooks/use-theme';
-import { haptics } from '@/lib/haptics';
+import { useTheme } from '@/hooks/ui/use-theme';
+import { haptics } from '@/lib/platform/haptics';
 
 import { switchLook } from './switch-look';
 import { Text } from './text';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconSource } from '@/constants/glyphs';
 import { RADIUS, SPACE } from '@/constants/scales';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import { Icon } from './icon';
 import { Text } from './text';

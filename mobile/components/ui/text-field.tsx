@@ -4,7 +4,7 @@ import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } 
 import type { IconSource } from '@/constants/glyphs';
 import { BORDER, RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { TYPE } from '@/constants/type';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useTheme } from '@/hooks/ui/use-theme';
 
 import { ErrorText } from './error-text';
 import { Icon } from './icon';

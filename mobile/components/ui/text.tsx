@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { TYPE, type TypeVariant } from '@/constants/type';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 export type TextProps = NativeTextProps & {
   variant?: TypeVariant;

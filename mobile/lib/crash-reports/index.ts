@@ -1,5 +1,5 @@
-import { callFailed } from '@/lib/api';
-import { SENTRY_DSN } from '@/lib/app-settings';
+import { callFailed } from '@/lib/api/client';
+import { SENTRY_DSN } from '@/lib/platform/app-settings';
 
 type Reporter = ReturnType<typeof import('./sentry').startSentry>;
 

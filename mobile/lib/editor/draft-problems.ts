@@ -1,7 +1,7 @@
 import type { FieldErrors } from '@opinion-spectrum/contract';
 import { publishingProblems } from '@opinion-spectrum/contract/rules';
 
-import { loadSchemas } from '../forms';
+import { loadSchemas } from '@/lib/ui/forms';
 import type { DraftValues } from './draft-values';
 
 /** What the server would refuse, by its own schema and rules. Empty when there is nothing. */

@@ -1,4 +1,4 @@
-import { hasStatus } from '../api-error';
+import { hasStatus } from '@/lib/api/api-error';
 
 export function nullIfMissing(error: unknown): null {
   if (hasStatus(error, 404)) return null;

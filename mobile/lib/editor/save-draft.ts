@@ -1,7 +1,7 @@
 import type { EditorTopic } from '@opinion-spectrum/contract';
 
-import { accountApi } from '../api';
-import { hasStatus } from '../api-error';
+import { accountApi } from '@/lib/api/client';
+import { hasStatus } from '@/lib/api/api-error';
 import { type DraftValues, draftValues, wordingOf } from './draft-values';
 import { nullIfMissing } from './missing';
 

@@ -1,8 +1,8 @@
 import { MINUTE_MS, type NoticeList } from '@opinion-spectrum/contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import { accountApi } from '@/lib/api';
-import { deviceStorage } from '@/lib/device-storage';
+import { accountApi } from '@/lib/api/client';
+import { deviceStorage } from '@/lib/device/device-storage';
 import { createListeners } from '@/lib/listeners';
 
 import type { PushProvider, ShownNotice } from './push-provider';

@@ -1,7 +1,7 @@
 import { type Choice, MINUTE_MS } from '@opinion-spectrum/contract';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { DeviceStorage } from '../device-storage';
+import type { DeviceStorage } from '@/lib/device/device-storage';
 import { leastElapsed, type Moment, type TapTime } from './tap-time';
 
 export type Tap = {

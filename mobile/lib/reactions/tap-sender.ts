@@ -7,7 +7,7 @@ import {
 } from '@opinion-spectrum/contract';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
-import { ApiError, hasStatus } from '../api-error';
+import { ApiError, hasStatus } from '@/lib/api/api-error';
 import type { ServerClock } from './server-clock';
 import type { Tap, TapQueue } from './tap-queue';
 

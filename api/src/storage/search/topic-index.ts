@@ -3,7 +3,7 @@ import { idSchema } from '@opinion-spectrum/contract/schemas';
 import * as z from 'zod';
 
 import { cutPage, decodeCursor } from '../../lib/cursor';
-import { stubOf } from '../public-topics';
+import { stubOf } from '../topics/public-topics';
 import { type Bits, hasBit, isEmpty, subtract } from './document-set';
 import { bisect, WordIndex } from './word-index';
 import { termsOf, wordsIn } from './words';

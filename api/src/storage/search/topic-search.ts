@@ -3,8 +3,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { SearchPage } from '@opinion-spectrum/contract';
 import { and, inArray, sql } from 'drizzle-orm';
 
-import type { Db } from '../driver';
-import { readLiveTopics } from '../public-topics';
+import type { Db } from '../database/driver';
+import { readLiveTopics } from '../topics/public-topics';
 import { IS_LIVE, topics } from '../schema/topics';
 import type { Storage } from '../storage';
 import { TopicIndex } from './topic-index';

@@ -1,1 +1,1 @@
-export { TopicScreen as default } from '@/components/topic/topic-screen';
+export { TopicScreen as default } from '@/components/topics/topic-screen';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { ErrorText } from '@/components/ui/error-text';
 import { Text } from '@/components/ui/text';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 import type { DraftValues } from '@/lib/editor/draft-values';
 
 import { FieldAnchor } from './field-anchors';

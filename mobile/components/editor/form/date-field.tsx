@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { Text } from '@/components/ui/text';
-import { useCalendar } from '@/hooks/editor-topics';
+import { useCalendar } from '@/hooks/editor/editor-topics';
 import type { DraftValues } from '@/lib/editor/draft-values';
 import { localDay, momentInWords, timeZoneName } from '@/lib/editor/local-time';
 

@@ -1,6 +1,6 @@
 import { BORDER, RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { TYPE } from '@/constants/type';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 /** Dresses the platform's own pickers like a text field. */
 export const useFieldBox = themedStyles((colors) => ({

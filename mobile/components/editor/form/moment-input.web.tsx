@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { SIZE, SPACE } from '@/constants/scales';
 import { TYPE } from '@/constants/type';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import { useFieldBox } from './field-box';
 import type { MomentInputProps } from './moment-input-props';

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import { OpinionCard } from '@/components/spectrum/opinion-card';
-import { TopicCard } from '@/components/topic/topic-card';
+import { TopicCard } from '@/components/topics/topic-card';
 import { Banner } from '@/components/ui/banner';
 import { Text } from '@/components/ui/text';
 import type { DraftValues } from '@/lib/editor/draft-values';

@@ -13,8 +13,8 @@ import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/scales';
-import { useSuggestions } from '@/hooks/editor-sources';
-import { dayLabel } from '@/lib/dates';
+import { useSuggestions } from '@/hooks/feeds/editor-sources';
+import { dayLabel } from '@/lib/ui/dates';
 import type { DraftValues } from '@/lib/editor/draft-values';
 
 import { FormSheet } from './form-sheet';

@@ -1,7 +1,7 @@
 import type { EditorTopic, FieldErrors } from '@opinion-spectrum/contract';
 
-import { changeState, noteChange, type StateChange } from '@/hooks/editor-topics';
-import { hasStatus } from '@/lib/api-error';
+import { changeState, noteChange, type StateChange } from '@/hooks/editor/editor-topics';
+import { hasStatus } from '@/lib/api/api-error';
 import { draftProblems } from '@/lib/editor/draft-problems';
 import { type DraftValues, draftValues } from '@/lib/editor/draft-values';
 import { momentInWords } from '@/lib/editor/local-time';

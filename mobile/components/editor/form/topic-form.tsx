@@ -8,7 +8,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/scales';
-import { useEditorTopic } from '@/hooks/editor-topics';
+import { useEditorTopic } from '@/hooks/editor/editor-topics';
 import type { DraftValues } from '@/lib/editor/draft-values';
 import { stageOf } from '@/lib/editor/topic-stage';
 import type { OpenDraft } from '@/stores/open-draft';

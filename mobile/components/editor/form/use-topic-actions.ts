@@ -1,8 +1,8 @@
 import { router, useNavigation } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
-import { errorMessage, hasStatus } from '@/lib/api-error';
-import { haptics } from '@/lib/haptics';
+import { errorMessage, hasStatus } from '@/lib/api/api-error';
+import { haptics } from '@/lib/platform/haptics';
 import { showMessage } from '@/stores/messages';
 
 import { clearMendedErrors, type Failure, showProblems } from './form-errors';

@@ -1,0 +1,37 @@
+import { lte, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+import { LIFETIME_MS } from '../../lib/lifetimes';
+import { GROWS_WITH_READERS } from '../database/driver';
+import { rateLimits, sessions, verifications } from '../schema/accounts';
+import { outbox } from '../schema/outbox';
+import { newsletterCodes, notices } from '../schema/settings';
+import type { Storage } from '../storage';
+
+/** Skips rows in use, so that it can never deadlock with a request. */
+async function removeUpTo(storage: Storage, column: PgColumn, moment: Date): Promise<number> {
+  const removal = sql`
+    with removed as (
+      delete from ${column.table} where ctid = any(array(
+        select ctid from ${column.table} where ${lte(column, moment)} for update skip locked
+      )) returning 1
+    ) select count(*)::int from removed`;
+  const { rows } = await storage.write(
+    (tx) => tx.execute<{ count: number }>(removal),
+    GROWS_WITH_READERS,
+  );
+  return rows[0]?.count ?? 0;
+}
+
+export async function removeExpired(storage: Storage): Promise<void> {
+  const { clock, log } = storage;
+  const now = clock();
+  const deadlines = [sessions.expiresAt, verifications.expiresAt, newsletterCodes.expiresAt];
+  for (const column of deadlines) await removeUpTo(storage, column, now);
+  // The limiter keeps the machine's own time.
+  await removeUpTo(storage, rateLimits.expire, new Date());
+  await removeUpTo(storage, notices.createdAt, new Date(now.getTime() - LIFETIME_MS.notice));
+
+  const messages = await removeUpTo(storage, outbox.expiresAt, now);
+  if (messages > 0) log.warn({ messages }, 'Gave up on mail that no relay accepted in time');
+}

@@ -1,0 +1,146 @@
+import { MINUTE_MS, type Source } from '@opinion-spectrum/contract';
+import { eq, lte, sql } from 'drizzle-orm';
+
+import { invalid, notFound } from '../../lib/refusal';
+import { dropExpiredArticles, type ListedArticle, renewListing, storeListing } from './articles';
+import type { Db } from '../database/driver';
+import { sources } from '../schema/sources';
+import type { Storage } from '../storage';
+
+export type SourceRow = typeof sources.$inferSelect;
+
+/** What a conditional request sends back. */
+export type Validators = Pick<SourceRow, 'etag' | 'lastModified'>;
+export type Listing = Validators & { title: string; itemCount: number; articles: ListedArticle[] };
+
+export const REFRESH_EVERY_MS = 30 * MINUTE_MS;
+export const MOST_SOURCES = 100;
+
+const nextTurn = (now: Date): Date => new Date(now.getTime() + REFRESH_EVERY_MS);
+
+function sourceOf({ id, url, title, itemCount, checkedAt, lastError }: SourceRow): Source {
+  return { id, url, title, itemCount, checkedAt: checkedAt?.toISOString() ?? null, lastError };
+}
+
+export async function listSources({ db }: Storage): Promise<Source[]> {
+  const rows = await db
+    .select()
+    .from(sources)
+    .orderBy(sql`lower(${sources.title})`, sources.url);
+  return rows.map(sourceOf);
+}
+
+export async function findSource({ db }: Storage, url: string): Promise<SourceRow | undefined> {
+  const [row] = await db.select().from(sources).where(eq(sources.url, url));
+  return row;
+}
+
+async function insertSources(tx: Db, rows: (typeof sources.$inferInsert)[]): Promise<void> {
+  await tx.insert(sources).values(rows).onConflictDoNothing({ target: sources.url });
+  if ((await tx.$count(sources)) > MOST_SOURCES) {
+    throw invalid({ url: `The list holds at most ${MOST_SOURCES} feeds. Remove some first.` });
+  }
+}
+
+/** A null listing means that the feed is unchanged. Gives nothing if the source has been removed. */
+async function applyReading(
+  tx: Db,
+  url: string,
+  listing: Listing | null,
+  now: Date,
+): Promise<SourceRow | undefined> {
+  const [source] = await tx.select().from(sources).where(eq(sources.url, url)).for('update');
+  if (!source) return undefined;
+
+  if (listing) await storeListing(tx, source.id, listing.articles, now);
+  else if (source.readAt) await renewListing(tx, source.id, source.readAt, now);
+  await dropExpiredArticles(tx, source.id, now);
+
+  const news = listing && {
+    title: listing.title,
+    itemCount: listing.itemCount,
+    etag: listing.etag,
+    lastModified: listing.lastModified,
+  };
+  const [updated] = await tx
+    .update(sources)
+    .set({ ...news, lastError: null, checkedAt: now, readAt: now, dueAt: nextTurn(now) })
+    .where(eq(sources.id, source.id))
+    .returning();
+  return updated;
+}
+
+/** Adds a feed that has just been read. One that is already listed keeps its id. */
+export function addSource(storage: Storage, url: string, listing: Listing): Promise<Source> {
+  const now = storage.clock();
+  return storage.write(async (tx) => {
+    await insertSources(tx, [{ url, title: listing.title, dueAt: now }]);
+    const source = await applyReading(tx, url, listing, now);
+    if (!source) throw notFound('feed');
+    return sourceOf(source);
+  });
+}
+
+/** Adds feeds without reading them, and wakes the job that will. */
+export function queueSources(
+  storage: Storage,
+  feeds: { url: string; publication: string }[],
+): Promise<void> {
+  const dueAt = storage.clock();
+  return storage.write(async (tx, announce) => {
+    await insertSources(
+      tx,
+      feeds.map((feed) => ({ ...feed, title: feed.publication, dueAt })),
+    );
+    announce('sources', 'due');
+  });
+}
+
+export async function removeSource(storage: Storage, id: string): Promise<void> {
+  const removed = await storage.write((tx) =>
+    tx.delete(sources).where(eq(sources.id, id)).returning({ id: sources.id }),
+  );
+  if (removed.length === 0) throw notFound('feed');
+}
+
+/** Takes the turn of the feed that has waited longest, so that no other instance reads it too. */
+export async function claimDueSource(storage: Storage): Promise<SourceRow | undefined> {
+  const now = storage.clock();
+  return storage.write(async (tx) => {
+    const [due] = await tx
+      .select()
+      .from(sources)
+      .where(lte(sources.dueAt, now))
+      .orderBy(sources.dueAt)
+      .limit(1)
+      .for('update', { skipLocked: true });
+    if (due) await setDue(tx, due.id, nextTurn(now));
+    return due;
+  });
+}
+
+async function setDue(tx: Db, id: string, dueAt: Date): Promise<void> {
+  await tx.update(sources).set({ dueAt }).where(eq(sources.id, id));
+}
+
+/** Hands back a turn that was claimed and not used. */
+export function releaseSource(storage: Storage, { id, dueAt }: SourceRow): Promise<void> {
+  return storage.write((tx) => setDue(tx, id, dueAt));
+}
+
+export async function recordReading(
+  storage: Storage,
+  url: string,
+  listing: Listing | null,
+): Promise<void> {
+  await storage.write((tx) => applyReading(tx, url, listing, storage.clock()));
+}
+
+export async function recordFailure(storage: Storage, id: string, message: string): Promise<void> {
+  await storage.write((tx) =>
+    tx
+      .update(sources)
+      .set({ lastError: message, checkedAt: storage.clock() })
+      .where(eq(sources.id, id)),
+  );
+}

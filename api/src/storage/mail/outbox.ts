@@ -1,0 +1,62 @@
+import { SECOND_MS } from '@opinion-spectrum/contract';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
+
+import type { Db } from '../database/driver';
+import { outbox } from '../schema/outbox';
+import type { Announce, Storage } from '../storage';
+
+/** How long a killed sender's message waits before another takes it. */
+export const LEASE_MS = 30 * SECOND_MS;
+
+export type QueuedMail = typeof outbox.$inferSelect;
+export type MailKind = QueuedMail['kind'];
+
+export async function queueMail(
+  tx: Db,
+  announce: Announce,
+  mail: typeof outbox.$inferInsert,
+): Promise<void> {
+  await tx.insert(outbox).values(mail);
+  announce('mail', mail.kind);
+}
+
+/** Leases the longest-waiting message in one statement, so no transaction stays open during SMTP. */
+export async function claimMail(
+  { db, clock }: Storage,
+  kind: MailKind,
+): Promise<QueuedMail | undefined> {
+  const now = clock();
+  const next = db
+    .select({ id: outbox.id })
+    .from(outbox)
+    .where(and(eq(outbox.kind, kind), lte(outbox.dueAt, now), gt(outbox.expiresAt, now)))
+    .orderBy(outbox.dueAt)
+    .limit(1)
+    .for('update', { skipLocked: true });
+  const [mail] = await db
+    .update(outbox)
+    .set({ dueAt: new Date(now.getTime() + LEASE_MS), attempts: sql`${outbox.attempts} + 1` })
+    .where(eq(outbox.id, next))
+    .returning();
+  return mail;
+}
+
+/** Does nothing if another sender has taken the message since. */
+export async function postponeMail(
+  { db, clock }: Storage,
+  { id, attempts }: QueuedMail,
+  waitMs: number,
+): Promise<void> {
+  await db
+    .update(outbox)
+    .set({ dueAt: new Date(clock().getTime() + waitMs) })
+    .where(and(eq(outbox.id, id), eq(outbox.attempts, attempts)));
+}
+
+export async function removeMail(db: Db, id: string): Promise<void> {
+  await db.delete(outbox).where(eq(outbox.id, id));
+}
+
+export async function removeSubscriberMail(tx: Db, userId: string): Promise<void> {
+  await tx.delete(outbox).where(eq(outbox.userId, userId));
+}

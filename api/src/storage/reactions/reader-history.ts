@@ -1,0 +1,92 @@
+import {
+  CHOICE_SCORES,
+  CHOICES,
+  type OwnReaction,
+  type OwnReactionPage,
+  POSITIONS,
+  type ReaderRange,
+} from '@opinion-spectrum/contract';
+import { idSchema } from '@opinion-spectrum/contract/schemas';
+import { type SQL, sql } from 'drizzle-orm';
+import * as z from 'zod';
+
+import { cutPage, decodeCursor } from '../../lib/cursor';
+import type { Db } from '../database/driver';
+import { completeCounts, type StoredCounts, TOPIC_IS_LIVE } from './tallies';
+
+const REACTIONS_PER_PAGE = 1000;
+const UNFINISHED_DEBATES_SHOWN = 10;
+const SUPPORTIVE = CHOICES.filter((choice) => CHOICE_SCORES[choice] > 0);
+
+const placeSchema = z.tuple([idSchema, idSchema]);
+
+function liveReactionsOf(userId: string): SQL {
+  return sql`reactions r join opinions o on o.id = r.opinion_id join topics t on t.id = r.topic_id
+    where r.user_id = ${userId} and ${TOPIC_IS_LIVE}`;
+}
+
+export async function readOwnReactions(
+  db: Db,
+  userId: string,
+  cursor?: string,
+): Promise<OwnReactionPage> {
+  const place = cursor && decodeCursor(cursor, placeSchema);
+  const { rows } = await db.execute<OwnReaction>(sql`
+    select r.opinion_id as "opinionId", r.topic_id as "topicId", o.position, r.choice
+    from ${liveReactionsOf(userId)}
+      ${place ? sql`and (r.topic_id, r.opinion_id) > (${place[0]}, ${place[1]})` : undefined}
+    order by r.topic_id, r.opinion_id limit ${REACTIONS_PER_PAGE + 1}`);
+  const { page, nextCursor } = cutPage(rows, REACTIONS_PER_PAGE, (row) => [
+    row.topicId,
+    row.opinionId,
+  ]);
+  return { reactions: page, nextCursor };
+}
+
+type RangeRow = Omit<ReaderRange, 'positions' | 'skipped'> & {
+  counts: Record<number, StoredCounts> | null;
+  unfinished: (Omit<ReaderRange['skipped'][number], 'positions'> & { reacted: number[] })[] | null;
+};
+
+export async function readRange(db: Db, userId: string): Promise<ReaderRange> {
+  const { rows } = await db.execute<RangeRow>(sql`
+    with own as (
+      select r.topic_id, o.position, r.choice, r.chosen_at, t.left_label, t.publish_at,
+        r.choice::text = any(${sql.param(SUPPORTIVE)}::text[]) as supportive
+      from ${liveReactionsOf(userId)}
+    ), debates as (
+      select topic_id, publish_at, array_agg(position) as reacted, count(*) = 4 as completed,
+        bool_or(supportive and position <= 2) and bool_or(supportive and position > 2) as both_halves,
+        max(chosen_at) filter (where supportive) as supported_at
+      from own group by topic_id, publish_at
+    )
+    select
+      (select count(*)::int from debates) as "debatesStarted",
+      (select count(*)::int from debates where completed) as "debatesCompleted",
+      (select json_object_agg(position, counts) from (
+        select position, json_object_agg(choice, count) as counts
+        from (select position, choice, count(*) from own where left_label is null group by position, choice) cells
+        group by position
+      ) by_position) as counts,
+      (select json_build_object('topicId', t.id, 'title', t.title, 'at', supported_at)
+        from (select * from debates where both_halves order by supported_at desc limit 1) latest
+        join topics t on t.id = topic_id) as "bothHalves",
+      (select json_agg(json_build_object('topicId', t.id, 'title', t.title, 'leftLabel', t.left_label,
+          'rightLabel', t.right_label, 'reacted', reacted) order by t.publish_at desc)
+        from (select * from debates where not completed order by publish_at desc limit ${UNFINISHED_DEBATES_SHOWN}) newest
+        join topics t on t.id = topic_id) as unfinished`);
+
+  const { counts, unfinished, bothHalves, ...debates } = rows[0] as RangeRow;
+  return {
+    ...debates,
+    positions: POSITIONS.map((position) => ({
+      position,
+      counts: completeCounts(counts?.[position] ?? null),
+    })),
+    bothHalves: bothHalves && { ...bothHalves, at: new Date(bothHalves.at).toISOString() },
+    skipped: (unfinished ?? []).map(({ reacted, ...topic }) => ({
+      ...topic,
+      positions: POSITIONS.filter((position) => !reacted.includes(position)),
+    })),
+  };
+}

@@ -1,0 +1,73 @@
+import type { Choice, Position, Recap } from '@opinion-spectrum/contract';
+import { campsFor, commonGroundAmong } from '@opinion-spectrum/contract/rules';
+import { sql } from 'drizzle-orm';
+
+import { batched } from '../../lib/batcher';
+import { notFound, Refusal } from '../../lib/refusal';
+import type { Db } from '../database/driver';
+import { crowdIn } from './ledger';
+import {
+  COUNTS_OF_OPINION,
+  type Question,
+  shownTally,
+  type StoredCounts,
+  tableOf,
+  TOPIC_IS_LIVE,
+} from './tallies';
+
+type TopicRow = {
+  id: string;
+  opinions: { opinionId: string; position: Position; counts: StoredCounts }[];
+  patterns: Record<string, number> | null;
+  /** Of those who asked, by user id and then by opinion id. */
+  choices: Record<string, Partial<Record<string, Choice>> | null>;
+};
+
+/** Works the camps out once, and gives each reader's recap from them. */
+function recapsOf(topic: TopicRow): (userId: string) => Recap | Refusal {
+  const opinionIds = topic.opinions.map(({ opinionId }) => opinionId);
+  const crowd = crowdIn(topic.patterns ?? {}, opinionIds);
+  const shared = topic.opinions.map(({ opinionId, position, counts }, index) => ({
+    opinionId,
+    position,
+    tally: shownTally(opinionId, counts),
+    camps: campsFor(crowd, index),
+  }));
+  const commonGround = commonGroundAmong(shared);
+
+  return (userId) => {
+    const opinions = shared.flatMap((opinion) => {
+      const choice = topic.choices[userId]?.[opinion.opinionId];
+      return choice ? { ...opinion, choice } : [];
+    });
+    if (opinions.length < shared.length)
+      return new Refusal(403, 'react_first', 'React to all four opinions to see the recap.');
+    return { opinions, commonGround };
+  };
+}
+
+/** Reads a topic's patterns, never its crowd's reactions, so any number of readers costs the same. */
+async function readRecaps(db: Db, questions: Question[]): Promise<(Recap | Refusal)[]> {
+  const { rows } = await db.execute<TopicRow>(sql`
+    select t.id, askers.choices, (
+      select json_agg(json_build_object('opinionId', o.id, 'position', o.position,
+        'counts', ${COUNTS_OF_OPINION}) order by o.position)
+      from opinions o where o.topic_id = t.id
+    ) as opinions,
+    (select json_object_agg(pattern, readers) from patterns where topic_id = t.id and readers > 0) as patterns
+    from (
+      select id, json_object_agg(user_id, (
+        select json_object_agg(opinion_id, choice) from reactions
+        where user_id = asked.user_id and topic_id = asked.id
+      )) as choices
+      from ${tableOf(questions)} group by id
+    ) askers
+    join topics t on t.id = askers.id and ${TOPIC_IS_LIVE}`);
+  const recaps = new Map(rows.map((topic) => [topic.id, recapsOf(topic)]));
+  return questions.map(({ id, userId }) => recaps.get(id)?.(userId) ?? notFound('topic'));
+}
+
+/** Readers who ask together share one query, so nothing is cached and no recap is ever stale. */
+export function createRecapReader(db: Db): (question: Question) => Promise<Recap> {
+  return batched((questions: Question[]) => readRecaps(db, questions));
+}

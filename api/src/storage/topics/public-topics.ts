@@ -1,0 +1,64 @@
+import {
+  CATEGORIES,
+  type Category,
+  type Overview,
+  type Topic,
+  type TopicPage,
+  type TopicStub,
+} from '@opinion-spectrum/contract';
+import { count, desc, inArray, isNotNull, sql } from 'drizzle-orm';
+
+import type { Db } from '../database/driver';
+import { IS_LIVE, topics } from '../schema/topics';
+import { readTopicPage, readTopics, toReaderTopic } from './topic-rows';
+
+/** Far more than a device saves, so none is missed unless this many follow it. */
+export const MOST_WITHDRAWN_IDS = 500;
+
+export type PageQuery = { categories?: readonly Category[]; cursor?: string; limit: number };
+
+export async function readLivePage(db: Db, query: PageQuery): Promise<TopicPage> {
+  const { categories = [], cursor, limit } = query;
+  const where =
+    categories.length > 0
+      ? sql`${IS_LIVE} and ${inArray(topics.category, [...categories])}`
+      : IS_LIVE;
+  const page = await readTopicPage(db, { where, by: 'publishAt', cursor, limit });
+  return { ...page, topics: page.topics.map(toReaderTopic) };
+}
+
+/** Those of the topics that are live, in no particular order. */
+export async function readLiveTopics(db: Db, ids: string[]): Promise<Topic[]> {
+  return (await readTopics(db, sql`${IS_LIVE} and ${inArray(topics.id, ids)}`)).map(toReaderTopic);
+}
+
+export function stubOf({ id, title, category, publishAt }: Topic): TopicStub {
+  return { id, title, category, publishAt };
+}
+
+export async function readOverview(db: Db): Promise<Omit<Overview, 'samples'>> {
+  const [totals, newestPage, withdrawn] = await Promise.all([
+    db
+      .select({ category: topics.category, total: count() })
+      .from(topics)
+      .where(IS_LIVE)
+      .groupBy(topics.category),
+    readLivePage(db, { limit: 1 }),
+    db
+      .select({ id: topics.id })
+      .from(topics)
+      .where(isNotNull(topics.withdrawnAt))
+      .orderBy(desc(topics.withdrawnAt))
+      .limit(MOST_WITHDRAWN_IDS),
+  ]);
+  const counts = CATEGORIES.map((category) => [
+    category,
+    totals.find((row) => row.category === category)?.total ?? 0,
+  ]);
+  const [newest] = newestPage.topics;
+  return {
+    counts: Object.fromEntries(counts),
+    newest: newest ? stubOf(newest) : null,
+    withdrawnIds: withdrawn.map(({ id }) => id),
+  };
+}

@@ -1,0 +1,88 @@
+import type { EditorTopic, Topic } from '@opinion-spectrum/contract';
+import { idSchema } from '@opinion-spectrum/contract/schemas';
+import { desc, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import * as z from 'zod';
+
+import { cutPage, decodeCursor } from '../../lib/cursor';
+import type { Db } from '../database/driver';
+import { topics } from '../schema/topics';
+
+/** Facts and opinions come in the topic's own statement, so an edit is seen whole or not at all. */
+const COLUMNS = {
+  id: topics.id,
+  title: topics.title,
+  category: topics.category,
+  summary: topics.summary,
+  publishAt: topics.publishAt,
+  state: topics.state,
+  leftLabel: topics.leftLabel,
+  rightLabel: topics.rightLabel,
+  correction: topics.correction,
+  correctedAt: topics.correctedAt,
+  updatedAt: topics.updatedAt,
+  revision: topics.revision,
+  wasLive: topics.wasLive,
+  createdAt: topics.createdAt,
+  facts: sql<EditorTopic['facts']>`(
+    select coalesce(json_agg(json_build_object(
+      'id', f.id, 'text', f.text, 'sourceUrl', f.source_url
+    ) order by f."order"), '[]')
+    from facts f where f.topic_id = topics.id
+  )`,
+  opinions: sql<EditorTopic['opinions']>`(
+    select coalesce(json_agg(json_build_object(
+      'id', o.id, 'position', o.position, 'url', o.url, 'headline', o.headline,
+      'publication', o.publication, 'byline', o.byline, 'paywalled', o.paywalled,
+      'bullets', o.bullets
+    ) order by o.slot), '[]')
+    from opinions o where o.topic_id = topics.id
+  )`,
+};
+
+type TopicRow = Omit<EditorTopic, 'publishAt' | 'correctedAt' | 'updatedAt'> &
+  Pick<typeof topics.$inferSelect, 'publishAt' | 'correctedAt' | 'updatedAt' | 'createdAt'>;
+
+function toEditorTopic({ createdAt, ...row }: TopicRow): EditorTopic {
+  return {
+    ...row,
+    publishAt: row.publishAt?.toISOString() ?? null,
+    correctedAt: row.correctedAt?.toISOString() ?? null,
+    updatedAt: row.updatedAt.toISOString(),
+  };
+}
+
+/** Only for a live topic, which the publishing rules keep complete. */
+export function toReaderTopic({ revision, wasLive, ...topic }: EditorTopic): Topic {
+  const live = topic as Topic;
+  return { ...live, opinions: live.opinions.toSorted((a, b) => a.position - b.position) };
+}
+
+export async function readTopics(db: Db, where: SQL | undefined): Promise<EditorTopic[]> {
+  return (await db.select(COLUMNS).from(topics).where(where)).map(toEditorTopic);
+}
+
+const LAST_MOMENT = Date.UTC(10_000, 0) - 1;
+const placeSchema = z.tuple([z.int().min(0).max(LAST_MOMENT), idSchema]);
+
+function beyond(column: PgColumn, cursor: string): SQL {
+  const [time, id] = decodeCursor(cursor, placeSchema);
+  return sql`(${column}, ${topics.id}) < (${new Date(time).toISOString()}::timestamptz, ${id}::uuid)`;
+}
+
+type PageRequest = { where: SQL; by: 'publishAt' | 'createdAt'; cursor?: string; limit: number };
+
+/** Newest first. The id breaks ties, so a cursor names one exact place whatever is added later. */
+export async function readTopicPage(
+  db: Db,
+  { where, by, cursor, limit }: PageRequest,
+): Promise<{ topics: EditorTopic[]; nextCursor: string | null }> {
+  const rows = await db
+    .select(COLUMNS)
+    .from(topics)
+    .where(cursor ? sql`${where} and ${beyond(topics[by], cursor)}` : where)
+    .orderBy(desc(topics[by]), desc(topics.id))
+    .limit(limit + 1);
+  const { page, nextCursor } = cutPage(rows, limit, (row) => [Number(row[by]), row.id]);
+  return { topics: page.map(toEditorTopic), nextCursor };
+}

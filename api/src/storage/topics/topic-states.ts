@@ -1,0 +1,101 @@
+import { DAY_MS, DAYS_UNTIL_ARCHIVED, type EditorTopic } from '@opinion-spectrum/contract';
+import { and, eq, lte, or, sql } from 'drizzle-orm';
+
+import { invalid, Refusal } from '../../lib/refusal';
+import { lockEditorTopic, readEditorTopic, type TopicAccess } from '../editor/editor-topics';
+import { topics } from '../schema/topics';
+import type { Storage } from '../storage';
+import { requirePublishable } from '../editor/topic-edits';
+
+type Change = Partial<typeof topics.$inferInsert>;
+
+const isLive = ({ state }: EditorTopic): boolean => state === 'published' || state === 'archived';
+
+const archiveLine = (now: Date): Date => new Date(now.getTime() - DAYS_UNTIL_ARCHIVED * DAY_MS);
+
+function goLive(publishAt: Date, now: Date): Change {
+  const state = publishAt <= archiveLine(now) ? 'archived' : 'published';
+  return { state, publishAt, wasLive: true, withdrawnAt: null };
+}
+
+/** Leaves the revision alone, so that a form that is open meanwhile still saves. */
+function changeState(
+  storage: Storage,
+  access: TopicAccess,
+  decide: (stored: EditorTopic, now: Date) => Change | null,
+): Promise<EditorTopic> {
+  return storage.write(async (tx, announce) => {
+    const stored = await lockEditorTopic(tx, access);
+    const now = storage.clock();
+    const change = decide(stored, now);
+    if (!change) return stored;
+    await tx
+      .update(topics)
+      .set({ ...change, updatedAt: now })
+      .where(eq(topics.id, stored.id));
+    const changed = await readEditorTopic(tx, access);
+    if (changed.wasLive) announce('topic', stored.id);
+    return changed;
+  });
+}
+
+/** Dated now, unless `backdate` is in the past or the topic was live before. */
+export function publishTopic(
+  storage: Storage,
+  access: TopicAccess,
+  backdate?: Date | null,
+): Promise<EditorTopic> {
+  return changeState(storage, access, (stored, now) => {
+    if (isLive(stored) && !backdate) return null;
+    requirePublishable(stored);
+    const formerDate = stored.wasLive && stored.publishAt ? new Date(stored.publishAt) : null;
+    const pastDate = [backdate, formerDate].find((date) => date && date <= now);
+    return goLive(pastDate ?? now, now);
+  });
+}
+
+export function scheduleTopic(
+  storage: Storage,
+  access: TopicAccess,
+  publishAt: Date,
+): Promise<EditorTopic> {
+  return changeState(storage, access, (stored, now) => {
+    if (isLive(stored)) {
+      throw new Refusal(409, 'already_live', 'This topic is live. Withdraw it to schedule it.');
+    }
+    if (publishAt <= now) throw invalid({ publishAt: 'Choose a time in the future.' });
+    requirePublishable(stored);
+    return { state: 'scheduled', publishAt };
+  });
+}
+
+/** A topic that was only scheduled becomes a private draft again, of whoever withdrew it. */
+export function withdrawTopic(storage: Storage, access: TopicAccess): Promise<EditorTopic> {
+  return changeState(storage, access, (stored, now) => {
+    if (stored.state === 'draft') return null;
+    if (isLive(stored)) return { state: 'draft', withdrawnAt: now };
+    return stored.wasLive ? { state: 'draft' } : { state: 'draft', authorId: access.editorId };
+  });
+}
+
+/** Publishes what is due and archives what is old. The row locks let one instance do each change. */
+export function advanceTopics(storage: Storage): Promise<void> {
+  return storage.write(async (tx, announce) => {
+    const now = storage.clock();
+    const due = await tx
+      .select({ id: topics.id, publishAt: sql`${topics.publishAt}`.mapWith(topics.publishAt) })
+      .from(topics)
+      .where(
+        or(
+          and(eq(topics.state, 'scheduled'), lte(topics.publishAt, now)),
+          and(eq(topics.state, 'published'), lte(topics.publishAt, archiveLine(now))),
+        ),
+      )
+      .orderBy(topics.id)
+      .for('update');
+    for (const { id, publishAt } of due) {
+      await tx.update(topics).set(goLive(publishAt, now)).where(eq(topics.id, id));
+      announce('topic', id);
+    }
+  });
+}

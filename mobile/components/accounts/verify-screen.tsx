@@ -1,0 +1,85 @@
+import type { LinkSession } from '@opinion-spectrum/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/error-text';
+import { useLinkSignIn } from '@/hooks/accounts/use-sign-in';
+import { errorMessage, hasStatus } from '@/lib/api/api-error';
+import { LINK_MINUTES, linkWasForPassword } from '@/stores/email-link';
+import { showMessage } from '@/stores/messages';
+import { useUser } from '@/stores/session';
+import { pendingReturn, returnFromSignIn } from '@/stores/sign-in-return';
+
+import { AccountFrame } from './account-frame';
+import { NewPasswordForm } from './new-password-form';
+import { OpenInApp } from './open-in-app';
+
+const PASSWORD_CANCELLED =
+  'This link was the first proof that the address is yours, so the password set before it no longer works. Choose one now, or keep signing in by link.';
+
+export function VerifyScreen(): ReactNode {
+  const { token } = useLocalSearchParams<{ token?: string }>();
+  // On a phone, a second link arrives at the screen that is showing the first.
+  return <LinkConfirmation key={String(token)} token={token} />;
+}
+
+/** Nothing is sent until the reader taps, so a mail scanner cannot use the link up. */
+function LinkConfirmation({ token }: { token?: string }): ReactNode {
+  const [origin] = useState(pendingReturn);
+  const [wantsPassword] = useState(linkWasForPassword);
+  const user = useUser();
+  const signIn = useLinkSignIn();
+  const leave = (): void => returnFromSignIn(origin.path);
+  const staysForPassword = (session: LinkSession): boolean =>
+    wantsPassword || session.passwordCancelled;
+
+  function onSuccess(session: LinkSession): void {
+    if (staysForPassword(session)) return;
+    leave();
+    showMessage(`Signed in as ${session.user.email}.`, {
+      label: 'Set a password',
+      onPress: () => router.push('/settings/password'),
+    });
+  }
+
+  if (signIn.data && staysForPassword(signIn.data)) {
+    const { passwordCancelled, user: proven } = signIn.data;
+    const lead = passwordCancelled ? PASSWORD_CANCELLED : `You are signed in as ${proven.email}.`;
+    return (
+      <AccountFrame title="Password" heading="Set a new password" lead={lead} backTo={origin.path}>
+        <NewPasswordForm onSaved={leave} />
+        <Button label="Not now" kind="quiet" onPress={leave} />
+      </AccountFrame>
+    );
+  }
+
+  if (!token || hasStatus(signIn.error, 422)) {
+    const lead = `A link works once, for ${LINK_MINUTES} minutes, and only when it is copied whole.`;
+    return (
+      <AccountFrame title="Sign in" heading="This link no longer works" lead={lead} backTo="/">
+        {user ? (
+          <Button label="Carry on reading" onPress={leave} />
+        ) : (
+          <Button label="Get a new link" onPress={() => router.dismissTo('/sign-in')} />
+        )}
+      </AccountFrame>
+    );
+  }
+
+  const lead =
+    user && !signIn.isSuccess && !wantsPassword
+      ? `You are signed in as ${user.email}. Confirming signs you in with the address that got this link.`
+      : 'Confirm that you asked for this link.';
+  return (
+    <AccountFrame title="Sign in" heading="One more tap" lead={lead} backTo="/">
+      <ErrorText message={signIn.error && errorMessage(signIn.error)} />
+      <Button
+        label="Confirm sign-in"
+        busy={signIn.isPending || signIn.isSuccess}
+        onPress={() => signIn.mutate(token, { onSuccess })}
+      />
+      <OpenInApp token={token} />
+    </AccountFrame>
+  );
+}

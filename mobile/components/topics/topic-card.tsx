@@ -1,0 +1,91 @@
+import { type Category, categoryLabel, type Topic, WORDING } from '@opinion-spectrum/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SIZE, SPACE } from '@/constants/scales';
+import { useLayout } from '@/hooks/ui/use-layout';
+import { themedStyles } from '@/hooks/ui/use-theme';
+import { useToday } from '@/hooks/topics/use-today';
+import { dateLabel, dayLabel } from '@/lib/ui/dates';
+
+import { QuickFacts, type ShownFact } from './quick-facts';
+
+export type ShownTopic = Pick<Topic, 'title' | 'summary' | 'publishAt'> &
+  Partial<Pick<Topic, 'correction' | 'correctedAt'>> & {
+    /** An editor's preview may have none yet. */
+    category: Category | null;
+    facts: readonly ShownFact[];
+  };
+
+type TopicCardProps = {
+  topic: ShownTopic;
+  /** Follows the date. */
+  marks?: ReactNode;
+  /** Sits at the far end of the date's row. */
+  action?: ReactNode;
+};
+
+/** A topic's words. The server's first paint (browser/first-paint.css) has the same measures. */
+export function TopicCard({ topic, marks, action }: TopicCardProps): ReactNode {
+  const styles = useStyles();
+  const { isRoomy } = useLayout();
+  const today = useToday();
+  return (
+    <View style={styles.card}>
+      <View style={styles.topRow}>
+        <View style={styles.labels}>
+          {topic.category && (
+            <Tag label={categoryLabel(topic.category)} color="onAccent" ground="accent" />
+          )}
+          <Text variant="hintStrong" color="muted">
+            {dayLabel(topic.publishAt, today)}
+          </Text>
+          {marks}
+        </View>
+        {action}
+      </View>
+      <Text variant={isRoomy ? 'pageTitle' : 'topicTitle'} color="accent" heading={1}>
+        {topic.title}
+      </Text>
+      {topic.summary ? <Text style={styles.summary}>{topic.summary}</Text> : null}
+      {topic.correction ? (
+        <View role="note" style={styles.correction}>
+          <Text variant="hintStrong" color="warning">
+            {WORDING.correction}
+            {topic.correctedAt && `, ${dateLabel(topic.correctedAt, today)}`}
+          </Text>
+          <Text variant="hint">{topic.correction}</Text>
+        </View>
+      ) : null}
+      <Text variant="cardTitle" heading={2} style={styles.heading}>
+        {WORDING.quickFacts}
+      </Text>
+      <QuickFacts facts={topic.facts} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { alignSelf: 'stretch' },
+  topRow: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.target },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+    rowGap: SPACE.xs,
+    paddingVertical: SPACE.sm,
+  },
+  summary: { marginTop: SPACE.sm },
+  correction: {
+    gap: SPACE.xxs,
+    marginTop: SPACE.md,
+    padding: SPACE.md,
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.warningSoft,
+  },
+  heading: { marginTop: SPACE.xl, marginBottom: SPACE.sm },
+}));

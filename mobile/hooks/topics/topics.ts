@@ -1,0 +1,70 @@
+import type { PageData, Topic } from '@opinion-spectrum/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { savedTopicsQuery } from '@/lib/topics/saved-topics';
+import { combined, type Dated, isNewer, liesBeyond, underFilter } from '@/lib/topics/topic-lists';
+import { useFilter } from '@/stores/filter';
+
+import { feedQuery, olderQuery, overviewQuery, topicQuery } from './topic-queries';
+
+export { refreshTopics } from './topic-queries';
+
+/** Older topics are asked for while this many are still ahead of the reader. */
+const LOAD_AHEAD = 10;
+
+export type TopicFeed = {
+  /** Newest first, under the filter: what the server has sent, then what is only saved. */
+  topics: Topic[];
+  /** The server has vouched for the first of them since the app started. */
+  isCurrent: boolean;
+  /** The server has no older ones. */
+  isComplete: boolean;
+  error: Error | null;
+};
+
+/** Also opens offline, if the topic is saved. The data is null once the server has no such topic. */
+export function useTopic(id: string): UseQueryResult<Topic | null> {
+  return useQuery(topicQuery(id.toLowerCase()));
+}
+
+export function useOverview(): PageData['overview'] | undefined {
+  return useQuery({ ...overviewQuery(), enabled: false }).data;
+}
+
+export function useTopicFeed(): TopicFeed {
+  const filter = useFilter();
+  const { data: feed, error } = useQuery(feedQuery(filter));
+  const { data: unfiltered } = useQuery({ ...feedQuery([]), enabled: false });
+  const { data: saved } = useQuery(savedTopicsQuery);
+
+  // Until a filter's own answer comes, its start can be read off the unfiltered list.
+  const answer = feed ?? unfiltered;
+  const live = underFilter(answer?.topics ?? [], filter);
+  const onlySaved = underFilter(saved?.recent ?? [], filter).filter(
+    (topic) => !answer || liesBeyond(answer, topic),
+  );
+  const isComplete = answer?.nextCursor === null;
+  return {
+    topics: combined(live, onlySaved),
+    isCurrent: isComplete || live.length > 0,
+    isComplete,
+    error,
+  };
+}
+
+/** Keeps the feed loaded well past `place`, and returns what stopped it, if anything did. */
+export function useLoadAhead(place: Dated | undefined): Error | null {
+  const filter = useFilter();
+  const { data: feed, isFetching } = useQuery({ ...feedQuery(filter), enabled: false });
+  const cursor = feed?.nextCursor ?? '';
+  const ahead = feed?.topics.filter((topic) => place && isNewer(place, topic)) ?? [];
+  const isNeeded = place !== undefined && cursor !== '' && ahead.length < LOAD_AHEAD;
+  return useQuery({ ...olderQuery(filter, cursor), enabled: isNeeded && !isFetching }).error;
+}
+
+/** The topic that follows this one in the carousel, under the reader's filter. */
+export function useNextTopic(topic: Dated): Topic | undefined {
+  const { topics } = useTopicFeed();
+  useLoadAhead(topics.find(({ id }) => id === topic.id));
+  return topics.find((other) => isNewer(topic, other));
+}

@@ -1,0 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
+
+import { removeFirstPaint } from '@/lib/platform/first-paint';
+import { keepAppOffline } from '@/lib/platform/offline-app';
+import { useFilter } from '@/stores/filter';
+
+import { feedQuery, overviewQuery } from './topic-queries';
+import { useFilterSync } from '@/hooks/filter/use-filter-sync';
+
+const TAKES_OVER_FIRST_PAINT = /^\/(topic\/[^/]+)?$/;
+
+/** Keeps the topics, the filter and the app itself saved and current, whichever screen is open. */
+export function useTopicUpkeep(): void {
+  const filter = useFilter();
+  useQuery(overviewQuery());
+  useQuery(feedQuery([]));
+  useQuery(feedQuery(filter));
+  useFilterSync();
+  useEffect(() => keepAppOffline(), []);
+
+  // An ended sign-in can lead elsewhere before the topic's screen is up.
+  const path = usePathname();
+  useEffect(() => {
+    if (!TAKES_OVER_FIRST_PAINT.test(path)) removeFirstPaint();
+  }, [path]);
+}
