@@ -19,8 +19,10 @@ export class ApiError extends Error {
   readonly retryAfterMs: number | null;
   /** Offline, timed out, or answered by something other than our server. */
   readonly unreachable: boolean;
+  /** The app stopped waiting, so the server may still be working on the call. */
+  readonly timedOut: boolean;
 
-  constructor(answer?: Answer) {
+  constructor(answer?: Answer, { timedOut = false } = {}) {
     const detail = answer?.data?.error;
     const unreachable = !answer || (!detail && GATEWAY_STATUSES.includes(answer.status));
     super(detail?.message ?? (unreachable ? UNREACHABLE : UNEXPLAINED));
@@ -29,6 +31,7 @@ export class ApiError extends Error {
     this.fields = detail?.fields ?? {};
     this.retryAfterMs = Number(answer?.headers['retry-after']) * SECOND_MS || null;
     this.unreachable = unreachable;
+    this.timedOut = timedOut;
   }
 }
 

@@ -24,7 +24,11 @@ export type ApiClient = {
   delete(path: string, options?: CallOptions): Promise<void>;
 };
 
-export const http = axios.create({ baseURL: SERVER_URL + API_PREFIX, timeout: 8 * SECOND_MS });
+export const http = axios.create({
+  baseURL: SERVER_URL + API_PREFIX,
+  timeout: 8 * SECOND_MS,
+  transitional: { clarifyTimeoutError: true },
+});
 
 export const callFailed = createListeners<[FailedCall]>();
 
@@ -37,7 +41,8 @@ async function send<Answer>(call: Call): Promise<Answer> {
     return data;
   } catch (cause) {
     if (isCancel(cause)) throw cause;
-    const error = new ApiError(isAxiosError(cause) ? cause.response : undefined);
+    const failure = isAxiosError(cause) ? cause : undefined;
+    const error = new ApiError(failure?.response, { timedOut: failure?.code === 'ETIMEDOUT' });
     onlineManager.setOnline(!error.unreachable);
     callFailed.call({ call: { method: call.method, url: call.url }, error });
     throw error;
