@@ -17,8 +17,8 @@ export const outbox = pgTable(
     /** Null for a link, which may go to an address with no account. */
     userId: uuid('user_id').references(() => settings.userId, { onDelete: 'cascade' }),
     attempts: integer('attempts').notNull().default(0),
-    /** When to try next. While a sender holds the message, the end of its lease. */
-    dueAt: moment('due_at').notNull(),
+    /** When to try next. While a sender holds the message, the end of its lease. Null while paused. */
+    dueAt: moment('due_at'),
     expiresAt: moment('expires_at').notNull(),
   },
   (table) => [index().on(table.kind, table.dueAt), index().on(table.userId)],

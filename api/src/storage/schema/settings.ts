@@ -28,7 +28,7 @@ export const newsletterCodes = pgTable('newsletter_codes', {
   expiresAt: moment('expires_at').notNull(),
 });
 
-/** Notices that no device has collected yet. */
+/** Each reader's recent notices. Reading one leaves it there for their other devices. */
 export const notices = pgTable(
   'notices',
   {
@@ -39,9 +39,14 @@ export const notices = pgTable(
     topicId: uuid('topic_id').notNull(),
     /** The total that an opinion reached, or null for a new topic. */
     milestone: integer('milestone'),
+    /** The opinion that reached the milestone. */
+    opinionId: uuid('opinion_id'),
+    /** The sessions that took this notice without a cursor. */
+    collectedBy: uuid('collected_by').array().notNull().default([]),
+    /** Rises in the order of commits, and no reader has two alike, so it can serve as a cursor. */
     createdAt: moment('created_at').notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.createdAt)],
 );
 
 /** The topics that readers have been told about. */
