@@ -91,6 +91,18 @@ export default defineConfig(
     rules: { 'import/no-restricted-paths': ['error', { zones: ZONES }] },
   },
   {
+    files: ['mobile/components/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXOpeningElement[name.name!='Text'] > JSXAttribute[name.name='aria-live']",
+          message: 'iOS has no live regions. Use LiveRegion, or put aria-live on a Text.',
+        },
+      ],
+    },
+  },
+  {
     files: TESTS,
     rules: {
       '@typescript-eslint/explicit-function-return-type': 'off',

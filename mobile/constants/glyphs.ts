@@ -131,7 +131,7 @@ export const GLYPHS = {
     path: 'M12 12c2.21 0 4-1.79 4-4s-1.79-4-4-4-4 1.79-4 4 1.79 4 4 4zm0 2c-2.67 0-8 1.34-8 4v2h16v-2c0-2.66-5.33-4-8-4z',
   },
   strongSupport: {
-    symbol: 'chevron.up.2',
+    symbol: 'chevron.up.circle.fill',
     path: 'M6 17.59 7.41 19 12 14.42 16.59 19 18 17.59l-6-6zM0 0m6 11 1.41 1.41L12 7.83l4.59 4.58L18 11l-6-6z',
   },
   supportSome: {
@@ -147,7 +147,7 @@ export const GLYPHS = {
     path: 'M15 3H6c-.83 0-1.54.5-1.84 1.22l-3.02 7.05c-.09.23-.14.47-.14.73v2c0 1.1.9 2 2 2h6.31l-.95 4.57-.03.32c0 .41.17.79.44 1.06L9.83 23l6.59-6.59c.36-.36.58-.86.58-1.41V5c0-1.1-.9-2-2-2zm0 12-4.34 4.34L12 14H3v-2l3-7h9v10zm4-12h4v12h-4z',
   },
   strongOppose: {
-    symbol: 'chevron.down.2',
+    symbol: 'chevron.down.circle.fill',
     path: 'M18 6.41 16.59 5 12 9.58 7.41 5 6 6.41l6 6zM0 0m18 13-1.41-1.41L12 16.17l-4.59-4.58L6 13l6 6z',
   },
 } satisfies Record<string, Glyph>;

@@ -1,4 +1,4 @@
-import { type Ends, type Position, POSITIONS } from '@opinion-spectrum/contract';
+import { type Ends, type Position, positionLabel, POSITIONS } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { BulletList } from '@/components/spectrum/bullet-list';
 import { PositionTag } from '@/components/spectrum/position-tag';
 import { positionColor } from '@/components/spectrum/gradient-track';
 import { Card } from '@/components/ui/card';
+import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
 import { BORDER, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/ui/use-theme';
@@ -42,12 +43,15 @@ export function ArgumentCard(props: ArgumentCardProps): ReactNode {
   return (
     <Card role="group" aria-label={name}>
       <View style={styles.header}>
-        <View aria-live="polite" style={styles.naming}>
+        <LiveRegion
+          message={`${name}, ${positionLabel(position, props.ends)}`}
+          style={styles.naming}
+        >
           <Text variant="section" heading={2}>
             {name}
           </Text>
           <PositionTag position={position} ends={props.ends} />
-        </View>
+        </LiveRegion>
         {!isRevealed &&
           ([-1, 1] as const).map((step) => (
             <StepButton

@@ -1,8 +1,9 @@
 import { SECOND_MS } from '@opinion-spectrum/contract';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { Announcement } from '@/components/ui/announcement';
 import { RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { useLayout } from '@/hooks/ui/use-layout';
 import { dismissMessage, useMessageStore } from '@/stores/messages';
@@ -15,19 +16,22 @@ export function MessageBar(): ReactNode {
   if (!message) return null;
   const plainMs = next ? SHOWN_MS.hurried : SHOWN_MS.plain;
   return (
-    <Snackbar
-      key={message.id}
-      visible
-      role="alert"
-      action={message.action && { ...message.action, contentStyle: styles.action }}
-      duration={message.action ? SHOWN_MS.withAction : plainMs}
-      onDismiss={() => dismissMessage(message.id)}
-      elevation={0}
-      wrapperStyle={[styles.wrapper, isWide && styles.besideSidebar]}
-      style={styles.bar}
-    >
-      {message.text}
-    </Snackbar>
+    <Fragment key={message.id}>
+      {/* Paper makes the bar a live region, which only iOS lacks. */}
+      {Platform.OS === 'ios' && <Announcement role="alert" message={message.text} />}
+      <Snackbar
+        visible
+        role="alert"
+        action={message.action && { ...message.action, contentStyle: styles.action }}
+        duration={message.action ? SHOWN_MS.withAction : plainMs}
+        onDismiss={() => dismissMessage(message.id)}
+        elevation={0}
+        wrapperStyle={[styles.wrapper, isWide && styles.besideSidebar]}
+        style={styles.bar}
+      >
+        {message.text}
+      </Snackbar>
+    </Fragment>
   );
 }
 

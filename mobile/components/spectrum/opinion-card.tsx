@@ -5,6 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { ExternalLink } from '@/components/ui/external-link';
 import { Icon } from '@/components/ui/icon';
+import { LiveRegion } from '@/components/ui/live-region';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -40,9 +41,9 @@ export function OpinionCard(props: OpinionCardProps): ReactNode {
         <Text variant="cardTitle" heading={3}>
           {shown(opinion.headline)}
         </Text>
-        <View aria-live="polite">
+        <LiveRegion message={onReveal ? '' : opinion.publication}>
           {onReveal ? <HiddenSource onReveal={onReveal} /> : <Source opinion={opinion} />}
-        </View>
+        </LiveRegion>
       </View>
       <BulletList bullets={opinion.bullets.map(shown)} color={positionColor(opinion.position)} />
       <View style={[styles.row, styles.link]}>

@@ -97,7 +97,8 @@ export function SpectrumSlider(props: SliderProps): ReactNode {
       <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // iOS gives `role="slider"` no trait. This name works on all three platforms.
+          accessibilityRole="adjustable"
           tabIndex={0}
           aria-label="Position on the spectrum"
           aria-valuemin={POSITIONS[0]}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { GUTTER, RADIUS, SIZE, SPACE } from '@/constants/scales';
@@ -15,7 +16,7 @@ const LARGEST_LABEL_SCALE = 1.3;
 export function NewTopicPill({ shown, onPress }: NewTopicPillProps): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-live="polite">
+    <LiveRegion message={shown ? 'New topic' : ''}>
       {shown && (
         <Touchable label="New topic" onPress={onPress} style={styles.target}>
           <View style={styles.pill}>
@@ -26,7 +27,7 @@ export function NewTopicPill({ shown, onPress }: NewTopicPillProps): ReactNode {
           </View>
         </Touchable>
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { IconSource } from '@/constants/glyphs';
 import { RADIUS, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { Icon } from './icon';
+import { LiveRegion } from './live-region';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -21,7 +22,7 @@ export function Banner({ message, tone = 'info', icon, action, style }: BannerPr
   const styles = useStyles();
   const hue = tone === 'warning' ? 'warning' : 'accent';
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, styles[tone], style]}>
+    <LiveRegion role="status" message={message} style={[styles.banner, styles[tone], style]}>
       <Icon source={icon ?? tone} size="sm" color={hue} />
       <Text variant="hint" color={tone === 'warning' ? 'warning' : 'ink'} style={styles.message}>
         {message}
@@ -33,7 +34,7 @@ export function Banner({ message, tone = 'info', icon, action, style }: BannerPr
           </Text>
         </Touchable>
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

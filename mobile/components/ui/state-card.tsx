@@ -6,6 +6,7 @@ import { RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { themedStyles, useTheme } from '@/hooks/ui/use-theme';
 import { errorMessage } from '@/lib/api/api-error';
 
+import { Announcement } from './announcement';
 import { Button } from './button';
 import { Card } from './card';
 import { Icon } from './icon';
@@ -22,7 +23,8 @@ type StateCardProps = {
 export function StateCard({ icon, title, message, action }: StateCardProps): ReactNode {
   const styles = useStyles();
   return (
-    <Card role="status" aria-live="polite" style={styles.card}>
+    <Card role="status" style={styles.card}>
+      <Announcement role="status" message={message ? `${title}. ${message}` : title} />
       <View style={styles.tile}>
         <Icon source={icon} size="xl" color="accent" />
       </View>

@@ -32,6 +32,7 @@ export function SwitchRow(props: SwitchRowProps): ReactNode {
     <View style={[styles.row, props.style]}>
       <Pressable
         aria-hidden
+        accessible={false}
         tabIndex={-1}
         disabled={disabled}
         onPress={flip}

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -38,7 +39,8 @@ export function Touchable({
 
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for a tab, and would read one as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
