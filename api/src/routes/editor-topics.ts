@@ -20,7 +20,12 @@ import {
 } from '../storage/editor/editor-topics';
 import type { Storage } from '../storage/storage';
 import { createDraft, deleteDraft, editTopic } from '../storage/editor/topic-edits';
-import { publishTopic, scheduleTopic, withdrawTopic } from '../storage/topics/topic-states';
+import {
+  publishTopic,
+  redateTopic,
+  scheduleTopic,
+  withdrawTopic,
+} from '../storage/topics/topic-states';
 import type { Endpoint } from '../http/endpoint';
 
 const ONE_TOPIC = { access: 'editor', params: idParamsSchema, answer: editorTopicSchema } as const;
@@ -106,8 +111,8 @@ function stateRoutes(endpoint: Endpoint, storage: Storage): void {
       summary: 'Publish now. A past publishAt fills the archive',
       body: publishRequestSchema,
     },
-    ({ body: { publishAt }, ...call }) =>
-      publishTopic(storage, accessOf(call), publishAt ? new Date(publishAt) : null),
+    ({ body: { publishAt, edit }, ...call }) =>
+      publishTopic(storage, accessOf(call), publishAt ? new Date(publishAt) : null, edit),
   );
 
   endpoint(
@@ -118,7 +123,20 @@ function stateRoutes(endpoint: Endpoint, storage: Storage): void {
       summary: 'Publish at a future time, or move that time',
       body: scheduleRequestSchema,
     },
-    (call) => scheduleTopic(storage, accessOf(call), new Date(call.body.publishAt)),
+    ({ body, ...call }) =>
+      scheduleTopic(storage, accessOf(call), new Date(body.publishAt), body.edit),
+  );
+
+  endpoint(
+    {
+      ...ONE_TOPIC,
+      method: 'post',
+      path: '/editor/topics/:id/date',
+      summary: 'Change the date of a topic that is not live, leaving it in its state',
+      body: scheduleRequestSchema,
+    },
+    ({ body, ...call }) =>
+      redateTopic(storage, accessOf(call), new Date(body.publishAt), body.edit),
   );
 
   endpoint(

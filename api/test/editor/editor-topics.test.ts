@@ -245,6 +245,28 @@ describe('an opinion with reactions', () => {
     expect(await keepsReactions(topic.opinions[0])).toBe(true);
   });
 
+  test('takes its own answer before that of the topic', async () => {
+    const topic = await reactedTopic();
+    const mended = withSlot(topic, 0, { url: 'https://example.org/mended', reactions: 'keep' });
+    const both = withSlot(mended, 1, NEW_LINK);
+    expect(refusal(await save(both))).toEqual([409, 'has_reactions', 'opinions.1.url']);
+
+    const saved = await succeeded(save({ ...both, reactions: 'discard' }));
+    expect(await succeeded(save({ ...both, reactions: 'discard' }))).toEqual(saved);
+    expect(saved.opinions[1].id).not.toBe(topic.opinions[1].id);
+    expect(await keepsReactions(topic.opinions[0])).toBe(true);
+    expect(await keepsReactions(saved.opinions[1])).toBe(false);
+  });
+
+  test('or with none yet, gets a new id for a new link, unless it is the same article', async () => {
+    const topic = await newsroom.publish();
+    const mended = withSlot(topic, 0, { url: 'https://example.org/mended', reactions: 'keep' });
+    await succeeded(save(withSlot(mended, 1, NEW_LINK)));
+    const lateTap = ({ id }) => reader.put(`/opinions/${id}/reaction`, { choice: 'disagree' });
+    expect((await lateTap(topic.opinions[0])).status).toBe(200);
+    expect((await lateTap(topic.opinions[1])).status).toBe(404);
+  });
+
   test('is dropped only with "discard", also while withdrawn', async () => {
     const topic = await reactedTopic();
     await editor.post(`${pathOf(topic)}/withdraw`);

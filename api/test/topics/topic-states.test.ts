@@ -94,6 +94,43 @@ test('a scheduled topic that is withdrawn becomes the draft of whoever withdrew 
   ]);
 });
 
+test('an edit sent with a change of state or date is stored with it, or not at all', async () => {
+  const topic = await scheduleIn(210 * DAY_MS);
+  const edit = { ...topic, title: 'New text' };
+  for (const action of ['schedule', 'date']) {
+    const past = await act(topic, action, { edit, publishAt: fromNow(newsroom, -DAY_MS) });
+    expect(past.status).toBe(422);
+    expect((await editor.get(`/editor/topics/${topic.id}`)).body).toEqual(topic);
+  }
+  const publishAt = fromNow(newsroom, 211 * DAY_MS);
+  const moved = await succeeded(act(topic, 'date', { edit, publishAt }));
+  expect(moved).toMatchObject({ state: 'scheduled', title: 'New text', publishAt });
+  await succeeded(act(topic, 'publish', { edit: { ...moved, title: 'Last word' } }));
+  expect((await guest.get(`/topics/${topic.id}`)).body.title).toBe('Last word');
+});
+
+test.each(['publish', 'schedule', 'withdraw'])(
+  'an edit that expects the state and date from before a %s is stale',
+  async (action) => {
+    const topic = await scheduleIn(220 * DAY_MS);
+    await succeeded(act(topic, action, { publishAt: fromNow(newsroom, 221 * DAY_MS) }));
+    const { body } = await save({ ...topic, title: 'Unaware', expected: topic });
+    expect(body.error.code).toBe('stale_revision');
+  },
+);
+
+test('an archive date is corrected while the topic is withdrawn', async () => {
+  const topic = await newsroom.publish({ publishAt: '2020-02-03T09:00:00Z' });
+  const publishAt = '2020-03-02T09:00:00.000Z';
+  expect((await act(topic, 'date', { publishAt })).body.error.code).toBe('already_live');
+  await succeeded(act(topic, 'withdraw'));
+  expect((await act(topic, 'date', { publishAt })).body).toMatchObject({
+    state: 'draft',
+    publishAt,
+  });
+  expect((await act(topic, 'publish')).body).toMatchObject({ state: 'archived', publishAt });
+});
+
 test('publishing dates a topic now, whatever date its draft or schedule had', async () => {
   const dated = await create(validDraft({ publishAt: '2001-01-01T00:00:00Z' }));
   const requests = [

@@ -68,14 +68,30 @@ export const draftSchema = z.object({
 
 export const newDraftSchema = draftSchema.extend({ id: orElse(idSchema, null) });
 
+/** Whether a changed link is the same article, which keeps its id and reactions, or a new one. */
+const reactionsChoiceSchema = z.enum(['keep', 'discard']);
+
 export const draftEditSchema = draftSchema.extend({
   revision: z.int32('Send the revision that this edit is based on.'),
-  /** What becomes of the reactions to an opinion that this edit drops or links elsewhere. */
-  reactions: orElse(z.enum(['keep', 'discard']), null),
+  /** The state and date that the edit is based on, which can change without the revision. */
+  expected: z
+    .object({ state: topicSchema.shape.state, publishAt: timeSchema.nullable() })
+    .nullish(),
+  opinions: listOf(
+    draftOpinionSchema.extend({ reactions: reactionsChoiceSchema.nullish() }),
+    DRAFT_ROOM.opinions,
+  ),
+  /** For opinions that give no answer of their own, and those that the edit drops. */
+  reactions: reactionsChoiceSchema.nullish(),
 });
 
-export const publishRequestSchema = z.object({ publishAt: orElse(givenTimeSchema, null) });
-export const scheduleRequestSchema = z.object({ publishAt: givenTimeSchema });
+/** An edit that is stored together with a change of state or date, or not at all. */
+const withEditSchema = z.object({ edit: draftEditSchema.nullish() });
+
+export const publishRequestSchema = withEditSchema.extend({
+  publishAt: orElse(givenTimeSchema, null),
+});
+export const scheduleRequestSchema = withEditSchema.extend({ publishAt: givenTimeSchema });
 
 /** A topic as editors get it: possibly incomplete, with its opinions in slot order. */
 export const editorTopicSchema = topicSchema
@@ -118,6 +134,8 @@ export type Draft = z.input<typeof draftSchema>;
 export type CleanDraft = z.output<typeof draftSchema>;
 export type NewDraft = z.input<typeof newDraftSchema>;
 export type DraftEdit = z.input<typeof draftEditSchema>;
+export type CleanDraftEdit = z.output<typeof draftEditSchema>;
+export type ReactionsChoice = z.infer<typeof reactionsChoiceSchema>;
 export type EditorTopic = z.infer<typeof editorTopicSchema>;
 export type EditorTopicPage = z.infer<typeof editorTopicPageSchema>;
 export type Calendar = z.infer<typeof calendarSchema>;

@@ -1,23 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
-import type { CleanDraft, EditorTopic, FieldErrors } from '@opinion-spectrum/contract';
+import type { CleanDraft, CleanDraftEdit, EditorTopic } from '@opinion-spectrum/contract';
 import { publishingProblems } from '@opinion-spectrum/contract/rules';
 import { and, eq } from 'drizzle-orm';
 
 import { invalid, notSignedIn, Refusal } from '../../lib/refusal';
 import type { Db } from '../database/driver';
 import { lockEditorTopic, readEditorTopic, type TopicAccess } from './editor-topics';
-import { discardReactions, opinionsWithReactions } from '../reactions/reaction-removal';
+import { retireReplacedArticles } from './replaced-articles';
 import { users } from '../schema/accounts';
 import { topics } from '../schema/topics';
 import type { Storage } from '../storage';
-import { type IdentifiedSlot, identifySlots, replaceParts } from '../topics/topic-parts';
+import { identifySlots, replaceParts } from '../topics/topic-parts';
 
-type ReactionsChoice = 'keep' | 'discard' | null;
-export type TopicEdit = CleanDraft & { revision: number; reactions: ReactionsChoice };
-
-const isPrivate = (topic: EditorTopic): boolean => topic.state === 'draft' && !topic.wasLive;
+const isUnpublishedDraft = (topic: EditorTopic): boolean =>
+  topic.state === 'draft' && !topic.wasLive;
 
 export function requirePublishable(draft: CleanDraft): void {
   const problems = publishingProblems(draft);
@@ -34,64 +32,27 @@ function headerOf(draft: CleanDraft, withDate: boolean): Header {
 }
 
 function changesNothing(stored: EditorTopic, draft: CleanDraft): boolean {
-  const contentOf = (topic: CleanDraft): unknown => [
-    headerOf(topic, isPrivate(stored)),
+  const contentOf = (topic: Omit<CleanDraftEdit, 'revision'>): unknown => [
+    headerOf(topic, isUnpublishedDraft(stored)),
     topic.facts.map(({ text, sourceUrl }) => [text, sourceUrl]),
-    topic.opinions.map(({ id, ...opinion }) => opinion),
+    topic.opinions.map(({ id, reactions, ...opinion }) => opinion),
   ];
   return isDeepStrictEqual(contentOf(stored), contentOf(draft));
 }
 
-/** Reactions are never lost, or carried over to another link, unless the editor says so. */
-async function settleReactions(
+async function overwrite(
   tx: Db,
   stored: EditorTopic,
-  slots: IdentifiedSlot[],
-  choice: ReactionsChoice,
+  edit: CleanDraftEdit,
+  now: Date,
 ): Promise<void> {
-  const replacedIds = stored.opinions
-    .filter(({ id, url }) => !slots.some((slot) => slot.id === id && slot.url === url))
-    .map(({ id }) => id);
-  if (!stored.wasLive || replacedIds.length === 0) return;
-  const reactedIds = await opinionsWithReactions(tx, replacedIds);
-  if (choice === 'discard') return discardReactions(tx, stored.id, reactedIds);
-
-  const fields: FieldErrors = {};
-  for (const id of reactedIds) {
-    const index = slots.findIndex((slot) => slot.id === id);
-    if (index < 0) {
-      fields.opinions = 'Readers have reacted to an opinion that this edit removes.';
-    } else if (choice !== 'keep') {
-      fields[`opinions.${index}.url`] = 'Readers have reacted to the article at the old link.';
-    }
-  }
-  if (Object.keys(fields).length === 0) return;
-  const message = 'This edit replaces an opinion that readers have reacted to.';
-  throw new Refusal(409, 'has_reactions', message, { fields });
-}
-
-/** Another article gets another id, so that a reaction still queued for the old one can't count on it. */
-function renewRelinked(stored: EditorTopic, slots: IdentifiedSlot[]): IdentifiedSlot[] {
-  return slots.map((slot) => {
-    const relinked = stored.opinions.some(({ id, url }) => id === slot.id && url !== slot.url);
-    return relinked ? { ...slot, id: randomUUID() } : slot;
-  });
-}
-
-async function overwrite(tx: Db, stored: EditorTopic, edit: TopicEdit, now: Date): Promise<void> {
   const slots = await identifySlots(tx, stored, edit.opinions);
-  await settleReactions(tx, stored, slots, edit.reactions);
-  await replaceParts(
-    tx,
-    stored,
-    edit,
-    edit.reactions === 'discard' ? renewRelinked(stored, slots) : slots,
-  );
+  await replaceParts(tx, stored, edit, await retireReplacedArticles(tx, stored, slots, edit));
   const noteChanged = edit.correction !== stored.correction;
   await tx
     .update(topics)
     .set({
-      ...headerOf(edit, isPrivate(stored)),
+      ...headerOf(edit, isUnpublishedDraft(stored)),
       ...(noteChanged && { correctedAt: edit.correction ? now : null }),
       revision: edit.revision,
       updatedAt: now,
@@ -111,7 +72,7 @@ async function holdAuthor(tx: Db, authorId: string): Promise<void> {
 
 /**
  * Repeating the call with the same `id` makes no second draft. The repeat's words win, as the editor
- * may have typed on, unless the topic has since been edited or sent out: then it is a late echo.
+ * may have typed on, unless the topic has since been edited, scheduled or published.
  */
 export function createDraft(
   storage: Storage,
@@ -134,35 +95,53 @@ export function createDraft(
     if (!own) throw new Refusal(409, 'id_taken', 'Another topic already has this id.');
 
     const stored = await lockEditorTopic(tx, access);
-    if (stored.revision > 1 || !isPrivate(stored) || changesNothing(stored, draft)) return stored;
-    await overwrite(tx, stored, { ...draft, revision: 1, reactions: null }, now);
+    if (stored.revision > 1 || !isUnpublishedDraft(stored) || changesNothing(stored, draft))
+      return stored;
+    await overwrite(tx, stored, { ...draft, revision: 1 }, now);
     return readEditorTopic(tx, access);
   });
+}
+
+function isBasedOn(stored: EditorTopic, { revision, expected }: CleanDraftEdit): boolean {
+  const { state, publishAt } = expected ?? stored;
+  return revision === stored.revision && state === stored.state && publishAt === stored.publishAt;
+}
+
+/** Locks the topic and stores the edit, within a transaction that may go on to change its state. */
+export async function applyEdit(
+  tx: Db,
+  access: TopicAccess,
+  edit: CleanDraftEdit,
+  now: Date,
+): Promise<EditorTopic> {
+  const stored = await lockEditorTopic(tx, access);
+  if (!isBasedOn(stored, edit)) {
+    // A caller that sends `expected` wants to hear of every change, and checks for itself.
+    const mayBeRepeat = !edit.expected && edit.revision === stored.revision - 1;
+    if (mayBeRepeat && changesNothing(stored, edit)) return stored;
+    throw new Refusal(409, 'stale_revision', 'This topic has changed since you opened it.');
+  }
+  if (stored.state !== 'draft') requirePublishable(edit);
+  await overwrite(tx, stored, { ...edit, revision: stored.revision + 1 }, now);
+  return readEditorTopic(tx, access);
 }
 
 export function editTopic(
   storage: Storage,
   access: TopicAccess,
-  edit: TopicEdit,
+  edit: CleanDraftEdit,
 ): Promise<EditorTopic> {
   return storage.write(async (tx, announce) => {
-    const stored = await lockEditorTopic(tx, access);
-    if (edit.revision !== stored.revision) {
-      const answerWasLost = edit.revision === stored.revision - 1 && changesNothing(stored, edit);
-      if (answerWasLost) return stored;
-      throw new Refusal(409, 'stale_revision', 'This topic has changed since you opened it.');
-    }
-    if (stored.state !== 'draft') requirePublishable(edit);
-    await overwrite(tx, stored, { ...edit, revision: stored.revision + 1 }, storage.clock());
-    if (stored.wasLive) announce('topic', stored.id);
-    return readEditorTopic(tx, access);
+    const edited = await applyEdit(tx, access, edit, storage.clock());
+    if (edited.wasLive) announce('topic', edited.id);
+    return edited;
   });
 }
 
 export function deleteDraft(storage: Storage, access: TopicAccess): Promise<void> {
   return storage.write(async (tx) => {
     const stored = await lockEditorTopic(tx, access);
-    if (!isPrivate(stored)) {
+    if (!isUnpublishedDraft(stored)) {
       const message = stored.wasLive
         ? 'A topic that has been live cannot be deleted, only withdrawn.'
         : 'Withdraw this scheduled topic before deleting it.';

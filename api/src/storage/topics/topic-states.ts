@@ -1,11 +1,17 @@
-import { DAY_MS, DAYS_UNTIL_ARCHIVED, type EditorTopic } from '@opinion-spectrum/contract';
+import {
+  type CleanDraftEdit,
+  DAY_MS,
+  DAYS_UNTIL_ARCHIVED,
+  type EditorTopic,
+  type TopicState,
+} from '@opinion-spectrum/contract';
 import { and, eq, lte, or, sql } from 'drizzle-orm';
 
 import { invalid, Refusal } from '../../lib/refusal';
 import { lockEditorTopic, readEditorTopic, type TopicAccess } from '../editor/editor-topics';
 import { topics } from '../schema/topics';
 import type { Storage } from '../storage';
-import { requirePublishable } from '../editor/topic-edits';
+import { applyEdit, requirePublishable } from '../editor/topic-edits';
 
 type Change = Partial<typeof topics.$inferInsert>;
 
@@ -18,17 +24,18 @@ function goLive(publishAt: Date, now: Date): Change {
   return { state, publishAt, wasLive: true, withdrawnAt: null };
 }
 
-/** Leaves the revision alone, so that a form that is open meanwhile still saves. */
+/** Stores the edit, if any, and the change, or neither. Only an edit raises the revision. */
 function changeState(
   storage: Storage,
   access: TopicAccess,
+  edit: CleanDraftEdit | null | undefined,
   decide: (stored: EditorTopic, now: Date) => Change | null,
 ): Promise<EditorTopic> {
   return storage.write(async (tx, announce) => {
-    const stored = await lockEditorTopic(tx, access);
     const now = storage.clock();
+    const stored = await (edit ? applyEdit(tx, access, edit, now) : lockEditorTopic(tx, access));
     const change = decide(stored, now);
-    if (!change) return stored;
+    if (!change && !edit) return stored;
     await tx
       .update(topics)
       .set({ ...change, updatedAt: now })
@@ -44,8 +51,9 @@ export function publishTopic(
   storage: Storage,
   access: TopicAccess,
   backdate?: Date | null,
+  edit?: CleanDraftEdit | null,
 ): Promise<EditorTopic> {
-  return changeState(storage, access, (stored, now) => {
+  return changeState(storage, access, edit, (stored, now) => {
     if (isLive(stored) && !backdate) return null;
     requirePublishable(stored);
     const formerDate = stored.wasLive && stored.publishAt ? new Date(stored.publishAt) : null;
@@ -54,24 +62,44 @@ export function publishTopic(
   });
 }
 
+function newDate(stored: EditorTopic, state: TopicState, publishAt: Date, now: Date): Change {
+  if (isLive(stored)) {
+    throw new Refusal(409, 'already_live', 'This topic is live. Withdraw it to change its date.');
+  }
+  if (state === 'scheduled' && publishAt <= now) {
+    throw invalid({ publishAt: 'Choose a time in the future.' });
+  }
+  return { state, publishAt };
+}
+
 export function scheduleTopic(
   storage: Storage,
   access: TopicAccess,
   publishAt: Date,
+  edit?: CleanDraftEdit | null,
 ): Promise<EditorTopic> {
-  return changeState(storage, access, (stored, now) => {
-    if (isLive(stored)) {
-      throw new Refusal(409, 'already_live', 'This topic is live. Withdraw it to schedule it.');
-    }
-    if (publishAt <= now) throw invalid({ publishAt: 'Choose a time in the future.' });
+  return changeState(storage, access, edit, (stored, now) => {
+    const change = newDate(stored, 'scheduled', publishAt, now);
     requirePublishable(stored);
-    return { state: 'scheduled', publishAt };
+    return change;
   });
+}
+
+/** Changes the date of a topic that readers cannot see, and leaves it in its state. */
+export function redateTopic(
+  storage: Storage,
+  access: TopicAccess,
+  publishAt: Date,
+  edit?: CleanDraftEdit | null,
+): Promise<EditorTopic> {
+  return changeState(storage, access, edit, (stored, now) =>
+    newDate(stored, stored.state, publishAt, now),
+  );
 }
 
 /** A topic that was only scheduled becomes a private draft again, of whoever withdrew it. */
 export function withdrawTopic(storage: Storage, access: TopicAccess): Promise<EditorTopic> {
-  return changeState(storage, access, (stored, now) => {
+  return changeState(storage, access, null, (stored, now) => {
     if (stored.state === 'draft') return null;
     if (isLive(stored)) return { state: 'draft', withdrawnAt: now };
     return stored.wasLive ? { state: 'draft' } : { state: 'draft', authorId: access.editorId };
