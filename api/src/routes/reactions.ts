@@ -2,12 +2,12 @@ import {
   cursorQuerySchema,
   idParamsSchema,
   ownReactionPageSchema,
+  ownTallySchema,
   rangeSchema,
   reactionRequestSchema,
   reactionResultSchema,
   recapSchema,
   serverTimeSchema,
-  tallySchema,
 } from '@opinion-spectrum/contract/schemas';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
@@ -66,7 +66,7 @@ export function reactionRoutes(endpoint: Endpoint, { storage }: Services): void 
       summary: 'How others reacted, once this reader has',
       access: 'reader',
       params: idParamsSchema,
-      answer: tallySchema,
+      answer: ownTallySchema,
     },
     ({ caller, params }) => readTally({ id: params.id, userId: caller.id }),
   );

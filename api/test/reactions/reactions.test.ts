@@ -39,7 +39,10 @@ test('a reaction is counted, and a change moves one count without changing the t
   });
   const changed = { opinionId: opinion.id, counts: { ...others, strong_support: 2 }, total: 5 };
   expect((await react(reader, opinion, 'strong_support')).body.tally).toEqual(changed);
-  expect((await reader.get(`/opinions/${opinion.id}/tally`)).body).toEqual(changed);
+  expect((await reader.get(`/opinions/${opinion.id}/tally`)).body).toEqual({
+    ...changed,
+    choice: 'strong_support',
+  });
 });
 
 test('a tally is withheld from guests, editors and readers who have not reacted to that opinion', async () => {
@@ -55,7 +58,10 @@ test('under five reactions no route gives the counts', async () => {
   const { topic, opinion, reader } = await debateWith(FOUR_OTHERS.slice(1));
   const hidden = { opinionId: opinion.id, counts: null, total: 4 };
   expect((await react(reader, opinion, 'disagree')).body.tally).toEqual(hidden);
-  expect((await reader.get(`/opinions/${opinion.id}/tally`)).body).toEqual(hidden);
+  expect((await reader.get(`/opinions/${opinion.id}/tally`)).body).toEqual({
+    ...hidden,
+    choice: 'disagree',
+  });
   await reactAcross(reader, topic, [null, 'disagree', 'disagree', 'disagree']);
   expect((await reader.get(`/topics/${topic.id}/recap`)).body.opinions[0].tally).toEqual(hidden);
 });

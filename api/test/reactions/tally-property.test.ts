@@ -77,11 +77,11 @@ test('whatever the order of taps, retries and deletions, every tally equals a re
       );
     }
     for (const [index, opinion] of opinions.entries()) {
-      const standing = [...latest.values()].filter((each) => each.opinion === index);
-      if (standing.length === 0) continue;
+      const counted = [...latest.values()].filter((each) => each.opinion === index);
+      if (counted.length === 0) continue;
       expect(
-        (await readers[standing[0].reader].get(`/opinions/${opinion.id}/tally`)).body.total,
-      ).toBe(standing.length);
+        (await readers[counted[0].reader].get(`/opinions/${opinion.id}/tally`)).body.total,
+      ).toBe(counted.length);
     }
   });
   await fc.assert(property, { seed: 2027, numRuns: 8, endOnFailure: true });

@@ -25,6 +25,9 @@ export const tallySchema = z
   .object({ opinionId: idSchema, counts: choiceCountsSchema.nullable(), total: countSchema })
   .meta({ id: 'Tally' });
 
+/** A tally, with the asking reader's choice as it was counted. */
+export const ownTallySchema = tallySchema.extend({ choice: choiceSchema });
+
 export const reactionResultSchema = z.object({ choice: choiceSchema, tally: tallySchema });
 
 export const ownReactionSchema = z.object({
@@ -78,6 +81,7 @@ export const rangeSchema = z.object({
 export type ReactionRequest = z.infer<typeof reactionRequestSchema>;
 export type ServerTime = z.infer<typeof serverTimeSchema>;
 export type Tally = z.infer<typeof tallySchema>;
+export type OwnTally = z.infer<typeof ownTallySchema>;
 export type ReactionResult = z.infer<typeof reactionResultSchema>;
 export type OwnReaction = z.infer<typeof ownReactionSchema>;
 export type OwnReactionPage = z.infer<typeof ownReactionPageSchema>;

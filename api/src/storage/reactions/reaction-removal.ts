@@ -1,14 +1,19 @@
 import { and, eq, exists, inArray, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
-import { APPLY_LEDGER, type Ballot, Ledger, type LedgerValues } from './ledger';
+import {
+  APPLY_COUNT_CHANGES,
+  type ReaderChoices,
+  CountChanges,
+  type CountChangeValues,
+} from './count-changes';
 import { patterns, reactions, tallies } from '../schema/reactions';
 import { opinions, topics } from '../schema/topics';
 import { statement } from '../database/statement';
 
-const deleteReactions = statement<LedgerValues & { userId: string }>(
+const deleteReactions = statement<CountChangeValues & { userId: string }>(
   'delete_reactions',
-  sql`${APPLY_LEDGER} delete from reactions where user_id = ${sql.placeholder('userId')}`,
+  sql`${APPLY_COUNT_CHANGES} delete from reactions where user_id = ${sql.placeholder('userId')}`,
 );
 
 /** Takes a reader out of every tally. The caller holds the user's row lock, so no new reaction can arrive. */
@@ -21,14 +26,14 @@ export async function removeReaderReactions(tx: Db, userId: string): Promise<voi
     .orderBy(topics.id)
     .for('no key update');
 
-  const ballots = new Map<string, Ballot>();
+  const choicesByTopic = new Map<string, ReaderChoices>();
   for (const reaction of await tx.select().from(reactions).where(own)) {
-    const ballot: Ballot = ballots.get(reaction.topicId) ?? new Map();
-    ballots.set(reaction.topicId, ballot.set(reaction.opinionId, reaction));
+    const choices: ReaderChoices = choicesByTopic.get(reaction.topicId) ?? new Map();
+    choicesByTopic.set(reaction.topicId, choices.set(reaction.opinionId, reaction));
   }
-  const ledger = new Ledger();
-  for (const [topicId, ballot] of ballots) ledger.remove(topicId, ballot);
-  await deleteReactions(tx, { ...ledger.values(), userId });
+  const changes = new CountChanges();
+  for (const [topicId, choices] of choicesByTopic) changes.remove(topicId, choices);
+  await deleteReactions(tx, { ...changes.values(), userId });
 }
 
 /** Those of these opinions that anyone has reacted to. */

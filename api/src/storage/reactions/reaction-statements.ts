@@ -1,13 +1,13 @@
 import type { Choice } from '@opinion-spectrum/contract';
 import { sql } from 'drizzle-orm';
 
-import { APPLY_LEDGER, type LedgerValues } from './ledger';
+import { APPLY_COUNT_CHANGES, type CountChangeValues } from './count-changes';
 import { statement } from '../database/statement';
 import { COUNTS_OF_OPINION, type StoredCounts, TOPIC_IS_LIVE } from './tallies';
 
 /** One reader's tap. `chosenAt` is in milliseconds, on the server's clock. */
 export type Tap = { userId: string; opinionId: string; choice: Choice; chosenAt: number };
-export type PlacedTap = Tap & { topicId: string };
+export type TopicTap = Tap & { topicId: string };
 
 const userIds = sql`${sql.placeholder('userIds')}::uuid[]`;
 const opinionIds = sql`${sql.placeholder('opinionIds')}::uuid[]`;
@@ -38,7 +38,7 @@ export const readOpinions = statement<{ opinionIds: string[] }, TappedOpinion>(
 );
 
 /** What each reader had chosen so far in the tapped opinion's whole topic. Takes a pair of ids a tap. */
-export const readBallots = statement<{ opinionIds: string[]; userIds: string[] }, PlacedTap>(
+export const readEarlierTaps = statement<{ opinionIds: string[]; userIds: string[] }, TopicTap>(
   'read_ballots',
   sql`select r.* from unnest(${opinionIds}, ${userIds}) tap(opinion_id, user_id), lateral (
       select user_id as "userId", opinion_id as "opinionId", topic_id as "topicId", choice,
@@ -50,10 +50,10 @@ export const readBallots = statement<{ opinionIds: string[]; userIds: string[] }
     ) r`,
 );
 
-/** `taps` is a JSON list of `PlacedTap`s. */
-export const writeTaps = statement<LedgerValues & { taps: string; now: string }>(
+/** `taps` is a JSON list of `TopicTap`s. */
+export const writeTaps = statement<CountChangeValues & { taps: string; now: string }>(
   'write_taps',
-  sql`${APPLY_LEDGER}
+  sql`${APPLY_COUNT_CHANGES}
     insert into reactions (opinion_id, user_id, topic_id, choice, chosen_at, created_at, updated_at)
     select "opinionId", "userId", "topicId", choice, to_timestamp("chosenAt" / 1000), now, now
     from json_to_recordset(${sql.placeholder('taps')}::text::json)

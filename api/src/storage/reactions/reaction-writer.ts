@@ -3,12 +3,12 @@ import { type ChoiceCounts, MILESTONES, type ReactionResult } from '@opinion-spe
 import { batched } from '../../lib/batcher';
 import { notFound, notSignedIn, Refusal } from '../../lib/refusal';
 import type { Db } from '../database/driver';
-import { Ledger } from './ledger';
+import { CountChanges } from './count-changes';
 import {
   lockReaders,
   lockTopics,
-  type PlacedTap,
-  readBallots,
+  type TopicTap,
+  readEarlierTaps,
   readOpinions,
   type Tap,
   writeTaps,
@@ -17,25 +17,25 @@ import { milestones } from '../schema/reactions';
 import type { Storage } from '../storage';
 import { completeCounts, shownTally, totalOf } from './tallies';
 
-type TimedBallot = Map<string, Tap>;
+type TapsByOpinion = Map<string, Tap>;
 type OpinionState = { topicId: string; live: boolean; counts: ChoiceCounts };
 
-/** What a batch may change, read under its locks. Ballots are keyed by topic id, then user id. */
-type Standing = {
+/** What a batch may change, read under its locks. Choices are keyed by topic id, then user id. */
+type LockedRows = {
   readers: Set<string>;
   opinions: Map<string, OpinionState>;
-  ballots: Map<string, Map<string, TimedBallot>>;
+  choicesByTopic: Map<string, Map<string, TapsByOpinion>>;
 };
 
 type Outcome = {
-  ledger: Ledger;
-  written: Map<string, PlacedTap>;
+  changes: CountChanges;
+  written: Map<string, TopicTap>;
   reached: { opinionId: string; total: number }[];
 };
 
 const idsIn = (rows: { id: string }[]): Set<string> => new Set(rows.map(({ id }) => id));
 
-async function readStanding(tx: Db, taps: Tap[]): Promise<Standing> {
+async function lockAndRead(tx: Db, taps: Tap[]): Promise<LockedRows> {
   const userIds = taps.map(({ userId }) => userId);
   const opinionIds = taps.map(({ opinionId }) => opinionId);
   const tapped = { opinionIds: [...new Set(opinionIds)] };
@@ -44,41 +44,45 @@ async function readStanding(tx: Db, taps: Tap[]): Promise<Standing> {
     lockReaders(tx, { userIds }),
     lockTopics(tx, tapped),
     readOpinions(tx, tapped),
-    readBallots(tx, { opinionIds, userIds }),
+    readEarlierTaps(tx, { opinionIds, userIds }),
   ]);
 
   const lockedTopics = idsIn(topics);
-  const standing: Standing = { readers: idsIn(readers), opinions: new Map(), ballots: new Map() };
+  const locked: LockedRows = {
+    readers: idsIn(readers),
+    opinions: new Map(),
+    choicesByTopic: new Map(),
+  };
   for (const { id, topicId, live, counts } of opinions) {
     if (lockedTopics.has(topicId))
-      standing.opinions.set(id, { topicId, live, counts: completeCounts(counts) });
+      locked.opinions.set(id, { topicId, live, counts: completeCounts(counts) });
   }
-  for (const tap of earlier) ballotOf(standing, tap.userId, tap.topicId).set(tap.opinionId, tap);
-  return standing;
+  for (const tap of earlier) choicesOf(locked, tap.userId, tap.topicId).set(tap.opinionId, tap);
+  return locked;
 }
 
-function ballotOf({ ballots }: Standing, userId: string, topicId: string): TimedBallot {
-  const ofTopic = ballots.get(topicId) ?? new Map<string, TimedBallot>();
-  const ballot: TimedBallot = ofTopic.get(userId) ?? new Map();
-  ballots.set(topicId, ofTopic.set(userId, ballot));
-  return ballot;
+function choicesOf({ choicesByTopic }: LockedRows, userId: string, topicId: string): TapsByOpinion {
+  const ofTopic = choicesByTopic.get(topicId) ?? new Map<string, TapsByOpinion>();
+  const choices: TapsByOpinion = ofTopic.get(userId) ?? new Map();
+  choicesByTopic.set(topicId, ofTopic.set(userId, choices));
+  return choices;
 }
 
 /** Applies one tap in memory, and notes in `outcome` what has to be written. */
-function applyTap(tap: Tap, standing: Standing, outcome: Outcome): ReactionResult | Refusal {
+function applyTap(tap: Tap, locked: LockedRows, outcome: Outcome): ReactionResult | Refusal {
   const { userId, opinionId } = tap;
-  const opinion = standing.opinions.get(opinionId);
-  if (!standing.readers.has(userId)) return notSignedIn();
+  const opinion = locked.opinions.get(opinionId);
+  if (!locked.readers.has(userId)) return notSignedIn();
   if (!opinion) return notFound('opinion');
   if (!opinion.live) return new Refusal(409, 'withdrawn', 'This topic has been withdrawn.');
 
   const { topicId, counts } = opinion;
-  const ballot = ballotOf(standing, userId, topicId);
-  const earlier = ballot.get(opinionId);
+  const choices = choicesOf(locked, userId, topicId);
+  const earlier = choices.get(opinionId);
   if (earlier && earlier.chosenAt > tap.chosenAt)
     return { choice: earlier.choice, tally: shownTally(opinionId, counts) };
 
-  outcome.ledger.choose(topicId, ballot, tap);
+  outcome.changes.choose(topicId, choices, tap);
   outcome.written.set(userId + opinionId, { ...tap, topicId });
 
   counts[tap.choice] += 1;
@@ -91,11 +95,11 @@ function applyTap(tap: Tap, standing: Standing, outcome: Outcome): ReactionResul
 
 async function writeOutcome(
   tx: Db,
-  { ledger, written, reached }: Outcome,
+  { changes, written, reached }: Outcome,
   now: Date,
 ): Promise<void> {
   const taps = JSON.stringify([...written.values()]);
-  await writeTaps(tx, { ...ledger.values(), taps, now: now.toISOString() });
+  await writeTaps(tx, { ...changes.values(), taps, now: now.toISOString() });
   if (reached.length > 0) {
     await tx
       .insert(milestones)
@@ -108,9 +112,9 @@ async function writeOutcome(
 export function recordTaps(storage: Storage, taps: Tap[]): Promise<(ReactionResult | Refusal)[]> {
   return storage.write(
     async (tx) => {
-      const standing = await readStanding(tx, taps);
-      const outcome: Outcome = { ledger: new Ledger(), written: new Map(), reached: [] };
-      const results = taps.map((tap) => applyTap(tap, standing, outcome));
+      const locked = await lockAndRead(tx, taps);
+      const outcome: Outcome = { changes: new CountChanges(), written: new Map(), reached: [] };
+      const results = taps.map((tap) => applyTap(tap, locked, outcome));
       await writeOutcome(tx, outcome, storage.clock());
       return results;
     },

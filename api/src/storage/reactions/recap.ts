@@ -5,10 +5,10 @@ import { sql } from 'drizzle-orm';
 import { batched } from '../../lib/batcher';
 import { notFound, Refusal } from '../../lib/refusal';
 import type { Db } from '../database/driver';
-import { crowdIn } from './ledger';
+import { crowdIn } from './count-changes';
 import {
   COUNTS_OF_OPINION,
-  type Question,
+  type Lookup,
   shownTally,
   type StoredCounts,
   tableOf,
@@ -47,7 +47,7 @@ function recapsOf(topic: TopicRow): (userId: string) => Recap | Refusal {
 }
 
 /** Reads a topic's patterns, never its crowd's reactions, so any number of readers costs the same. */
-async function readRecaps(db: Db, questions: Question[]): Promise<(Recap | Refusal)[]> {
+async function readRecaps(db: Db, lookups: Lookup[]): Promise<(Recap | Refusal)[]> {
   const { rows } = await db.execute<TopicRow>(sql`
     select t.id, askers.choices, (
       select json_agg(json_build_object('opinionId', o.id, 'position', o.position,
@@ -60,14 +60,14 @@ async function readRecaps(db: Db, questions: Question[]): Promise<(Recap | Refus
         select json_object_agg(opinion_id, choice) from reactions
         where user_id = asked.user_id and topic_id = asked.id
       )) as choices
-      from ${tableOf(questions)} group by id
+      from ${tableOf(lookups)} group by id
     ) askers
     join topics t on t.id = askers.id and ${TOPIC_IS_LIVE}`);
   const recaps = new Map(rows.map((topic) => [topic.id, recapsOf(topic)]));
-  return questions.map(({ id, userId }) => recaps.get(id)?.(userId) ?? notFound('topic'));
+  return lookups.map(({ id, userId }) => recaps.get(id)?.(userId) ?? notFound('topic'));
 }
 
 /** Readers who ask together share one query, so nothing is cached and no recap is ever stale. */
-export function createRecapReader(db: Db): (question: Question) => Promise<Recap> {
-  return batched((questions: Question[]) => readRecaps(db, questions));
+export function createRecapReader(db: Db): (lookup: Lookup) => Promise<Recap> {
+  return batched((lookups: Lookup[]) => readRecaps(db, lookups));
 }

@@ -1,7 +1,9 @@
 import {
+  type Choice,
   type ChoiceCounts,
   CHOICES,
   FEWEST_REACTIONS_SHOWN,
+  type OwnTally,
   type Tally,
 } from '@opinion-spectrum/contract';
 import { type Param, type SQL, sql } from 'drizzle-orm';
@@ -39,33 +41,33 @@ export function shownTally(opinionId: string, stored: StoredCounts): Tally {
 }
 
 /** A reader's request for a tally or a recap, whose `id` is the opinion's or the topic's. */
-export type Question = { id: string; userId: string };
+export type Lookup = { id: string; userId: string };
 
-/** The questions as a table `asked(id, user_id, turn)`. */
-export function tableOf(questions: Question[]): SQL {
-  const column = (key: keyof Question): Param => sql.param(questions.map((each) => each[key]));
+/** The lookups as a table `asked(id, user_id, turn)`. */
+export function tableOf(lookups: Lookup[]): SQL {
+  const column = (key: keyof Lookup): Param => sql.param(lookups.map((each) => each[key]));
   return sql`unnest(${column('id')}::uuid[], ${column('userId')}::uuid[])
     with ordinality asked(id, user_id, turn)`;
 }
 
-async function readTallies(db: Db, questions: Question[]): Promise<(Tally | Refusal)[]> {
-  type Row = { id: string; live: boolean | null; reacted: boolean | null; counts: StoredCounts };
+async function readTallies(db: Db, lookups: Lookup[]): Promise<(OwnTally | Refusal)[]> {
+  type Row = { id: string; live: boolean | null; choice: Choice | null; counts: StoredCounts };
   // Subqueries, since a join's plan would follow statistics that predate today's rush.
   const { rows } = await db.execute<Row>(sql`
     select o.id, ${COUNTS_OF_OPINION} as counts,
       (select ${TOPIC_IS_LIVE} from topics t
         where t.id = (select topic_id from opinions where id = o.id)) as live,
-      (select true from reactions where opinion_id = o.id and user_id = o.user_id) as reacted
-    from (select * from ${tableOf(questions)}) o order by turn`);
-  return rows.map(({ id, live, reacted, counts }) => {
+      (select choice from reactions where opinion_id = o.id and user_id = o.user_id) as choice
+    from (select * from ${tableOf(lookups)}) o order by turn`);
+  return rows.map(({ id, live, choice, counts }) => {
     if (!live) return notFound('opinion');
-    if (!reacted)
+    if (!choice)
       return new Refusal(403, 'react_first', 'React to this opinion to see how others did.');
-    return shownTally(id, counts);
+    return { ...shownTally(id, counts), choice };
   });
 }
 
 /** Readers who ask together share one query. */
-export function createTallyReader(db: Db): (question: Question) => Promise<Tally> {
-  return batched((questions: Question[]) => readTallies(db, questions));
+export function createTallyReader(db: Db): (lookup: Lookup) => Promise<OwnTally> {
+  return batched((lookups: Lookup[]) => readTallies(db, lookups));
 }

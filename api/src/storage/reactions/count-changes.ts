@@ -3,14 +3,14 @@ import type { Crowd } from '@opinion-spectrum/contract/rules';
 import { type SQL, sql } from 'drizzle-orm';
 
 /** One reader's reactions to one topic, by opinion id. */
-export type Ballot = Map<string, { choice: Choice }>;
+export type ReaderChoices = Map<string, { choice: Choice }>;
 
 /** Null until the reader has reacted to all four opinions. */
-function patternOf(ballot: Ballot): string | null {
-  if (ballot.size < POSITIONS.length) return null;
+function patternOf(choices: ReaderChoices): string | null {
+  if (choices.size < POSITIONS.length) return null;
   let pattern = '';
-  for (const id of [...ballot.keys()].sort())
-    pattern += CHOICES.indexOf(ballot.get(id)?.choice as Choice);
+  for (const id of [...choices.keys()].sort())
+    pattern += CHOICES.indexOf(choices.get(id)?.choice as Choice);
   return pattern;
 }
 
@@ -24,7 +24,7 @@ export function crowdIn(patterns: Record<string, number>, opinionIds: string[]):
   }));
 }
 
-class Changes {
+class Deltas {
   private readonly byId = new Map<string, Map<string, number>>();
 
   add(id: string, key: string | null | undefined, change: number): void {
@@ -41,13 +41,13 @@ class Changes {
   }
 }
 
-export type LedgerValues = { tallies: string; patterns: string };
+export type CountChangeValues = { tallies: string; patterns: string };
 
-const movedRows = (name: keyof LedgerValues): SQL =>
+const movedRows = (name: keyof CountChangeValues): SQL =>
   sql`json_to_recordset(${sql.placeholder(name)}::text::json) as moved(id uuid, key text, change int)`;
 
-/** A `with` clause that applies a ledger's values, for the statement that changes the reactions. */
-export const APPLY_LEDGER = sql`
+/** A `with` clause that applies `CountChanges`, for the statement that changes the reactions. */
+export const APPLY_COUNT_CHANGES = sql`
   with moved_tallies as (
     insert into tallies (opinion_id, choice, count)
     select id, key::choice, change from ${movedRows('tallies')}
@@ -59,28 +59,32 @@ export const APPLY_LEDGER = sql`
   )`;
 
 /**
- * Collects what changed ballots do to the tallies and patterns. Whoever applies it holds the row
+ * Collects what changed reactions do to the tallies and patterns. Whoever applies it holds the row
  * locks of the topics concerned, which is what keeps both equal to a recount.
  */
-export class Ledger {
-  private readonly tallies = new Changes();
-  private readonly patterns = new Changes();
+export class CountChanges {
+  private readonly tallies = new Deltas();
+  private readonly patterns = new Deltas();
 
-  /** Puts a choice on a ballot, in place of any earlier one for that opinion. */
-  choose(topicId: string, ballot: Ballot, chosen: { opinionId: string; choice: Choice }): void {
+  /** Adds a choice to the reader's, in place of any earlier one for that opinion. */
+  choose(
+    topicId: string,
+    choices: ReaderChoices,
+    chosen: { opinionId: string; choice: Choice },
+  ): void {
     const { opinionId, choice } = chosen;
-    this.tallies.add(opinionId, ballot.get(opinionId)?.choice, -1);
+    this.tallies.add(opinionId, choices.get(opinionId)?.choice, -1);
     this.tallies.add(opinionId, choice, 1);
-    this.patterns.add(topicId, patternOf(ballot), -1);
-    this.patterns.add(topicId, patternOf(ballot.set(opinionId, chosen)), 1);
+    this.patterns.add(topicId, patternOf(choices), -1);
+    this.patterns.add(topicId, patternOf(choices.set(opinionId, chosen)), 1);
   }
 
-  remove(topicId: string, ballot: Ballot): void {
-    for (const [opinionId, { choice }] of ballot) this.tallies.add(opinionId, choice, -1);
-    this.patterns.add(topicId, patternOf(ballot), -1);
+  remove(topicId: string, choices: ReaderChoices): void {
+    for (const [opinionId, { choice }] of choices) this.tallies.add(opinionId, choice, -1);
+    this.patterns.add(topicId, patternOf(choices), -1);
   }
 
-  values(): LedgerValues {
+  values(): CountChangeValues {
     return { tallies: this.tallies.toJson(), patterns: this.patterns.toJson() };
   }
 }
