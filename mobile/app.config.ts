@@ -1,50 +1,50 @@
 import 'tsx/cjs';
 
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 import { APP_SCHEME, PALETTES, PRODUCT_NAME } from '../contract/src';
-import { version } from './package.json';
+import { androidConfig } from './native/android-config';
+import { readBuildSettings } from './native/build-settings';
+import { iosConfig, withoutRemotePush } from './native/ios-config';
 
-const APP_ID = 'org.opinionspectrum.news';
-
-const config: ExpoConfig = {
-  name: PRODUCT_NAME,
-  slug: 'opinion-spectrum',
-  version,
-  scheme: APP_SCHEME,
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
-  android: {
-    package: APP_ID,
-    // The device holds a reader's reactions, which must not travel to a cloud backup.
-    allowBackup: false,
-    adaptiveIcon: {
-      foregroundImage: './assets/images/adaptive-icon.png',
-      backgroundColor: PALETTES.dark.card,
+const PLUGINS: NonNullable<ExpoConfig['plugins']> = [
+  ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+  // iOS 27 stops an app at launch unless it has a scene manifest.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+  [
+    'expo-splash-screen',
+    {
+      image: './assets/images/splash.png',
+      imageWidth: 120,
+      backgroundColor: PALETTES.light.canvas,
+      dark: { backgroundColor: PALETTES.dark.canvas },
     },
-  },
-  web: { output: 'single', favicon: './assets/images/favicon.png' },
-  plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
-    [
-      'expo-splash-screen',
-      {
-        image: './assets/images/splash.png',
-        imageWidth: 120,
-        backgroundColor: PALETTES.light.canvas,
-        dark: { backgroundColor: PALETTES.dark.canvas },
-      },
-    ],
-    ['expo-secure-store', { faceIDPermission: false }],
-    '@react-native-community/datetimepicker',
   ],
-  experiments: { typedRoutes: true, reactCompiler: true },
-  extra: {
-    apiUrl: process.env.EXPO_PUBLIC_API_URL,
-    sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
-  },
-};
+  [
+    'expo-notifications',
+    { icon: './assets/images/notification-icon.png', color: PALETTES.light.accent },
+  ],
+  ['expo-secure-store', { faceIDPermission: false }],
+  '@react-native-community/datetimepicker',
+];
 
-export default config;
+export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  const settings = readBuildSettings(projectRoot);
+  const { version, apiUrl, sentryDsn, sentryUpload } = settings;
+  return withoutRemotePush({
+    name: PRODUCT_NAME,
+    slug: 'opinion-spectrum',
+    version,
+    scheme: APP_SCHEME,
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/images/icon.png',
+    ios: iosConfig(settings),
+    android: androidConfig(settings),
+    web: { output: 'single', favicon: './assets/images/favicon.png' },
+    // Sentry's plugin adds an upload to the native build, which fails without a token.
+    plugins: sentryUpload ? [...PLUGINS, ['@sentry/react-native/expo', sentryUpload]] : PLUGINS,
+    experiments: { typedRoutes: true, reactCompiler: true },
+    extra: { apiUrl, sentryDsn },
+  });
+}

@@ -5,6 +5,12 @@ import { loadDotEnv, run } from './shell';
 
 loadDotEnv();
 
+const [platform, ...options] = process.argv.slice(2);
+if (platform && platform !== 'ios' && platform !== 'android') {
+  console.error('Usage: npm run dev [ios|android] [-- --device]');
+  process.exit(1);
+}
+
 const address = Object.values(networkInterfaces())
   .flat()
   .find((network) => network?.family === 'IPv4' && !network.internal)?.address;
@@ -17,7 +23,11 @@ const api = spawn(process.execPath, ['--import', 'tsx', '--watch', 'api/src/main
   stdio: ['ignore', 'inherit', 'inherit'],
 });
 try {
-  run('expo start', { cwd: 'mobile', env });
+  // `expo run` makes and installs a development build, and then does what `expo start` does.
+  run(platform ? `expo run:${platform} ${options.join(' ')}` : 'expo start', {
+    cwd: 'mobile',
+    env,
+  });
 } finally {
   api.kill();
 }

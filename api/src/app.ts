@@ -5,6 +5,7 @@ import { notFound } from './lib/refusal';
 import { answerErrors } from './http/errors';
 import { limitBody } from './http/request-body';
 import { logRequests } from './http/request-log';
+import { appLinkRoutes } from './routes/app-links';
 import { authRoutes } from './routes/auth';
 import { editorTopicRoutes } from './routes/editor-topics';
 import { type App, endpointsOn } from './http/endpoint';
@@ -54,6 +55,7 @@ export function createApp(services: Services, inFront?: MiddlewareHandler): App 
   openApiRoute(app);
   app.all('/api/*', refuseUnknownRoute);
 
+  appLinkRoutes(app, services);
   rssRoute(app, services);
   unsubscribeRoutes(app, services);
   webRoutes(app, services);

@@ -6,6 +6,7 @@ export * from './durations';
 export * from './limits';
 export * from './page-data';
 export * from './palette';
+export * from './phone-app';
 export * from './positions';
 export * from './wording';
 export type * from './schemas';

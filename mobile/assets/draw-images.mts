@@ -12,20 +12,23 @@ const IMAGES = [
   { name: 'adaptive-icon', size: 1024, share: 0.42, ground: 'none', corner: 0 },
   { name: 'splash', size: 512, share: 0.62, ground: card, corner: 0.22 },
   { name: 'favicon', size: 48, share: 0.72, ground: card, corner: 0.22 },
+  // Android draws a notification's icon from its outline alone.
+  { name: 'notification-icon', size: 96, share: 0.84, ground: 'none', corner: 0, ink: 'white' },
 ];
 
-const bars = MARK_BARS.map(
-  ({ x, y, width, height, rx, color }) =>
-    `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${rx}" fill="${PALETTES.dark[color]}"/>`,
-).join('');
+const bars = (ink?: string): string =>
+  MARK_BARS.map(
+    ({ x, y, width, height, rx, color }) =>
+      `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${rx}" fill="${ink ?? PALETTES.dark[color]}"/>`,
+  ).join('');
 
 const browser = await chromium.launch({ executablePath: process.argv[2] });
-for (const { name, size, share, ground, corner } of IMAGES) {
+for (const { name, size, share, ground, corner, ink } of IMAGES) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });
   const inset = (size * (1 - share)) / 2;
   await page.setContent(`<body style="margin:0"><svg width="${size}" height="${size}" display="block">
     <rect width="100%" height="100%" rx="${size * corner}" fill="${ground}"/>
-    <g transform="translate(${inset} ${inset}) scale(${(size * share) / MARK_SIZE})">${bars}</g></svg>`);
+    <g transform="translate(${inset} ${inset}) scale(${(size * share) / MARK_SIZE})">${bars(ink)}</g></svg>`);
   await page.screenshot({
     path: new URL(`images/${name}.png`, import.meta.url).pathname,
     omitBackground: true,

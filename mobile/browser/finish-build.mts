@@ -16,7 +16,7 @@ import { type BuildOptions, buildSync, transformSync } from 'esbuild';
 import { themeVariables } from './theme-variables';
 
 const DIST = 'dist';
-const BROWSERS = ['chrome100', 'firefox100', 'safari15'];
+const BROWSERS = ['chrome111', 'firefox115', 'safari16.4'];
 const FONT_PRELOAD = '<link rel="preload" href="/fonts/inter.woff2" as="font" crossorigin />';
 
 const read = (path: string): string => readFileSync(join(DIST, path), 'utf8');
@@ -54,10 +54,8 @@ function scriptFor(component: string): string {
 }
 
 function policyFor(inlineScript: string): string {
-  const { EXPO_PUBLIC_API_URL, EXPO_PUBLIC_SENTRY_DSN } = process.env;
-  const origins = [EXPO_PUBLIC_API_URL, EXPO_PUBLIC_SENTRY_DSN].flatMap((url) =>
-    url ? new URL(url).origin : [],
-  );
+  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+  const origins = dsn ? [new URL(dsn).origin] : [];
   return [
     "default-src 'none'",
     `script-src 'self' 'sha256-${hash('sha256', inlineScript, 'base64')}'`,

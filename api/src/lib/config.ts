@@ -1,6 +1,7 @@
 import { isIPv6 } from 'node:net';
 import { resolve } from 'node:path';
 
+import { APP_ID } from '@opinion-spectrum/contract';
 import { emailSchema } from '@opinion-spectrum/contract/schemas';
 import * as z from 'zod';
 
@@ -26,6 +27,17 @@ function wholeNumber(fallback: number, least: number, most: number): z.ZodType<n
     .max(most, message)
     .default(fallback);
 }
+
+/** Tools print a fingerprint with or without colons. Android accepts only capitals, with them. */
+const fingerprint = z
+  .string()
+  .regex(/^([\da-f]{2}:?){32}$/, 'must be SHA-256 fingerprints, of 32 hexadecimal pairs each')
+  .transform((text) =>
+    text
+      .replaceAll(':', '')
+      .replace(/..(?!$)/g, '$&:')
+      .toUpperCase(),
+  );
 
 const environmentSchema = z
   .object({
@@ -58,6 +70,13 @@ const environmentSchema = z
       .optional(),
     TRUST_PROXY: wholeNumber(0, 0, 10),
     FEED_PRIVATE_HOSTS: commaSeparated,
+    APP_ID: z.string().regex(APP_ID.pattern, APP_ID.rule).default(APP_ID.fallback),
+    APPLE_TEAM_ID: z
+      .string()
+      .toUpperCase()
+      .regex(/^[A-Z\d]{10}$/, 'must be ten letters and digits')
+      .optional(),
+    ANDROID_CERT_SHA256: commaSeparated.pipe(z.array(fingerprint)),
   })
   .superRefine((env, context) => {
     const demand = (name: string, message: string): void =>
@@ -91,6 +110,9 @@ export type Config = {
   mailFrom?: string;
   trustedProxies: number;
   feedPrivateHosts: readonly string[];
+  appId: string;
+  appleTeamId?: string;
+  androidCertificates: readonly string[];
 };
 
 /** Checks every setting, and names each wrong one. A blank value counts as unset. */
@@ -118,5 +140,8 @@ export function readConfig(environment: Environment): Config {
     mailFrom: env.MAIL_FROM,
     trustedProxies: env.TRUST_PROXY,
     feedPrivateHosts: env.FEED_PRIVATE_HOSTS,
+    appId: env.APP_ID,
+    appleTeamId: env.APPLE_TEAM_ID,
+    androidCertificates: env.ANDROID_CERT_SHA256,
   };
 }

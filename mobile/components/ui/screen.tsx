@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BORDER, GUTTER, SIZE, SPACE } from '@/constants/scales';
+import { useHardwareBack } from '@/hooks/ui/use-hardware-back';
 import { themedStyles } from '@/hooks/ui/use-theme';
 import { useWindowTitle } from '@/hooks/ui/use-window-title';
 
@@ -43,6 +44,7 @@ export function Screen(props: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [isScrolled, setScrolled] = useState(false);
   useWindowTitle(props.windowTitle ?? title);
+  useHardwareBack(backTo);
 
   // Under a tab, the tab bar already clears the home bar.
   const safeArea = { paddingTop: insets.top, paddingBottom: backTo ? insets.bottom : 0 };

@@ -17,6 +17,9 @@ test("a phone's crash keeps its place in the code, and nothing else", () => {
     breadcrumbs: [{ message: 'secret' }],
     extra: { secret: true },
     tags: { os: 'ios', route: 'secret' },
+    debug_meta: {
+      images: [{ type: 'sourcemap', code_file: '/data/secret/main.jsbundle', debug_id: 'id' }],
+    },
     exception: {
       values: [
         {
@@ -33,6 +36,9 @@ test("a phone's crash keeps its place in the code, and nothing else", () => {
     },
   });
   expect(JSON.stringify(scrubbed)).not.toContain('secret');
+  expect(scrubbed.debug_meta?.images).toEqual([
+    { type: 'sourcemap', code_file: 'app:///main.jsbundle', debug_id: 'id' },
+  ]);
   expect(scrubbed.exception?.values).toMatchObject([
     { type: 'TypeError', stacktrace: { frames: [{ ...frame, filename: 'app:///main.jsbundle' }] } },
   ]);

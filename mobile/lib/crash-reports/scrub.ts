@@ -11,12 +11,29 @@ export function routeOf(path: string): string {
   );
 }
 
+/** A script without its folder or host, which can name the device. */
+function scriptAt(path: string | undefined): string | undefined {
+  const name = path?.match(SCRIPT_NAME)?.[0];
+  return name && `app:///${name}`;
+}
+
 /** A line of a message can be mistaken for a frame, so only places in our scripts are kept. */
 function scrubFrame({ filename, function: name, lineno, colno }: StackFrame): StackFrame[] {
-  const script = filename?.match(SCRIPT_NAME)?.[0];
-  if (!script || lineno === undefined) return [];
+  const script = scriptAt(filename);
+  if (!script || lineno === undefined || colno === undefined) return [];
   const safeName = name?.match(CODE_NAME)?.[0];
-  return [{ filename: `app:///${script}`, function: safeName, lineno, colno, in_app: true }];
+  // Hermes gives a bytecode offset from 0, where Sentry expects a column from 1.
+  const column = 'HermesInternal' in globalThis && lineno === 1 ? colno + 1 : colno;
+  return [{ filename: script, function: safeName, lineno, colno: column, in_app: true }];
+}
+
+/** Each script's debug id, by which Sentry finds its source map. */
+function scrubDebugIds({ debug_meta }: ErrorEvent): ErrorEvent['debug_meta'] {
+  const images = debug_meta?.images?.flatMap(({ code_file, debug_id }) => {
+    const script = scriptAt(code_file);
+    return script ? [{ type: 'sourcemap' as const, code_file: script, debug_id }] : [];
+  });
+  return images && { images };
 }
 
 /** An error's message can quote anything that was on the screen, so it never leaves. */
@@ -40,6 +57,7 @@ export function scrubEvent(event: ErrorEvent): ErrorEvent {
   return {
     ...base,
     tags: { os },
+    debug_meta: scrubDebugIds(event),
     exception: { values: event.exception?.values?.map(scrubException) },
   };
 }

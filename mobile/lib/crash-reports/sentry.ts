@@ -1,11 +1,12 @@
 import * as Sentry from '@sentry/react-native';
-import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+
+import { APP_VERSION } from '@/lib/platform/app-version';
 
 import { routeOf, scrubEvent } from './scrub';
 
-/** These catch unhandled errors. The other defaults record addresses, taps and the console. */
-const INTEGRATIONS = ['ReactNativeErrorHandlers', 'GlobalHandlers', 'Dedupe'];
+/** These catch errors and name the platform. Other defaults record addresses, taps and the console. */
+const INTEGRATIONS = ['ReactNativeErrorHandlers', 'GlobalHandlers', 'Dedupe', 'SdkInfo'];
 
 type Reporter = {
   reportError(error: unknown): void;
@@ -15,7 +16,7 @@ type Reporter = {
 export function startSentry(dsn: string): Reporter {
   Sentry.init({
     dsn,
-    release: `opinion-spectrum@${Constants.expoConfig?.version}`,
+    release: `opinion-spectrum@${APP_VERSION}`,
     // The native SDKs send events and breadcrumbs of their own, which `beforeSend` never sees.
     enableNative: false,
     enableAutoSessionTracking: false,

@@ -1,12 +1,10 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 const extra: { apiUrl?: string; sentryDsn?: string } = Constants.expoConfig?.extra ?? {};
 
-/** Without a setting, the web build talks to the server that sent it. */
-export const SERVER_URL = (
-  extra.apiUrl ||
-  globalThis.location?.origin ||
-  'http://127.0.0.1:3000'
-).replace(/\/+$/, '');
+/** The web build talks to the server that sent it. Only a development build can lack an address. */
+export const SERVER_URL =
+  Platform.OS === 'web' ? location.origin : (extra.apiUrl ?? 'http://127.0.0.1:3000');
 
 export const SENTRY_DSN = extra.sentryDsn;
