@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@opinion-spectrum/contract';
 import type { Page, Route } from '@playwright/test';
 
+import { codeIn, otherCode, signIn } from '../api/test/support/account-helpers';
 import { EDITOR_EMAIL, PASSWORD } from '../api/test/support/client';
 import type { Newsroom } from '../api/test/support/newsroom';
 import { expectAccessible } from './support/accessibility';
@@ -115,21 +116,63 @@ test('an expired link leads to a new one, and still back to where the reader was
   await expectSignedIn(page);
 });
 
-test('a forgotten password is reset through a link', async ({ page, newsroom }) => {
-  await newsroom.signInByLink(EMAIL);
+test('the mailed code signs in on the device that asked, after a wrong one', async ({
+  page,
+  newsroom,
+}) => {
   await openSignIn(page);
-  await page.goto(await askForLink(page, newsroom, EMAIL, 'Forgot password'));
-  await button(page, 'Confirm sign-in').tap();
-  await field(page, 'New password').fill(NEW_PASSWORD);
+  await askForLink(page, newsroom, EMAIL);
+  await field(page, 'Code').fill(otherCode(codeIn(newsroom.mailbox.letters.at(-1)!)));
+  await button(page, 'Continue').tap();
+  await expect(field(page, 'Code')).toHaveAccessibleDescription(/not right/);
   await expectAccessible(page);
+
+  await button(page, 'Send a new code').tap();
+  await expect(field(page, 'Code')).toHaveValue('');
+  const code = codeIn(await newsroom.mailbox.next(EMAIL));
+  await field(page, 'Code').fill(` ${code.slice(0, 3)} ${code.slice(3)}`);
+  await field(page, 'Code').press('Enter');
+  await expectSignedIn(page);
+});
+
+for (const way of ['a link', 'a link on another device', 'the code']) {
+  test(`a forgotten password is reset through ${way}`, async ({ page, newsroom }) => {
+    await newsroom.signInByLink(EMAIL);
+    await openSignIn(page);
+    const link = await askForLink(page, newsroom, EMAIL, 'Forgot password');
+    const isElsewhere = way === 'a link on another device';
+    if (isElsewhere) await page.evaluate(() => localStorage.clear());
+    if (way === 'the code') {
+      await field(page, 'Code').fill(codeIn(newsroom.mailbox.letters.at(-1)!));
+      await button(page, 'Continue').tap();
+    } else {
+      await page.goto(link);
+      await button(page, 'Confirm sign-in').tap();
+    }
+    await field(page, 'New password').fill(NEW_PASSWORD);
+    await expectAccessible(page);
+    await button(page, 'Save password').tap();
+    await expect(page).toHaveURL(isElsewhere ? '/' : '/settings');
+    if (isElsewhere) await page.goto('/settings');
+    await expectSignedIn(page);
+    expect((await signIn(newsroom, EMAIL, NEW_PASSWORD)).status).toBe(200);
+  });
+}
+
+test('a code entered in Settings keeps the old password until a new one is saved', async ({
+  page,
+  newsroom,
+}) => {
+  await openAs(page, await newsroom.reader(EMAIL), '/settings');
+  await button(page, 'Set a password').tap();
+  await button(page, 'Email me a link').tap();
+  await field(page, 'Code').fill(codeIn(await newsroom.mailbox.next(EMAIL)));
+  await button(page, 'Continue').tap();
+  await field(page, 'New password').fill(NEW_PASSWORD);
+  expect((await signIn(newsroom, EMAIL)).status).toBe(200);
   await button(page, 'Save password').tap();
   await expectSignedIn(page);
-
-  const signIn = await newsroom.guest.post('/auth/sign-in', {
-    email: EMAIL,
-    password: NEW_PASSWORD,
-  });
-  expect(signIn.status).toBe(200);
+  expect((await signIn(newsroom, EMAIL)).status).toBe(401);
 });
 
 test('a link says when it has cancelled an earlier password, and Settings can set another', async ({

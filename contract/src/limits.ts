@@ -28,4 +28,7 @@ export const SUGGESTION_PAGE = { usual: 20, most: 200 } as const;
 
 export const LARGEST_BODY_BYTES = 256 * 1024;
 export const DAYS_UNTIL_ARCHIVED = 30;
-export const NEWSLETTER_CODE_DIGITS = 6;
+export const CODE_DIGITS = 6;
+/** How long a sign-in link and its code last, and how long after their use a password may be set. */
+export const LINK_MINUTES = 15;
+export const DAILY_BACKUPS_KEPT = 7;

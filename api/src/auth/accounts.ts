@@ -2,9 +2,10 @@ import type { Session } from '@opinion-spectrum/contract';
 
 import type { Config } from '../lib/config';
 import { loadSecret } from '../lib/secret';
+import { writeForAddress } from '../storage/accounts/accounts';
 import type { Storage } from '../storage/storage';
 import type { AuthContext } from './context';
-import { createLinkToken, linkFor, redeemLink } from './email-links';
+import { createLink, type NewLink, redeemLink } from './email-links';
 import { createIdentify, type Identify } from './identify';
 import { createKeys } from './keys';
 import { createLimits } from './limits';
@@ -24,10 +25,12 @@ export async function createAccounts(config: Config, storage: Storage): Promise<
   const secret = await loadSecret(config);
   const keys = createKeys(secret);
   const context = { config, storage, secret, keys, limits: createLimits(keys) };
+  const unmailedLink = (email: string): Promise<NewLink> =>
+    writeForAddress(storage, email, (tx) => createLink(context, tx, email, 'sign_in'));
   return {
     ...context,
     identify: createIdentify(config, storage, keys),
-    signInLink: async (email) => linkFor(context, await createLinkToken(context, email)),
-    openSession: async (email) => redeemLink(context, await createLinkToken(context, email)),
+    signInLink: async (email) => (await unmailedLink(email)).url,
+    openSession: async (email) => redeemLink(context, (await unmailedLink(email)).token),
   };
 }

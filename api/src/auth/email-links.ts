@@ -1,67 +1,125 @@
-import type { LinkSession } from '@opinion-spectrum/contract';
-import { isAPIError } from 'better-auth/api';
+import type { LinkPurpose, LinkRequest, LinkSession } from '@opinion-spectrum/contract';
 
 import { endOf } from '../lib/lifetimes';
 import { Refusal } from '../lib/refusal';
-import { findAccount, findLink, writeForAddress } from '../storage/accounts/accounts';
+import { signInMailContent } from '../mail/account-letters';
+import {
+  findAccount,
+  insertUser,
+  markProven,
+  removePassword,
+  writeForAddress,
+} from '../storage/accounts/accounts';
+import {
+  countWrongSignInCode,
+  findLink,
+  findSignInCode,
+  insertLink,
+  spendLink,
+} from '../storage/accounts/email-links';
+import { endAllSessions } from '../storage/accounts/sessions';
 import type { Db } from '../storage/database/driver';
 import { queueMail } from '../storage/mail/outbox';
-import { dropOrphanedPushToken } from '../storage/accounts/sessions';
+import type { Announce } from '../storage/storage';
+import { checkCode, randomCode, unlockCodes } from './codes';
 import type { AuthContext } from './context';
-import { identityProvider } from './identity-provider';
+import { randomToken } from './keys';
+import { startSession } from './sessions';
 
-function deadLink(): Refusal {
+export type NewLink = { token: string; url: string; code: string; expiresAt: Date };
+
+function linkExpired(): Refusal {
   const message = 'This link has expired or was already used. Ask for a new one.';
   return new Refusal(422, 'link_expired', message, { fields: { token: message } });
 }
 
-export function linkFor({ config }: AuthContext, token: string): string {
-  return `${config.publicUrl}/sign-in/verify?token=${token}`;
-}
-
-export function createLinkToken(context: AuthContext, email: string): Promise<string> {
-  return context.storage.write((tx) => identityProvider(context, tx).createLink(email));
+export async function createLink(
+  { config, storage, keys }: AuthContext,
+  tx: Db,
+  email: string,
+  purpose: LinkPurpose,
+): Promise<NewLink> {
+  const token = randomToken();
+  const code = randomCode();
+  const expiresAt = endOf('link', storage.clock());
+  const link = { tokenHash: keys.hash('link', token), email, purpose, expiresAt };
+  await insertLink(tx, link, keys.hash('code', email + code));
+  return { token, url: `${config.publicUrl}/sign-in/verify?token=${token}`, code, expiresAt };
 }
 
 /** Does the same for every address, so the answer never tells who has an account. */
-export async function mailLink(context: AuthContext, email: string, client: string): Promise<void> {
+export async function mailLink(
+  context: AuthContext,
+  { email, purpose }: LinkRequest,
+  client: string,
+): Promise<void> {
   const { storage, limits, keys } = context;
   await limits.spend(storage.db, { action: 'linkMail', client, email });
   await writeForAddress(storage, email, async (tx, announce) => {
-    const now = storage.clock();
-    const token = await identityProvider(context, tx).createLink(email);
+    const { url, code, expiresAt } = await createLink(context, tx, email, purpose);
     await queueMail(tx, announce, {
       kind: 'link',
       recipient: email,
-      content: await keys.encrypt(linkFor(context, token)),
-      dueAt: now,
-      expiresAt: endOf('link', now),
+      content: keys.encrypt(signInMailContent(url, code, purpose)),
+      dueAt: storage.clock(),
+      expiresAt,
     });
   });
 }
 
-async function addressOfLink(context: AuthContext, db: Db, token: string): Promise<string> {
-  const link = await findLink(db, context.keys.hash('link', token));
-  if (!link || link.expiresAt <= context.storage.clock()) throw deadLink();
-  return link.email;
+/** `signedInAs` is the account, if any, on whose device the code was entered. */
+async function signInByMail(
+  context: AuthContext,
+  tx: Db,
+  announce: Announce,
+  { linkHash, signedInAs }: { linkHash: string; signedInAs?: string },
+): Promise<LinkSession> {
+  const now = context.storage.clock();
+  const link = await spendLink(tx, linkHash);
+  if (!link || link.expiresAt <= now) throw linkExpired();
+
+  const { email, purpose } = link;
+  const account =
+    (await findAccount(tx, email)) ?? (await insertUser(tx, { email, proven: true }, now));
+  // Anyone can register an address, so what was set up before its first proof may be a stranger's.
+  const revokesAccess = !account.proven && account.id !== signedInAs;
+  if (!account.proven) await markProven(tx, announce, account.id, now);
+  if (revokesAccess) {
+    await removePassword(tx, account.id);
+    await endAllSessions(tx, account.id);
+  }
+
+  const session = await startSession(context, tx, { ...account, proven: true }, 'mail');
+  return { ...session, purpose, passwordCancelled: revokesAccess && account.passwordHash !== null };
 }
 
 export async function redeemLink(context: AuthContext, token: string): Promise<LinkSession> {
-  const email = await addressOfLink(context, context.storage.db, token);
-  return writeForAddress(context.storage, email, async (tx, announce) => {
-    // Whoever held the lock before us may have used the link.
-    await addressOfLink(context, tx, token);
-    const before = await findAccount(tx, email);
-    const session = await identityProvider(context, tx)
-      .redeemLink(token)
-      .catch((error: unknown) => {
-        // Better Auth refuses with a redirect, should the link expire at this very moment.
-        throw isAPIError(error) && error.status === 'FOUND' ? deadLink() : error;
-      });
-    if (!before || before.proven) return { ...session, passwordCancelled: false };
-
-    await dropOrphanedPushToken(tx, before.id);
-    announce('account', before.id);
-    return { ...session, passwordCancelled: before.passwordHash !== null };
+  const { storage, keys } = context;
+  const link = await findLink(storage.db, keys.hash('link', token));
+  if (!link) throw linkExpired();
+  return writeForAddress(storage, link.email, async (tx, announce) => {
+    const session = await signInByMail(context, tx, announce, { linkHash: link.tokenHash });
+    await unlockCodes(context, tx, link.email);
+    return session;
   });
+}
+
+export async function redeemCode(
+  context: AuthContext,
+  { email, code }: { email: string; code: string },
+  { client, signedInAs }: { client: string; signedInAs?: string },
+): Promise<LinkSession> {
+  const result = await writeForAddress(context.storage, email, async (tx, announce) => {
+    const checked = await checkCode(context, tx, {
+      email,
+      client,
+      hash: context.keys.hash('code', email + code),
+      stored: await findSignInCode(tx, email),
+      countWrongTry: () => countWrongSignInCode(tx, email),
+    });
+    if (checked instanceof Refusal) return checked;
+    return signInByMail(context, tx, announce, { linkHash: checked.linkHash, signedInAs });
+  });
+  if (result instanceof Refusal) throw result;
+  return result;
 }

@@ -6,7 +6,7 @@ import { endOf } from '../lib/lifetimes';
 import { createSessionCache, type KnownSession } from '../storage/accounts/session-cache';
 import { renewSessions } from '../storage/accounts/sessions';
 import type { Storage } from '../storage/storage';
-import type { Keys } from './keys';
+import { hashToken, type Keys } from './keys';
 
 const RENEW_EVERY_MS = DAY_MS;
 
@@ -39,7 +39,7 @@ export function createIdentify(config: Config, storage: Storage, keys: Keys): Id
 
   async function lookUp(bearer: string): Promise<KnownSession | undefined> {
     const token = keys.unsign('session', bearer);
-    const session = token ? await cache.load(bearer, token) : undefined;
+    const session = token ? await cache.load(bearer, hashToken(token)) : undefined;
     if (!session || session.expiresAt <= storage.clock()) return undefined;
     if (isRenewalDue(session)) await renew(session);
     return session;

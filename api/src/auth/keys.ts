@@ -1,24 +1,37 @@
-import { createHmac } from 'node:crypto';
+import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 
-import { constantTimeEqual, symmetricDecrypt, symmetricEncrypt } from 'better-auth/crypto';
+import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
+import { managedNonce } from '@noble/ciphers/utils.js';
 
 /** Keeps what was made for one use from passing for another. */
-type Purpose = 'session' | 'unsubscribe' | 'link' | 'code' | 'limit';
+type Purpose = 'session' | 'unsubscribe' | 'link' | 'code' | 'limit' | 'address';
 
-/** What the server's secret does. Without it, a copy of the database opens no account. */
+/** What the server's secret does. */
 export type Keys = {
   hash: (purpose: Purpose, value: string) => string;
   sign: (purpose: Purpose, value: string) => string;
   /** The value that was signed, or null if the signature is not this server's. */
   unsign: (purpose: Purpose, signed: string) => string | null;
-  encrypt: (text: string) => Promise<string>;
-  decrypt: (encrypted: string) => Promise<string>;
+  encrypt: (text: string) => string;
+  decrypt: (encrypted: string) => string;
 };
+
+const sha256 = (text: string): Buffer => createHash('sha256').update(text).digest();
+
+export const randomToken = (): string => randomBytes(20).toString('hex');
+
+/** What is stored of a session's token. The token is random, so its hash needs no key. */
+export const hashToken = (token: string): string => sha256(token).toString('hex');
+
+/** Compares hashes, since `timingSafeEqual` needs equal lengths. */
+export const constantTimeEqual = (a: string, b: string): boolean =>
+  timingSafeEqual(sha256(a), sha256(b));
 
 export function createKeys(secret: string): Keys {
   const hash: Keys['hash'] = (purpose, value) =>
     createHmac('sha256', secret).update(`${purpose}:${value}`).digest('base64url');
   const sign: Keys['sign'] = (purpose, value) => `${value}.${hash(purpose, value)}`;
+  const cipher = managedNonce(xchacha20poly1305)(sha256(secret));
   return {
     hash,
     sign,
@@ -26,7 +39,7 @@ export function createKeys(secret: string): Keys {
       const [value = ''] = signed.split('.', 1);
       return constantTimeEqual(sign(purpose, value), signed) ? value : null;
     },
-    encrypt: (data) => symmetricEncrypt({ key: secret, data }),
-    decrypt: (data) => symmetricDecrypt({ key: secret, data }),
+    encrypt: (text) => Buffer.from(cipher.encrypt(Buffer.from(text))).toString('hex'),
+    decrypt: (hex) => Buffer.from(cipher.decrypt(Buffer.from(hex, 'hex'))).toString(),
   };
 }

@@ -24,6 +24,14 @@ const BY_EMAIL = {
   wrongCode: { most: 20, withinMs: DAY_MS },
 } satisfies Record<string, Allowance>;
 
+/** What a refused person can do instead of waiting. */
+const WAY_OUT: Partial<Record<Attempt['action'], string>> = {
+  signUp: 'An email link still works, and creates the account too.',
+  wrongPassword: 'An email link still works.',
+  wrongCode: 'An email link still works.',
+  linkMail: 'If an email has reached you, its link still works.',
+};
+
 export type Attempt = { action: keyof typeof BY_EMAIL; client: string; email: string };
 
 /** Counted in the database, so they hold across instances and restarts. */
@@ -33,7 +41,7 @@ export type Limits = {
   /** Takes back an attempt that proved right. Counting first stops a burst of guesses. */
   refund: (db: Db, attempt: Attempt) => Promise<void>;
   /** Lets the account start again. */
-  forgive: (db: Db, attempt: Attempt) => Promise<void>;
+  forgive: (db: Db, attempt: Omit<Attempt, 'client'>) => Promise<void>;
 };
 
 export function createLimits(keys: Keys): Limits {
@@ -48,9 +56,12 @@ export function createLimits(keys: Keys): Limits {
     return { limiter, key: keys.hash('limit', name) };
   }
 
-  const countersOf = (db: Db, { action, client, email }: Attempt): [Counter, Counter] => [
-    counter(db, `${action} from ${client}`, BY_CLIENT),
-    counter(db, `${action} for ${email}`, BY_EMAIL[action]),
+  const emailCounter = (db: Db, { action, email }: Omit<Attempt, 'client'>): Counter =>
+    counter(db, `${action} for ${email}`, BY_EMAIL[action]);
+
+  const countersOf = (db: Db, attempt: Attempt): Counter[] => [
+    counter(db, `${attempt.action} from ${attempt.client}`, BY_CLIENT),
+    emailCounter(db, attempt),
   ];
 
   return {
@@ -58,14 +69,15 @@ export function createLimits(keys: Keys): Limits {
       try {
         for (const { limiter, key } of countersOf(db, attempt)) await limiter.consume(key);
       } catch (error) {
-        throw error instanceof RateLimiterRes ? tooManyRequests(error.msBeforeNext) : error;
+        if (!(error instanceof RateLimiterRes)) throw error;
+        throw tooManyRequests(error.msBeforeNext, WAY_OUT[attempt.action]);
       }
     },
     refund: async (db, attempt) => {
       for (const { limiter, key } of countersOf(db, attempt)) await limiter.reward(key);
     },
     forgive: async (db, attempt) => {
-      const [, { limiter, key }] = countersOf(db, attempt);
+      const { limiter, key } = emailCounter(db, attempt);
       await limiter.delete(key);
     },
   };

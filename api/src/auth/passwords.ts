@@ -1,14 +1,20 @@
 import type { Credentials, Session } from '@opinion-spectrum/contract';
-import { hashPassword, verifyPassword } from 'better-auth/crypto';
 
 import { endOf } from '../lib/lifetimes';
 import { Refusal } from '../lib/refusal';
-import { findAccount, storePassword, writeForAddress } from '../storage/accounts/accounts';
+import {
+  findAccount,
+  insertUser,
+  storePassword,
+  writeForAddress,
+} from '../storage/accounts/accounts';
+import { revokeLinks } from '../storage/accounts/email-links';
 import { endOtherSessions, findSession } from '../storage/accounts/sessions';
 import { type AuthContext, writeAsCaller } from './context';
 import type { Caller } from './identify';
-import { identityProvider } from './identity-provider';
 import type { Attempt } from './limits';
+import { hashPassword, verifyPassword } from './password-hash';
+import { startSession } from './sessions';
 
 function addressTaken(): Refusal {
   const message = 'This address already has an account. Sign in instead.';
@@ -29,15 +35,10 @@ export async function signUp(
   const passwordHash = await hashPassword(password);
   return writeForAddress(storage, email, async (tx) => {
     if (await findAccount(tx, email)) throw addressTaken();
-    return identityProvider(context, tx, passwordHash).signUp(email, password);
+    const account = await insertUser(tx, { email, proven: false }, storage.clock());
+    await storePassword(tx, account.id, passwordHash);
+    return startSession(context, tx, account, 'password');
   });
-}
-
-/** Takes as long without a hash as with one. */
-async function matches(password: string, hash: string | null | undefined): Promise<boolean> {
-  if (hash) return verifyPassword({ hash, password });
-  await hashPassword(password);
-  return false;
 }
 
 export async function signIn(
@@ -49,14 +50,14 @@ export async function signIn(
   const attempt: Attempt = { action: 'wrongPassword', client, email };
   await limits.spend(storage.db, attempt);
   const checkedHash = (await findAccount(storage.db, email))?.passwordHash;
-  if (!(await matches(password, checkedHash))) throw wrongPassword();
+  if (!(await verifyPassword(password, checkedHash))) throw wrongPassword();
 
   return writeForAddress(storage, email, async (tx) => {
     // The password may have been replaced, cancelled or deleted during the check.
-    const passwordHash = (await findAccount(tx, email))?.passwordHash;
-    if (!passwordHash || passwordHash !== checkedHash) throw wrongPassword();
+    const account = await findAccount(tx, email);
+    if (!account || account.passwordHash !== checkedHash) throw wrongPassword();
     await limits.refund(tx, attempt);
-    return identityProvider(context, tx, passwordHash).signIn(email, password);
+    return startSession(context, tx, account, 'password');
   });
 }
 
@@ -69,15 +70,20 @@ export async function setPassword(
   const { id, email, sessionId } = caller;
   const session = await findSession(storage.db, sessionId);
   if (!session?.byLink || endOf('passwordChance', session.createdAt) <= storage.clock()) {
-    throw new Refusal(403, 'link_required', 'Sign in with a new email link to set a password.');
+    throw new Refusal(
+      403,
+      'link_required',
+      'Sign in with a new email link or code to set a password.',
+    );
   }
   await limits.spend(storage.db, { action: 'newPassword', client, email });
   const passwordHash = await hashPassword(password);
 
   await writeAsCaller(storage, caller, async (tx, announce) => {
-    await storePassword(tx, id, passwordHash, storage.clock());
+    await storePassword(tx, id, passwordHash);
+    await revokeLinks(tx, email);
     await endOtherSessions(tx, id, sessionId);
-    await limits.forgive(tx, { action: 'wrongPassword', client, email });
+    await limits.forgive(tx, { action: 'wrongPassword', email });
     announce('account', id);
   });
 }

@@ -1,14 +1,8 @@
-import { randomInt } from 'node:crypto';
-
-import {
-  NEWSLETTER_CODE_DIGITS,
-  type Settings,
-  type SettingsChange,
-} from '@opinion-spectrum/contract';
+import type { Settings, SettingsChange } from '@opinion-spectrum/contract';
 
 import { endOf } from '../lib/lifetimes';
 import { Refusal } from '../lib/refusal';
-import { findAddress, writeForAddress } from '../storage/accounts/accounts';
+import { findAddress, markProven, writeForAddress } from '../storage/accounts/accounts';
 import type { Db } from '../storage/database/driver';
 import { queueMail } from '../storage/mail/outbox';
 import {
@@ -21,20 +15,14 @@ import {
   writeSettings,
 } from '../storage/settings/settings';
 import type { Announce } from '../storage/storage';
+import { checkCode, randomCode } from './codes';
 import { type AuthContext, writeAsCaller } from './context';
 import type { Caller } from './identify';
-import type { Attempt } from './limits';
-
-const CODE_TRIES = 5;
 
 export const UNSUBSCRIBE_PATH = '/unsubscribe';
 
 /** Who asks, and from which client address. */
 type Asker = Caller & { client: string };
-
-function refuseCode(code: string, message: string): Refusal {
-  return new Refusal(422, code, message, { fields: { code: message } });
-}
 
 async function mailCode(
   { storage, keys, limits }: AuthContext,
@@ -43,10 +31,7 @@ async function mailCode(
   announce: Announce,
 ): Promise<void> {
   await limits.spend(tx, { action: 'codeMail', client, email });
-  const code = String(randomInt(10 ** NEWSLETTER_CODE_DIGITS)).padStart(
-    NEWSLETTER_CODE_DIGITS,
-    '0',
-  );
+  const code = randomCode();
   const now = storage.clock();
   const expiresAt = endOf('code', now);
   await replaceCode(tx, { userId, hash: keys.hash('code', userId + code), expiresAt });
@@ -54,7 +39,7 @@ async function mailCode(
     kind: 'code',
     recipient: email,
     userId,
-    content: await keys.encrypt(code),
+    content: keys.encrypt(code),
     dueAt: now,
     expiresAt,
   });
@@ -86,38 +71,31 @@ export function resendCode(context: AuthContext, asker: Asker): Promise<Settings
   });
 }
 
-/** Repeating a confirmation, as after a lost answer, succeeds and changes nothing. */
+/** The code also proves the address. Repeating it, as after a lost answer, changes nothing. */
 export async function confirmCode(
-  { storage, keys, limits }: AuthContext,
+  context: AuthContext,
   asker: Asker,
   code: string,
 ): Promise<Settings> {
+  const { storage, keys } = context;
   const { id: userId, email, client } = asker;
-  const attempt: Attempt = { action: 'wrongCode', client, email };
-
-  const settings = await writeAsCaller(storage, asker, async (tx) => {
+  const result = await writeAsCaller(storage, asker, async (tx, announce) => {
     const before = await readSettings(tx, userId);
     if (before.newsletterConfirmedAt) return before;
-    const stored = await findCode(tx, userId);
-    if (!stored || stored.expiresAt <= storage.clock() || stored.wrongTries >= CODE_TRIES) {
-      throw refuseCode('code_expired', 'This code no longer works. Ask for a new one.');
-    }
-
-    await limits.spend(tx, attempt);
-    if (stored.hash === keys.hash('code', userId + code)) {
-      await limits.refund(tx, attempt);
-      await confirmSubscription(tx, userId, storage.clock());
-    } else {
-      await countWrongTry(tx, userId);
-    }
+    const checked = await checkCode(context, tx, {
+      email,
+      client,
+      hash: keys.hash('code', userId + code),
+      stored: await findCode(tx, userId),
+      countWrongTry: () => countWrongTry(tx, userId),
+    });
+    if (checked instanceof Refusal) return checked;
+    await markProven(tx, announce, userId, storage.clock());
+    await confirmSubscription(tx, userId, storage.clock());
     return readSettings(tx, userId);
   });
-
-  // Refused after the commit, so that the wrong try stays counted.
-  if (!settings.newsletterConfirmedAt) {
-    throw refuseCode('wrong_code', 'This code is not right. Check the newest email.');
-  }
-  return settings;
+  if (result instanceof Refusal) throw result;
+  return result;
 }
 
 export function unsubscribeUrl({ config, keys }: AuthContext, userId: string): string {

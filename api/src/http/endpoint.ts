@@ -91,9 +91,14 @@ function checkParams(schema: z.ZodType, input: unknown): unknown {
   return data;
 }
 
-async function admit(accounts: Accounts, access: Access, c: Context): Promise<Caller> {
+/** Null for a guest, or a token that is no living session's. */
+export async function callerOf(accounts: Accounts, c: Context): Promise<Caller | null> {
   const token = /^Bearer +(\S+)$/i.exec(c.req.header('authorization') ?? '')?.[1];
-  const caller = token && (await accounts.identify(token));
+  return token ? accounts.identify(token) : null;
+}
+
+async function admit(accounts: Accounts, access: Access, c: Context): Promise<Caller> {
+  const caller = await callerOf(accounts, c);
   if (!caller) throw notSignedIn();
   if (access === 'editor' && caller.role !== 'editor') {
     throw new Refusal(403, 'editors_only', 'Only editors can do this.');

@@ -23,8 +23,8 @@ const RETRY_MS = { first: 5 * SECOND_MS, longest: 5 * MINUTE_MS, afterRejection:
 /** Null for a newsletter whose topic has been withdrawn. */
 async function letterFor(services: Services, mail: QueuedMail): Promise<Letter | null> {
   const { accounts, config, liveTopics, storage } = services;
-  if (mail.kind === 'link') return linkLetter(await accounts.keys.decrypt(mail.content));
-  if (mail.kind === 'code') return codeLetter(await accounts.keys.decrypt(mail.content));
+  if (mail.kind === 'link') return linkLetter(accounts.keys.decrypt(mail.content));
+  if (mail.kind === 'code') return codeLetter(accounts.keys.decrypt(mail.content));
 
   // The cache may not have heard yet that another instance published the topic.
   const topic =

@@ -1,10 +1,10 @@
-import { DAY_MS, MINUTE_MS } from '@opinion-spectrum/contract';
+import { DAY_MS, LINK_MINUTES, MINUTE_MS } from '@opinion-spectrum/contract';
 
 export const LIFETIME_MS = {
   session: 90 * DAY_MS,
-  link: 15 * MINUTE_MS,
-  /** How long after signing in by link a reader may set a password. */
-  passwordChance: 15 * MINUTE_MS,
+  link: LINK_MINUTES * MINUTE_MS,
+  /** How long after signing in by link or code a reader may set a password. */
+  passwordChance: LINK_MINUTES * MINUTE_MS,
   code: 60 * MINUTE_MS,
   newsletter: 7 * DAY_MS,
   notice: 7 * DAY_MS,

@@ -1,4 +1,4 @@
-import type { ErrorBody, FieldErrors } from '@opinion-spectrum/contract';
+import { type ErrorBody, type FieldErrors, HOUR_MS, MINUTE_MS } from '@opinion-spectrum/contract';
 
 type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 422 | 429 | 503;
 type Details = { fields?: FieldErrors; retryAfterSeconds?: number };
@@ -33,8 +33,11 @@ export function notSignedIn(): Refusal {
   return new Refusal(401, 'not_signed_in', 'Sign in to continue.');
 }
 
-export function tooManyRequests(waitMs: number): Refusal {
-  return new Refusal(429, 'rate_limited', 'Too many tries. Wait a little, then try again.', {
+export function tooManyRequests(waitMs: number, wayOut = ''): Refusal {
+  const [unit, unitMs] = waitMs > HOUR_MS ? ['hour', HOUR_MS] : ['minute', MINUTE_MS];
+  const count = Math.max(1, Math.ceil(waitMs / unitMs));
+  const message = `Too many tries. Try again in ${count} ${unit}${count > 1 ? 's' : ''}. ${wayOut}`;
+  return new Refusal(429, 'rate_limited', message.trim(), {
     retryAfterSeconds: Math.max(1, Math.ceil(waitMs / 1000)),
   });
 }

@@ -1,23 +1,47 @@
-import { MINUTE_MS, PRODUCT_NAME } from '@opinion-spectrum/contract';
+import {
+  LINK_MINUTES,
+  type LinkPurpose,
+  MINUTE_MS,
+  PRODUCT_NAME,
+} from '@opinion-spectrum/contract';
 import { html } from 'hono/html';
 
 import { LIFETIME_MS } from '../lib/lifetimes';
-import { button, layOut } from './layout';
+import { button, layOut, type Markup } from './layout';
 import type { Letter } from './mailer';
 
-const NOT_YOU = "If you didn't ask for this, you can ignore it.";
+const NOT_YOU = "If you didn't ask for this, you can ignore it. Don't pass it on to anyone.";
 
-export async function linkLetter(link: string): Promise<Letter> {
-  const subject = `Sign in to ${PRODUCT_NAME}`;
-  const lead = `Open this link to sign in. It works once, for ${LIFETIME_MS.link / MINUTE_MS} minutes.`;
+const SIGN_IN = { action: 'Sign in', subject: `Sign in to ${PRODUCT_NAME}` };
+const NEW_PASSWORD = {
+  action: 'Set a new password',
+  subject: `Set a new ${PRODUCT_NAME} password`,
+};
+
+function largeCode(code: string): Markup {
+  return html`<p style="font-size:32px;font-weight:800;letter-spacing:4px">${code}</p>`;
+}
+
+/** What the outbox keeps of a sign-in mail. */
+export function signInMailContent(link: string, code: string, purpose: LinkPurpose): string {
+  return [link, code, purpose].join(' ');
+}
+
+export async function linkLetter(content: string): Promise<Letter> {
+  // Mail that 0.1.0 queued holds only the link.
+  const [link = '', code, purpose] = content.split(' ');
+  const { action, subject } = purpose === 'new_password' ? NEW_PASSWORD : SIGN_IN;
+  const how = code ? 'Enter this code where you asked for it, or open the link' : 'Open this link';
+  const lead = `${how} to ${action.toLowerCase()}. It works once, for ${LINK_MINUTES} minutes.`;
+  const proofs = code ? [code, link] : [link];
   return {
     subject,
-    gist: link,
-    text: `${lead}\n\n${link}\n\n${NOT_YOU}\n`,
+    gist: proofs.join(' or '),
+    text: `${[lead, ...proofs, NOT_YOU].join('\n\n')}\n`,
     html: await layOut(
-      'Sign in',
+      action,
       html`<p>${lead}</p>
-        ${button('Sign in', link)}`,
+        ${code && largeCode(code)} ${button(action, link)}`,
       NOT_YOU,
     ),
   };
@@ -26,12 +50,15 @@ export async function linkLetter(link: string): Promise<Letter> {
 export async function codeLetter(code: string): Promise<Letter> {
   const subject = `Confirm your ${PRODUCT_NAME} newsletter`;
   const lead = `Enter this code in Settings to get each new debate by email. It works for ${LIFETIME_MS.code / MINUTE_MS} minutes.`;
-  const body = html`<p>${lead}</p>
-    <p style="font-size:32px;font-weight:800;letter-spacing:4px">${code}</p>`;
   return {
     subject,
     gist: code,
     text: `${lead}\n\n${code}\n\n${NOT_YOU}\n`,
-    html: await layOut('Confirm your newsletter', body, NOT_YOU),
+    html: await layOut(
+      'Confirm your newsletter',
+      html`<p>${lead}</p>
+        ${largeCode(code)}`,
+      NOT_YOU,
+    ),
   };
 }

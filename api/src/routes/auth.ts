@@ -7,12 +7,12 @@ import {
   signUpSchema,
 } from '@opinion-spectrum/contract/schemas';
 
-import { mailLink, redeemLink } from '../auth/email-links';
+import { mailLink, redeemCode, redeemLink } from '../auth/email-links';
 import { signOut } from '../auth/leaving';
 import { signIn, signUp } from '../auth/passwords';
 import { clientAddress } from '../http/client-address';
 import type { Services } from '../services';
-import type { Endpoint } from '../http/endpoint';
+import { callerOf, type Endpoint } from '../http/endpoint';
 
 export function authRoutes(endpoint: Endpoint, { accounts, config, storage }: Services): void {
   endpoint(
@@ -43,24 +43,28 @@ export function authRoutes(endpoint: Endpoint, { accounts, config, storage }: Se
     {
       method: 'post',
       path: '/auth/email-link',
-      summary: 'Mails a sign-in link to any address',
+      summary: 'Mails a sign-in link and a code to any address',
       access: 'public',
       body: emailLinkRequestSchema,
       status: 202,
     },
-    ({ c, body }) => mailLink(accounts, body.email, clientAddress(c, config)),
+    ({ c, body }) => mailLink(accounts, body, clientAddress(c, config)),
   );
 
   endpoint(
     {
       method: 'post',
       path: '/auth/email-link/verify',
-      summary: "Signs in with a link's token, and creates the account if it is new",
+      summary: "Signs in with a link's token or its code, and creates the account if it is new",
       access: 'public',
       body: emailLinkProofSchema,
       answer: linkSessionSchema,
     },
-    ({ body }) => redeemLink(accounts, body.token),
+    async ({ c, body }) => {
+      if ('token' in body) return redeemLink(accounts, body.token);
+      const signedInAs = (await callerOf(accounts, c))?.id;
+      return redeemCode(accounts, body, { client: clientAddress(c, config), signedInAs });
+    },
   );
 
   endpoint(

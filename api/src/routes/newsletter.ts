@@ -1,4 +1,4 @@
-import { newsletterCodeSchema, settingsSchema } from '@opinion-spectrum/contract/schemas';
+import { codeEntrySchema, settingsSchema } from '@opinion-spectrum/contract/schemas';
 
 import { confirmCode, resendCode } from '../auth/subscriptions';
 import { clientAddress } from '../http/client-address';
@@ -10,9 +10,10 @@ export function newsletterRoutes(endpoint: Endpoint, { accounts, config }: Servi
     {
       method: 'post',
       path: '/newsletter/confirm',
-      summary: 'Confirms a pending subscription with the mailed code',
+      summary:
+        'Confirms a pending subscription with the mailed code, which also proves the address',
       access: 'reader',
-      body: newsletterCodeSchema,
+      body: codeEntrySchema,
       answer: settingsSchema,
     },
     ({ c, caller, body }) =>

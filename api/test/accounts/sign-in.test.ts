@@ -180,13 +180,21 @@ describe('sessions', () => {
     expect((await laptop.get('/settings')).body.pushToken).toBeNull();
   });
 
-  test('a stored token is useless without its signature', async () => {
+  test('what is stored of a token is useless, even with the secret', async () => {
     const reader = await provenReader(newsroom);
-    const { token } = (await rowsOf(newsroom, 'sessions')).find(
+    const { token_hash: token } = (await rowsOf(newsroom, 'sessions')).find(
       (row) => row.user_id === reader.user.id,
     );
     const borrowed = (await provenReader(newsroom)).token.split('.')[1];
-    for (const tried of [token, `${token}.`, `${token}.${borrowed}`, `${reader.token}.x`, '.']) {
+    const signed = newsroom.services.accounts.keys.sign('session', token);
+    for (const tried of [
+      token,
+      signed,
+      `${token}.`,
+      `${token}.${borrowed}`,
+      `${reader.token}.x`,
+      '.',
+    ]) {
       expect(await statusOfMe(apiClient(newsroom.url, tried))).toBe(401);
     }
   });

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { LONGEST, SHORTEST } from '../limits';
+import { CODE_DIGITS, LONGEST, SHORTEST } from '../limits';
 import { countCharacters } from '../rules';
 import { idSchema, storableSchema } from './fields';
 
@@ -28,8 +28,37 @@ export const signInSchema = z.object({
   email: emailSchema,
   password: passwordSchema.min(1, 'Enter your password.'),
 });
-export const emailLinkRequestSchema = z.object({ email: emailSchema });
-export const emailLinkProofSchema = z.object({ token: storableSchema.trim().min(1).max(200) });
+
+const NOT_A_CODE = `Enter the ${CODE_DIGITS}-digit code from the email.`;
+
+/** A pasted code may bring spaces, dashes, invisible marks or full-width digits. */
+const codeSchema = z
+  .string(NOT_A_CODE)
+  .overwrite((code) => code.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}]/gu, ''))
+  .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), NOT_A_CODE);
+
+export const codeEntrySchema = z.object({ code: codeSchema });
+
+const linkPurposeSchema = z.enum(['sign_in', 'new_password']);
+
+export const emailLinkRequestSchema = z.object({
+  email: emailSchema,
+  purpose: linkPurposeSchema.default('sign_in'),
+});
+
+/** Not a union, whose errors would name no field. */
+export const emailLinkProofSchema = z
+  .object({ token: storableSchema.trim().min(1).max(200), email: emailSchema, code: codeSchema })
+  .partial()
+  .transform(({ token, email, code }, context): LinkProof => {
+    if (token) return { token };
+    if (email && code) return { email, code };
+    const missing = (email && 'code') ?? (code && 'email') ?? 'token';
+    const message = "Send the link's token, or an address and its code.";
+    context.addIssue({ code: 'custom', path: [missing], message });
+    return z.NEVER;
+  });
+
 export const passwordChangeSchema = z.object({ password: newPasswordSchema });
 
 export const userSchema = z
@@ -39,11 +68,15 @@ export const userSchema = z
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 
 export const linkSessionSchema = sessionSchema.extend({
+  purpose: linkPurposeSchema,
   /** True when this first proof of the address ended a password that was set before it. */
   passwordCancelled: z.boolean(),
 });
 
 export type Credentials = z.infer<typeof signInSchema>;
+export type LinkPurpose = z.infer<typeof linkPurposeSchema>;
+export type LinkRequest = z.infer<typeof emailLinkRequestSchema>;
+export type LinkProof = { token: string } | { email: string; code: string };
 export type User = z.infer<typeof userSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type LinkSession = z.infer<typeof linkSessionSchema>;

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
 import { canonicalFilter } from '../categories';
-import { NEWSLETTER_CODE_DIGITS } from '../limits';
 import { categorySchema, idSchema, timeSchema, trimmedText } from './fields';
 
 export const settingsSchema = z
@@ -20,15 +19,6 @@ export const settingsSchema = z
 export const settingsChangeSchema = settingsSchema
   .omit({ userId: true, newsletterConfirmedAt: true })
   .partial();
-
-const NOT_A_CODE = `Enter the ${NEWSLETTER_CODE_DIGITS}-digit code from the email.`;
-
-export const newsletterCodeSchema = z.object({
-  code: z
-    .string(NOT_A_CODE)
-    .overwrite((code) => code.normalize('NFKC').replace(/[\s-]/g, ''))
-    .regex(new RegExp(`^\\d{${NEWSLETTER_CODE_DIGITS}}$`), NOT_A_CODE),
-});
 
 export const noticeSchema = z.object({
   id: idSchema,

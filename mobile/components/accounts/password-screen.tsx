@@ -4,26 +4,28 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { goBack } from '@/components/ui/screen';
-import { useEmailLinkRequest } from '@/hooks/accounts/use-sign-in';
+import { useEmailLinkRequest, useEmailSignIn } from '@/hooks/accounts/use-sign-in';
 import { errorMessage } from '@/lib/api/api-error';
 import { useMaySetPassword } from '@/stores/email-link';
 import { useUser } from '@/stores/session';
 import { rememberReturn } from '@/stores/sign-in-return';
 
 import { AccountFrame } from './account-frame';
-import { LinkSent } from './link-sent';
+import { CheckEmail } from './check-email';
 import { NewPasswordForm } from './new-password-form';
 
 export function PasswordScreen(): ReactNode {
   const email = useUser()?.email;
   const maySet = useMaySetPassword();
   const link = useEmailLinkRequest();
+  const signIn = useEmailSignIn();
   if (!email) return <Redirect href="/settings" />;
-  if (link.isSuccess && !maySet) return <LinkSent email={email} forPassword />;
+  if (link.isSuccess && !maySet)
+    return <CheckEmail request={link.variables} onCode={signIn.mutateAsync} />;
 
   const lead = maySet
     ? `Use it to sign in as ${email}.`
-    : `First prove that ${email} is yours, by a link that we send there.`;
+    : `First prove that ${email} is yours, by a link or code that we send there.`;
 
   return (
     <AccountFrame title="Password" heading="Set a password" lead={lead} backTo="/settings">
@@ -38,7 +40,7 @@ export function PasswordScreen(): ReactNode {
             busy={link.isPending}
             onPress={() => {
               rememberReturn('/settings');
-              link.mutate({ email, forPassword: true });
+              link.mutate({ email, purpose: 'new_password' });
             }}
           />
         </>

@@ -1,4 +1,4 @@
-import type { Credentials } from '@opinion-spectrum/contract';
+import type { Credentials, LinkPurpose, LinkRequest } from '@opinion-spectrum/contract';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
@@ -7,15 +7,15 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { FormField } from '@/components/ui/form-field';
-import { requestEmailLink, signInWithPassword } from '@/hooks/accounts/use-sign-in';
-import { signInCancelled } from '@/lib/accounts/account-events';
+import { requestEmailLink, signInWithPassword, useEmailSignIn } from '@/hooks/accounts/use-sign-in';
 import { schemaResolver, showRefusal } from '@/lib/ui/forms';
 import { currentSession, useUser } from '@/stores/session';
-import { forgetReturn, pendingReturn, returnFromSignIn } from '@/stores/sign-in-return';
+import { leaveSignIn, pendingReturn, returnFromSignIn } from '@/stores/sign-in-return';
 
 import { AccountFrame } from './account-frame';
-import { LinkSent } from './link-sent';
+import { CheckEmail } from './check-email';
 import { PasswordField } from './password-field';
+import { offersPassword, PasswordOffer } from './password-offer';
 
 const WAYS = {
   signIn: {
@@ -33,18 +33,16 @@ const WAYS = {
 };
 
 /** Leads back once there is a session, even one begun by a link in another browser tab. */
-function useReturnWhenSignedIn(path: string): void {
+function useReturnWhenSignedIn(path: string, { isPaused }: { isPaused: boolean }): void {
   const isSignedIn = useUser() !== null;
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (isSignedIn && isFocused) returnFromSignIn(path);
-  }, [isSignedIn, isFocused, path]);
+    if (isSignedIn && isFocused && !isPaused) returnFromSignIn(path);
+  }, [isSignedIn, isFocused, isPaused, path]);
 
   useEffect(
     () => () => {
-      if (currentSession()) return;
-      forgetReturn();
-      signInCancelled.call();
+      if (!currentSession()) leaveSignIn();
     },
     [],
   );
@@ -52,7 +50,9 @@ function useReturnWhenSignedIn(path: string): void {
 
 export function SignInScreen(): ReactNode {
   const [origin] = useState(pendingReturn);
-  useReturnWhenSignedIn(origin.path);
+  const byCode = useEmailSignIn();
+  const showsPasswordOffer = offersPassword(byCode.data);
+  useReturnWhenSignedIn(origin.path, { isPaused: byCode.isPending || showsPasswordOffer });
 
   const [isNew, setNew] = useState(false);
   const way = isNew ? WAYS.signUp : WAYS.signIn;
@@ -61,7 +61,7 @@ export function SignInScreen(): ReactNode {
     resolver: way.resolver,
   });
   const { errors, isSubmitting } = useFormState({ control: form.control });
-  const [link, setLink] = useState<{ email: string; forPassword: boolean } | null>(null);
+  const [link, setLink] = useState<LinkRequest | null>(null);
   const [isMailing, setMailing] = useState(false);
 
   const submit = form.handleSubmit((credentials) =>
@@ -70,10 +70,10 @@ export function SignInScreen(): ReactNode {
     ),
   );
 
-  async function mailLink(forPassword: boolean): Promise<void> {
+  async function mailLink(purpose: LinkPurpose): Promise<void> {
     if (isMailing) return;
     form.clearErrors();
-    const request = { email: form.getValues('email').trim(), forPassword };
+    const request = { email: form.getValues('email').trim(), purpose };
     setMailing(true);
     await requestEmailLink(request).then(
       () => setLink(request),
@@ -87,7 +87,12 @@ export function SignInScreen(): ReactNode {
     setNew(!isNew);
   }
 
-  if (link) return <LinkSent {...link} onChange={() => setLink(null)} />;
+  if (byCode.data && showsPasswordOffer)
+    return <PasswordOffer session={byCode.data} returnTo={origin.path} />;
+  if (link)
+    return (
+      <CheckEmail request={link} onCode={byCode.mutateAsync} onStartOver={() => setLink(null)} />
+    );
 
   return (
     <AccountFrame
@@ -122,7 +127,7 @@ export function SignInScreen(): ReactNode {
         kind="secondary"
         icon="mail"
         busy={isMailing}
-        onPress={() => void mailLink(false)}
+        onPress={() => void mailLink('sign_in')}
       />
       <View style={styles.others}>
         <Button
@@ -136,7 +141,7 @@ export function SignInScreen(): ReactNode {
             label="Forgot password"
             kind="quiet"
             compact
-            onPress={() => void mailLink(true)}
+            onPress={() => void mailLink('new_password')}
           />
         )}
       </View>

@@ -1,22 +1,18 @@
-import type { LinkSession } from '@opinion-spectrum/contract';
+import { LINK_MINUTES, type LinkSession } from '@opinion-spectrum/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
-import { useLinkSignIn } from '@/hooks/accounts/use-sign-in';
+import { useEmailSignIn } from '@/hooks/accounts/use-sign-in';
 import { errorMessage, hasStatus } from '@/lib/api/api-error';
-import { LINK_MINUTES, linkWasForPassword } from '@/stores/email-link';
 import { showMessage } from '@/stores/messages';
 import { useUser } from '@/stores/session';
 import { pendingReturn, returnFromSignIn } from '@/stores/sign-in-return';
 
 import { AccountFrame } from './account-frame';
-import { NewPasswordForm } from './new-password-form';
 import { OpenInApp } from './open-in-app';
-
-const PASSWORD_CANCELLED =
-  'This link was the first proof that the address is yours, so the password set before it no longer works. Choose one now, or keep signing in by link.';
+import { offersPassword, PasswordOffer } from './password-offer';
 
 export function VerifyScreen(): ReactNode {
   const { token } = useLocalSearchParams<{ token?: string }>();
@@ -27,15 +23,12 @@ export function VerifyScreen(): ReactNode {
 /** Nothing is sent until the reader taps, so a mail scanner cannot use the link up. */
 function LinkConfirmation({ token }: { token?: string }): ReactNode {
   const [origin] = useState(pendingReturn);
-  const [wantsPassword] = useState(linkWasForPassword);
   const user = useUser();
-  const signIn = useLinkSignIn();
+  const signIn = useEmailSignIn();
   const leave = (): void => returnFromSignIn(origin.path);
-  const staysForPassword = (session: LinkSession): boolean =>
-    wantsPassword || session.passwordCancelled;
 
   function onSuccess(session: LinkSession): void {
-    if (staysForPassword(session)) return;
+    if (offersPassword(session)) return;
     leave();
     showMessage(`Signed in as ${session.user.email}.`, {
       label: 'Set a password',
@@ -43,16 +36,8 @@ function LinkConfirmation({ token }: { token?: string }): ReactNode {
     });
   }
 
-  if (signIn.data && staysForPassword(signIn.data)) {
-    const { passwordCancelled, user: proven } = signIn.data;
-    const lead = passwordCancelled ? PASSWORD_CANCELLED : `You are signed in as ${proven.email}.`;
-    return (
-      <AccountFrame title="Password" heading="Set a new password" lead={lead} backTo={origin.path}>
-        <NewPasswordForm onSaved={leave} />
-        <Button label="Not now" kind="quiet" onPress={leave} />
-      </AccountFrame>
-    );
-  }
+  if (signIn.data && offersPassword(signIn.data))
+    return <PasswordOffer session={signIn.data} returnTo={origin.path} />;
 
   if (!token || hasStatus(signIn.error, 422)) {
     const lead = `A link works once, for ${LINK_MINUTES} minutes, and only when it is copied whole.`;
@@ -68,7 +53,7 @@ function LinkConfirmation({ token }: { token?: string }): ReactNode {
   }
 
   const lead =
-    user && !signIn.isSuccess && !wantsPassword
+    user && !signIn.isSuccess
       ? `You are signed in as ${user.email}. Confirming signs you in with the address that got this link.`
       : 'Confirm that you asked for this link.';
   return (
@@ -77,7 +62,7 @@ function LinkConfirmation({ token }: { token?: string }): ReactNode {
       <Button
         label="Confirm sign-in"
         busy={signIn.isPending || signIn.isSuccess}
-        onPress={() => signIn.mutate(token, { onSuccess })}
+        onPress={() => signIn.mutate({ token }, { onSuccess })}
       />
       <OpenInApp token={token} />
     </AccountFrame>

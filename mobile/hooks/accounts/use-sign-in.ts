@@ -1,12 +1,19 @@
-import type { Credentials, LinkSession, Session } from '@opinion-spectrum/contract';
+import type {
+  Credentials,
+  LinkProof,
+  LinkRequest,
+  LinkSession,
+  Session,
+} from '@opinion-spectrum/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { accountApi, publicApi } from '@/lib/api/client';
 import { hasStatus } from '@/lib/api/api-error';
 import { haptics } from '@/lib/platform/haptics';
-import { noteLinkRequest, noteProof } from '@/stores/email-link';
+import { noteProof } from '@/stores/email-link';
 import { retireToken } from '@/stores/retired-tokens';
 import { currentSession, setSession } from '@/stores/session';
+import { awaitEmailLink } from '@/stores/sign-in-return';
 
 function beginSession(session: Session, proof: { byLink: boolean }): void {
   const replaced = currentSession();
@@ -23,21 +30,23 @@ export async function signInWithPassword(
   beginSession(await publicApi.post<Session>(`/auth/${route}`, credentials), { byLink: false });
 }
 
-type LinkRequest = { email: string; forPassword: boolean };
-
-export async function requestEmailLink({ email, forPassword }: LinkRequest): Promise<void> {
-  await publicApi.post('/auth/email-link', { email });
-  noteLinkRequest({ forPassword });
+export async function requestEmailLink(request: LinkRequest): Promise<void> {
+  await publicApi.post('/auth/email-link', request);
+  awaitEmailLink();
 }
 
 export function useEmailLinkRequest(): UseMutationResult<void, Error, LinkRequest> {
   return useMutation({ mutationFn: requestEmailLink });
 }
 
-export function useLinkSignIn(): UseMutationResult<LinkSession, Error, string> {
+/** Signs in with a link's token, or with the code that was mailed beside it. */
+export function useEmailSignIn(): UseMutationResult<LinkSession, Error, LinkProof> {
   return useMutation({
-    mutationFn: (token: string) =>
-      publicApi.post<LinkSession>('/auth/email-link/verify', { token }),
+    mutationFn: (proof: LinkProof) => {
+      // A code keeps the password only if the server sees that the account's own device sent it.
+      const api = currentSession() ? accountApi : publicApi;
+      return api.post<LinkSession>('/auth/email-link/verify', proof);
+    },
     onSuccess: (session) => beginSession(session, { byLink: true }),
   });
 }

@@ -1,14 +1,16 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
 import { removeReaderReactions } from '../reactions/reaction-removal';
-import { credentials, sessions, users, verifications } from '../schema/accounts';
-import { outbox } from '../schema/outbox';
+import { credentials, sessions, users } from '../schema/accounts';
 import { settings } from '../schema/settings';
 import { IS_PRIVATE, topics } from '../schema/topics';
 import type { Announce, Storage } from '../storage';
+import { revokeLinks } from './email-links';
 
-export type Account = { id: string; proven: boolean; passwordHash: string | null };
+export type Account = { id: string; email: string; proven: boolean; passwordHash: string | null };
 
 /**
  * One transaction, which waits for any other on the same address, on any instance. The lock is on
@@ -27,11 +29,11 @@ export function writeForAddress<Result>(
 
 export async function findAccount(db: Db, email: string): Promise<Account | undefined> {
   const [account] = await db
-    .select({ id: users.id, proven: users.emailVerified, passwordHash: credentials.password })
+    .select({ id: users.id, proven: users.emailVerified, passwordHash: credentials.passwordHash })
     .from(users)
     .leftJoin(credentials, eq(credentials.userId, users.id))
     .where(eq(users.email, email));
-  return account;
+  return account && { ...account, email };
 }
 
 /** Null for an account that has been deleted. */
@@ -40,30 +42,33 @@ export async function findAddress(db: Db, userId: string): Promise<string | null
   return user?.email ?? null;
 }
 
-export async function storePassword(
+export async function insertUser(
   tx: Db,
-  userId: string,
-  passwordHash: string,
+  { email, proven }: Pick<Account, 'email' | 'proven'>,
   now: Date,
-): Promise<void> {
-  const change = { password: passwordHash, updatedAt: now };
+): Promise<Account> {
+  const id = randomUUID();
   await tx
-    .insert(credentials)
-    .values({ ...change, userId, accountId: userId, providerId: 'credential', createdAt: now })
-    .onConflictDoUpdate({ target: credentials.userId, set: change });
+    .insert(users)
+    .values({ id, email, emailVerified: proven, createdAt: now, updatedAt: now });
+  return { id, email, proven, passwordHash: null };
 }
 
-const linkAddress = sql<string>`${verifications.value}::jsonb ->> 'email'`;
+/** Cached sessions are outdated by this, since a proven address may be an editor's. */
+export async function markProven(tx: Db, announce: Announce, id: string, now: Date): Promise<void> {
+  await tx.update(users).set({ emailVerified: true, updatedAt: now }).where(eq(users.id, id));
+  announce('account', id);
+}
 
-export async function findLink(
-  db: Db,
-  tokenHash: string,
-): Promise<{ email: string; expiresAt: Date } | undefined> {
-  const [link] = await db
-    .select({ email: linkAddress, expiresAt: verifications.expiresAt })
-    .from(verifications)
-    .where(eq(verifications.identifier, `magic-link:${tokenHash}`));
-  return link;
+export async function storePassword(tx: Db, userId: string, passwordHash: string): Promise<void> {
+  await tx
+    .insert(credentials)
+    .values({ userId, passwordHash })
+    .onConflictDoUpdate({ target: credentials.userId, set: { passwordHash } });
+}
+
+export async function removePassword(tx: Db, userId: string): Promise<void> {
+  await tx.delete(credentials).where(eq(credentials.userId, userId));
 }
 
 /** Leaves only the bare user row, which the team's topics still name as their author. */
@@ -80,9 +85,8 @@ export async function eraseAccount(
     .set({ email: null, emailVerified: false, deleted: true, updatedAt: now })
     .where(eq(users.id, id));
   await tx.delete(sessions).where(eq(sessions.userId, id));
-  await tx.delete(credentials).where(eq(credentials.userId, id));
-  await tx.delete(verifications).where(eq(linkAddress, email));
-  await tx.delete(outbox).where(and(isNull(outbox.userId), eq(outbox.recipient, email)));
+  await removePassword(tx, id);
+  await revokeLinks(tx, email);
   // Last, because the jobs that write notices and newsletters wait for this row.
   await tx.delete(settings).where(eq(settings.userId, id));
 }

@@ -20,15 +20,15 @@ export type KnownSession = {
 
 export type SessionCache = {
   recall: (bearer: string) => KnownSession | undefined;
-  /** Reads the session with this stored token, and keeps it under the bearer token that held it. */
-  load: (bearer: string, token: string) => Promise<KnownSession | undefined>;
+  /** Reads the session with this token hash, and keeps it under the bearer token. */
+  load: (bearer: string, tokenHash: string) => Promise<KnownSession | undefined>;
 };
 
 /** In a rush most sessions are new to the cache, so those asked for together share one query. */
-function sessionReader({ db }: Storage): (token: string) => Promise<KnownSession | undefined> {
+function sessionReader({ db }: Storage): (tokenHash: string) => Promise<KnownSession | undefined> {
   const select = db
     .select({
-      token: sessions.token,
+      tokenHash: sessions.tokenHash,
       id: sessions.id,
       userId: sessions.userId,
       email: sql<string>`${users.email}`,
@@ -37,13 +37,13 @@ function sessionReader({ db }: Storage): (token: string) => Promise<KnownSession
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(sql`${sessions.token} = any(${sql.placeholder('tokens')}::text[])`)
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')}::text[])`)
     .prepare('sessions_by_token');
 
-  return batched(async (tokens: string[]) => {
-    const rows = await select.execute({ tokens });
-    const found = new Map(rows.map(({ token, ...session }) => [token, session]));
-    return tokens.map((token) => found.get(token));
+  return batched(async (hashes: string[]) => {
+    const rows = await select.execute({ hashes });
+    const found = new Map(rows.map(({ tokenHash, ...session }) => [tokenHash, session]));
+    return hashes.map((tokenHash) => found.get(tokenHash));
   });
 }
 
@@ -70,9 +70,9 @@ export function createSessionCache(storage: Storage): SessionCache {
 
   return {
     recall: (bearer) => kept.get(bearer),
-    load: async (bearer, token) => {
+    load: async (bearer, tokenHash) => {
       const heardBefore = signalsHeard;
-      const session = await readSession(token);
+      const session = await readSession(tokenHash);
       // A read that began before a session ended must not bring it back.
       if (session && signalsHeard === heardBefore) {
         kept.set(bearer, session);

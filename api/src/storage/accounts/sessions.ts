@@ -6,6 +6,10 @@ import { settings } from '../schema/settings';
 
 const NO_PUSH_TOKEN = { pushToken: null, pushSessionId: null };
 
+export async function insertSession(tx: Db, session: typeof sessions.$inferInsert): Promise<void> {
+  await tx.insert(sessions).values(session);
+}
+
 export async function findSession(
   db: Db,
   id: string,
@@ -37,8 +41,13 @@ export async function endOtherSessions(tx: Db, userId: string, keptId: string): 
   await dropOrphanedPushToken(tx, userId);
 }
 
+export async function endAllSessions(tx: Db, userId: string): Promise<void> {
+  await tx.delete(sessions).where(eq(sessions.userId, userId));
+  await dropOrphanedPushToken(tx, userId);
+}
+
 /** A device whose session has ended must get no more of the account's notices. */
-export async function dropOrphanedPushToken(tx: Db, userId: string): Promise<void> {
+async function dropOrphanedPushToken(tx: Db, userId: string): Promise<void> {
   const living = tx.select({ id: sessions.id }).from(sessions).where(eq(sessions.userId, userId));
   await tx
     .update(settings)

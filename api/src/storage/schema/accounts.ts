@@ -1,16 +1,13 @@
+import type { LinkPurpose } from '@opinion-spectrum/contract';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { moment } from './columns';
-
-// Better Auth reads and writes the first four tables, and expects these property names.
 
 export const users = pgTable('users', {
   id: uuid('id').primaryKey().defaultRandom(),
   /** Null once the account is deleted, so that the address can register again. */
   email: text('email').unique(),
   emailVerified: boolean('email_verified').notNull().default(false),
-  /** Always empty. */
-  name: text('name').notNull().default(''),
   deleted: boolean('deleted').notNull().default(false),
   createdAt: moment('created_at').notNull().defaultNow(),
   updatedAt: moment('updated_at').notNull().defaultNow(),
@@ -23,47 +20,59 @@ export const sessions = pgTable(
     userId: uuid('user_id')
       .notNull()
       .references(() => users.id),
-    /** Useless without the signature that only the client holds. */
-    token: text('token').notNull().unique(),
+    tokenHash: text('token_hash').notNull().unique(),
+    /** Begun by an email link or its code, and not by a password. */
     byLink: boolean('by_link').notNull().default(false),
-    /** Always empty, as is `userAgent`: Better Auth never sees a request's headers. */
-    ipAddress: text('ip_address'),
-    userAgent: text('user_agent'),
     expiresAt: moment('expires_at').notNull(),
     createdAt: moment('created_at').notNull(),
-    updatedAt: moment('updated_at').notNull(),
   },
   (table) => [index().on(table.userId)],
 );
 
+/** Names nobody. It lets a device learn that its account was deleted, and not just signed out. */
+export const deletedAccountTokens = pgTable('deleted_account_tokens', {
+  tokenHash: text('token_hash').primaryKey(),
+  expiresAt: moment('expires_at').notNull(),
+});
+
 export const credentials = pgTable('credentials', {
-  id: uuid('id').primaryKey().defaultRandom(),
   userId: uuid('user_id')
-    .notNull()
-    .unique()
+    .primaryKey()
     .references(() => users.id),
-  accountId: text('account_id').notNull(),
-  providerId: text('provider_id').notNull(),
-  password: text('password').notNull(),
-  createdAt: moment('created_at').notNull(),
-  updatedAt: moment('updated_at').notNull(),
+  passwordHash: text('password').notNull(),
 });
 
 /** Unused sign-in links. */
 export const verifications = pgTable(
   'verifications',
   {
-    id: uuid('id').primaryKey().defaultRandom(),
-    /** Holds the hash of the link's token. */
-    identifier: text('identifier').notNull(),
-    /** JSON that names the address. */
-    value: text('value').notNull(),
+    tokenHash: text('token_hash').primaryKey(),
+    email: text('email').notNull(),
+    purpose: text('purpose').$type<LinkPurpose>().notNull().default('sign_in'),
     expiresAt: moment('expires_at').notNull(),
-    createdAt: moment('created_at').notNull(),
-    updatedAt: moment('updated_at').notNull(),
   },
-  (table) => [index().on(table.identifier)],
+  (table) => [index().on(table.email)],
 );
+
+/** The code that was mailed beside an address's newest link. */
+export const signInCodes = pgTable('sign_in_codes', {
+  linkHash: text('link_hash')
+    .primaryKey()
+    .references(() => verifications.tokenHash, { onDelete: 'cascade' }),
+  hash: text('hash').notNull(),
+  wrongTries: integer('wrong_tries').notNull().default(0),
+});
+
+/** Wrong codes since an address last used a link. Deleting the account must not reset the count. */
+export const wrongCodes = pgTable('wrong_codes', {
+  addressHash: text('address_hash').primaryKey(),
+  count: integer('count').notNull(),
+});
+
+/** One row, which tells whether a secret is the one that this data was signed with. */
+export const secretFingerprint = pgTable('secret_fingerprint', {
+  fingerprint: text('fingerprint').primaryKey(),
+});
 
 /** In the shape that rate-limiter-flexible expects. */
 export const rateLimits = pgTable('rate_limits', {

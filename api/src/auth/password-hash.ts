@@ -1,0 +1,23 @@
+import { randomBytes, scrypt, type ScryptOptions } from 'node:crypto';
+import { promisify } from 'node:util';
+
+import { constantTimeEqual } from './keys';
+
+// A stored hash is `salt:key`, both in hex. It does not record these, so they cannot change.
+const COST: ScryptOptions = { N: 2 ** 14, r: 16, p: 1, maxmem: 2 ** 26 };
+const KEY_BYTES = 64;
+
+const deriveKey = promisify<string, string, number, ScryptOptions, Buffer>(scrypt);
+
+export async function hashPassword(
+  password: string,
+  salt = randomBytes(16).toString('hex'),
+): Promise<string> {
+  const key = await deriveKey(password.normalize('NFKC'), salt, KEY_BYTES, COST);
+  return `${salt}:${key.toString('hex')}`;
+}
+
+/** Takes as long without a hash as with one, so the time taken reveals no account. */
+export async function verifyPassword(password: string, hash?: string | null): Promise<boolean> {
+  return constantTimeEqual(await hashPassword(password, hash?.split(':')[0]), hash ?? '');
+}
