@@ -5,7 +5,7 @@ export const PAGE_PARTS = { firstPaint: 'first-paint', data: 'page-data' } as co
 
 /** What the server writes into a page, so that the app can start without asking. */
 export type PageData = {
-  overview: Omit<Overview, 'withdrawnIds'>;
+  overview: Omit<Overview, 'withdrawnIds' | 'version'>;
   /** The start of the unfiltered carousel, at `/`. */
   newest?: TopicPage;
   /** The topic that the address names. */

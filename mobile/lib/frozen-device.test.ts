@@ -28,7 +28,7 @@ test.each(readdirSync(FROZEN_DIR))('a phone keeps all that release %s saved', as
   expect(require('@/stores/unsaved-work').useUnsavedWorkStore.getState().works).toMatchObject([
     { values: { title: 'Half a thought' } },
   ]);
-  expect(require('./topics/saved-topics').savedTopics().recent[0].title).toBe(topics.debated.title);
+  expect(require('@/stores/saved-topics').savedTopics().recent[0].title).toBe(topics.debated.title);
 
   const { tapQueue } = require('@/stores/reaction-queue');
   tapQueue.reload();

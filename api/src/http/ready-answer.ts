@@ -1,12 +1,13 @@
 import type { IncomingMessage } from 'node:http';
 
+import { SHARED_CACHE_SECONDS } from '@opinion-spectrum/contract';
 import type { Context } from 'hono';
 
 import type { Encoding, ReadyBody } from '../lib/ready-body';
 import type { AppEnv } from './endpoint';
 
 /** Devices ask again every time, and a proxy may serve a withdrawn topic for ten seconds at most. */
-const SHARED_BRIEFLY = 'public, max-age=0, s-maxage=10, must-revalidate';
+const SHARED_BRIEFLY = `public, max-age=0, s-maxage=${SHARED_CACHE_SECONDS}, must-revalidate`;
 
 const ACCEPTS: [Encoding, RegExp][] = [
   ['br', /\bbr\b(?!\s*;\s*q=0(?![.\d]*[1-9]))/i],

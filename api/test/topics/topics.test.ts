@@ -23,6 +23,7 @@ test('an empty newsroom has no topics and counts of zero', async () => {
     counts: { Politics: 0, International: 0, Sports: 0, Culture: 0, Business: 0, ScienceHealth: 0 },
     newest: null,
     withdrawnIds: [],
+    version: expect.any(String),
     samples: false,
   });
 });
@@ -104,6 +105,29 @@ test('the overview counts live topics, and lists the latest withdrawal first', a
 
   await editor.post(`/editor/topics/${older.id}/publish`);
   expect((await guest.get('/overview')).body.withdrawnIds).not.toContain(older.id);
+});
+
+test("the overview's version changes with every change that readers can see, and no other", async () => {
+  const version = async () => (await guest.get('/overview')).body.version;
+  const topic = await newsroom.publish({ publishAt: '2020-01-02T00:00:00Z' });
+  const path = `/editor/topics/${topic.id}`;
+
+  for (const change of [
+    () => succeeded(editor.put(path, { ...topic, correction: 'It was May.' })),
+    () => withdraw(topic),
+    () => succeeded(editor.post(`${path}/publish`)),
+    () => succeeded(editor.post(`${path}/publish`, { publishAt: '2019-01-02T00:00:00Z' })),
+    () => newsroom.publish({ publishAt: '2018-01-02T00:00:00Z' }),
+  ]) {
+    const before = await version();
+    await change();
+    expect(await version()).not.toBe(before);
+  }
+
+  const before = await version();
+  await succeeded(editor.post('/editor/topics', { title: 'A private draft' }));
+  await newsroom.restart();
+  expect(await version()).toBe(before);
 });
 
 describe('caching', () => {

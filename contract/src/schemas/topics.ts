@@ -111,6 +111,8 @@ export const overviewSchema = z.object({
   counts: z.record(categorySchema, countSchema),
   newest: topicStubSchema.nullable(),
   withdrawnIds: z.array(idSchema),
+  /** Changes whenever any live topic does, or one is published or withdrawn. */
+  version: z.string(),
   /** True when the server is showing the demo's sample data. */
   samples: z.boolean(),
 });

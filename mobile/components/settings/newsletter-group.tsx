@@ -1,11 +1,10 @@
 import type { Settings } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 
-import { ErrorText } from '@/components/ui/error-text';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useChangeSettings } from '@/hooks/settings/use-settings';
-import { errorMessage } from '@/lib/api/api-error';
 
+import { ChangeError } from './change-error';
 import { NewsletterCodeForm } from './newsletter-code-form';
 import { SettingsGroup } from './settings-group';
 
@@ -32,7 +31,7 @@ export function NewsletterGroup(props: { settings: Settings; email: string }): R
         onChange={(newsletter) => change.mutate({ newsletter })}
       />
       {state === 'pending' && !change.isPending && <NewsletterCodeForm email={props.email} />}
-      {change.error && <ErrorText message={`Not saved. ${errorMessage(change.error)}`} />}
+      <ChangeError change={change} />
     </SettingsGroup>
   );
 }

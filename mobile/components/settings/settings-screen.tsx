@@ -2,7 +2,7 @@ import type { User } from '@opinion-spectrum/contract';
 import { type ReactNode, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
+import { OfflineBanner } from '@/components/topics/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { useIsOnline } from '@/hooks/ui/use-is-online';
@@ -42,23 +42,23 @@ export function SettingsScreen(): ReactNode {
 function Subscriptions({ user }: { user: User }): ReactNode {
   const { settings, error, retry } = useShownSettings();
   const isOnline = useIsOnline();
-  const offline = !isOnline && (
-    <Banner
-      icon="offline"
-      message="Notifications and the newsletter need a connection to change."
+  const banner = (
+    <OfflineBanner
+      offlineMessage="Notifications and the newsletter need a connection to change."
+      style={null}
     />
   );
 
   if (settings) {
     return (
       <>
-        {offline}
+        {banner}
         <NotificationsGroup settings={settings} />
         <NewsletterGroup settings={settings} email={user.email} />
       </>
     );
   }
-  if (offline) return offline;
+  if (!isOnline) return banner;
   if (error) return <FailedCard title="Your settings did not load" error={error} onRetry={retry} />;
   return <LoadingCard label="Loading your settings" />;
 }

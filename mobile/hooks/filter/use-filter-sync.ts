@@ -1,27 +1,25 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
-import { followAccountFilter, useFilterStore } from '@/stores/filter';
-
-import { useIsOnline } from '@/hooks/ui/use-is-online';
 import { useChangeSettings, useSettings } from '@/hooks/settings/use-settings';
+import { attachFilter, detachFilter, markFilterCopied, useFilterStore } from '@/stores/filter';
+import { useUser } from '@/stores/session';
 
-/** The device's own filter wins, and is copied to the account. A device without one takes the account's. */
+/** Signing in takes the account's filter, and a change on this device is copied to the account. */
 export function useFilterSync(): void {
-  const { categories, isOwn } = useFilterStore();
-  const { data: settings } = useSettings();
-  const { mutate, isPending } = useChangeSettings();
-  const isOnline = useIsOnline();
-  const accountFilter = settings?.categoriesFilter;
+  const { categories, isOwn, userId: owner } = useFilterStore();
+  const userId = useUser()?.id;
+  const { data: settings, dataUpdatedAt } = useSettings();
+  const { mutate } = useChangeSettings();
 
-  useEffect(() => followAccountFilter(accountFilter ?? []), [accountFilter]);
-
-  const copyToAccount = useEffectEvent(() => {
-    // While an earlier copy is on its way, the account's filter is not yet what it will be.
-    const mayDiffer = isPending || accountFilter?.join() !== categories.join();
-    if (mayDiffer) mutate({ categoriesFilter: categories });
-  });
-  const userId = settings?.userId;
   useEffect(() => {
-    if (isOwn && userId && isOnline) copyToAccount();
-  }, [accountFilter, categories, isOnline, isOwn, userId]);
+    if (settings) attachFilter(settings.userId, settings.categoriesFilter);
+    else if (!userId) detachFilter();
+  }, [settings, userId]);
+
+  // A copy that failed is tried again whenever the settings are next read, as on reconnecting.
+  const needsCopy = isOwn && owner === userId;
+  useEffect(() => {
+    if (!needsCopy) return;
+    mutate({ categoriesFilter: categories }, { onSuccess: markFilterCopied });
+  }, [needsCopy, categories, dataUpdatedAt, mutate]);
 }

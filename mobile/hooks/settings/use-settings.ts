@@ -4,29 +4,36 @@ import {
   type UseMutationResult,
   useMutationState,
   useQuery,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { useCurrentQuery } from '@/hooks/ui/use-current-query';
 import { accountApi } from '@/lib/api/client';
 import { accountKey, KEEP_ON_DEVICE, queryClient } from '@/lib/api/query-client';
+import { writeAndVerify } from '@/lib/api/write-outcome';
 import { useUser } from '@/stores/session';
 
-/** The account's settings. The query is idle for a guest. */
-export function useSettings(): UseQueryResult<Settings> {
-  const userId = useUser()?.id;
-  return useQuery({
+function settingsQuery(userId: string | undefined): UseQueryOptions<Settings> {
+  return {
     ...KEEP_ON_DEVICE,
     queryKey: accountKey(userId, 'settings'),
     queryFn: ({ signal }) => accountApi.get<Settings>('/settings', { signal, userId }),
     enabled: userId !== undefined,
-  });
+    staleTime: 0,
+  };
+}
+
+/** The account's settings, for work in the background. The query is idle for a guest. */
+export function useSettings(): UseQueryResult<Settings> {
+  return useQuery(settingsQuery(useUser()?.id));
 }
 
 type ShownSettings = { settings?: Settings; error: Error | null; retry: () => void };
 
 /** The settings with unanswered changes laid over them: a switch moves at once, and back if refused. */
 export function useShownSettings(): ShownSettings {
-  const { data, error, refetch } = useSettings();
+  const { data, error, refetch } = useCurrentQuery(settingsQuery(useUser()?.id));
   const changes = useMutationState({
     filters: { mutationKey: ['/settings'], status: 'pending' },
     select: (mutation) => mutation.state.variables,
@@ -35,16 +42,28 @@ export function useShownSettings(): ShownSettings {
   return { settings, error, retry: () => void refetch() };
 }
 
+export function holdsChange(settings: Settings, change: SettingsChange): boolean {
+  return JSON.stringify({ ...settings, ...change }) === JSON.stringify(settings);
+}
+
 /** Every write answers with the whole settings. They run in turn, so the last answer is the truth. */
 function useSettingsWrite<Body>(
   method: 'put' | 'post',
   path: string,
+  isDone: (settings: Settings, body: Body) => boolean,
 ): UseMutationResult<Settings, Error, Body> {
   const userId = useUser()?.id;
   return useMutation({
     mutationKey: [path],
     scope: { id: 'settings' },
-    mutationFn: (body: Body) => accountApi[method]<Settings>(path, body, { userId }),
+    mutationFn: (body: Body) =>
+      writeAndVerify(
+        () => accountApi[method]<Settings>(path, body, { userId }),
+        async () => {
+          const settings = await accountApi.get<Settings>('/settings', { userId });
+          return isDone(settings, body) ? settings : undefined;
+        },
+      ),
     onSuccess: async (settings) => {
       const queryKey = accountKey(settings.userId, 'settings');
       await queryClient.cancelQueries({ queryKey });
@@ -53,12 +72,18 @@ function useSettingsWrite<Body>(
   });
 }
 
-export function useChangeSettings(): UseMutationResult<Settings, Error, SettingsChange> {
-  return useSettingsWrite('put', '/settings');
+export type SettingsMutation = UseMutationResult<Settings, Error, SettingsChange>;
+
+export function useChangeSettings(): SettingsMutation {
+  return useSettingsWrite('put', '/settings', holdsChange);
 }
 
 export function useConfirmNewsletter(): UseMutationResult<Settings, Error, { code: string }> {
-  return useSettingsWrite('post', '/newsletter/confirm');
+  return useSettingsWrite(
+    'post',
+    '/newsletter/confirm',
+    (settings) => settings.newsletterConfirmedAt !== null,
+  );
 }
 
 export function useResendNewsletterCode(): UseMutationResult<unknown, Error, void> {

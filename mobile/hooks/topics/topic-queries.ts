@@ -1,56 +1,65 @@
 import {
   type Category,
-  MINUTE_MS,
   type Overview,
   type PageData,
+  SECOND_MS,
+  SHARED_CACHE_SECONDS,
   type Topic,
   type TopicPage,
 } from '@opinion-spectrum/contract';
 import type { UseQueryOptions } from '@tanstack/react-query';
 
+import { KEPT_CURRENT } from '@/hooks/ui/use-current-query';
 import { publicApi } from '@/lib/api/client';
 import { hasStatus } from '@/lib/api/api-error';
 import { KEEP_ON_DEVICE, queryClient } from '@/lib/api/query-client';
+import { createListeners } from '@/lib/listeners';
 import {
   dropSaved,
   MOST_TOPICS_SAVED,
   savedTopics,
   saveNewest,
   saveOpened,
-} from '@/lib/topics/saved-topics';
-import { combined, withFreshStart } from '@/lib/topics/topic-lists';
+} from '@/stores/saved-topics';
+import { liesBeyond, withPage } from '@/lib/topics/topic-lists';
 
 const FEEDS = ['topics', 'feed'];
 const OVERVIEW = ['topics', 'overview'];
 const feedKey = (filter: readonly Category[]): string[] => [...FEEDS, filter.join()];
 const topicKey = (id: string): string[] => ['topics', 'one', id];
 
-const ON_EVERY_CONTACT = { refetchOnWindowFocus: 'always', refetchOnReconnect: 'always' } as const;
-const KEPT_FRESH = { ...ON_EVERY_CONTACT, refetchInterval: MINUTE_MS };
+/** Every topic loaded so far under one filter. `readAt` is when its last whole read began. */
+type Feed = TopicPage & { readAt: number };
 
-function changeFeeds(change: (topics: Topic[]) => Topic[]): void {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey: FEEDS })) {
-    const feed = query.state.data as TopicPage | undefined;
-    if (!feed) continue;
-    const updatedAt = query.state.dataUpdatedAt;
-    queryClient.setQueryData(
-      query.queryKey,
-      { ...feed, topics: change(feed.topics) },
-      { updatedAt },
-    );
+/** The server's version of the topics, and when this launch first saw it. */
+let latest = { version: '', seenAt: 0 };
+
+/** Called when the server first answers, and whenever it says that a topic has changed. */
+export const topicsChanged = createListeners();
+
+/** Reloads each feed that may predate this version, as one read through a shared cache may. */
+function followVersion(version: string): void {
+  if (version !== latest.version) {
+    latest = { version, seenAt: performance.now() };
+    topicsChanged.call();
+  }
+  const currentFrom = latest.seenAt + SHARED_CACHE_SECONDS * SECOND_MS;
+  for (const { queryKey, state } of queryClient.getQueryCache().findAll({ queryKey: FEEDS })) {
+    const feed = state.data as Feed | undefined;
+    if (feed && feed.readAt >= currentFrom && !state.error) continue;
+    void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
   }
 }
 
+/** Drops the copies that could open later. A topic on screen finds out for itself. */
 function forgetTopics(ids: string[]): void {
-  if (ids.length === 0) return;
-  const gone = new Set(ids);
-  changeFeeds((topics) => topics.filter(({ id }) => !gone.has(id)));
+  const gone = new Set<unknown>(ids);
   dropSaved(({ id }) => gone.has(id));
-  for (const query of queryClient.getQueryCache().findAll({ queryKey: ['topics', 'one'] })) {
-    if (!gone.has(String(query.queryKey.at(-1)))) continue;
-    if (query.isActive()) queryClient.setQueryData(query.queryKey, null);
-    else queryClient.getQueryCache().remove(query);
-  }
+  queryClient.removeQueries({
+    queryKey: ['topics', 'one'],
+    type: 'inactive',
+    predicate: ({ queryKey }) => gone.has(queryKey.at(-1)),
+  });
 }
 
 function fetchPage(
@@ -66,16 +75,27 @@ function fetchPage(
   return publicApi.get('/topics', { params, signal });
 }
 
-/** Every topic loaded so far under a filter. A refresh costs one call, however far the reader is. */
-export function feedQuery(filter: readonly Category[]): UseQueryOptions<TopicPage> {
+/** Reloaded only when the overview shows a change, and then as far as the reader had paged. */
+export function feedQuery(filter: readonly Category[]): UseQueryOptions<Feed> {
   const queryKey = feedKey(filter);
+  function fallsShort(fresh: TopicPage): boolean {
+    const oldest = queryClient.getQueryData<Feed>(queryKey)?.topics.at(-1);
+    return oldest !== undefined && liesBeyond(fresh, oldest);
+  }
   return {
-    ...KEPT_FRESH,
     queryKey,
+    staleTime: Infinity,
+    refetchInterval: false,
+    // Going back to an earlier filter reloads its topics, which also saves them on the device.
+    gcTime: 0,
     queryFn: async ({ signal }) => {
-      const fresh = await fetchPage(filter, signal);
+      const readAt = performance.now();
+      let fresh = await fetchPage(filter, signal);
+      while (fresh.nextCursor && fallsShort(fresh)) {
+        fresh = withPage(fresh, await fetchPage(filter, signal, fresh.nextCursor));
+      }
       saveNewest(fresh, filter);
-      return withFreshStart(queryClient.getQueryData(queryKey), fresh);
+      return { ...fresh, readAt };
     },
   };
 }
@@ -87,9 +107,9 @@ export function olderQuery(filter: readonly Category[], cursor: string): UseQuer
     staleTime: 0,
     gcTime: 0,
     queryFn: async ({ signal }) => {
-      const { topics, nextCursor } = await fetchPage(filter, signal, cursor);
-      queryClient.setQueryData<TopicPage>(feedKey(filter), (feed) =>
-        feed?.nextCursor === cursor ? { topics: combined(topics, feed.topics), nextCursor } : feed,
+      const page = await fetchPage(filter, signal, cursor);
+      queryClient.setQueryData<Feed>(feedKey(filter), (feed) =>
+        feed?.nextCursor === cursor ? { ...feed, ...withPage(feed, page) } : feed,
       );
       return null;
     },
@@ -99,12 +119,14 @@ export function olderQuery(filter: readonly Category[], cursor: string): UseQuer
 export function overviewQuery(): UseQueryOptions<PageData['overview']> {
   return {
     ...KEEP_ON_DEVICE,
-    ...KEPT_FRESH,
+    ...KEPT_CURRENT,
     queryKey: OVERVIEW,
-    refetchOnMount: 'always',
     queryFn: async ({ signal }) => {
-      const { withdrawnIds, ...overview } = await publicApi.get<Overview>('/overview', { signal });
+      const { withdrawnIds, version, ...overview } = await publicApi.get<Overview>('/overview', {
+        signal,
+      });
       forgetTopics(withdrawnIds);
+      followVersion(version);
       return overview;
     },
   };
@@ -113,21 +135,18 @@ export function overviewQuery(): UseQueryOptions<PageData['overview']> {
 function knownTopic(id: string): Topic | undefined {
   const feeds = queryClient.getQueriesData<TopicPage>({ queryKey: FEEDS });
   const { recent, opened } = savedTopics();
-  const known = [...recent, ...opened, ...feeds.flatMap(([, feed]) => feed?.topics ?? [])];
+  const known = [...feeds.flatMap(([, feed]) => feed?.topics ?? []), ...recent, ...opened];
   return known.find((topic) => topic.id === id);
 }
 
 /** Starts from any copy on the device. Null means that the server has no such topic. */
 export function topicQuery(id: string): UseQueryOptions<Topic | null> {
   return {
-    ...ON_EVERY_CONTACT,
     queryKey: topicKey(id),
-    staleTime: 0,
     initialData: () => knownTopic(id),
     queryFn: async ({ signal }) => {
       try {
         const topic = await publicApi.get<Topic>(`/topics/${encodeURIComponent(id)}`, { signal });
-        changeFeeds((topics) => topics.map((other) => (other.id === id ? topic : other)));
         saveOpened(topic);
         return topic;
       } catch (error) {
@@ -141,14 +160,14 @@ export function topicQuery(id: string): UseQueryOptions<Topic | null> {
 
 /** Starts the app from what the server wrote into the page, to be refreshed at once. */
 export function adoptPageData({ overview, newest, topic }: PageData): void {
-  const stale = { updatedAt: 1 };
   queryClient.setQueryDefaults(OVERVIEW, KEEP_ON_DEVICE);
   queryClient.setQueryData(OVERVIEW, overview);
-  if (newest) queryClient.setQueryData(feedKey([]), newest, stale);
-  if (topic) queryClient.setQueryData(topicKey(topic.id), topic, stale);
+  if (newest) queryClient.setQueryData(feedKey([]), { ...newest, readAt: 0 });
+  if (topic) queryClient.setQueryData(topicKey(topic.id), topic);
+  void refreshTopics();
 }
 
-/** Call after a change to any live topic. */
+/** Call on learning that a topic has changed, been withdrawn or come back. */
 export function refreshTopics(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['topics'] });
 }

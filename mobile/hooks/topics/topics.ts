@@ -1,9 +1,10 @@
 import type { PageData, Topic } from '@opinion-spectrum/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { savedTopicsQuery } from '@/lib/topics/saved-topics';
+import { useCurrentQuery } from '@/hooks/ui/use-current-query';
 import { combined, type Dated, isNewer, liesBeyond, underFilter } from '@/lib/topics/topic-lists';
 import { useFilter } from '@/stores/filter';
+import { savedTopicsQuery } from '@/stores/saved-topics';
 
 import { feedQuery, olderQuery, overviewQuery, topicQuery } from './topic-queries';
 
@@ -24,7 +25,7 @@ export type TopicFeed = {
 
 /** Also opens offline, if the topic is saved. The data is null once the server has no such topic. */
 export function useTopic(id: string): UseQueryResult<Topic | null> {
-  return useQuery(topicQuery(id.toLowerCase()));
+  return useCurrentQuery(topicQuery(id.toLowerCase()));
 }
 
 export function useOverview(): PageData['overview'] | undefined {
@@ -33,7 +34,8 @@ export function useOverview(): PageData['overview'] | undefined {
 
 export function useTopicFeed(): TopicFeed {
   const filter = useFilter();
-  const { data: feed, error } = useQuery(feedQuery(filter));
+  useCurrentQuery(overviewQuery());
+  const { data: feed, error } = useCurrentQuery(feedQuery(filter));
   const { data: unfiltered } = useQuery({ ...feedQuery([]), enabled: false });
   const { data: saved } = useQuery(savedTopicsQuery);
 

@@ -7,6 +7,7 @@ import { keepAppOffline } from '@/lib/platform/offline-app';
 import { useFilter } from '@/stores/filter';
 
 import { feedQuery, overviewQuery } from './topic-queries';
+import { useReadingOwner } from './use-reading-owner';
 import { useFilterSync } from '@/hooks/filter/use-filter-sync';
 
 const TAKES_OVER_FIRST_PAINT = /^\/(topic\/[^/]+)?$/;
@@ -18,6 +19,7 @@ export function useTopicUpkeep(): void {
   useQuery(feedQuery([]));
   useQuery(feedQuery(filter));
   useFilterSync();
+  useReadingOwner();
   useEffect(() => keepAppOffline(), []);
 
   // An ended sign-in can lead elsewhere before the topic's screen is up.

@@ -34,11 +34,8 @@ export function combined(preferred: Topic[], others: Topic[]): Topic[] {
   return [...byId.values()].sort((a, b) => (isNewer(a, b) ? -1 : 1));
 }
 
-/** Replaces the start of a list with a fresh first page, and keeps the rest if the two join up. */
-export function withFreshStart(known: TopicPage | undefined, fresh: TopicPage): TopicPage {
-  const older = known?.topics.filter((topic) => liesBeyond(fresh, topic)) ?? [];
-  const joinsUp = known && older.length > 0 && older.length < known.topics.length;
-  return joinsUp ? { ...known, topics: combined(fresh.topics, older) } : fresh;
+export function withPage(list: TopicPage, next: TopicPage): TopicPage {
+  return { topics: combined(next.topics, list.topics), nextCursor: next.nextCursor };
 }
 
 export function countUnder(counts: Overview['counts'], filter: readonly Category[]): number {

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import {
   CATEGORIES,
   type Category,
@@ -36,13 +38,21 @@ export function stubOf({ id, title, category, publishAt }: Topic): TopicStub {
   return { id, title, category, publishAt };
 }
 
+/** Moves with every edit and change of state or date, in whatever order they commit. */
+const CHANGE_SUMS = sql<string>`concat_ws(' ',
+  sum(${topics.revision}),
+  sum(extract(epoch from ${topics.updatedAt})),
+  sum(extract(epoch from ${topics.publishAt}))
+)`;
+
 export async function readOverview(db: Db): Promise<Omit<Overview, 'samples'>> {
   const [totals, newestPage, withdrawn] = await Promise.all([
     db
-      .select({ category: topics.category, total: count() })
+      .select({ category: topics.category, total: count(), changes: CHANGE_SUMS })
       .from(topics)
       .where(IS_LIVE)
-      .groupBy(topics.category),
+      .groupBy(topics.category)
+      .orderBy(topics.category),
     readLivePage(db, { limit: 1 }),
     db
       .select({ id: topics.id })
@@ -60,5 +70,6 @@ export async function readOverview(db: Db): Promise<Omit<Overview, 'samples'>> {
     counts: Object.fromEntries(counts),
     newest: newest ? stubOf(newest) : null,
     withdrawnIds: withdrawn.map(({ id }) => id),
+    version: hash('sha256', JSON.stringify(totals), 'base64url'),
   };
 }

@@ -6,7 +6,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deviceStorage } from '@/lib/device/device-storage';
 import { queryClient } from '@/lib/api/query-client';
 import { savedTopics, saveNewest, saveOpened } from './saved-topics';
-import { withFreshStart } from './topic-lists';
 
 const titles = (topics) => topics.map(({ title }) => title);
 const page = (topics, nextCursor: string | null = 'more') => ({ topics, nextCursor });
@@ -48,10 +47,8 @@ test('damaged storage reads as nothing saved', () => {
   expect(savedTopics()).toEqual({ recent: [], opened: [] });
 });
 
-test('a refresh keeps the older pages only when no topic can lie between', () => {
-  const known = page(dailyTopics(9).slice(4), 'after 9');
-  const overlapping = withFreshStart(known, page(dailyTopics(5), 'after 5'));
-  expect(overlapping).toEqual(page(dailyTopics(9), 'after 9'));
-  const apart = page([dailyTopic(1), dailyTopic(2)], 'after 2');
-  expect(withFreshStart(known, apart)).toEqual(apart);
+test('an older topic that was opened stays saved, as corrected, when a refresh reaches it', () => {
+  saveOpened(dailyTopic(37));
+  saveNewest(page(dailyTopics(60, () => ({ summary: 'Corrected.' }))), []);
+  expect(savedTopics().opened).toMatchObject([{ title: 'Topic 37', summary: 'Corrected.' }]);
 });

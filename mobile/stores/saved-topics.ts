@@ -1,11 +1,11 @@
 import type { Category, Topic, TopicPage } from '@opinion-spectrum/contract';
 import { queryOptions, skipToken } from '@tanstack/react-query';
 
-import { currentFilter } from '@/stores/filter';
-
 import { deviceStorage } from '@/lib/device/device-storage';
 import { queryClient } from '@/lib/api/query-client';
-import { combined, liesBeyond, passesFilter, underFilter } from './topic-lists';
+import { combined, liesBeyond, passesFilter, underFilter } from '@/lib/topics/topic-lists';
+
+import { currentFilter } from './filter';
 
 const STORAGE_NAME = 'topics';
 
@@ -62,14 +62,16 @@ function save(changed: SavedTopics): void {
   if (after !== before) deviceStorage.setItem(STORAGE_NAME, JSON.stringify(after));
 }
 
-/** Takes the server's first page as the truth: a saved topic that it passes over is gone. */
+/** Takes the server's list as the truth: a saved topic that it passes over is gone. */
 export function saveNewest(page: TopicPage, filter: readonly Category[]): void {
   const { recent, opened } = savedTopics();
   const isUntouched = (topic: Topic): boolean =>
     !passesFilter(topic, filter) || liesBeyond(page, topic);
   save({
     recent: combined(page.topics, recent.filter(isUntouched)),
-    opened: opened.filter(isUntouched),
+    opened: opened.flatMap((topic) =>
+      isUntouched(topic) ? topic : page.topics.filter(({ id }) => id === topic.id),
+    ),
   });
 }
 
