@@ -1,6 +1,6 @@
-import { createDeviceStore } from './device-store';
+import type { Appearance } from '@/constants/appearance';
 
-export type Appearance = 'system' | 'light' | 'dark';
+import { createDeviceStore } from './device-store';
 
 export const useAppearanceStore = createDeviceStore<{ appearance: Appearance }>('appearance', {
   appearance: 'system',

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { SPACE } from '@/constants/scales';
-import { type Appearance, useAppearanceStore } from '@/stores/appearance';
+import type { Appearance } from '@/constants/appearance';
+import { useAppearanceStore } from '@/stores/appearance';
 
 import { SettingsGroup } from './settings-group';
 

@@ -11,7 +11,10 @@ import { showMessage } from '@/stores/messages';
 export function ShareButton({ topic }: { topic: Topic }): ReactNode {
   function share(): void {
     const url = SERVER_URL + topicPath(topic.id);
-    shareLink(topic.title, url).catch(() => showMessage(`Couldn't share it. The link is ${url}`));
+    shareLink(topic.title, url).then(
+      (way) => way === 'copied' && showMessage('Link copied'),
+      () => showMessage(`Couldn't share it. The link is ${url}`),
+    );
   }
   return <IconButton icon="share" label="Share" onPress={share} style={styles.flush} />;
 }

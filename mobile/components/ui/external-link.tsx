@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/scales';
 import type { TypeVariant } from '@/constants/type';
 import { openLink } from '@/lib/platform/open-link';
+import { showMessage } from '@/stores/messages';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -18,8 +19,10 @@ type ExternalLinkProps = {
 
 export function ExternalLink(props: ExternalLinkProps): ReactNode {
   const { url, label, spokenLabel = label, variant = 'label' } = props;
+  const open = (): void =>
+    void openLink(url).catch(() => showMessage("This link can't be opened."));
   return (
-    <Touchable role="link" label={spokenLabel} onPress={() => openLink(url)} style={styles.link}>
+    <Touchable role="link" label={spokenLabel} onPress={open} style={styles.link}>
       <Text variant={variant} color="accent">
         {label}
       </Text>

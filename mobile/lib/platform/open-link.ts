@@ -1,8 +1,6 @@
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { showMessage } from '@/stores/messages';
-
 /** Opens a web page in the system browser. */
-export function openLink(url: string): void {
-  openBrowserAsync(url).catch(() => showMessage("This link can't be opened."));
+export async function openLink(url: string): Promise<void> {
+  await openBrowserAsync(url);
 }

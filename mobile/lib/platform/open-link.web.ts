@@ -1,4 +1,4 @@
 /** A real tab: expo-web-browser would open a pop-up window. */
-export function openLink(url: string): void {
+export async function openLink(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener,noreferrer');
 }

@@ -2,7 +2,7 @@ import { PALETTES } from '@opinion-spectrum/contract';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance as SystemAppearance } from 'react-native';
 
-import type { Appearance } from '@/stores/appearance';
+import type { Appearance } from '@/constants/appearance';
 
 /** Brings what the system draws (keyboards, pickers, the window behind the app) into the theme. */
 export function applyAppearance(appearance: Appearance, scheme: 'light' | 'dark'): void {
@@ -13,6 +13,6 @@ export function applyAppearance(appearance: Appearance, scheme: 'light' | 'dark'
 /** Only a browser has a window title. */
 export const setWindowTitle: (title: string) => void = () => undefined;
 
-export function startAfresh(redraw: () => void): void {
+export function startAfresh(_path: string, redraw: () => void): void {
   redraw();
 }

@@ -1,7 +1,6 @@
 import { PALETTES, PRODUCT_NAME } from '@opinion-spectrum/contract';
 
-import type { Appearance } from '@/stores/appearance';
-import { lastShownPath } from '@/stores/sign-in-return';
+import type { Appearance } from '@/constants/appearance';
 
 export function applyAppearance(_appearance: Appearance, scheme: 'light' | 'dark'): void {
   const { style } = document.documentElement;
@@ -15,7 +14,7 @@ export function setWindowTitle(title: string): void {
 }
 
 /** React remembers a screen whose script failed to load, so only a reload fetches it again. */
-export function startAfresh(_redraw: () => void): void {
+export function startAfresh(path: string, _redraw: () => void): void {
   // The router has already forgotten its address.
-  location.replace(lastShownPath());
+  location.replace(path);
 }

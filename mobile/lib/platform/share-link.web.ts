@@ -1,11 +1,8 @@
-import { showMessage } from '@/stores/messages';
-
 /** Opens the browser's share sheet, or copies the link where there is none. */
-export async function shareLink(title: string, url: string): Promise<void> {
+export async function shareLink(title: string, url: string): Promise<'sheet' | 'copied'> {
   if (!navigator.share) {
     await navigator.clipboard.writeText(url);
-    showMessage('Link copied');
-    return;
+    return 'copied';
   }
   try {
     await navigator.share({ title, url });
@@ -13,4 +10,5 @@ export async function shareLink(title: string, url: string): Promise<void> {
     const wasDismissed = error instanceof DOMException && error.name === 'AbortError';
     if (!wasDismissed) throw error;
   }
+  return 'sheet';
 }

@@ -1,0 +1,1 @@
+export type Appearance = 'system' | 'light' | 'dark';
