@@ -2,7 +2,7 @@ import type { LinkPurpose, LinkRequest, LinkSession } from '@opinion-spectrum/co
 
 import { endOf } from '../lib/lifetimes';
 import { Refusal } from '../lib/refusal';
-import { signInMailContent } from '../mail/account-letters';
+import { signInMailContent } from '../mail/account-mail';
 import {
   findAccount,
   insertUser,

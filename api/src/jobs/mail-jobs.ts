@@ -1,15 +1,16 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@opinion-spectrum/contract';
 
 import { unsubscribeUrl } from '../auth/subscriptions';
-import { codeLetter, linkLetter } from '../mail/account-letters';
-import type { Letter } from '../mail/mailer';
-import { newsletterLetter } from '../mail/newsletter-letter';
+import { codeMail, linkMail } from '../mail/account-mail';
+import type { MailMessage } from '../mail/mailer';
+import { newsletterMail } from '../mail/newsletter-mail';
 import { SENDERS } from '../mail/relay';
 import type { Services } from '../services';
 import {
   claimMail,
   LEASE_MS,
   type MailKind,
+  pauseMail,
   postponeMail,
   type QueuedMail,
   removeMail,
@@ -21,20 +22,20 @@ const EVERY_FIVE_SECONDS = '*/5 * * * * *';
 const RETRY_MS = { first: 5 * SECOND_MS, longest: 5 * MINUTE_MS, afterRejection: DAY_MS };
 
 /** Null for a newsletter whose topic has been withdrawn. */
-async function letterFor(services: Services, mail: QueuedMail): Promise<Letter | null> {
+async function messageFor(services: Services, mail: QueuedMail): Promise<MailMessage | null> {
   const { accounts, config, liveTopics, storage } = services;
-  if (mail.kind === 'link') return linkLetter(accounts.keys.decrypt(mail.content));
-  if (mail.kind === 'code') return codeLetter(accounts.keys.decrypt(mail.content));
+  if (mail.kind === 'link') return linkMail(accounts.keys.decrypt(mail.content));
+  if (mail.kind === 'code') return codeMail(accounts.keys.decrypt(mail.content));
 
   // The cache may not have heard yet that another instance published the topic.
   const topic =
     (await liveTopics.topic(mail.content)) ?? (await readLiveTopics(storage.db, [mail.content]))[0];
   if (!topic || !mail.userId) return null;
-  return newsletterLetter(topic, config.publicUrl, unsubscribeUrl(accounts, mail.userId));
+  return newsletterMail(topic, config.publicUrl, unsubscribeUrl(accounts, mail.userId));
 }
 
-/** Keeps the lease for as long as the relay takes. */
-async function sendLeased(services: Services, mail: QueuedMail): Promise<void> {
+/** Keeps the lease for as long as the relay takes. False if there is nothing to send for now. */
+async function sendLeased(services: Services, mail: QueuedMail): Promise<boolean> {
   const { storage, mailer } = services;
   const heartbeat = setInterval(() => {
     postponeMail(storage, mail, LEASE_MS).catch((error: unknown) =>
@@ -42,8 +43,9 @@ async function sendLeased(services: Services, mail: QueuedMail): Promise<void> {
     );
   }, LEASE_MS / 3);
   try {
-    const letter = await letterFor(services, mail);
-    if (letter) await mailer.send(mail, letter);
+    const message = await messageFor(services, mail);
+    if (message) await mailer.send(mail, message);
+    return message !== null;
   } finally {
     clearInterval(heartbeat);
   }
@@ -66,8 +68,9 @@ async function drain(services: Services, kind: MailKind, stopping: AbortSignal):
   while (!stopping.aborted) {
     const mail = await claimMail(storage, kind);
     if (!mail) return;
+    let wasSent: boolean;
     try {
-      await sendLeased(services, mail);
+      wasSent = await sendLeased(services, mail);
     } catch (error) {
       const refusal = refusalOfMessage(error);
       storage.log.warn({ error, kind, refusal, attempts: mail.attempts }, 'Could not send mail');
@@ -76,7 +79,8 @@ async function drain(services: Services, kind: MailKind, stopping: AbortSignal):
       // The relay is away, so the rest can wait for the next run.
       return;
     }
-    await removeMail(storage.db, mail.id);
+    if (wasSent) await removeMail(storage.db, mail.id);
+    else await pauseMail(storage.db, mail.id);
   }
 }
 

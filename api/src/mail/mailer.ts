@@ -6,26 +6,29 @@ import type { Storage } from '../storage/storage';
 import { relayOptions } from './relay';
 import { saveMail } from './saved-mail';
 
-export type Letter = {
+export type MailMessage = {
   subject: string;
   text: string;
   html: string;
   headers?: SendMailOptions['headers'];
   /** The link or code, which a terminal shows when there is no relay. */
-  gist?: string;
+  linkOrCode?: string;
 };
 
 /** `id` stays the same over retries, so that a mailbox can drop a repeat. */
 export type Envelope = { id: string; recipient: string };
 
 export type Mailer = {
-  send: (envelope: Envelope, letter: Letter) => Promise<void>;
+  send: (envelope: Envelope, message: MailMessage) => Promise<void>;
   close: () => Promise<void>;
 };
 
 export async function createMailer(config: Config, storage: Storage): Promise<Mailer> {
-  const compose = ({ id, recipient }: Envelope, { gist, ...letter }: Letter): SendMailOptions => ({
-    ...letter,
+  const compose = (
+    { id, recipient }: Envelope,
+    { linkOrCode, ...message }: MailMessage,
+  ): SendMailOptions => ({
+    ...message,
     from: config.mailFrom ?? { name: PRODUCT_NAME, address: 'no-reply@localhost' },
     to: { name: '', address: recipient },
     messageId: `<${id}@${new URL(config.publicUrl).hostname}>`,
@@ -34,19 +37,19 @@ export async function createMailer(config: Config, storage: Storage): Promise<Ma
   if (config.smtpUrl) {
     const relay = createTransport(relayOptions(config.smtpUrl));
     return {
-      send: async (envelope, letter) => {
-        await relay.sendMail(compose(envelope, letter));
+      send: async (envelope, message) => {
+        await relay.sendMail(compose(envelope, message));
       },
       close: async () => relay.close(),
     };
   }
 
   return {
-    send: async (envelope, letter) => {
-      const path = await saveMail(config.dataDir, envelope.id, compose(envelope, letter));
+    send: async (envelope, message) => {
+      const path = await saveMail(config.dataDir, envelope.id, compose(envelope, message));
       storage.log.info({ path }, 'Saved a message, since SMTP_URL is not set');
-      if (process.stdout.isTTY && letter.gist) {
-        console.log(`Mail to ${envelope.recipient}: ${letter.gist}`);
+      if (process.stdout.isTTY && message.linkOrCode) {
+        console.log(`Mail to ${envelope.recipient}: ${message.linkOrCode}`);
       }
     },
     close: async () => {},

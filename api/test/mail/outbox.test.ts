@@ -104,13 +104,31 @@ test("a dead sender's message is sent once its lease ends", async () => {
   expect(recipientsOf(newsroom, topic.title)).toEqual(everyone);
 });
 
-test('withdrawing a topic stops the rest of its newsletter', async () => {
-  const { release, topic } = await stalledNewsletter('Withdrawn');
+/** Withdraws a topic in the middle of its newsletter, and gives the way to publish it again. */
+async function withdrawnMidway(title: string) {
+  const { release, topic } = await stalledNewsletter(title);
   await succeeded(editor.post(`/editor/topics/${topic.id}/withdraw`));
   release();
+  await newsroom.advance(HOUR_MS);
+  expect(recipientsOf(newsroom, title)).toHaveLength(SENDERS.newsletter);
+  return () => succeeded(editor.post(`/editor/topics/${topic.id}/publish`));
+}
+
+test('a withdrawal pauses the newsletter, and publishing again tells the rest once', async () => {
+  const republish = await withdrawnMidway('Paused');
+  await republish();
   await newsroom.runJobs();
-  expect(recipientsOf(newsroom, topic.title)).toHaveLength(SENDERS.newsletter);
+  expect(recipientsOf(newsroom, 'Paused')).toEqual(everyone);
   expect(await rowsOf(newsroom, 'outbox')).toEqual([]);
+});
+
+test('a paused newsletter is dropped once its topic is a day old', async () => {
+  const republish = await withdrawnMidway('Withdrawn');
+  await newsroom.advance(DAY_MS);
+  expect(await rowsOf(newsroom, 'outbox')).toEqual([]);
+  await republish();
+  await newsroom.runJobs();
+  expect(recipientsOf(newsroom, 'Withdrawn')).toHaveLength(SENDERS.newsletter);
 });
 
 test("unsubscribing stops that reader's queued mail", async () => {

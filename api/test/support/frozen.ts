@@ -33,9 +33,9 @@ async function unpacked({ file }: FrozenCopy) {
   return { DATA_DIR, DATABASE_URL: '', AUTH_SECRET: '' };
 }
 
-async function restored({ file }: FrozenCopy) {
+async function restored({ file, record }: FrozenCopy) {
   const settings = { ...(await freshData({ migrated: false })), AUTH_SECRET: '' };
-  await restore(settings, file('backup'));
+  await restore(settings, file('backup'), new Date(record.frozenAt));
   return { ...settings, AUTH_SECRET: readFileSync(secretFile(settings.DATA_DIR), 'utf8') };
 }
 

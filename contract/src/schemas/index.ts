@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './drafts';
 export * from './errors';
 export * from './fields';
+export * from './notices';
 export * from './reactions';
 export * from './settings';
 export * from './sources';

@@ -20,19 +20,5 @@ export const settingsChangeSchema = settingsSchema
   .omit({ userId: true, newsletterConfirmedAt: true })
   .partial();
 
-export const noticeSchema = z.object({
-  id: idSchema,
-  kind: z.enum(['daily', 'milestone']),
-  title: z.string(),
-  body: z.string(),
-  topicId: idSchema,
-  createdAt: timeSchema,
-});
-
-/** Collecting hands each notice over once. */
-export const noticeListSchema = z.object({ notices: z.array(noticeSchema) });
-
 export type Settings = z.infer<typeof settingsSchema>;
 export type SettingsChange = z.infer<typeof settingsChangeSchema>;
-export type Notice = z.infer<typeof noticeSchema>;
-export type NoticeList = z.infer<typeof noticeListSchema>;

@@ -53,6 +53,11 @@ export async function postponeMail(
     .where(and(eq(outbox.id, id), eq(outbox.attempts, attempts)));
 }
 
+/** Keeps a newsletter from every sender until `resumeAnnouncements` finds its topic live again. */
+export async function pauseMail(db: Db, id: string): Promise<void> {
+  await db.update(outbox).set({ dueAt: null }).where(eq(outbox.id, id));
+}
+
 export async function removeMail(db: Db, id: string): Promise<void> {
   await db.delete(outbox).where(eq(outbox.id, id));
 }

@@ -8,7 +8,7 @@ import { html } from 'hono/html';
 
 import { LIFETIME_MS } from '../lib/lifetimes';
 import { button, layOut, type Markup } from './layout';
-import type { Letter } from './mailer';
+import type { MailMessage } from './mailer';
 
 const NOT_YOU = "If you didn't ask for this, you can ignore it. Don't pass it on to anyone.";
 
@@ -27,7 +27,7 @@ export function signInMailContent(link: string, code: string, purpose: LinkPurpo
   return [link, code, purpose].join(' ');
 }
 
-export async function linkLetter(content: string): Promise<Letter> {
+export async function linkMail(content: string): Promise<MailMessage> {
   // Mail that 0.1.0 queued holds only the link.
   const [link = '', code, purpose] = content.split(' ');
   const { action, subject } = purpose === 'new_password' ? NEW_PASSWORD : SIGN_IN;
@@ -36,7 +36,7 @@ export async function linkLetter(content: string): Promise<Letter> {
   const proofs = code ? [code, link] : [link];
   return {
     subject,
-    gist: proofs.join(' or '),
+    linkOrCode: proofs.join(' or '),
     text: `${[lead, ...proofs, NOT_YOU].join('\n\n')}\n`,
     html: await layOut(
       action,
@@ -47,12 +47,12 @@ export async function linkLetter(content: string): Promise<Letter> {
   };
 }
 
-export async function codeLetter(code: string): Promise<Letter> {
+export async function codeMail(code: string): Promise<MailMessage> {
   const subject = `Confirm your ${PRODUCT_NAME} newsletter`;
   const lead = `Enter this code in Settings to get each new debate by email. It works for ${LIFETIME_MS.code / MINUTE_MS} minutes.`;
   return {
     subject,
-    gist: code,
+    linkOrCode: code,
     text: `${lead}\n\n${code}\n\n${NOT_YOU}\n`,
     html: await layOut(
       'Confirm your newsletter',

@@ -10,7 +10,7 @@ import {
 import { html } from 'hono/html';
 
 import { button, layOut, type Markup } from './layout';
-import type { Letter } from './mailer';
+import type { MailMessage } from './mailer';
 
 const REASON = 'You get this because you subscribed in Settings.';
 const INVITATION = 'React and compare';
@@ -80,11 +80,11 @@ function asHtml(topic: Topic, spectrumUrl: string, unsubscribeUrl: string): Prom
   return layOut(topic.title, body, html`${REASON} ${anchor('Unsubscribe', unsubscribeUrl)}`);
 }
 
-export async function newsletterLetter(
+export async function newsletterMail(
   topic: Topic,
   publicUrl: string,
   unsubscribeUrl: string,
-): Promise<Letter> {
+): Promise<MailMessage> {
   const spectrumUrl = publicUrl + spectrumPath(topic.id);
   return {
     subject: topic.title,

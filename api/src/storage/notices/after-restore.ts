@@ -1,0 +1,19 @@
+import { and, eq, lte, ne, or } from 'drizzle-orm';
+
+import type { Db } from '../database/driver';
+import { outbox } from '../schema/outbox';
+import { milestones } from '../schema/reactions';
+import { announcements } from '../schema/settings';
+import { topics } from '../schema/topics';
+
+/** A backup cannot know what was sent after it was made, so all that is due by now counts as sent. */
+export async function skipDueAnnouncements(tx: Db, now: Date): Promise<void> {
+  const wentOut = or(eq(topics.wasLive, true), ne(topics.state, 'draft'));
+  const due = tx
+    .select({ topicId: topics.id })
+    .from(topics)
+    .where(and(wentOut, lte(topics.publishAt, now)));
+  await tx.insert(announcements).select(due).onConflictDoNothing();
+  await tx.delete(outbox).where(eq(outbox.kind, 'newsletter'));
+  await tx.update(milestones).set({ told: true }).where(eq(milestones.told, false));
+}
