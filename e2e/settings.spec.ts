@@ -1,6 +1,7 @@
 import { PALETTES } from '@opinion-spectrum/contract';
 import type { Page } from '@playwright/test';
 
+import { react, readersOf } from '../api/test/support/crowd';
 import { expectAccessible } from './support/accessibility';
 import { button, confirmIn, field, openAs, tab } from './support/accounts';
 import { expect, test } from './support/fixtures';
@@ -93,6 +94,49 @@ test('with permission, a token is stored, notices show, and a tap opens the topi
   await expect(page.getByRole('alert')).toContainText(topic.title);
   await button(page, 'Open').tap();
   await expect(page).toHaveURL(`/topic/${topic.id}`);
+});
+
+test('a notice outlasts a lost answer, shows once, and goes at sign-out', async ({
+  page,
+  newsroom,
+}) => {
+  const reader = await newsroom.reader();
+  await reader.put('/settings', { notifyDaily: true });
+  const { title } = await newsroom.publish();
+  await newsroom.runJobs();
+  const notice = page.getByRole('alert').filter({ hasText: 'A new debate' });
+
+  await page.route(/me\/notices/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  const lost = page.waitForEvent('requestfailed', (request) =>
+    request.url().includes('/me/notices'),
+  );
+  await openWithPermission(page, reader);
+  await lost;
+  await expect(notice).toContainText(title);
+
+  await newsroom.publish({ title: 'The next one' });
+  await newsroom.runJobs();
+  await page.reload();
+  await expect(notice).toBeVisible();
+  expect(await notice.textContent()).toContain('The next one');
+
+  await button(page, 'Sign out').press('Enter');
+  await confirmIn(page, 'Sign out?', 'Sign out');
+  await expect(button(page, 'Sign in')).toBeVisible();
+  // Counted at once, since a message also goes by itself after a while.
+  expect(await notice.count()).toBe(0);
+});
+
+test('a milestone names its opinion, and a tap opens it', async ({ page, newsroom }) => {
+  const [topic, readers] = [await newsroom.publish(), await readersOf(newsroom, 5)];
+  await readers[0].put('/settings', { notifyMilestones: true });
+  for (const reader of readers) await react(reader, topic.opinions[2], 'disagree');
+  await newsroom.runJobs();
+
+  await openWithPermission(page, readers[0]);
+  await expect(page.getByRole('alert')).toContainText(topic.opinions[2].headline);
+  await button(page, 'Open').tap();
+  await expect(page).toHaveURL(`/topic/${topic.id}/spectrum?position=3`);
 });
 
 test('without permission the toggles say where to enable it, and no token is kept', async ({

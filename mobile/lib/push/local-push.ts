@@ -1,30 +1,38 @@
-import { MINUTE_MS, type NoticeList } from '@opinion-spectrum/contract';
+import { MINUTE_MS, type NoticePage } from '@opinion-spectrum/contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { accountApi } from '@/lib/api/client';
 import { deviceStorage } from '@/lib/device/device-storage';
 import { createListeners } from '@/lib/listeners';
 
+import { readPermission, requestPermission } from './permission';
 import type { PushProvider, ShownNotice } from './push-provider';
-import { systemNotifications } from './system-notifications';
 
 const TOKEN_NAME = 'push-token';
+/** One serves every account, since the server gives nothing from before the current sign-in. */
+const CURSOR_NAME = 'notice-cursor';
 
 const arrived = createListeners<[ShownNotice]>();
 
-/** The server hands each notice over once, so this asks only while the reader can see it. */
-async function collect(): Promise<void> {
+/** A device gets each notice once, so this asks only while the reader can see it. */
+async function fetchNotices(signal: AbortSignal): Promise<void> {
   if (!focusManager.isFocused() || !onlineManager.isOnline()) return;
-  const list = await accountApi.post<NoticeList>('/me/notices/collect').catch(() => null);
-  list?.notices.forEach((notice) => arrived.call(notice));
+  const cursor = deviceStorage.getItem(CURSOR_NAME);
+  const page = await accountApi
+    .get<NoticePage>('/me/notices', { params: { cursor }, signal })
+    .catch(() => null);
+  // If the cursor has moved, another call or browser tab has shown these already.
+  if (!page || deviceStorage.getItem(CURSOR_NAME) !== cursor) return;
+  deviceStorage.setItem(CURSOR_NAME, page.cursor);
+  page.notices.forEach((notice) => arrived.call(notice));
 }
 
 /** Push without a vendor: a fake token, and notices fetched from our server while the app is open. */
 export const localPush: PushProvider = {
-  requestPermission: () => systemNotifications.requestPermission(),
+  requestPermission,
 
   async getToken() {
-    if ((await systemNotifications.permission()) !== 'granted') return null;
+    if ((await readPermission()) !== 'granted') return null;
     const token =
       deviceStorage.getItem(TOKEN_NAME) ?? `local-${Math.random().toString(36).slice(2)}`;
     deviceStorage.setItem(TOKEN_NAME, token);
@@ -32,14 +40,17 @@ export const localPush: PushProvider = {
   },
 
   onNotification(handler) {
-    const timer = setInterval(collect, MINUTE_MS);
+    const listening = new AbortController();
+    const check = (): void => void fetchNotices(listening.signal);
+    const timer = setInterval(check, MINUTE_MS);
     const stops = [
       arrived.add(handler),
-      focusManager.subscribe(collect),
-      onlineManager.subscribe(collect),
+      focusManager.subscribe(check),
+      onlineManager.subscribe(check),
       () => clearInterval(timer),
+      () => listening.abort(),
     ];
-    void collect();
+    check();
     return () => stops.forEach((stop) => stop());
   },
 };

@@ -12,15 +12,7 @@ export type PushProvider = {
   onNotification(handler: (notice: ShownNotice) => void): () => void;
 };
 
-/** A test notification leads to no topic. */
-export type ShownNotice = Pick<Notice, 'title' | 'body'> & Partial<Pick<Notice, 'topicId'>>;
+/** A test notification and the daily reminder lead to no topic. */
+export type NoticeTarget = Partial<Pick<Notice, 'topicId' | 'position'>>;
 
-/** The platform's side: its permission, and its way of showing a notice. */
-export type SystemNotifications = {
-  permission(): Promise<Permission>;
-  requestPermission(): Promise<Permission>;
-  openSettings(): void;
-  show(notice: ShownNotice): Promise<void>;
-  /** Calls back with the topic of each notice that the reader taps. */
-  onTap(handler: (topicId: string) => void): () => void;
-};
+export type ShownNotice = Pick<Notice, 'title' | 'body'> & NoticeTarget;

@@ -1,0 +1,1 @@
+export type TimeInputProps = { label: string; value: Date; onChange: (time: Date) => void };
