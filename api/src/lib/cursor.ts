@@ -2,7 +2,7 @@ import type * as z from 'zod';
 
 import { invalid } from './refusal';
 
-export function encodeCursor(place: readonly (string | number)[]): string {
+export function encodeCursor(place: readonly (string | number | null)[]): string {
   return Buffer.from(JSON.stringify(place)).toString('base64url');
 }
 
@@ -18,7 +18,7 @@ export function decodeCursor<Place>(cursor: string, shape: z.ZodType<Place>): Pl
 export function cutPage<Row>(
   rows: Row[],
   limit: number,
-  placeOf: (row: Row) => readonly (string | number)[],
+  placeOf: (row: Row) => readonly (string | number | null)[],
 ): { page: Row[]; nextCursor: string | null } {
   const page = rows.slice(0, limit);
   const last = page.at(-1);

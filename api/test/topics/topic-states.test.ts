@@ -5,7 +5,7 @@ import { SECOND_EDITOR_EMAIL, succeeded } from '../support/client';
 import { validDraft } from '../support/drafts';
 import { openNewsroom } from '../support/newsroom';
 import { sharedNewsroom } from '../support/shared-newsroom';
-import { fromNow, idsOf, search, withSlot } from '../support/topic-helpers';
+import { everyPage, fromNow, idsOf, search, withSlot } from '../support/topic-helpers';
 
 const newsroom = await sharedNewsroom();
 const { guest } = newsroom;
@@ -85,13 +85,24 @@ test('a scheduled topic stays valid, and only scheduling moves its date', async 
   expect(moved.body.publishAt).toBe('2090-03-26T00:30:00.000Z');
 });
 
-test('a scheduled topic that is withdrawn becomes the draft of whoever withdrew it', async () => {
+test("a scheduled topic that a colleague withdraws stays its author's, and open to the team", async () => {
   const colleague = await newsroom.signInByLink(SECOND_EDITOR_EMAIL);
-  const { id } = await scheduleIn(DAY_MS);
-  await succeeded(colleague.post(`/editor/topics/${id}/withdraw`));
-  expect((await colleague.get('/editor/topics')).body.topics).toMatchObject([
-    { id, state: 'draft', wasLive: false },
-  ]);
+  const topic = await scheduleIn(DAY_MS);
+  await succeeded(colleague.post(`/editor/topics/${topic.id}/withdraw`));
+  expect((await colleague.get('/editor/topics')).body.topics).toEqual([]);
+  expect(idsOf(await everyPage(editor, '/editor/topics'))).toContain(topic.id);
+  await succeeded(save({ ...topic, title: 'Still saves' }));
+  expect((await colleague.get(`/editor/topics/${topic.id}`)).body.title).toBe('Still saves');
+});
+
+test("the team's list pages through unscheduled drafts that have no date", async () => {
+  const teamIds = async () => idsOf(await everyPage(editor, '/editor/topics?team=true')).sort();
+  const expected = await teamIds();
+  for (let made = 0; made < 21; made += 1) {
+    const draft = await succeeded(act(await scheduleIn(DAY_MS), 'withdraw'));
+    expected.push((await succeeded(save({ ...draft, publishAt: null }))).id);
+  }
+  expect(await teamIds()).toEqual(expected.sort());
 });
 
 test('an edit sent with a change of state or date is stored with it, or not at all', async () => {

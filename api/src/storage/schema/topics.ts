@@ -24,8 +24,8 @@ export const LIVE_STATES = "('published', 'archived')";
 /** Readers see these topics and no others. */
 export const IS_LIVE = sql.raw(`"topics"."state" in ${LIVE_STATES}`);
 
-/** Only its author sees a draft that was never live. */
-export const IS_PRIVATE = sql`("topics"."state" = 'draft' and not "topics"."was_live")`;
+/** Only its author sees a draft that was never scheduled or live. */
+export const IS_PRIVATE = sql`(not ("topics"."was_scheduled" or "topics"."was_live"))`;
 
 export const topics = pgTable(
   'topics',
@@ -35,6 +35,7 @@ export const topics = pgTable(
       .notNull()
       .references(() => users.id),
     state: topicStateType('state').notNull().default('draft'),
+    wasScheduled: boolean('was_scheduled').notNull().default(false),
     wasLive: boolean('was_live').notNull().default(false),
     revision: integer('revision').notNull().default(1),
     title: text('title').notNull(),

@@ -63,10 +63,12 @@ export async function readTopics(db: Db, where: SQL | undefined): Promise<Editor
 }
 
 const LAST_MOMENT = Date.UTC(10_000, 0) - 1;
-const placeSchema = z.tuple([z.int().min(0).max(LAST_MOMENT), idSchema]);
+const placeSchema = z.tuple([z.int().min(0).max(LAST_MOMENT).nullable(), idSchema]);
 
 function beyond(column: PgColumn, cursor: string): SQL {
   const [time, id] = decodeCursor(cursor, placeSchema);
+  // Drafts without a date sort before every date.
+  if (time === null) return sql`(${column} is not null or ${topics.id} < ${id}::uuid)`;
   return sql`(${column}, ${topics.id}) < (${new Date(time).toISOString()}::timestamptz, ${id}::uuid)`;
 }
 
@@ -83,6 +85,6 @@ export async function readTopicPage(
     .where(cursor ? sql`${where} and ${beyond(topics[by], cursor)}` : where)
     .orderBy(desc(topics[by]), desc(topics.id))
     .limit(limit + 1);
-  const { page, nextCursor } = cutPage(rows, limit, (row) => [Number(row[by]), row.id]);
+  const { page, nextCursor } = cutPage(rows, limit, (row) => [row[by]?.getTime() ?? null, row.id]);
   return { topics: page.map(toEditorTopic), nextCursor };
 }

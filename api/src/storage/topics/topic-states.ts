@@ -81,7 +81,7 @@ export function scheduleTopic(
   return changeState(storage, access, edit, (stored, now) => {
     const change = newDate(stored, 'scheduled', publishAt, now);
     requirePublishable(stored);
-    return change;
+    return { ...change, wasScheduled: true };
   });
 }
 
@@ -97,12 +97,11 @@ export function redateTopic(
   );
 }
 
-/** A topic that was only scheduled becomes a private draft again, of whoever withdrew it. */
+/** The topic keeps its author, and stays open to the team. */
 export function withdrawTopic(storage: Storage, access: TopicAccess): Promise<EditorTopic> {
   return changeState(storage, access, null, (stored, now) => {
     if (stored.state === 'draft') return null;
-    if (isLive(stored)) return { state: 'draft', withdrawnAt: now };
-    return stored.wasLive ? { state: 'draft' } : { state: 'draft', authorId: access.editorId };
+    return isLive(stored) ? { state: 'draft', withdrawnAt: now } : { state: 'draft' };
   });
 }
 
