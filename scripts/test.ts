@@ -18,7 +18,7 @@ const CHECKS = {
   Lint: 'eslint --max-warnings 0 .',
   Types: 'tsc && npm run typecheck --workspace mobile',
   'Contract and API': 'vitest run',
-  'Screens on iOS and Android': 'npm test --workspace mobile',
+  'App logic on iOS and Android': 'npm test --workspace mobile',
   'Browser journeys': 'playwright test',
 };
 

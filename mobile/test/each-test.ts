@@ -1,5 +1,4 @@
 import { onlineManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
 
 import { deviceStorage } from '@/lib/device/device-storage';
 import { queryClient } from '@/lib/api/query-client';
@@ -9,8 +8,6 @@ import { useMessageStore } from '@/stores/messages';
 import { trackCurrentPath } from '@/stores/sign-in-return';
 
 import { serve } from './server';
-
-configure({ asyncUtilTimeout: 15_000 });
 
 // Collection timers would outlive the test and keep Jest waiting.
 const { queries, mutations } = queryClient.getDefaultOptions();

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@opinion-spectrum/contract';
-import { Fragment, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { Announcement } from '@/components/ui/announcement';
@@ -16,7 +16,10 @@ export function MessageBar(): ReactNode {
   if (!message) return null;
   const plainMs = next ? SHOWN_MS.hurried : SHOWN_MS.plain;
   return (
-    <Fragment key={message.id}>
+    <View
+      key={message.id}
+      style={[StyleSheet.absoluteFill, message.action ? styles.withAction : styles.plain]}
+    >
       {/* Paper makes the bar a live region, which only iOS lacks. */}
       {Platform.OS === 'ios' && <Announcement role="alert" message={message.text} />}
       <Snackbar
@@ -31,7 +34,7 @@ export function MessageBar(): ReactNode {
       >
         {message.text}
       </Snackbar>
-    </Fragment>
+    </View>
   );
 }
 
@@ -39,6 +42,8 @@ const styles = StyleSheet.create({
   wrapper: { bottom: SIZE.tabBar + SPACE.md, maxWidth: SIZE.dialog, alignSelf: 'center' },
   besideSidebar: { bottom: SPACE.xl, transform: [{ translateX: SIZE.sidebar / 2 }] },
   // A message must not swallow a tap meant for what lies under it; its action still takes one.
+  plain: { pointerEvents: 'none' },
+  withAction: { pointerEvents: 'box-none' },
   bar: { borderRadius: RADIUS.card, pointerEvents: 'box-none' },
   action: { minHeight: SIZE.target },
 });

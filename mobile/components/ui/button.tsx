@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
 import type { IconSource } from '@/constants/glyphs';
@@ -23,6 +23,7 @@ export type ButtonProps = {
   /** Shows a spinner and ignores presses, but keeps the keyboard's focus. */
   busy?: boolean;
   disabled?: boolean;
+  /** Its place and size. */
   style?: StyleProp<ViewStyle>;
   testID?: string;
 };
@@ -40,32 +41,35 @@ export function Button(props: ButtonProps): ReactNode {
   // Paper's own spinner is a progress bar without a name.
   const spinner = (): ReactNode => <ActivityIndicator aria-hidden color={colors[ink]} />;
 
+  // On iOS Paper splits a style between two views, so layout goes on a view of our own.
   return (
-    <PaperButton
-      mode={MODES[kind]}
-      accessibilityLabel={props.spokenLabel ?? label}
-      onPress={() => !busy && props.onPress()}
-      disabled={disabled}
-      icon={busy ? spinner : glyph}
-      buttonColor={kind === 'primary' ? colors[hue] : undefined}
-      textColor={colors[ink]}
-      maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
-      testID={props.testID}
-      style={[
-        styles.button,
-        kind === 'secondary' && !disabled && [styles.outlined, { borderColor: colors[hue] }],
-        props.style,
-      ]}
-      contentStyle={[compact ? styles.short : styles.tall, props.iconAfter && styles.reversed]}
-      labelStyle={[styles.label, compact && !icon && !busy && styles.tightLabel]}
-    >
-      {label}
-    </PaperButton>
+    <View style={[styles.frame, props.style]}>
+      <PaperButton
+        mode={MODES[kind]}
+        accessibilityLabel={props.spokenLabel ?? label}
+        onPress={() => !busy && props.onPress()}
+        disabled={disabled}
+        icon={busy ? spinner : glyph}
+        buttonColor={kind === 'primary' ? colors[hue] : undefined}
+        textColor={colors[ink]}
+        maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+        testID={props.testID}
+        style={[
+          styles.button,
+          kind === 'secondary' && !disabled && [styles.outlined, { borderColor: colors[hue] }],
+        ]}
+        contentStyle={[compact ? styles.short : styles.tall, props.iconAfter && styles.reversed]}
+        labelStyle={[styles.label, compact && !icon && !busy && styles.tightLabel]}
+      >
+        {label}
+      </PaperButton>
+    </View>
   );
 }
 
 const useStyles = themedStyles(() => ({
-  button: { borderRadius: RADIUS.card, maxWidth: '100%' },
+  frame: { maxWidth: '100%' },
+  button: { borderRadius: RADIUS.card },
   outlined: { borderWidth: BORDER.control },
   tall: { minHeight: SIZE.control },
   short: { minHeight: SIZE.target },

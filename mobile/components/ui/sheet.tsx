@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Surface } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -41,8 +40,8 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
         behavior="padding"
         style={[styles.backdrop, isRoomy && styles.centred, { paddingTop: insets.top + SPACE.xl }]}
       >
-        <Surface
-          elevation={0}
+        {/* Not Paper's Surface: on iOS that is two views, and only the inner gets `zIndex`. */}
+        <View
           onAccessibilityEscape={onClose}
           style={[styles.panel, isRoomy ? styles.dialog : { paddingBottom: insets.bottom }]}
         >
@@ -61,7 +60,7 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
             {children}
           </ScrollView>
           {footer && <View style={styles.content}>{footer}</View>}
-        </Surface>
+        </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
     </Modal>

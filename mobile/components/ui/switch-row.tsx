@@ -53,6 +53,7 @@ export function SwitchRow(props: SwitchRowProps): ReactNode {
         value={value}
         disabled={disabled}
         onValueChange={flip}
+        style={styles.switch}
         {...switchLook(colors, value)}
       />
     </View>
@@ -61,5 +62,7 @@ export function SwitchRow(props: SwitchRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: SIZE.target },
+  // On iOS a switch goes to the top of its row unless told otherwise.
+  switch: { alignSelf: 'center' },
   words: { flex: 1, gap: SPACE.xxs, paddingVertical: SPACE.xs, pointerEvents: 'none' },
 });

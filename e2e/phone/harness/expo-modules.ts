@@ -1,0 +1,86 @@
+import type { App } from './app';
+import type { Answer } from './network';
+import type { Bag, Callback } from './runtime';
+
+/** The base class of every Expo module. */
+export class ExpoEmitter {
+  private readonly listeners: Record<string, Set<Callback>> = {};
+
+  addListener(event: string, listener: Callback) {
+    const listeners = (this.listeners[event] ??= new Set()).add(listener);
+    return { remove: () => listeners.delete(listener) };
+  }
+
+  emit(event: string, data: unknown): void {
+    this.listeners[event]?.forEach((listener) => listener(data));
+  }
+}
+
+function expoFetch({ device }: App): Bag {
+  class NativeResponse extends ExpoEmitter {
+    answer!: Answer;
+
+    get status() {
+      return this.answer.status;
+    }
+
+    get _rawHeaders() {
+      return Object.entries(this.answer.headers);
+    }
+
+    async text() {
+      return this.answer.body;
+    }
+  }
+
+  class NativeRequest {
+    constructor(private readonly response: NativeResponse) {}
+
+    async start(url: string, { method, headers }: Bag, bytes: Uint8Array | null) {
+      const body = bytes ? Buffer.from(bytes).toString() : undefined;
+      const call = { method, url, headers: Object.fromEntries(headers), body };
+      const answer = await new Promise<Answer | undefined>((resolve) =>
+        device.network.send(call, resolve),
+      );
+      if (!answer) throw new Error('No connection');
+      this.response.answer = answer;
+    }
+  }
+  return { NativeResponse, NativeRequest };
+}
+
+function notificationPermissions({ device }: App): Bag {
+  const getPermissionsAsync = async () => {
+    const status = device.notificationPermission;
+    return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
+  };
+  return {
+    getPermissionsAsync,
+    requestPermissionsAsync() {
+      if (device.notificationPermission === 'undetermined') {
+        device.notificationPermission = device.allowsNotifications ? 'granted' : 'denied';
+      }
+      return getPermissionsAsync();
+    },
+  };
+}
+
+/** Stand-ins for Expo's modules, by the name that each gives to `requireNativeModule`. */
+export function expoModules(app: App): Record<string, Bag> {
+  const { keychain, network } = app.device;
+  return {
+    ExponentConstants: { manifest: app.config, executionEnvironment: 'bare' },
+    ExpoAsset: { downloadAsync: async (url: string) => url },
+    ExpoCrypto: { randomUUID: () => crypto.randomUUID() },
+    ExpoFetchModule: expoFetch(app),
+    ExpoFontLoader: { getLoadedFonts: () => [] },
+    ExpoLinking: { getLinkingURL: () => app.launchUrl },
+    ExpoNetwork: { getNetworkStateAsync: async () => ({ isConnected: network.isOnline }) },
+    ExpoNotificationPermissionsModule: notificationPermissions(app),
+    ExpoSecureStore: {
+      getValueWithKeySync: (key: string) => keychain.get(key) ?? null,
+      setValueWithKeySync: (value: string, key: string) => void keychain.set(key, value),
+      deleteValueWithKeyAsync: async (key: string) => void keychain.delete(key),
+    },
+  };
+}

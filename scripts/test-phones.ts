@@ -1,0 +1,14 @@
+import { spawnSync } from 'node:child_process';
+import { parseArgs } from 'node:util';
+
+import { exportApp, PLATFORMS } from './phone-bundles';
+
+// Every argument goes to Playwright. `--project ios` also spares the other platform's export.
+const { project } = parseArgs({ strict: false, options: { project: { type: 'string' } } }).values;
+
+for (const platform of PLATFORMS) {
+  if (!project || project === platform) await exportApp(platform);
+}
+
+const args = ['test', '--config', 'e2e/phone', ...process.argv.slice(2)];
+process.exitCode = spawnSync('playwright', args, { stdio: 'inherit' }).status ?? 1;
