@@ -1,6 +1,8 @@
 import { type Choice, CHOICE_LABELS, CHOICES, WORDING } from '@opinion-spectrum/contract';
 
+import { codeIn } from '../../api/test/support/account-helpers';
 import { PASSWORD, type Person } from '../../api/test/support/client';
+import type { Newsroom } from '../../api/test/support/newsroom';
 import { storageKey } from '../support/carousel';
 import { expect, type Phone } from './fixtures';
 
@@ -23,6 +25,14 @@ export async function enterPassword(phone: Phone, email: string, password = PASS
   await field(phone, 'Email').fill(email);
   await field(phone, 'Password').fill(password);
   await phone.button('Sign in').tap();
+}
+
+/** Asks for a mail on the Sign-in screen, and enters its code. */
+export async function enterCode(phone: Phone, { mailbox }: Newsroom, email: string) {
+  await field(phone, 'Email').fill(email);
+  await phone.button('Email me a link').tap();
+  await field(phone, 'Code').fill(codeIn(await mailbox.next(email)));
+  await phone.button('Continue').tap();
 }
 
 /** This topic is in front, and has come to rest. */
@@ -49,8 +59,6 @@ export async function openSpectrum(phone: Phone) {
 
 export const choiceButton = (phone: Phone, choice: Choice) =>
   phone.button(startingWith(CHOICE_LABELS[choice]));
-
-export const reactionPanel = (phone: Phone) => phone.getByRole('group', { name: 'Your reaction' });
 
 /** The five choices show these percentages, in order. */
 export async function expectShares(phone: Phone, shares: number[]) {
