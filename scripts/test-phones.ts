@@ -10,5 +10,12 @@ for (const platform of PLATFORMS) {
   if (!project || project === platform) await exportApp(platform);
 }
 
-const args = ['test', '--config', 'e2e/phone', ...process.argv.slice(2)];
+// Without the equals sign, Playwright takes the file names that follow for more projects.
+const rest = process.argv.slice(2).filter((arg) => arg !== project);
+const args = [
+  'test',
+  '--config',
+  'e2e/phone',
+  ...rest.map((arg) => (arg === '--project' ? `${arg}=${project}` : arg)),
+];
 process.exitCode = spawnSync('playwright', args, { stdio: 'inherit' }).status ?? 1;
