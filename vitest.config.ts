@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import { defineConfig } from 'vitest/config';
 
 import { findPostgres } from './api/test/support/postgres-cluster.ts';
@@ -7,6 +9,8 @@ const apiSuite = {
   ...patient,
   include: ['api/test/**/*.test.ts'],
   setupFiles: ['api/test/support/choose-database.ts'],
+  // Lets a test run the app's own modules against the real server.
+  alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) },
 };
 
 export default defineConfig({

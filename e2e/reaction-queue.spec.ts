@@ -2,17 +2,21 @@ import { DAY_MS, WORDING } from '@opinion-spectrum/contract';
 import type { Page } from '@playwright/test';
 
 import { succeeded } from '../api/test/support/client';
+import { withSlot } from '../api/test/support/topic-helpers';
 import { expectAccessible } from './support/accessibility';
-import { button, confirmIn, enterPassword } from './support/accounts';
+import { button, confirmIn, enterPassword, tab } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import {
+  choiceButton,
   choose,
+  crowdReacts,
   expectChosen,
   expectShares,
   expectUnchosen,
   openAfterFourOthers,
   panel,
   queuedChoices,
+  quickReader,
   REACTION_CALL,
   reactionStatus,
   reactTo,
@@ -21,6 +25,7 @@ import {
   stallNext,
   turnTo,
 } from './support/reactions';
+import { openSpectrum, topCard } from './support/spectrum';
 
 const expectWaiting = (page: Page) => expect(panel(page)).toContainText('Waiting to send');
 
@@ -236,7 +241,7 @@ test('signing out with an unsent reaction warns first, then discards it', async 
   await choose(page, 'disagree');
   await page.goto('/settings');
   await button(page, 'Sign out').tap();
-  await expect(page.getByRole('dialog')).toContainText("One reaction hasn't been sent yet.");
+  await expect(page.getByRole('dialog')).toContainText("hasn't confirmed one reaction yet.");
   await confirmIn(page, 'Sign out?', 'Cancel');
   expect(await queuedChoices(page)).toEqual(['disagree']);
 
@@ -283,7 +288,7 @@ test('a gone opinion is dropped, a withdrawn topic waits seven days, and neither
   await succeeded(editor.put(`/editor/topics/${topic.id}`, { ...topic, reactions: 'discard' }));
   for (const { id } of [returning, lost]) await editor.post(`/editor/topics/${id}/withdraw`);
   await page.goto('/range');
-  await expect(page.getByText('An opinion that you reacted to is gone')).toBeVisible();
+  await expect(page.getByText(`An article in “${topic.title}” was replaced`)).toBeVisible();
   await expect.poll(() => queuedChoices(page)).toEqual(['disagree', 'not_full_picture']);
   expect(await savedChoices(reader)).toEqual({ 4: 'support_some' });
 
@@ -298,6 +303,69 @@ test('a gone opinion is dropped, a withdrawn topic waits seven days, and neither
   await newsroom.advance(DAY_MS);
   await page.clock.setSystemTime(newsroom.now());
   await page.goto('/range');
-  await expect(page.getByText('A debate that you reacted to was withdrawn')).toBeVisible();
+  await expect(page.getByText(`“${lost.title}”, which is still withdrawn`)).toBeVisible();
   expect(await queuedChoices(page)).toEqual([]);
+});
+
+for (const [when, others, isOffline] of [
+  ['waits offline', [], true],
+  ['follows a replacement that discarded reactions', [['disagree']], false],
+] as const) {
+  test(`a tap that ${when} is dropped with a message, and the new article appears`, async ({
+    page,
+    context,
+    newsroom,
+  }) => {
+    const reader = await quickReader(newsroom);
+    const topic = await openSpectrum(page, newsroom, { reader });
+    await crowdReacts(newsroom, topic, others);
+    await expectUnchosen(page);
+    if (isOffline) await cutNetwork(page);
+
+    const edit = withSlot(topic, 0, { url: 'https://example.org/new', headline: 'A new article' });
+    if (others.length > 0) edit.reactions = 'discard';
+    await succeeded((await newsroom.editor()).put(`/editor/topics/${topic.id}`, edit));
+    await choiceButton(page, 'support_some').tap();
+    await context.setOffline(false);
+
+    await expect(page.getByText(`An article in “${topic.title}” was replaced`)).toBeVisible();
+    await expect(topCard(page)).toContainText('A new article');
+    await expectUnchosen(page);
+    expect(await savedChoices(reader)).toEqual({});
+  });
+}
+
+test('taps held by a withdrawal bring one message, and go as soon as the topic is back', async ({
+  page,
+  context,
+  newsroom,
+}) => {
+  const editor = await newsroom.editor();
+  const { topic, reader } = await openAfterFourOthers(page, newsroom);
+  await cutNetwork(page);
+  await choose(page, 'disagree');
+  await turnTo(page, 2);
+  await choose(page, 'support_some');
+  await succeeded(editor.post(`/editor/topics/${topic.id}/withdraw`));
+  await context.setOffline(false);
+  const message = page.getByText(`withdrawn “${topic.title}”. Your reaction waits`);
+  await expect(message).toBeVisible();
+
+  // By their fifth refusals, both taps would wait twelve seconds or more for another try.
+  await page.goto('/api/v1/health');
+  let refusals = 0;
+  page.on('response', (response) => (refusals += Number(response.status() === 409)));
+  await page.goto('/range');
+  await expect(
+    page.getByText(`2 reactions. The editors have withdrawn “${topic.title}”`),
+  ).toBeVisible();
+  await expect.poll(() => refusals).toBeGreaterThanOrEqual(4);
+  expect(await message.count()).toBe(0);
+  await expect.poll(() => refusals).toBeGreaterThanOrEqual(10);
+
+  await succeeded(editor.post(`/editor/topics/${topic.id}/publish`, {}));
+  await tab(page, 'Topics').tap();
+  await expect
+    .poll(() => savedChoices(reader), { timeout: 10_000 })
+    .toEqual({ 1: 'disagree', 2: 'support_some' });
 });

@@ -124,6 +124,40 @@ test('a choice made on another device comes back, and a late read undoes no newe
   await expectShares(page, [40, 20, 20, 20, 0]);
 });
 
+test("turning back shows another device's change, with the figures that count it", async ({
+  page,
+  newsroom,
+}) => {
+  const { topic, reader } = await openAfterFourOthers(page, newsroom);
+  await choose(page, 'support_some');
+  await expectShares(page, [40, 20, 20, 20, 0]);
+  await turnTo(page, 2);
+  await page.route('**/me/reactions*', () => {});
+  await reactTo(reader, topic, ['strong_oppose']);
+  await turnTo(page, 1);
+
+  await expectShares(page, [40, 0, 20, 20, 20]);
+  await expectChosen(page, 'strong_oppose');
+});
+
+test('choices that fail to load on a new device offer a retry, even after a tap', async ({
+  page,
+  newsroom,
+}) => {
+  const reader = await quickReader(newsroom);
+  await page.route('**/me/reactions*', (route) => route.fulfill({ status: 500, json: {} }));
+  const topic = await openSpectrum(page, newsroom, { reader, position: 2 });
+  await reactTo(reader, topic, ['disagree']);
+  await choose(page, 'support_some');
+  await expectOnlyReaction(page);
+  await turnTo(page, 1);
+  await expect(reactionStatus(page)).toContainText("Your earlier reactions didn't load.");
+
+  await page.unrouteAll();
+  await panel(page).getByRole('button', { name: 'Try again' }).tap();
+  await expectChosen(page, 'disagree');
+});
+
 test('a reaction that an editor discarded goes, and the reader can react afresh', async ({
   page,
   newsroom,
@@ -227,6 +261,43 @@ test.describe("a guest's tap", () => {
     await expectSaved(restarted);
   });
 
+  test('is saved by a link although the guest went back to read on', async ({ page, newsroom }) => {
+    const topic = await tapAsGuest(page, newsroom);
+    const link = await askForLink(page, newsroom, 'new@example.org');
+    await button(page, 'Back').tap();
+    await turnTo(page, 4);
+    await page.goto(link);
+    await expect(
+      page.getByText(`“Support some of it” for an opinion in “${topic.title}”`),
+    ).toBeVisible();
+    await button(page, 'Confirm sign-in').tap();
+
+    await expectSaved(page);
+  });
+
+  test('is not saved by a sign-in from Settings, which says so', async ({ page, newsroom }) => {
+    const reader = await newsroom.reader();
+    const topic = await tapAsGuest(page, newsroom);
+    await reactTo(reader, topic, [null, null, 'disagree']);
+    await page.goto('/settings');
+    await button(page, 'Sign in').tap();
+    await expect(page).toHaveURL(/\/sign-in$/);
+    await enterPassword(page, reader.user.email);
+
+    await expect(page.getByText(`reaction to “${topic.title}” wasn't saved`)).toBeVisible();
+    expect(await queuedChoices(page)).toEqual([]);
+    expect(await savedChoices(reader)).toEqual({ 3: 'disagree' });
+  });
+
+  test('can be turned down at Sign-in', async ({ page, newsroom }) => {
+    await tapAsGuest(page, newsroom);
+    await expect(button(page, "Don't save")).toBeVisible();
+    await expectAccessible(page);
+    await button(page, "Don't save").tap();
+    await expect(page.getByText('Signing in saves')).toBeHidden();
+    expect(await queuedChoices(page)).toEqual([]);
+  });
+
   test("is discarded by leaving Sign-in, by its own Back or the browser's", async ({
     page,
     newsroom,
@@ -244,12 +315,13 @@ test.describe("a guest's tap", () => {
     await expect.poll(() => queuedChoices(page)).toEqual([]);
   });
 
-  test('expires when it is forgotten', async ({ page, newsroom }) => {
+  test('lapses when it is forgotten, and says so', async ({ page, newsroom }) => {
     const reader = await newsroom.reader();
     await tapAsGuest(page, newsroom);
     await page.clock.setSystemTime(Date.now() + 31 * MINUTE_MS);
     await enterPassword(page, reader.user.email);
 
+    await expect(page.getByText('it waited too long for a sign-in')).toBeVisible();
     await expectPosition(page, 3);
     await expectUnchosen(page);
     expect(await queuedChoices(page)).toEqual([]);

@@ -49,6 +49,30 @@ test('the fourth reaction opens the recap, with the common ground', async ({ pag
   await expectChosen(page, 'support_some');
 });
 
+test('the recap rules out common ground only when it could judge every opinion', async ({
+  page,
+  newsroom,
+}) => {
+  const topic = await newsroom.publish();
+  await crowdReacts(newsroom, topic, [
+    ...Array(5).fill(['strong_support', 'strong_support', 'disagree', 'disagree']),
+    ...Array(4).fill(['strong_oppose', 'strong_support', 'strong_support', 'strong_support']),
+  ]);
+  const reader = await quickReader(newsroom);
+  await reactTo(reader, topic, ['support_some', 'support_some', 'strong_oppose', 'strong_support']);
+  await page.clock.install();
+  await openAs(page, reader, `/topic/${topic.id}/recap`);
+  await expect(page.getByText('Too few readers on each side')).toBeVisible();
+
+  // The open recap follows a change on another device, which gives the second opinion its camps.
+  await reactTo(reader, topic, RIGHT);
+  await page.clock.fastForward('00:31');
+  await expect(page.getByTestId('common-ground')).toContainText('Headline 2');
+  await expect(
+    page.getByRole('link', { name: 'Left. Headline 1. You: Strongly oppose' }),
+  ).toBeVisible();
+});
+
 test('a guest signs in to an honest recap, which then also opens offline', async ({
   page,
   newsroom,

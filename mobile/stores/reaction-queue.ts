@@ -1,10 +1,9 @@
-import { create, useStore } from 'zustand';
+import { useStore } from 'zustand';
 
 import { publicApi } from '@/lib/api/client';
 import { deviceStorage } from '@/lib/device/device-storage';
 import { type ClockMemory, createServerClock } from '@/lib/reactions/server-clock';
 import { createTapQueue, type Tap } from '@/lib/reactions/tap-queue';
-import type { Delay } from '@/lib/reactions/tap-sender';
 import type { Moment } from '@/lib/reactions/tap-time';
 
 import { createDeviceStore } from './device-store';
@@ -24,13 +23,20 @@ export const serverClock = createServerClock({
 
 export const tapQueue = createTapQueue(deviceStorage);
 
-/** Why a queued tap has not gone through yet, by the tap's id. */
-export const useDelayStore = create<Partial<Record<string, Delay>>>(() => ({}));
+/** Taps that wait for a withdrawn topic. Saved, so that a restart does not tell the reader again. */
+const useHeldStore = createDeviceStore<{ ids: string[] }>('held-taps', { ids: [] });
 
-export function noteDelay(delayed: Tap, delay: Delay): void {
-  const delays = { ...useDelayStore.getState(), [delayed.id]: delay };
-  const stillQueued = tapQueue.store.getState().taps.map((tap) => [tap.id, delays[tap.id]]);
-  useDelayStore.setState(Object.fromEntries(stillQueued), true);
+export function heldTaps(): Tap[] {
+  const ids = new Set(useHeldStore.getState().ids);
+  return tapQueue.store.getState().taps.filter((tap) => ids.has(tap.id));
+}
+
+export function markHeld(tap: Tap): void {
+  useHeldStore.setState(() => ({ ids: [...new Set([...heldTaps(), tap].map(({ id }) => id))] }));
+}
+
+export function useHeldTapIds(): string[] {
+  return useHeldStore((held) => held.ids);
 }
 
 /** The signed-in account's reactions that the server has not acknowledged. */

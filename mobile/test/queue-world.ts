@@ -97,7 +97,7 @@ export function createWorld(fateOf: (tap: Tap) => Fate = () => 'answered') {
         signedInId: () => device.account,
         put,
         onAccepted() {},
-        onDelayed() {},
+        onHeld() {},
         onDropped: (tap, reason) => dropped.push(`${tap.opinionId} ${reason}`),
       });
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GuestTapNote } from '@/components/reactions/guest-tap-note';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -27,6 +28,7 @@ export function AccountFrame(props: AccountFrameProps): ReactNode {
             {props.lead}
           </Text>
         </View>
+        <GuestTapNote />
         {props.children}
       </View>
     </Screen>

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { StateCard } from '@/components/ui/state-card';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
-import { useRange } from '@/hooks/reactions/reactions';
+import { useRange } from '@/hooks/reactions/reaction-queries';
 import { useTabRetap } from '@/hooks/ui/use-tab-retap';
 import { useQueuedTaps } from '@/stores/reaction-queue';
 import { useUser } from '@/stores/session';
@@ -44,7 +44,7 @@ function OwnRange({ range }: { range: ReaderRange }): ReactNode {
 export function RangeScreen(): ReactNode {
   const user = useUser();
   const range = useRange(useIsFocused());
-  const unsent = useQueuedTaps().length;
+  const queued = useQueuedTaps();
   const scrollRef = useRef<ScrollView>(null);
   useTabRetap('/range', () => {
     scrollRef.current?.scrollTo({ y: 0 });
@@ -60,7 +60,7 @@ export function RangeScreen(): ReactNode {
         </Text>
       </View>
       {user ? (
-        <AnswerGate query={range} name="Your range" unsent={unsent}>
+        <AnswerGate query={range} name="Your range" queued={queued}>
           {(answer) => <OwnRange range={answer} />}
         </AnswerGate>
       ) : (

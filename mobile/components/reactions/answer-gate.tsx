@@ -1,10 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { OfflineBanner } from '@/components/topics/offline-banner';
 import { Banner } from '@/components/ui/banner';
 import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { useIsOnline } from '@/hooks/ui/use-is-online';
 import { checkConnection } from '@/lib/api/connectivity';
+import { topicNameOf } from '@/lib/reactions/tap-messages';
+import type { Tap } from '@/lib/reactions/tap-queue';
+import { useHeldTapIds } from '@/stores/reaction-queue';
 
 import { counted, WAITING } from './tally-words';
 
@@ -13,25 +17,28 @@ type AnswerGateProps<Answer> = {
   /** What is being loaded, to start a sentence with: "Your range". */
   name: string;
   /** Reactions that the answer cannot include yet. */
-  unsent: number;
+  queued: Tap[];
   children: (answer: Answer) => ReactNode;
 };
 
+function describeQueue(queued: Tap[], heldIds: string[]): string {
+  const withdrawn = new Set(queued.filter(({ id }) => heldIds.includes(id)).map(topicNameOf));
+  const cause =
+    withdrawn.size > 0 ? ` The editors have withdrawn ${[...withdrawn].join(', ')}.` : '';
+  return `${WAITING}: ${counted(queued.length, 'reaction')}.${cause}`;
+}
+
 /** Hands the server's figures to its children, and says so whenever they may be out of date. */
 export function AnswerGate<Answer>(props: AnswerGateProps<Answer>): ReactNode {
-  const { query, name, unsent, children } = props;
+  const { query, name, queued, children } = props;
   const isOnline = useIsOnline();
-  const waiting = `${WAITING}: ${counted(unsent, 'reaction')}.`;
+  const waiting = describeQueue(queued, useHeldTapIds());
 
   if (query.data !== undefined) {
-    const retry = { label: 'Try again', onPress: query.refetch };
     return (
       <>
-        {!isOnline && <Banner icon="offline" message="You're offline. Showing saved figures." />}
-        {isOnline && query.isError && (
-          <Banner tone="warning" message="These figures may be out of date." action={retry} />
-        )}
-        {unsent > 0 && <Banner icon="clock" message={`${waiting} Not counted here yet.`} />}
+        <OfflineBanner offlineMessage="You're offline. Showing saved figures." style={null} />
+        {queued.length > 0 && <Banner icon="clock" message={`${waiting} Not counted here yet.`} />}
         {children(query.data)}
       </>
     );
@@ -42,7 +49,7 @@ export function AnswerGate<Answer>(props: AnswerGateProps<Answer>): ReactNode {
       <StateCard
         icon="offline"
         title={`${name} needs a connection`}
-        message={unsent > 0 ? `${waiting} ${promise}` : promise}
+        message={queued.length > 0 ? `${waiting} ${promise}` : promise}
         action={{ label: 'Try again', onPress: checkConnection }}
       />
     );
@@ -50,5 +57,5 @@ export function AnswerGate<Answer>(props: AnswerGateProps<Answer>): ReactNode {
   if (query.isError) {
     return <FailedCard title={`${name} didn't load`} error={query.error} onRetry={query.refetch} />;
   }
-  return <LoadingCard label={unsent > 0 ? waiting : `Loading ${name.toLowerCase()}`} />;
+  return <LoadingCard label={queued.length > 0 ? waiting : `Loading ${name.toLowerCase()}`} />;
 }

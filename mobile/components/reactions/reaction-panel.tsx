@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
-import { chooseReaction } from '@/hooks/reactions/reactions';
 import { type Reaction, useReaction } from '@/hooks/reactions/use-reaction';
 import { haptics } from '@/lib/platform/haptics';
 
@@ -13,7 +12,7 @@ import { ReactionStatus } from './reaction-status';
 import { shareOf, TOO_FEW, WAITING } from './tally-words';
 
 type ReactionPanelProps = {
-  topic: Pick<Topic, 'id'>;
+  topic: Pick<Topic, 'id' | 'title'>;
   opinion: Opinion;
   /** True for the opinion in front, whose breakdown is kept fresh. */
   active: boolean;
@@ -26,12 +25,12 @@ function noteOn({ stage, tally }: Reaction): string | undefined {
 }
 
 export function ReactionPanel({ topic, opinion, active }: ReactionPanelProps): ReactNode {
-  const reaction = useReaction(opinion.id, active);
+  const reaction = useReaction(topic, opinion, active);
+  const { choose } = reaction;
 
-  // Repeating the shown choice still counts: it may overrule a change made on another device.
-  function choose(choice: Choice): void {
+  function onChoose(choice: Choice): void {
     haptics.commit();
-    void chooseReaction(topic.id, opinion, choice);
+    choose(choice);
   }
 
   return (
@@ -49,7 +48,7 @@ export function ReactionPanel({ topic, opinion, active }: ReactionPanelProps): R
           isChosen={choice === reaction.choice}
           percent={reaction.tally ? shareOf(reaction.tally, choice) : null}
           note={choice === reaction.choice ? noteOn(reaction) : undefined}
-          onChoose={choose}
+          onChoose={onChoose}
         />
       ))}
     </View>

@@ -1,7 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
 import type { Reaction, UncountedStage } from '@/hooks/reactions/use-reaction';
@@ -10,8 +12,10 @@ import { counted, describeTally } from './tally-words';
 
 const STAGE_WORDS: Record<UncountedStage, string> = {
   unchosen: 'Pick one to see how others reacted.',
+  checking: 'Looking for your reaction…',
+  unknown: "Your earlier reactions didn't load.",
   sending: 'Sending…',
-  waiting: 'Not sent yet. It will go by itself.',
+  waiting: 'Not confirmed yet. The app keeps trying.',
   withdrawn: 'This debate was withdrawn. Your reaction waits seven days in case it returns.',
   loading: 'Saved. Counting the others…',
   unavailable: "Saved. The breakdown can't be loaded now.",
@@ -32,15 +36,8 @@ export function ReactionStatus({ reaction, isLive }: ReactionStatusProps): React
   const isWaiting = reaction.stage === 'waiting' || reaction.stage === 'withdrawn';
   const isNews = isLive && (isWaiting || reaction.stage === 'counted');
 
-  // iOS has no live regions.
-  useEffect(() => {
-    if (isNews && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibilityWithOptions(spoken, { queue: true });
-    }
-  }, [isNews, spoken]);
-
   return (
-    <View role="status" aria-live={isLive ? 'polite' : 'off'} style={styles.line}>
+    <LiveRegion role="status" message={isNews ? spoken : ''} style={styles.line}>
       {isWaiting && <Icon source="clock" size="sm" color="warning" />}
       <View
         accessible
@@ -51,7 +48,8 @@ export function ReactionStatus({ reaction, isLive }: ReactionStatusProps): React
           {shown}
         </Text>
       </View>
-    </View>
+      {reaction.retry && <Button label="Try again" kind="quiet" compact onPress={reaction.retry} />}
+    </LiveRegion>
   );
 }
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
-import { useOwnChoices } from '@/hooks/reactions/reactions';
+import { useOwnChoices } from '@/hooks/reactions/reaction-queries';
 
 type RecapLinkProps = Pick<ButtonProps, 'kind' | 'compact' | 'style'> & { topic: Topic };
 

@@ -47,7 +47,8 @@ export function CommonGround({ topic, recap }: { topic: Topic; recap: Recap }): 
   const camps = recap.opinions.find(({ opinionId }) => opinionId === recap.commonGround)?.camps;
 
   if (!opinion || !camps) {
-    const hint = recap.opinions.some((entry) => entry.camps) ? NONE_AGREED : TOO_FEW_SIDES;
+    // An opinion without camps may yet be the common ground.
+    const hint = recap.opinions.every((entry) => entry.camps) ? NONE_AGREED : TOO_FEW_SIDES;
     return (
       <Card>
         <CardHeading icon={SHARED_GROUND} title="No common ground yet" hint={hint} />

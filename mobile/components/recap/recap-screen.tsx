@@ -10,9 +10,8 @@ import { Screen } from '@/components/ui/screen';
 import { StateCard } from '@/components/ui/state-card';
 import { Text } from '@/components/ui/text';
 import { GUTTER, SPACE } from '@/constants/scales';
-import { useRecap, useSavedChoices, withQueued } from '@/hooks/reactions/reactions';
+import { useRecap } from '@/hooks/reactions/use-recap';
 import { useNextTopic } from '@/hooks/topics/topics';
-import { useQueuedTaps } from '@/stores/reaction-queue';
 import { useUser } from '@/stores/session';
 import { requestSignIn } from '@/stores/sign-in-return';
 
@@ -50,20 +49,13 @@ function NextTopic({ topic }: { topic: Topic }): ReactNode {
 }
 
 function ReaderRecap({ topic }: { topic: Topic }): ReactNode {
-  const saved = useSavedChoices();
-  const unsent = useQueuedTaps().filter((tap) => tap.topicId === topic.id);
-  const choices = withQueued(saved.data, unsent);
-  const recap = useRecap(
-    topic.id,
-    topic.opinions.every(({ id }) => saved.data?.[id]),
-  );
-  const missing = topic.opinions.filter(({ id }) => !choices[id]);
+  const { choices, missing, queued, saved, recap } = useRecap(topic);
   const [next] = missing;
 
   if (next) {
     const carryOn = (): void => router.dismissTo(spectrumPath(topic.id, next.position));
     return (
-      <AnswerGate query={saved} name="The recap" unsent={0}>
+      <AnswerGate query={saved} name="The recap" queued={[]}>
         {() => (
           <>
             <StateCard
@@ -80,7 +72,7 @@ function ReaderRecap({ topic }: { topic: Topic }): ReactNode {
   }
   return (
     <>
-      <AnswerGate query={recap} name="The recap" unsent={unsent.length}>
+      <AnswerGate query={recap} name="The recap" queued={queued}>
         {(answer) => (
           <>
             <CommonGround topic={topic} recap={answer} />

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { RecapLink } from '@/components/reactions/recap-link';
 import { Pager } from '@/components/ui/pager';
 import { GUTTER, SPACE } from '@/constants/scales';
-import { useOwnChoices } from '@/hooks/reactions/reactions';
+import { useOwnChoices } from '@/hooks/reactions/reaction-queries';
 import { usePagerMotion } from '@/hooks/ui/use-pager-motion';
 import { useSpectrumPosition } from '@/hooks/spectrum/use-spectrum-position';
 import { haptics } from '@/lib/platform/haptics';

@@ -1,4 +1,4 @@
-import type { Choice, ReactionResult } from '@opinion-spectrum/contract';
+import type { Choice, OwnTally, ReactionResult } from '@opinion-spectrum/contract';
 import type { QueryKey } from '@tanstack/react-query';
 
 import { accountKey, queryClient } from '@/lib/api/query-client';
@@ -16,39 +16,41 @@ export const reactionKeys = {
   range: (userId: UserId): QueryKey => accountKey(userId, 'range'),
 };
 
-/** Asks again from the start, since a read that is under way may predate the change. */
-export function readAgain(queryKey: QueryKey): void {
+/** Cancels first, since a read that is under way may predate the change. */
+export function refetch(queryKey: QueryKey): void {
   void queryClient.cancelQueries({ queryKey });
   void queryClient.invalidateQueries({ queryKey });
 }
 
-/** Records the choice that stands on the server, or that there is none. */
-export function recordChoice(userId: string, opinionId: string, choice: Choice | undefined): void {
+/** Records the choice that the server holds, or that it holds none. */
+export function cacheChoice(userId: UserId, opinionId: string, choice: Choice | undefined): void {
   const queryKey = reactionKeys.choices(userId);
-  const before = queryClient.getQueryState(queryKey);
+  const before = queryClient.getQueryState<OwnChoices>(queryKey);
+  // One choice alone would pass for the whole list, so a missing list is only read again.
+  if (!before?.data) return refetch(queryKey);
+  if (before.data[opinionId] === choice) return;
   void queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData<OwnChoices>(queryKey, (known) => ({ ...known, [opinionId]: choice }));
-  const wasUpToDate = before?.data && before.fetchStatus === 'idle' && !before.isInvalidated;
-  if (!wasUpToDate) readAgain(queryKey);
+  queryClient.setQueryData(queryKey, { ...before.data, [opinionId]: choice });
+  if (before.fetchStatus !== 'idle' || before.isInvalidated) refetch(queryKey);
 }
 
-function outdateSummaries({ owner, topicId }: Tap): void {
-  readAgain(reactionKeys.recap(owner, topicId));
-  readAgain(reactionKeys.range(owner));
+function refetchSummaries({ owner, topicId }: Tap): void {
+  refetch(reactionKeys.recap(owner, topicId));
+  refetch(reactionKeys.range(owner));
 }
 
-export function recordResult(tap: Tap, { choice, tally }: ReactionResult): void {
+export function cacheResult(tap: Tap, { choice, tally }: ReactionResult): void {
   const queryKey = reactionKeys.tally(tap.owner, tap.opinionId);
   void queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, tally);
-  recordChoice(tap.owner, tap.opinionId, choice);
-  outdateSummaries(tap);
+  queryClient.setQueryData<OwnTally>(queryKey, { ...tally, choice });
+  cacheChoice(tap.owner, tap.opinionId, choice);
+  refetchSummaries(tap);
 }
 
 /** Another browser tab got the answer, so this one keeps the choice in view while it asks. */
-export function recordSentElsewhere(tap: Tap): void {
-  recordChoice(tap.owner, tap.opinionId, tap.choice);
-  readAgain(reactionKeys.choices(tap.owner));
+export function cacheSentElsewhere(tap: Tap): void {
+  cacheChoice(tap.owner, tap.opinionId, tap.choice);
+  refetch(reactionKeys.choices(tap.owner));
   void queryClient.resetQueries({ queryKey: reactionKeys.tally(tap.owner, tap.opinionId) });
-  outdateSummaries(tap);
+  refetchSummaries(tap);
 }

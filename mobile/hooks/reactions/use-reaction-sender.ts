@@ -1,6 +1,9 @@
 import type { ReactionResult } from '@opinion-spectrum/contract';
+import { focusManager } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import { refreshTopics, topicsChanged } from '@/hooks/topics/topic-queries';
 import {
   accountDeleted,
   signedOut,
@@ -8,58 +11,24 @@ import {
   signOutWarnings,
 } from '@/lib/accounts/account-events';
 import { accountApi } from '@/lib/api/client';
-import { deviceStorage } from '@/lib/device/device-storage';
 import { queryClient } from '@/lib/api/query-client';
 import { saveQueries } from '@/lib/api/query-persistence';
-import { GUEST, type Tap, TAP_PREFIX } from '@/lib/reactions/tap-queue';
+import { deviceStorage } from '@/lib/device/device-storage';
+import { opinionPathOf, TAP_MESSAGES } from '@/lib/reactions/tap-messages';
+import { type Tap, TAP_PREFIX } from '@/lib/reactions/tap-queue';
 import { type DropReason, startTapSender } from '@/lib/reactions/tap-sender';
 import { showMessage } from '@/stores/messages';
-import { deviceMoment, noteDelay, serverClock, tapQueue } from '@/stores/reaction-queue';
+import { heldTaps, markHeld, serverClock, tapQueue } from '@/stores/reaction-queue';
 import { currentSession, onUserChange } from '@/stores/session';
 
-import { recordResult, recordSentElsewhere } from './reaction-cache';
-
-const DROPPED: Record<DropReason, string> = {
-  gone: "An opinion that you reacted to is gone, so that reaction wasn't saved.",
-  expired: "A debate that you reacted to was withdrawn, so that reaction wasn't saved.",
-  refused: "The server didn't accept one of your reactions. Please choose it again.",
-};
+import { discardGuestTap, settleGuestTap } from './guest-tap';
+import { cacheResult, cacheSentElsewhere } from './reaction-cache';
 
 const signedInId = (): string | undefined => currentSession()?.user.id;
-
-function unsentWarning(userId: string): string | null {
-  const count = tapQueue.store.getState().taps.filter((tap) => tap.owner === userId).length;
-  if (count === 0) return null;
-  return count === 1
-    ? "One reaction hasn't been sent yet. Signing out discards it."
-    : `${count} reactions haven't been sent yet. Signing out discards them.`;
-}
-
-function keepResult(tap: Tap, result: ReactionResult): void {
-  if (tap.owner !== signedInId()) return;
-  recordResult(tap, result);
-  // Saved before the tap leaves the disk, so that a restart finds the choice in one or the other.
-  saveQueries();
-}
-
-function welcomeAccount(): void {
-  const userId = signedInId();
-  if (!userId) return;
-  tapQueue.adoptGuestTap(userId, deviceMoment());
-  // Learnt now for taps made offline later. If this fails, sending asks again.
-  serverClock.now().catch(() => undefined);
-}
-
-deviceStorage.watch(TAP_PREFIX, () => {
-  const taken = tapQueue.reload();
-  taken.filter((tap) => tap.owner === signedInId()).forEach(recordSentElsewhere);
-});
 
 /** Drains the reaction queue, and keeps it in step with who is signed in. */
 export function useReactionSender(): void {
   useEffect(() => {
-    tapQueue.reload();
-    welcomeAccount();
     const sender = startTapSender({
       queue: tapQueue,
       clock: serverClock,
@@ -67,21 +36,66 @@ export function useReactionSender(): void {
       signedInId,
       put: (tap, request) =>
         accountApi.put(`/opinions/${tap.opinionId}/reaction`, request, { userId: tap.owner }),
-      onAccepted: keepResult,
-      onDelayed: noteDelay,
-      onDropped: (tap, reason) => tap.owner === signedInId() && showMessage(DROPPED[reason]),
+      onAccepted,
+      onHeld,
+      onDropped,
     });
-    const endings = [
+
+    function followAccount(): void {
+      settleGuestTap(signedInId());
+      sender.update();
+      // Read now for taps made offline later. If this fails, sending asks again.
+      if (signedInId()) serverClock.now().catch(() => undefined);
+    }
+    followAccount();
+
+    const subscriptions = [
       sender.stop,
-      onUserChange(() => {
-        welcomeAccount();
-        sender.update();
-      }),
-      signInCancelled.add(() => tapQueue.removeAllOf(GUEST)),
-      signOutWarnings.add(unsentWarning),
+      onUserChange(followAccount),
+      topicsChanged.add(() => sender.retryNow(heldTaps())),
+      signInCancelled.add(discardGuestTap),
+      signOutWarnings.add(queueWarning),
       signedOut.add(tapQueue.removeAllOf),
       accountDeleted.add(tapQueue.removeAllOf),
     ];
-    return () => endings.forEach((end) => end());
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, []);
 }
+
+function onAccepted(tap: Tap, result: ReactionResult): void {
+  if (tap.owner !== signedInId()) return;
+  cacheResult(tap, result);
+  // Saved before the tap leaves the disk, so that a restart finds the choice in one or the other.
+  saveQueries();
+}
+
+function onHeld(tap: Tap): void {
+  // A topic's one message must not be spent on a tab that nobody is looking at.
+  if (!focusManager.isFocused()) return;
+  const wasTold = heldTaps().some(
+    (held) => held.owner === tap.owner && held.topicId === tap.topicId,
+  );
+  markHeld(tap);
+  if (wasTold) return;
+  showMessage(TAP_MESSAGES.held(tap));
+  void refreshTopics();
+}
+
+function onDropped(tap: Tap, reason: DropReason): void {
+  const open = { label: 'Open', onPress: (): void => router.navigate(opinionPathOf(tap)) };
+  showMessage(TAP_MESSAGES[reason](tap), reason === 'expired' ? undefined : open);
+  if (reason === 'replaced') void refreshTopics();
+}
+
+function queueWarning(userId: string): string | null {
+  const count = tapQueue.store.getState().taps.filter((tap) => tap.owner === userId).length;
+  if (count === 0) return null;
+  return count === 1
+    ? "The server hasn't confirmed one reaction yet. Signing out may lose it."
+    : `The server hasn't confirmed ${count} reactions yet. Signing out may lose them.`;
+}
+
+deviceStorage.watch(TAP_PREFIX, () => {
+  const taken = tapQueue.reload();
+  taken.filter((tap) => tap.owner === signedInId()).forEach(cacheSentElsewhere);
+});

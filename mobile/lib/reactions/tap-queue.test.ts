@@ -2,7 +2,7 @@ import type { Choice } from '@opinion-spectrum/contract';
 
 import { memoryDisk } from '@/test/queue-world';
 
-import { createTapQueue, GUEST, GUEST_TAP_LASTS_MS, TAP_PREFIX } from './tap-queue';
+import { createTapQueue, GUEST, GUEST_TAP_LASTS_MS, hasLapsed, TAP_PREFIX } from './tap-queue';
 
 const NOON = { wall: Date.UTC(2030, 0, 1, 12), uptime: 0, launch: 'one' };
 
@@ -31,8 +31,8 @@ test("tabs that have not yet seen each other's writes lose nothing", () => {
       removeItem: (name) => both.forEach((disk) => disk.removeItem(name)),
     });
   });
-  void tabs[0]!.add(tapOf('ann', 'first'));
-  void tabs[1]!.add(tapOf('ann', 'first', 'support_some', { ...NOON, launch: 'two' }));
+  tabs[0]!.add(tapOf('ann', 'first'));
+  tabs[1]!.add(tapOf('ann', 'first', 'support_some', { ...NOON, launch: 'two' }));
   tabs[0]!.remove(tabs[0]!.store.getState().taps[0]!);
 
   expect(queued(memoryDisk(shared))).toEqual(['ann first support_some']);
@@ -41,8 +41,8 @@ test("tabs that have not yet seen each other's writes lose nothing", () => {
 test('a later tap replaces an earlier one even after the clock is put back', () => {
   const disk = memoryDisk();
   const queue = createTapQueue(disk);
-  void queue.add(tapOf('ann', 'first'));
-  void queue.add(tapOf('ann', 'first', 'support_some', { ...NOON, wall: 1000 }));
+  queue.add(tapOf('ann', 'first'));
+  queue.add(tapOf('ann', 'first', 'support_some', { ...NOON, wall: 1000 }));
 
   expect(queued(disk)).toEqual(['ann first support_some']);
   expect(disk.names()).toHaveLength(1);
@@ -50,31 +50,28 @@ test('a later tap replaces an earlier one even after the clock is put back', () 
 
 test('a damaged entry is cleared away and costs no other', () => {
   const disk = memoryDisk();
-  void createTapQueue(disk).add(tapOf('ann', 'first'));
+  createTapQueue(disk).add(tapOf('ann', 'first'));
   ['{"owner":', 'null', '{}'].forEach((text, index) => disk.setItem(TAP_PREFIX + index, text));
 
   expect(queued(disk)).toEqual(['ann first disagree']);
   expect(disk.names()).toHaveLength(1);
 });
 
-test("only a guest's last tap goes to the account", () => {
+test("only a guest's last tap waits", () => {
   const disk = memoryDisk();
   const queue = createTapQueue(disk);
-  void queue.add(tapOf(GUEST, 'first'));
-  void queue.add(tapOf(GUEST, 'second'));
-  queue.adoptGuestTap('ann', { ...NOON, wall: NOON.wall + GUEST_TAP_LASTS_MS - 1, launch: 'two' });
+  queue.add(tapOf(GUEST, 'first'));
+  const tap = queue.add(tapOf(GUEST, 'second'));
 
-  expect(queued(disk)).toEqual(['ann second disagree']);
+  expect(queued(disk)).toEqual(['guest second disagree']);
+  const inTime = { ...NOON, wall: NOON.wall + GUEST_TAP_LASTS_MS - 1, launch: 'two' };
+  expect(hasLapsed(tap, inTime)).toBe(false);
 });
 
 test.each([
   ['after a restart', { wall: NOON.wall + GUEST_TAP_LASTS_MS, uptime: 0, launch: 'two' }],
   ['although the clock was put back', { ...NOON, uptime: GUEST_TAP_LASTS_MS }],
 ])("a guest's forgotten tap expires %s", (_when, later) => {
-  const disk = memoryDisk();
-  const queue = createTapQueue(disk);
-  void queue.add(tapOf(GUEST, 'first'));
-  queue.adoptGuestTap('ann', later);
-
-  expect(disk.names()).toEqual([]);
+  const tap = createTapQueue(memoryDisk()).add(tapOf(GUEST, 'first'));
+  expect(hasLapsed(tap, later)).toBe(true);
 });

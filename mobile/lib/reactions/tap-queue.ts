@@ -1,4 +1,4 @@
-import { type Choice, MINUTE_MS } from '@opinion-spectrum/contract';
+import { type Choice, MINUTE_MS, type Position } from '@opinion-spectrum/contract';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { DeviceStorage } from '@/lib/device/device-storage';
@@ -14,7 +14,11 @@ export type Tap = {
   /** Rises with each tap on one opinion, whatever the device's clock does. */
   order: number;
   time: TapTime;
+  /** Where it was made, for messages once the topic has changed. Release 0.1.0 did not save this. */
+  seen?: { title: string; position: Position };
 };
+
+export type NewTap = Omit<Tap, 'id' | 'order'>;
 
 export type QueueState = {
   /** Each owner's newest tap on each opinion, oldest first. */
@@ -23,14 +27,14 @@ export type QueueState = {
 
 export type TapQueue = {
   store: StoreApi<QueueState>;
-  /** Resolves once the tap is stored: false if the device refused it. */
-  add(tap: Omit<Tap, 'id' | 'order'>): Promise<boolean>;
+  add(tap: NewTap): Tap;
+  /** The copy keeps its id, so two tabs that both make it write the same key. */
+  copyTo(owner: string, tap: Tap): void;
   remove(tap: Tap): void;
   removeAllOf(owner: string): void;
-  /** Gives the guest's tap to the account that just signed in, unless it has expired. */
-  adoptGuestTap(owner: string, now: Moment): void;
   /** Catches up with the disk, and returns the taps that another browser tab took off it. */
   reload(): Tap[];
+  /** Resolves once every tap is stored: false if the device refused one. */
   stored(): Promise<boolean>;
 };
 
@@ -47,6 +51,11 @@ const placeOf = (tap: Pick<Tap, 'owner' | 'opinionId'>): string =>
   tap.owner === GUEST ? GUEST : `${tap.owner}.${tap.opinionId}`;
 
 const oldestFirst = (a: Tap, b: Tap): number => a.order - b.order || (a.id < b.id ? -1 : 1);
+
+/** Whether a guest's tap has waited too long for its sign-in, by either of the device's clocks. */
+export function hasLapsed({ time }: Tap, now: Moment): boolean {
+  return Math.max(Math.abs(now.wall - time.wall), leastElapsed(time, now)) >= GUEST_TAP_LASTS_MS;
+}
 
 function parseTap(text: string | null): Tap | null {
   try {
@@ -91,38 +100,27 @@ export function createTapQueue(disk: TapDisk): TapQueue {
     return taken;
   }
 
-  function write(tap: Omit<Tap, 'order'>): void {
+  function write(tap: Omit<Tap, 'order'>): Tap {
     const replaced = newestOnDisk().get(placeOf(tap));
     const next = { ...tap, order: Math.max(tap.time.wall, (replaced?.order ?? 0) + 1) };
     disk.setItem(nameOf(next), JSON.stringify(next));
-  }
-
-  function removeAllOf(owner: string): void {
-    disk.names(`${TAP_PREFIX}${owner}.`).forEach((name) => disk.removeItem(name));
     reload();
+    return next;
   }
 
   return {
     store,
     reload,
-    removeAllOf,
     stored: () => disk.flush(),
-    add(tap) {
-      write({ ...tap, id: `${tap.time.launch}-${++tapCount}` });
-      reload();
-      return disk.flush();
-    },
+    add: (tap) => write({ ...tap, id: `${tap.time.launch}-${++tapCount}` }),
+    copyTo: (owner, tap) => void write({ ...tap, owner }),
     remove(tap) {
       disk.removeItem(nameOf(tap));
       reload();
     },
-    adoptGuestTap(owner, now) {
-      const tap = newestOnDisk().get(GUEST);
-      if (!tap) return;
-      const age = Math.max(Math.abs(now.wall - tap.time.wall), leastElapsed(tap.time, now));
-      // It keeps its id, so two tabs that both adopt it write the same key.
-      if (age < GUEST_TAP_LASTS_MS) write({ ...tap, owner });
-      removeAllOf(GUEST);
+    removeAllOf(owner) {
+      disk.names(`${TAP_PREFIX}${owner}.`).forEach((name) => disk.removeItem(name));
+      reload();
     },
   };
 }

@@ -192,16 +192,29 @@ test('a gone opinion is dropped, a withdrawn one waits seven days, and neither b
   [...Object.keys(fates), 'live'].forEach((opinion) => tab.tap(opinion, 'disagree'));
   await pass(1000);
   expect(world.choices()).toEqual({ 'ann live': 'disagree' });
-  expect(world.dropped).toEqual(['gone gone']);
+  expect(world.dropped).toEqual(['gone replaced']);
 
   jest.setSystemTime(Date.now() + 7 * DAY_MS - HOUR_MS);
   device.clockError = 30 * DAY_MS;
   await pass(HOUR_MS - MINUTE_MS);
-  expect(world.dropped).toEqual(['gone gone']);
+  expect(world.dropped).toEqual(['gone replaced']);
 
   await pass(10 * MINUTE_MS);
-  expect(world.dropped).toEqual(['gone gone', 'withdrawn expired']);
+  expect(world.dropped).toEqual(['gone replaced', 'withdrawn expired']);
   expect(tab.queue.store.getState().taps).toMatchObject([{ opinionId: 'behind a broken proxy' }]);
+});
+
+test('a held tap can be sent at once, however long its retries have grown', async () => {
+  let fate: Fate = refused(409, 'withdrawn');
+  const world = createWorld(() => fate);
+  const tab = world.createDevice().open();
+  tab.tap('first', 'disagree');
+  await pass(HOUR_MS);
+
+  fate = 'answered';
+  tab.sender.retryNow(tab.queue.store.getState().taps);
+  await pass(500);
+  expect(world.choices()).toEqual({ 'ann first': 'disagree' });
 });
 
 test("a device that has never reached the server still sends the tap's own time", async () => {

@@ -1,6 +1,5 @@
 import {
   DAY_MS,
-  MINUTE_MS,
   type ReactionRequest,
   type ReactionResult,
   SECOND_MS,
@@ -11,8 +10,7 @@ import { ApiError, hasStatus } from '@/lib/api/api-error';
 import type { ServerClock } from './server-clock';
 import type { Tap, TapQueue } from './tap-queue';
 
-export type Delay = 'connection' | 'withdrawn';
-export type DropReason = 'gone' | 'expired' | 'refused';
+export type DropReason = 'replaced' | 'expired' | 'refused';
 
 export type SenderParts = {
   queue: TapQueue;
@@ -22,29 +20,31 @@ export type SenderParts = {
   put: (tap: Tap, request: ReactionRequest) => Promise<ReactionResult>;
   /** Called before the tap leaves the queue, so that the choice never goes missing from view. */
   onAccepted: (tap: Tap, result: ReactionResult) => void;
-  onDelayed: (tap: Tap, delay: Delay) => void;
+  /** Called each time the server says that the tap's topic is withdrawn. */
+  onHeld: (tap: Tap) => void;
   onDropped: (tap: Tap, reason: DropReason) => void;
 };
 
 export type TapSender = {
   /** Brings the requests in line with the queue and the signed-in account. */
   update(): void;
+  /** Sends these again without waiting for their next retry. */
+  retryNow(taps: Tap[]): void;
   stop(): void;
 };
 
 export const MOST_IN_FLIGHT = 4;
-export const WITHDRAWN_WAIT_MS = 7 * DAY_MS;
+const WITHDRAWN_WAIT_MS = 7 * DAY_MS;
 
-export function retryDelay(failures: number, error: unknown): number {
-  const longest = hasStatus(error, 409) ? 5 * MINUTE_MS : 30 * SECOND_MS;
+function retryDelay(failures: number): number {
   // The jitter keeps every reader from returning at once after an outage.
-  return Math.min(SECOND_MS * 2 ** failures, longest) * (1 - Math.random() / 4);
+  return Math.min(SECOND_MS * 2 ** failures, 30 * SECOND_MS) * (1 - Math.random() / 4);
 }
 
 /** Only our own server's word ends a tap: a proxy's 404 page does not. */
 function dropReason(error: unknown, ageMs: number): DropReason | null {
   if (!(error instanceof ApiError) || error.code === 'unknown') return null;
-  if (error.status === 404) return 'gone';
+  if (error.status === 404) return 'replaced';
   if (error.status === 409) return ageMs >= WITHDRAWN_WAIT_MS ? 'expired' : null;
   return error.status === 422 ? 'refused' : null;
 }
@@ -56,24 +56,24 @@ export function startTapSender(parts: SenderParts): TapSender {
   const { queue, clock, queryClient } = parts;
   const running = new Set<Tap>();
   const inFlight = new Map<string, Promise<unknown>>();
-  const holds = new Map<string, Promise<void>>();
+  const pauses = new Map<string, Promise<void>>();
   let isStopped = false;
 
   const dueTaps = (): Tap[] =>
     isStopped ? [] : queue.store.getState().taps.filter((tap) => tap.owner === parts.signedInId());
 
-  /** The server's limit is for the account, so `Retry-After` holds back all of its taps. */
-  function hold(owner: string, waitMs: number): void {
+  /** The server's limit is for the account, so `Retry-After` pauses all of its taps. */
+  function pause(owner: string, waitMs: number): void {
     const wait = new Promise((resolve) => setTimeout(resolve, waitMs));
-    const both = Promise.all([holds.get(owner), wait]).then(() => {
-      if (holds.get(owner) === both) holds.delete(owner);
+    const both = Promise.all([pauses.get(owner), wait]).then(() => {
+      if (pauses.get(owner) === both) pauses.delete(owner);
     });
-    holds.set(owner, both);
+    pauses.set(owner, both);
   }
 
   function obstacleTo(tap: Tap): Promise<unknown> | undefined {
     if (inFlight.size >= MOST_IN_FLIGHT) return Promise.race(inFlight.values());
-    return holds.get(tap.owner) ?? inFlight.get(tap.opinionId);
+    return pauses.get(tap.owner) ?? inFlight.get(tap.opinionId);
   }
 
   async function deliver(tap: Tap): Promise<void> {
@@ -87,8 +87,13 @@ export function startTapSender(parts: SenderParts): TapSender {
       const request = { choice: tap.choice, chosenAt: new Date(chosenAt).toISOString() };
       parts.onAccepted(tap, await parts.put(tap, request));
     } catch (error) {
+      // The refusal will come again when its account is back to hear of it.
+      if (tap.owner !== parts.signedInId()) throw error;
       const reason = dropReason(error, now.server - chosenAt);
-      if (!reason) throw error;
+      if (!reason) {
+        if (hasStatus(error, 409)) parts.onHeld(tap);
+        throw error;
+      }
       parts.onDropped(tap, reason);
     }
     queue.remove(tap);
@@ -99,8 +104,7 @@ export function startTapSender(parts: SenderParts): TapSender {
     if (!running.has(tap)) return null;
     const delivery = deliver(tap)
       .catch((error: unknown) => {
-        if (error instanceof ApiError && error.retryAfterMs) hold(tap.owner, error.retryAfterMs);
-        parts.onDelayed(tap, hasStatus(error, 409) ? 'withdrawn' : 'connection');
+        if (error instanceof ApiError && error.retryAfterMs) pause(tap.owner, error.retryAfterMs);
         throw error;
       })
       .finally(() => inFlight.delete(tap.opinionId));
@@ -115,17 +119,18 @@ export function startTapSender(parts: SenderParts): TapSender {
     running.add(tap);
     queryClient
       .query({ queryKey: sendKey(tap), queryFn: () => attempt(tap), retry: true, retryDelay })
-      // With endless retries, only `update` cancelling it makes this reject.
+      // With endless retries, only `cancel` makes this reject.
       .catch(() => undefined);
+  }
+
+  function cancel(tap: Tap): void {
+    running.delete(tap);
+    queryClient.removeQueries({ queryKey: sendKey(tap) });
   }
 
   function update(): void {
     const due = new Set(dueTaps());
-    for (const tap of running) {
-      if (due.has(tap)) continue;
-      running.delete(tap);
-      queryClient.removeQueries({ queryKey: sendKey(tap) });
-    }
+    for (const tap of running) if (!due.has(tap)) cancel(tap);
     for (const tap of due) if (!running.has(tap)) start(tap);
   }
 
@@ -134,6 +139,10 @@ export function startTapSender(parts: SenderParts): TapSender {
 
   return {
     update,
+    retryNow(taps) {
+      taps.forEach(cancel);
+      update();
+    },
     stop() {
       isStopped = true;
       stopWatching();
