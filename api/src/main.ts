@@ -11,6 +11,7 @@ const HELP = `Usage: opinion-spectrum COMMAND
   serve           Serve the app and its API
   backup FILE     Write a backup of the embedded database, whether or not it is being served
   restore FILE    Load a backup into an empty database, embedded or PostgreSQL
+  change-secret   Make AUTH_SECRET the database's secret, which signs everyone out
 
   -h, --help      Show this text
   -v, --version   Show the version
@@ -35,6 +36,8 @@ async function main(): Promise<void> {
     return (await import('./commands/backup')).backup(process.env, file);
   if (command === 'restore' && file && !extra)
     return (await import('./commands/restore')).restore(process.env, file);
+  if (command === 'change-secret' && !file)
+    return (await import('./commands/change-secret')).changeSecret(process.env);
   throw new SetupError(HELP);
 }
 

@@ -23,6 +23,10 @@ export async function openServices(
   options: StorageOptions & { samples: boolean },
 ): Promise<Services> {
   const storage = await openStorage(config, options);
+  const accounts = await createAccounts(config, storage).catch(async (error: unknown) => {
+    await storage.close();
+    throw error;
+  });
   const mailer = await createMailer(config, storage);
   const newsSource = createNewsSource(config, storage);
   return {
@@ -30,7 +34,7 @@ export async function openServices(
     storage,
     mailer,
     newsSource,
-    accounts: await createAccounts(config, storage),
+    accounts,
     liveTopics: await createLiveTopics(storage),
     samples: options.samples,
     close: async () => {

@@ -1,7 +1,6 @@
 import type { Session } from '@opinion-spectrum/contract';
 
 import type { Config } from '../lib/config';
-import { loadSecret } from '../lib/secret';
 import { writeForAddress } from '../storage/accounts/accounts';
 import type { Storage } from '../storage/storage';
 import type { AuthContext } from './context';
@@ -9,6 +8,7 @@ import { createLink, type NewLink, redeemLink } from './email-links';
 import { createIdentify, type Identify } from './identify';
 import { createKeys } from './keys';
 import { createLimits } from './limits';
+import { loadSecret } from './secret';
 
 export type { Caller } from './identify';
 
@@ -22,9 +22,8 @@ export type Accounts = AuthContext & {
 };
 
 export async function createAccounts(config: Config, storage: Storage): Promise<Accounts> {
-  const secret = await loadSecret(config);
-  const keys = createKeys(secret);
-  const context = { config, storage, secret, keys, limits: createLimits(keys) };
+  const keys = createKeys(await storage.write((tx) => loadSecret(tx, config)));
+  const context = { config, storage, keys, limits: createLimits(keys) };
   const unmailedLink = (email: string): Promise<NewLink> =>
     writeForAddress(storage, email, (tx) => createLink(context, tx, email, 'sign_in'));
   return {

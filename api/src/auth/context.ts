@@ -12,7 +12,6 @@ import type { Limits } from './limits';
 export type AuthContext = {
   config: Config;
   storage: Storage;
-  secret: string;
   keys: Keys;
   limits: Limits;
 };

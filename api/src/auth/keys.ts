@@ -4,7 +4,7 @@ import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { managedNonce } from '@noble/ciphers/utils.js';
 
 /** Keeps what was made for one use from passing for another. */
-type Purpose = 'session' | 'unsubscribe' | 'link' | 'code' | 'limit' | 'address';
+type Purpose = 'session' | 'unsubscribe' | 'link' | 'code' | 'limit' | 'address' | 'fingerprint';
 
 /** What the server's secret does. */
 export type Keys = {

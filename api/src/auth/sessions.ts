@@ -1,11 +1,13 @@
 import type { Session } from '@opinion-spectrum/contract';
 
 import { endOf } from '../lib/lifetimes';
-import type { Account } from '../storage/accounts/accounts';
-import { insertSession } from '../storage/accounts/sessions';
+import { notSignedIn, Refusal } from '../lib/refusal';
+import { type Account, eraseAccount } from '../storage/accounts/accounts';
+import { endSession, insertSession, isTokenOfDeletedAccount } from '../storage/accounts/sessions';
 import type { Db } from '../storage/database/driver';
-import type { AuthContext } from './context';
-import { roleOf } from './identify';
+import type { Storage } from '../storage/storage';
+import { type AuthContext, writeAsCaller } from './context';
+import { type Caller, roleOf } from './identify';
 import { hashToken, randomToken } from './keys';
 
 export async function startSession(
@@ -27,4 +29,29 @@ export async function startSession(
     token: keys.sign('session', token),
     user: { id, email, role: roleOf(config, email, proven) },
   };
+}
+
+/** The 401 for a token that is no living session's. */
+export async function refusalOfToken(
+  { storage, keys }: AuthContext,
+  bearer: string,
+): Promise<Refusal> {
+  const token = keys.unsign('session', bearer);
+  return token && (await isTokenOfDeletedAccount(storage.db, hashToken(token)))
+    ? new Refusal(401, 'account_deleted', 'This account has been deleted.')
+    : notSignedIn();
+}
+
+export function signOut(storage: Storage, caller: Caller): Promise<void> {
+  return writeAsCaller(storage, caller, async (tx, announce) => {
+    await endSession(tx, caller.id, caller.sessionId);
+    announce('account', caller.id);
+  });
+}
+
+export function deleteAccount(storage: Storage, caller: Caller): Promise<void> {
+  return writeAsCaller(storage, caller, async (tx, announce) => {
+    await eraseAccount(tx, caller, storage.clock());
+    announce('account', caller.id);
+  });
 }

@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
 import { dirname } from 'node:path';
 
+import { secretForBackup } from '../auth/secret';
 import { systemClock } from '../lib/clock';
 import { type Config, type Environment, readConfig } from '../lib/config';
 import { createLog } from '../lib/log';
 import { SetupError } from '../lib/refusal';
-import { loadSecret } from '../lib/secret';
 import { writeBackup } from '../storage/backup/backup-file';
 import { requestBackup } from '../storage/backup/backup-requests';
 import { embeddedFolder } from '../storage/database/driver';
@@ -14,8 +14,9 @@ import { openStorage } from '../storage/storage';
 
 async function backUpDirectly(config: Config, file: string): Promise<void> {
   const storage = await openStorage(config, { clock: systemClock, log: createLog() });
-  const secret = await loadSecret(config);
-  await storage.write((tx) => writeBackup(tx, file, secret)).finally(storage.close);
+  await storage
+    .write(async (tx) => writeBackup(tx, file, await secretForBackup(tx, config)))
+    .finally(storage.close);
 }
 
 export async function backup(environment: Environment, file: string): Promise<void> {

@@ -6,7 +6,8 @@ import type { Context } from 'hono';
 import type * as z from 'zod';
 
 import type { Accounts, Caller } from '../auth/accounts';
-import { invalid, notFound, notSignedIn, Refusal } from '../lib/refusal';
+import { refusalOfToken } from '../auth/sessions';
+import { invalid, notFound, Refusal } from '../lib/refusal';
 import { readJson } from './request-body';
 
 export type AppEnv = { Bindings: HttpBindings };
@@ -91,15 +92,14 @@ function checkParams(schema: z.ZodType, input: unknown): unknown {
   return data;
 }
 
-/** Null for a guest, or a token that is no living session's. */
-export async function callerOf(accounts: Accounts, c: Context): Promise<Caller | null> {
-  const token = /^Bearer +(\S+)$/i.exec(c.req.header('authorization') ?? '')?.[1];
-  return token ? accounts.identify(token) : null;
+/** Empty for a guest. */
+export function bearerOf(c: Context): string {
+  return /^Bearer +(\S+)$/i.exec(c.req.header('authorization') ?? '')?.[1] ?? '';
 }
 
 async function admit(accounts: Accounts, access: Access, c: Context): Promise<Caller> {
-  const caller = await callerOf(accounts, c);
-  if (!caller) throw notSignedIn();
+  const caller = await accounts.identify(bearerOf(c));
+  if (!caller) throw await refusalOfToken(accounts, bearerOf(c));
   if (access === 'editor' && caller.role !== 'editor') {
     throw new Refusal(403, 'editors_only', 'Only editors can do this.');
   }

@@ -2,7 +2,9 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { loadSecret } from '../lib/secret';
+import { DAILY_BACKUPS_KEPT } from '@opinion-spectrum/contract';
+
+import { secretForBackup } from '../auth/secret';
 import type { Services } from '../services';
 import { writeBackup } from '../storage/backup/backup-file';
 import { answerBackupRequests } from '../storage/backup/backup-requests';
@@ -10,12 +12,10 @@ import { holdsRows } from '../storage/backup/table-dump';
 import { vacuum } from '../storage/database/vacuum';
 import type { Job } from './scheduler';
 
-const BACKUPS_KEPT = 7;
 const DAILY_BACKUP = /^\d{4}-\d\d-\d\d\.backup$/;
 
 async function backUp({ config, storage }: Services, file: string): Promise<void> {
-  const secret = await loadSecret(config);
-  await storage.write((tx) => writeBackup(tx, file, secret));
+  await storage.write(async (tx) => writeBackup(tx, file, await secretForBackup(tx, config)));
 }
 
 async function backUpOnceADay(services: Services): Promise<void> {
@@ -28,7 +28,7 @@ async function backUpOnceADay(services: Services): Promise<void> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   await backUp(services, file);
   const backups = (await readdir(folder)).filter((name) => DAILY_BACKUP.test(name)).sort();
-  for (const name of backups.slice(0, -BACKUPS_KEPT)) await rm(join(folder, name));
+  for (const name of backups.slice(0, -DAILY_BACKUPS_KEPT)) await rm(join(folder, name));
   await vacuum(storage.db);
 }
 

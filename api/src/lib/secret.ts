@@ -1,9 +1,7 @@
-import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import type { Config } from './config';
 import { writeWhole } from './files';
 
 export const secretFile = (dataDir: string): string => join(dataDir, 'secret');
@@ -15,10 +13,8 @@ export async function saveSecret(dataDir: string, secret: string): Promise<void>
   );
 }
 
-/** `AUTH_SECRET`, or else one that is generated once and kept in the data folder. */
-export async function loadSecret({ authSecret, dataDir }: Config): Promise<string> {
-  if (authSecret) return authSecret;
-  if (!existsSync(secretFile(dataDir)))
-    await saveSecret(dataDir, randomBytes(32).toString('base64url'));
-  return (await readFile(secretFile(dataDir), 'utf8')).trim();
+/** Undefined if the file is missing or empty. */
+export async function readSavedSecret(dataDir: string): Promise<string | undefined> {
+  if (!existsSync(secretFile(dataDir))) return undefined;
+  return (await readFile(secretFile(dataDir), 'utf8')).trim() || undefined;
 }

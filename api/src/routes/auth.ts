@@ -8,11 +8,11 @@ import {
 } from '@opinion-spectrum/contract/schemas';
 
 import { mailLink, redeemCode, redeemLink } from '../auth/email-links';
-import { signOut } from '../auth/leaving';
+import { signOut } from '../auth/sessions';
 import { signIn, signUp } from '../auth/passwords';
 import { clientAddress } from '../http/client-address';
 import type { Services } from '../services';
-import { callerOf, type Endpoint } from '../http/endpoint';
+import { bearerOf, type Endpoint } from '../http/endpoint';
 
 export function authRoutes(endpoint: Endpoint, { accounts, config, storage }: Services): void {
   endpoint(
@@ -62,7 +62,7 @@ export function authRoutes(endpoint: Endpoint, { accounts, config, storage }: Se
     },
     async ({ c, body }) => {
       if ('token' in body) return redeemLink(accounts, body.token);
-      const signedInAs = (await callerOf(accounts, c))?.id;
+      const signedInAs = (await accounts.identify(bearerOf(c)))?.id;
       return redeemCode(accounts, body, { client: clientAddress(c, config), signedInAs });
     },
   );

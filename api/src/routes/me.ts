@@ -1,6 +1,6 @@
 import { passwordChangeSchema, userSchema } from '@opinion-spectrum/contract/schemas';
 
-import { deleteAccount } from '../auth/leaving';
+import { deleteAccount } from '../auth/sessions';
 import { setPassword } from '../auth/passwords';
 import { clientAddress } from '../http/client-address';
 import type { Services } from '../services';

@@ -57,6 +57,16 @@ test('deletion erases everything but the bare user row, and the address can regi
   });
 });
 
+test('each device is told that the account was deleted, unlike one that was only signed out', async () => {
+  const phone = await provenReader(newsroom);
+  const [laptop, signedOut] = await times(2, () => provenReader(newsroom, phone.user.email));
+  const reasonFor = async (device) => (await device.get('/me')).body.error.code;
+  await succeeded(signedOut.post('/auth/sign-out'));
+  expect(await reasonFor(signedOut)).toBe('not_signed_in');
+  await succeeded(phone.delete('/me'));
+  for (const device of [phone, laptop]) expect(await reasonFor(device)).toBe('account_deleted');
+});
+
 test("deletion takes the reader's reactions out of the tally", async () => {
   const { id } = (await newsroom.publish()).opinions[0];
   const [leaving, ...staying] = await times(6, () => provenReader(newsroom));

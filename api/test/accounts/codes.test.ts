@@ -1,7 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@opinion-spectrum/contract';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import {
+  ageRateLimits,
   askForCode,
   codeIn,
   newAddress,
@@ -157,10 +158,8 @@ test('ten wrong codes of any kind leave only the link, whatever happened between
   const first = await askForMail(email);
   await times(4, () => verify(first.wrong));
   await succeeded(verify(first.byCode));
-  // This moves the rate limiter's clock as well as the server's.
-  vi.setSystemTime(Date.now() + 400 * DAY_MS);
-  onTestFinished(() => void vi.useRealTimers());
-  await newsroom.runJobs();
+  await ageRateLimits(newsroom, 400 * DAY_MS);
+  await newsroom.advance(400 * DAY_MS);
 
   const second = await askForMail(email);
   expect(await verify(second.wrong)).toMatchObject(refusal('wrong_code'));

@@ -1,7 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@opinion-spectrum/contract';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
 import {
+  ageRateLimits,
   askForCode,
   codeIn,
   newAddress,
@@ -27,12 +28,6 @@ async function useUp(action, client: string, count = 100) {
   await times(count, () =>
     accounts.limits.spend(storage.db, { action, client, email: newAddress() }),
   );
-}
-
-/** The limiter reads `Date`, not the server's clock. */
-function letTimePass(ms: number) {
-  vi.setSystemTime(Date.now() + ms);
-  onTestFinished(() => void vi.useRealTimers());
 }
 
 const askForLink = async (forwarded: string) =>
@@ -64,7 +59,7 @@ test('an address gets five links, and more once the time has passed', async () =
   const ask = () => guest.post('/auth/email-link', { email: 'popular@example.org' });
   const answers = await times(7, ask);
   expect([countOf(answers, 202), countOf(answers, 429)]).toEqual([5, 2]);
-  letTimePass(15 * MINUTE_MS);
+  await ageRateLimits(newsroom, 15 * MINUTE_MS);
   expect((await ask()).status).toBe(202);
 });
 
@@ -126,7 +121,7 @@ test('the counters name no address', async () => {
 
 test('expired counters are cleaned up', async () => {
   await askForLink('203.0.113.51');
-  letTimePass(2 * DAY_MS);
+  await ageRateLimits(newsroom, 2 * DAY_MS);
   await newsroom.runJobs();
   expect(await rowsOf(newsroom, 'rate_limits')).toEqual([]);
 });

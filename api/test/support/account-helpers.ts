@@ -50,6 +50,13 @@ export async function rowsOf(newsroom: Newsroom, table: string): Promise<any[]> 
     .rows;
 }
 
+/** The rate limiter reads the machine's time, which `advance` does not move. */
+export async function ageRateLimits(newsroom: Newsroom, ms: number) {
+  await newsroom.services.storage.db.execute(
+    sql`update rate_limits set expire = expire - ${`${ms / 1000} seconds`}::interval`,
+  );
+}
+
 /** The names of the tables in which this text appears. */
 export async function tablesHolding(newsroom: Newsroom, text: string) {
   const { rows } = await newsroom.services.storage.db.execute<{ tablename: string }>(

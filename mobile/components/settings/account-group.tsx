@@ -1,4 +1,4 @@
-import type { User } from '@opinion-spectrum/contract';
+import { DAILY_BACKUPS_KEPT, type User } from '@opinion-spectrum/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,8 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorText } from '@/components/ui/error-text';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
-import { confirmSignOut, useAccountDeletion } from '@/hooks/accounts/use-sign-out';
+import { useAccountDeletion } from '@/hooks/accounts/use-account-deletion';
+import { confirmSignOut } from '@/hooks/accounts/use-sign-out';
 import { errorMessage } from '@/lib/api/api-error';
+import { isOutcomeUnknown } from '@/lib/api/write-outcome';
 import { askToConfirm } from '@/stores/confirmation';
 
 import { ActionRow } from './action-row';
@@ -19,13 +21,21 @@ const ERASED = {
     "Your address, settings, reactions and private drafts are erased, and this device is cleared. The team's topics stay.",
 };
 
+const IN_BACKUPS = `Daily backups hold a copy for ${DAILY_BACKUPS_KEPT} more days, unless the newsroom keeps its own for longer.`;
+
+function failureOf(error: Error): string {
+  return isOutcomeUnknown(error)
+    ? "The server didn't answer, so your account may not be deleted yet. Try again."
+    : `Not deleted. ${errorMessage(error)}`;
+}
+
 export function AccountGroup({ user }: { user: User }): ReactNode {
   const deletion = useAccountDeletion(user.id);
 
   async function confirmDeletion(): Promise<void> {
     const confirmed = await askToConfirm({
       title: 'Delete your account?',
-      message: `${ERASED[user.role]} This cannot be undone.`,
+      message: `${ERASED[user.role]} This cannot be undone. ${IN_BACKUPS}`,
       confirmLabel: 'Delete my account',
       destructive: true,
     });
@@ -52,7 +62,7 @@ export function AccountGroup({ user }: { user: User }): ReactNode {
         disabled={deletion.isPending}
         onPress={() => void confirmDeletion()}
       />
-      {deletion.error && <ErrorText message={`Not deleted. ${errorMessage(deletion.error)}`} />}
+      {deletion.error && <ErrorText message={failureOf(deletion.error)} />}
     </SettingsGroup>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useDeviceErasure } from '@/hooks/accounts/use-account-deletion';
 import { useAccountRefresh, usePendingSignOuts } from '@/hooks/accounts/use-me';
 import { useNotifications } from '@/hooks/notices/use-notifications';
 import { useReactionSender } from '@/hooks/reactions/use-reaction-sender';
@@ -14,5 +15,7 @@ export function BackgroundWork(): ReactNode {
   useReactionSender();
   useTopicUpkeep();
   useUnsavedWorkErasure();
+  // Last, so that it also clears what the others write on hearing of a deletion.
+  useDeviceErasure();
   return null;
 }

@@ -1,10 +1,5 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-
-import { accountDeleted, signedOut, signOutWarnings } from '@/lib/accounts/account-events';
-import { accountApi } from '@/lib/api/client';
-import { TAP_PREFIX } from '@/lib/reactions/tap-queue';
+import { signedOut, signOutWarnings } from '@/lib/accounts/account-events';
 import { askToConfirm } from '@/stores/confirmation';
-import { clearDevice } from '@/stores/device-store';
 import { showMessage } from '@/stores/messages';
 import { retireToken } from '@/stores/retired-tokens';
 import { currentSession, setSession } from '@/stores/session';
@@ -24,18 +19,4 @@ export async function confirmSignOut(userId: string): Promise<void> {
   setSession(null);
   signedOut.call(userId);
   showMessage('You are signed out.');
-}
-
-/** These may hold other accounts' unsent work. Their owners erase the deleted account's share. */
-const SHARED_BY_ACCOUNTS = [TAP_PREFIX, 'unsaved-work', 'retired-tokens'];
-
-export function useAccountDeletion(userId: string): UseMutationResult<void, Error, void> {
-  return useMutation({
-    mutationFn: () => accountApi.delete('/me', { userId }),
-    onSuccess: () => {
-      accountDeleted.call(userId);
-      clearDevice(SHARED_BY_ACCOUNTS);
-      showMessage('Your account has been deleted.');
-    },
-  });
 }

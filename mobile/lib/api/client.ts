@@ -6,6 +6,7 @@ import { currentSession, setSession } from '@/stores/session';
 import { requestSignIn } from '@/stores/sign-in-return';
 
 import { ApiError, hasStatus } from './api-error';
+import { accountDeleted } from '@/lib/accounts/account-events';
 import { SERVER_URL } from '@/lib/platform/app-settings';
 import { createListeners } from '@/lib/listeners';
 
@@ -60,7 +61,8 @@ async function sendSignedIn<Answer>({ userId, ...call }: Call): Promise<Answer> 
   } catch (error) {
     // A late refusal of an old token must not end the sign-in that replaced it.
     if (hasStatus(error, 401) && currentSession()?.token === session.token) {
-      requestSignIn({ reason: 'Your sign-in has ended. Sign in again to carry on.' });
+      if (error.code === 'account_deleted') accountDeleted.call(session.user.id);
+      else requestSignIn({ reason: 'Your sign-in has ended. Sign in again to carry on.' });
       setSession(null);
     }
     throw error;

@@ -4,7 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
 import { removeReaderReactions } from '../reactions/reaction-removal';
-import { credentials, sessions, users } from '../schema/accounts';
+import { credentials, deletedAccountTokens, sessions, users } from '../schema/accounts';
 import { settings } from '../schema/settings';
 import { IS_PRIVATE, topics } from '../schema/topics';
 import type { Announce, Storage } from '../storage';
@@ -34,6 +34,10 @@ export async function findAccount(db: Db, email: string): Promise<Account | unde
     .leftJoin(credentials, eq(credentials.userId, users.id))
     .where(eq(users.email, email));
   return account && { ...account, email };
+}
+
+export async function hasAccounts(db: Db): Promise<boolean> {
+  return (await db.select({ id: users.id }).from(users).limit(1)).length > 0;
 }
 
 /** Null for an account that has been deleted. */
@@ -84,6 +88,11 @@ export async function eraseAccount(
     .update(users)
     .set({ email: null, emailVerified: false, deleted: true, updatedAt: now })
     .where(eq(users.id, id));
+  const tokens = tx
+    .select({ tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .where(eq(sessions.userId, id));
+  await tx.insert(deletedAccountTokens).select(tokens);
   await tx.delete(sessions).where(eq(sessions.userId, id));
   await removePassword(tx, id);
   await revokeLinks(tx, email);

@@ -3,6 +3,7 @@ import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../database/driver';
 import { signInCodes, verifications } from '../schema/accounts';
 import { outbox } from '../schema/outbox';
+import { newsletterCodes } from '../schema/settings';
 
 export type StoredLink = typeof verifications.$inferSelect;
 
@@ -42,6 +43,13 @@ export async function spendLink(tx: Db, tokenHash: string): Promise<StoredLink |
 export async function revokeLinks(tx: Db, email: string): Promise<void> {
   await tx.delete(verifications).where(eq(verifications.email, email));
   await tx.delete(outbox).where(and(eq(outbox.kind, 'link'), eq(outbox.recipient, email)));
+}
+
+/** For a new secret, under which none of them could be checked or decrypted. */
+export async function revokeAllLinksAndCodes(tx: Db): Promise<void> {
+  await tx.delete(verifications);
+  await tx.delete(newsletterCodes);
+  await tx.delete(outbox).where(inArray(outbox.kind, ['link', 'code']));
 }
 
 export async function findSignInCode(

@@ -3,7 +3,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { LIFETIME_MS } from '../../lib/lifetimes';
 import { GROWS_WITH_READERS } from '../database/driver';
-import { rateLimits, sessions, verifications } from '../schema/accounts';
+import { deletedAccountTokens, rateLimits, sessions, verifications } from '../schema/accounts';
 import { outbox } from '../schema/outbox';
 import { newsletterCodes, notices } from '../schema/settings';
 import type { Storage } from '../storage';
@@ -26,7 +26,12 @@ async function removeUpTo(storage: Storage, column: PgColumn, moment: Date): Pro
 export async function removeExpired(storage: Storage): Promise<void> {
   const { clock, log } = storage;
   const now = clock();
-  const deadlines = [sessions.expiresAt, verifications.expiresAt, newsletterCodes.expiresAt];
+  const deadlines = [
+    sessions.expiresAt,
+    deletedAccountTokens.expiresAt,
+    verifications.expiresAt,
+    newsletterCodes.expiresAt,
+  ];
   for (const column of deadlines) await removeUpTo(storage, column, now);
   // The limiter keeps the machine's own time.
   await removeUpTo(storage, rateLimits.expire, new Date());

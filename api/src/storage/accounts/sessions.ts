@@ -1,7 +1,7 @@
 import { and, eq, inArray, ne, notInArray } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
-import { sessions } from '../schema/accounts';
+import { deletedAccountTokens, sessions } from '../schema/accounts';
 import { settings } from '../schema/settings';
 
 const NO_PUSH_TOKEN = { pushToken: null, pushSessionId: null };
@@ -19,6 +19,10 @@ export async function findSession(
     .from(sessions)
     .where(eq(sessions.id, id));
   return session;
+}
+
+export async function isTokenOfDeletedAccount(db: Db, tokenHash: string): Promise<boolean> {
+  return (await db.$count(deletedAccountTokens, eq(deletedAccountTokens.tokenHash, tokenHash))) > 0;
 }
 
 /** Skips locked rows, which are being ended or renewed already, and so cannot deadlock. */

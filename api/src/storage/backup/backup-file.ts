@@ -18,11 +18,11 @@ const FORMAT = 'opinion-spectrum backup';
 const headerSchema = z.object({
   format: z.literal(FORMAT),
   dataVersion: z.int().positive(),
-  secret: z.string(),
+  secret: z.string().optional(),
 });
 
 /** Gzipped JSON lines: a header, then the rows. Gzip's checksum is what reveals a cut-off file. */
-export async function writeBackup(tx: Db, file: string, secret: string): Promise<void> {
+export async function writeBackup(tx: Db, file: string, secret?: string): Promise<void> {
   async function* lines(): AsyncGenerator<string> {
     yield `${JSON.stringify({ format: FORMAT, dataVersion: DATA_VERSION, secret })}\n`;
     yield* dumpLines(tx);
@@ -32,7 +32,10 @@ export async function writeBackup(tx: Db, file: string, secret: string): Promise
   );
 }
 
-async function loadBackup(tx: Db, lines: AsyncIterableIterator<string>): Promise<string> {
+async function loadBackup(
+  tx: Db,
+  lines: AsyncIterableIterator<string>,
+): Promise<string | undefined> {
   const { dataVersion, secret } = headerSchema.parse(JSON.parse((await lines.next()).value));
   refuseNewerData(dataVersion, 'The backup');
   if (await holdsRows(tx))
@@ -48,8 +51,8 @@ async function loadBackup(tx: Db, lines: AsyncIterableIterator<string>): Promise
   return secret;
 }
 
-/** Loads a backup inside the caller's transaction, and returns the secret that its sessions need. */
-export async function readBackup(tx: Db, file: string): Promise<string> {
+/** Loads a backup inside the caller's transaction, and returns its secret if it holds one. */
+export async function readBackup(tx: Db, file: string): Promise<string | undefined> {
   const text = createGunzip();
   const lines = createInterface({ input: text })[Symbol.asyncIterator]();
   // A failure to read also destroys `text`, so it surfaces through `lines`.

@@ -1,8 +1,18 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
 
 const ROWS_PER_LINE = 1000;
+
+/** Rows that would open an account: with the secret, a code's hash or a queued link can be read. */
+const LEFT_OUT: Record<string, SQL> = {
+  sign_in_codes: sql`true`,
+  newsletter_codes: sql`true`,
+  outbox: sql`kind in ('link', 'code')`,
+};
+
+/** A database with only this table's row still counts as empty. */
+const FILLED_AT_START = 'secret_fingerprint';
 
 export type Table = { name: string; columns: string[] };
 
@@ -29,6 +39,7 @@ export async function listTables(tx: Db): Promise<Table[]> {
 
 export async function holdsRows(tx: Db): Promise<boolean> {
   for (const { name } of await listTables(tx)) {
+    if (name === FILLED_AT_START) continue;
     const { rows } = await tx.execute(sql`select 1 from ${sql.identifier(name)} limit 1`);
     if (rows.length > 0) return true;
   }
@@ -39,7 +50,8 @@ export async function holdsRows(tx: Db): Promise<boolean> {
 export async function* dumpLines(tx: Db): AsyncGenerator<string> {
   for (const { name } of await listTables(tx)) {
     await tx.execute(
-      sql`declare dump cursor for select to_json(t)::text as row from ${sql.identifier(name)} t`,
+      sql`declare dump cursor for select to_json(t)::text as row from ${sql.identifier(name)} t
+        where not (${LEFT_OUT[name] ?? sql`false`})`,
     );
     for (;;) {
       const { rows } = await tx.execute<{ row: string }>(
@@ -55,6 +67,8 @@ export async function* dumpLines(tx: Db): AsyncGenerator<string> {
 /** Loads what `dumpLines` wrote into empty tables of the same version. */
 export async function loadLines(tx: Db, lines: AsyncIterable<string>): Promise<void> {
   const tables = await listTables(tx);
+  if (tables.some(({ name }) => name === FILLED_AT_START))
+    await tx.execute(sql`delete from ${sql.identifier(FILLED_AT_START)}`);
   for await (const line of lines) {
     const wanted: string = JSON.parse(line).table;
     const table = tables.find(({ name }) => name === wanted);
