@@ -4,6 +4,7 @@ import type { Log } from '../lib/log';
 import type { Db, Driver, TransactionOptions } from './database/driver';
 import { migrate } from './database/migrations';
 import { type Signal, type SignalKind, Signals, type Watcher } from './database/signals';
+import { skipDueAnnouncementsIfRestored } from './notices/after-restore';
 
 export type Announce = (kind: SignalKind, id: string) => void;
 
@@ -43,7 +44,13 @@ export async function openStorage(config: Config, options: StorageOptions): Prom
   const signals = new Signals();
   const driver = await openDriver(config, options, signals);
   try {
-    await driver.transaction(migrate, { unhurried: true });
+    await driver.transaction(
+      async (tx) => {
+        await migrate(tx);
+        await skipDueAnnouncementsIfRestored(tx, clock());
+      },
+      { unhurried: true },
+    );
   } catch (error) {
     await driver.close();
     throw error;

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -17,8 +18,18 @@ vi.spyOn(console, 'log').mockImplementation(() => {});
 
 const AUTH_SECRET = 'a secret that both of these servers share';
 
-test('a restore announces nothing that fell due before it, and all that falls due later', async () => {
-  const source = await openNewsroom({ DATABASE_URL: '', AUTH_SECRET });
+const OUR_COMMANDS = { name: 'our commands', settings: { DATABASE_URL: '' }, backup, restore };
+const PG_DUMP = {
+  name: 'pg_dump',
+  settings: {},
+  backup: ({ DATABASE_URL }: any, file) =>
+    execFileSync('pg_dump', ['-Fc', '-f', file, DATABASE_URL]),
+  restore: ({ DATABASE_URL }: any, file) => execFileSync('pg_restore', ['-d', DATABASE_URL, file]),
+};
+const ways = process.env.TEST_POSTGRES_URL ? [OUR_COMMANDS, PG_DUMP] : [OUR_COMMANDS];
+
+test.for(ways)('a restore with $name announces only what falls due after it', async (way) => {
+  const source = await openNewsroom({ ...way.settings, AUTH_SECRET });
   onTestFinished(source.close);
   const [reader, editor] = [await subscriber(source), await source.editor()];
   await succeeded(reader.put('/settings', { notifyDaily: true }));
@@ -33,14 +44,14 @@ test('a restore announces nothing that fell due before it, and all that falls du
   await succeeded(reader.post('/me/notices/collect'));
 
   const file = join(source.environment.DATA_DIR, 'copy');
-  await backup(source.environment, file);
+  await way.backup(source.environment, file);
   relay.release();
   await source.advance(HOUR_MS);
   expect(recipientsOf(source, 'Earlier')).toEqual([reader.user.email]);
 
   const target = { ...(await freshData({ migrated: false })), AUTH_SECRET };
   onTestFinished(() => rmSync(target.DATA_DIR, { recursive: true }));
-  await restore(target, file, source.now());
+  await way.restore(target, file, source.now());
   const copy = await openNewsroom(target, { startAt: source.now() });
   onTestFinished(copy.close);
   await copy.advance(MINUTE_MS);

@@ -1,4 +1,4 @@
-import { and, eq, lte, ne, or } from 'drizzle-orm';
+import { and, eq, lte, ne, or, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
 import { outbox } from '../schema/outbox';
@@ -16,4 +16,15 @@ export async function skipDueAnnouncements(tx: Db, now: Date): Promise<void> {
   await tx.insert(announcements).select(due).onConflictDoNothing();
   await tx.delete(outbox).where(eq(outbox.kind, 'newsletter'));
   await tx.update(milestones).set({ told: true }).where(eq(milestones.told, false));
+}
+
+/**
+ * The same for a database loaded from `pg_dump`, at its first start. One row stores the id of the
+ * transaction that wrote it, and in a loaded copy that is no longer the row's `xmin`.
+ */
+export async function skipDueAnnouncementsIfRestored(tx: Db, now: Date): Promise<void> {
+  const { rows } = await tx.execute(sql`
+    update migrations set written_by = pg_current_xact_id()::xid
+    where written_by <> xmin returning version`);
+  if (rows.length > 0) await skipDueAnnouncements(tx, now);
 }
