@@ -8,13 +8,13 @@ export async function miscounts(db: Db) {
     with stored as (
       select opinion_id as id, choice::text as key, count from tallies where count <> 0
       union all select topic_id, pattern, readers from patterns where readers <> 0
-    ), ballots as (
+    ), completed as (
       select topic_id,
         string_agg((array_position(enum_range(null::choice), choice) - 1)::text, '' order by opinion_id) as pattern
       from reactions group by topic_id, user_id having count(*) = 4
     ), counted as (
       select opinion_id as id, choice::text as key, count(*) from reactions group by 1, 2
-      union all select topic_id, pattern, count(*) from ballots group by 1, 2
+      union all select topic_id, pattern, count(*) from completed group by 1, 2
     )
     select id, key, stored.count as stored, counted.count as counted
     from stored full join counted using (id, key)

@@ -24,6 +24,9 @@ import { currentSession, onUserChange } from '@/stores/session';
 import { discardGuestTap, settleGuestTap } from './guest-tap';
 import { cacheResult, cacheSentElsewhere } from './reaction-cache';
 
+/** A message with a button stays long enough to be read. */
+const DISMISS = { label: 'OK', onPress: (): void => undefined };
+
 const signedInId = (): string | undefined => currentSession()?.user.id;
 
 /** Drains the reaction queue, and keeps it in step with who is signed in. */
@@ -77,13 +80,13 @@ function onHeld(tap: Tap): void {
   );
   markHeld(tap);
   if (wasTold) return;
-  showMessage(TAP_MESSAGES.held(tap));
+  showMessage(TAP_MESSAGES.held(tap), DISMISS);
   void refreshTopics();
 }
 
 function onDropped(tap: Tap, reason: DropReason): void {
   const open = { label: 'Open', onPress: (): void => router.navigate(opinionPathOf(tap)) };
-  showMessage(TAP_MESSAGES[reason](tap), reason === 'expired' ? undefined : open);
+  showMessage(TAP_MESSAGES[reason](tap), reason === 'expired' ? DISMISS : open);
   if (reason === 'replaced') void refreshTopics();
 }
 

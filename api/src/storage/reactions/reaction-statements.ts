@@ -39,7 +39,7 @@ export const readOpinions = statement<{ opinionIds: string[] }, TappedOpinion>(
 
 /** What each reader had chosen so far in the tapped opinion's whole topic. Takes a pair of ids a tap. */
 export const readEarlierTaps = statement<{ opinionIds: string[]; userIds: string[] }, TopicTap>(
-  'read_ballots',
+  'read_earlier_taps',
   sql`select r.* from unnest(${opinionIds}, ${userIds}) tap(opinion_id, user_id), lateral (
       select user_id as "userId", opinion_id as "opinionId", topic_id as "topicId", choice,
         round(date_part('epoch', chosen_at) * 1000) as "chosenAt"
