@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { EDITOR_EMAIL, PASSWORD, SECOND_EDITOR_EMAIL, succeeded } from '../api/test/support/client';
 import { expectAccessible } from './support/accessibility';
 import { button, confirmIn, enterPassword, field, openAs, tab } from './support/accounts';
-import { draftIn, expectSaved, row } from './support/desk';
+import { draftIn, expectSaved, publishNow, row } from './support/desk';
 import { expect, test } from './support/fixtures';
 
 // A request made just as the service worker takes over the page can slip past `page.route`.
@@ -27,6 +27,62 @@ async function holdNextAnswer(page: Page) {
   });
   return { arrived, release: release! };
 }
+
+async function cutOff(page: Page) {
+  const refuse = (route) => route.abort();
+  await page.route(SAVES, refuse);
+  return () => page.unroute(SAVES, refuse);
+}
+
+test('when the answer to Publish, Withdraw or Delete is lost, the app finds out what happened', async ({
+  page,
+  newsroom,
+}) => {
+  const loseNextAnswer = async () => (await holdNextAnswer(page)).release('lose');
+  const { open, topic } = await draftIn(newsroom);
+  await draftIn(newsroom, { title: 'Unwanted' });
+  await open(page);
+  await field(page, 'Summary').fill('A last change.');
+  await loseNextAnswer();
+  await publishNow(page);
+  await expect(page.getByText('Published.', { exact: true })).toBeVisible();
+
+  await button(page, `Edit ${topic.title}`).click();
+  await loseNextAnswer();
+  await button(page, 'Withdraw').click();
+  await confirmIn(page, 'Withdraw this topic?', 'Withdraw topic');
+  await expect(page.getByText('Withdrawn.', { exact: true })).toBeVisible();
+
+  await button(page, 'Back').click();
+  await loseNextAnswer();
+  await button(page, 'Delete Unwanted').click();
+  await confirmIn(page, 'Delete this draft?', 'Delete draft');
+  await expect(page.getByText('Draft deleted.')).toBeVisible();
+});
+
+test('one draft open in two tabs keeps what was typed in each', async ({
+  page,
+  context,
+  newsroom,
+}) => {
+  const { open, stored } = await draftIn(newsroom);
+  await open(page);
+  const other = await context.newPage();
+  await other.goto(page.url());
+  await field(other, 'Fact 1').fill('From the second tab.');
+  await field(page, 'Title').fill('From the first tab');
+  await expect(field(other, 'Title')).toHaveValue('From the first tab');
+  await other.reload();
+  await expect(field(other, 'Fact 1')).toHaveValue('From the second tab.');
+
+  await button(other, 'Save draft').click();
+  await expectSaved(other);
+  await field(page, 'Title').fill('From the first tab, again');
+  await button(page, 'Save draft').click();
+  await expectSaved(page);
+  const { title, facts } = await stored();
+  expect([title, facts[0].text]).toEqual(['From the first tab, again', 'From the second tab.']);
+});
 
 test('work that was never saved survives a reload and a closed tab, for its own account only', async ({
   page,
@@ -140,11 +196,13 @@ test('a save whose answer was lost is no conflict, even after a reload', async (
     const lost = await holdNextAnswer(page);
     await button(page, 'Save draft').click();
     await lost.arrived;
+    const reconnect = await cutOff(page);
     lost.release('lose');
-    await expect(page.getByText('Not saved.')).toBeVisible();
+    await expect(page.getByText("The server hasn't said whether this was saved.")).toBeVisible();
 
     await page.reload();
     await field(page, 'Title').fill(`The ${save} save, and more`);
+    await reconnect();
     await button(page, 'Save draft').click();
     await expectSaved(page);
     const { topics } = await succeeded(editor.get('/editor/topics'));

@@ -37,7 +37,7 @@ for (const by of ['touch', 'mouse'] as const) {
           `Publication ${/argument (\d)/.exec(await argument(letter).innerText())![1]}`,
         );
       }
-      await button(page, 'Place and reveal sources').click();
+      await button(page, 'Place and reveal sources').dblclick();
       await expect(argument('C')).toContainText(leftToRight[0]);
       await button(page, 'Done').click();
       await expect(page).not.toHaveTitle(/Blind placement/);

@@ -1,12 +1,27 @@
 import type { EditorTopic } from '@opinion-spectrum/contract';
 import { createStore, type StoreApi } from 'zustand';
 
-import { ApiError } from '@/lib/api/api-error';
+import { isOutcomeUnknown } from '@/lib/api/write-outcome';
 import { deviceStorage } from '@/lib/device/device-storage';
-import { differsFrom, type DraftValues, draftValues, wordingOf } from '@/lib/editor/draft-values';
-import { type ReactionsChoice, saveDraft } from '@/lib/editor/save-draft';
+import { type DraftValues, draftValues, saysTheSame } from '@/lib/editor/draft-values';
+import {
+  type Conflict,
+  holdsEdit,
+  mergeDrafts,
+  replayEdit,
+  replayEditAsking,
+  type Side,
+} from '@/lib/editor/merge-drafts';
+import { type SaveOptions, saveTopic } from '@/lib/editor/topic-writes';
 
-import { findWork, forgetWork, keepWork, type UnsavedWork } from './unsaved-work';
+import {
+  findWork,
+  forgetWork,
+  keepWork,
+  rereadWork,
+  type UnsavedWork,
+  useUnsavedWorkStore,
+} from './unsaved-work';
 
 export type DraftStatus = {
   base: EditorTopic | null;
@@ -15,85 +30,158 @@ export type DraftStatus = {
   isKept: boolean;
 };
 
-/** One form's topic. Every change is on the device until the server is known to have it. */
-export type OpenDraft = {
-  editorId: string;
-  topicId: string;
-  firstValues: DraftValues;
-  status: StoreApi<DraftStatus>;
-  /** False if these are the values that it already has. */
-  change(values: DraftValues): boolean;
-  save(values: DraftValues, reactions?: ReactionsChoice): Promise<EditorTopic>;
-  /** Takes this version as the one that the next save replaces. */
-  rebase(topic: EditorTopic | null): void;
-};
-
-const MOST_UNANSWERED = 20;
-
 export function untouchedWork(
   editorId: string,
   topicId: string,
   base: EditorTopic | null,
 ): UnsavedWork {
-  return { editorId, topicId, base, values: draftValues(base), unanswered: [], changedAt: 0 };
+  return { editorId, topicId, base, values: draftValues(base) };
 }
 
-function isUnsaved({ base, values, unanswered }: UnsavedWork): boolean {
-  return unanswered.length > 0 || differsFrom(base, values);
+function isUnsaved({ base, values, sent }: UnsavedWork): boolean {
+  return sent !== undefined || !saysTheSame(draftValues(base), values);
 }
 
-const mayHaveArrived = (error: unknown): boolean =>
-  error instanceof ApiError && (error.unreachable || error.status >= 500);
+/**
+ * One form's topic. Every change is on the device until the server is known to have it, and all
+ * forms of one topic on a device, in whichever tab, share those changes.
+ */
+export class OpenDraft {
+  readonly editorId: string;
+  readonly topicId: string;
+  readonly status: StoreApi<DraftStatus>;
+  private work: UnsavedWork;
+  private show?: (values: DraftValues) => void;
 
-export function openDraft(opened: UnsavedWork): OpenDraft {
-  let work = opened;
-  const status = createStore<DraftStatus>(() => ({
-    base: opened.base,
-    isUnsaved: isUnsaved(opened),
-    isKept: true,
-  }));
-
-  function update(changes: Partial<UnsavedWork>): void {
-    const kept = findWork(work);
-    const isAnothers = kept !== undefined && kept.changedAt !== work.changedAt;
-    work = { ...work, ...changes };
-    const unsaved = isUnsaved(work);
-    status.setState({ base: work.base, isUnsaved: unsaved });
-
-    // Another tab, or this topic's next form, has typed since: only newer typing replaces that.
-    if (isAnothers && !(unsaved && changes.values)) return;
-    if (unsaved) keepWork(work);
-    else forgetWork(work);
-    void deviceStorage.flush().then((isKept) => status.setState({ isKept }));
+  constructor(work: UnsavedWork) {
+    this.work = work;
+    this.editorId = work.editorId;
+    this.topicId = work.topicId;
+    this.status = createStore<DraftStatus>(() => ({
+      base: work.base,
+      isUnsaved: isUnsaved(work),
+      isKept: true,
+    }));
   }
 
-  function change(values: DraftValues): boolean {
-    if (JSON.stringify(values) === JSON.stringify(work.values)) return false;
-    update({ values, changedAt: Date.now() });
+  get base(): EditorTopic | null {
+    return this.work.base;
+  }
+
+  get values(): DraftValues {
+    return this.work.values;
+  }
+
+  /** Calls back with values that came from anywhere but this form. Returns the way to stop. */
+  watch(show: (values: DraftValues) => void): () => void {
+    this.show = show;
+    return useUnsavedWorkStore.subscribe(() => this.followDevice());
+  }
+
+  /** Takes what the editor typed. False if these are the values that it already has. */
+  change(typed: DraftValues): boolean {
+    const base = this.values;
+    if (JSON.stringify(typed) === JSON.stringify(base)) return false;
+    this.catchUpWithDevice();
+    if (this.values === base) this.keep({ values: typed });
+    else
+      this.replace({
+        values: mergeDrafts({ base, mine: typed, theirs: this.values }, () => 'mine'),
+      });
     return true;
   }
 
-  async function save(values: DraftValues, reactions?: ReactionsChoice): Promise<EditorTopic> {
-    const request = { ...work, values, reactions };
-    const unanswered = [...new Set([...work.unanswered, wordingOf(values)])];
-    update({ unanswered: unanswered.slice(-MOST_UNANSWERED) });
+  /** Moves the unsaved changes onto a newer version. False if a conflict was left unanswered. */
+  async mergeWith(
+    topic: EditorTopic | null,
+    ask: (conflict: Conflict) => Promise<Side | null>,
+  ): Promise<boolean> {
+    const { work } = this;
+    if (!topic) {
+      this.keep({ base: null });
+      return true;
+    }
+    const merged = await replayEditAsking(work, topic, ask);
+    if (merged) this.rebase(topic, work.values, merged);
+    return merged !== null;
+  }
+
+  /** Takes a newer version that lacks none of this form's changes and needs no explaining. */
+  follow(topic: EditorTopic): void {
+    const { base, sent, values } = this.work;
+    if (!base || topic.updatedAt <= base.updatedAt) return;
+    if (!(sent || topic.state === base.state) || !holdsEdit(topic, this.work)) return;
+    this.rebase(
+      topic,
+      values,
+      replayEdit(this.work, topic, () => 'mine'),
+    );
+  }
+
+  /** Notes a change of state that this editor made. The next save merges whatever else is new. */
+  noteState({ state, wasLive }: EditorTopic): void {
+    this.catchUpWithDevice();
+    if (this.base) this.keep({ base: { ...this.base, state, wasLive } });
+  }
+
+  /** Drops the unsaved changes. */
+  reset(topic: EditorTopic | null): void {
+    this.replace({ base: topic, values: draftValues(topic), sent: undefined });
+  }
+
+  async save(values: DraftValues, options: SaveOptions = {}): Promise<EditorTopic> {
+    // A new topic is first made a draft, which it stays if the step is refused.
+    if (!this.base && options.step) await this.save(values);
+    const { base, sent } = this.work;
+    this.keep({ sent: values });
     try {
-      const saved = await saveDraft(request);
-      update({ base: saved, unanswered: [] });
+      const saved = await saveTopic(this, { base, sent, values }, options);
+      this.rebase(saved, values, draftValues(saved));
       return saved;
     } catch (error) {
-      if (!mayHaveArrived(error)) update({ unanswered: request.unanswered });
+      this.catchUpWithDevice();
+      if (!isOutcomeUnknown(error)) this.keep({ sent });
       throw error;
     }
   }
 
-  return {
-    editorId: opened.editorId,
-    topicId: opened.topicId,
-    firstValues: opened.values,
-    status,
-    save,
-    change,
-    rebase: (base) => update({ base, unanswered: [] }),
-  };
+  /** The values `from` have become `to`. Whatever was typed meanwhile stays. */
+  private rebase(base: EditorTopic, from: DraftValues, to: DraftValues): void {
+    this.catchUpWithDevice();
+    const values = mergeDrafts({ base: from, mine: this.values, theirs: to }, () => 'mine');
+    this.replace({ base, values, sent: undefined });
+  }
+
+  private catchUpWithDevice(): void {
+    rereadWork();
+    this.followDevice();
+  }
+
+  private followDevice(): void {
+    const kept = findWork(this);
+    if (kept && kept !== this.work) {
+      this.take(kept);
+      this.show?.(kept.values);
+    } else if (!kept && isUnsaved(this.work)) {
+      // Another form has saved or discarded these changes, and only the server knows which.
+      this.take({ ...this.work, sent: this.values });
+    }
+  }
+
+  private take(work: UnsavedWork): void {
+    this.work = work;
+    this.status.setState({ base: work.base, isUnsaved: isUnsaved(work) });
+  }
+
+  private keep(changes: Partial<UnsavedWork>): void {
+    this.take({ ...this.work, ...changes });
+    if (isUnsaved(this.work)) keepWork(this.work);
+    else forgetWork(this);
+    void deviceStorage.flush().then((isKept) => this.status.setState({ isKept }));
+  }
+
+  private replace(changes: Partial<UnsavedWork>): void {
+    this.keep(changes);
+    this.show?.(this.values);
+  }
 }

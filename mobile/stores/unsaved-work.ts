@@ -1,34 +1,27 @@
-import type { EditorTopic } from '@opinion-spectrum/contract';
-
-import type { DraftValues } from '@/lib/editor/draft-values';
+import type { Edit } from '@/lib/editor/merge-drafts';
+import type { TopicKey } from '@/lib/editor/topic-writes';
 
 import { createDeviceStore } from './device-store';
 
 /** What an editor has typed into one topic, and the server is not known to have. */
-export type UnsavedWork = {
-  editorId: string;
-  topicId: string;
-  values: DraftValues;
-  /** The saved version that the values were typed over. Null if there is none yet. */
-  base: EditorTopic | null;
-  /** The wording of saves that got no answer. */
-  unanswered: string[];
-  changedAt: number;
-};
-
-type WorkKey = Pick<UnsavedWork, 'editorId' | 'topicId'>;
+export type UnsavedWork = TopicKey & Edit;
 
 /** Most recently changed first. */
 export const useUnsavedWorkStore = createDeviceStore<{ works: UnsavedWork[] }>('unsaved-work', {
   works: [],
 });
 
-function matches(work: UnsavedWork, { editorId, topicId }: WorkKey): boolean {
+function matches(work: UnsavedWork, { editorId, topicId }: TopicKey): boolean {
   return work.editorId === editorId && work.topicId === topicId;
 }
 
-export function findWork(key: WorkKey): UnsavedWork | undefined {
+export function findWork(key: TopicKey): UnsavedWork | undefined {
   return useUnsavedWorkStore.getState().works.find((work) => matches(work, key));
+}
+
+/** Takes in what another tab has written but not yet announced, as any change to the store does. */
+export function rereadWork(): void {
+  useUnsavedWorkStore.setState((state) => state);
 }
 
 export function keepWork(work: UnsavedWork): void {
@@ -37,7 +30,7 @@ export function keepWork(work: UnsavedWork): void {
   }));
 }
 
-export function forgetWork(key: WorkKey): void {
+export function forgetWork(key: TopicKey): void {
   useUnsavedWorkStore.setState(({ works }) => ({
     works: works.filter((work) => !matches(work, key)),
   }));

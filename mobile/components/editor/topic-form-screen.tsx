@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/screen';
 import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { useEditorTopic } from '@/hooks/editor/editor-topics';
 import { hasStatus } from '@/lib/api/api-error';
-import { type OpenDraft, openDraft, untouchedWork } from '@/stores/open-draft';
+import { OpenDraft, untouchedWork } from '@/stores/open-draft';
 import { useUser } from '@/stores/session';
 import { findWork } from '@/stores/unsaved-work';
 
@@ -31,11 +31,11 @@ export function TopicFormScreen(): ReactNode {
 function TopicOpener({ editorId, topicId, isNew }: OpenerProps): ReactNode {
   const [draft, setDraft] = useState<OpenDraft | null>(() => {
     const work = isNew ? untouchedWork(editorId, topicId, null) : findWork({ editorId, topicId });
-    return work ? openDraft(work) : null;
+    return work ? new OpenDraft(work) : null;
   });
   const stored = useEditorTopic(topicId, draft === null);
   if (!draft && stored.isSuccess && stored.isFetchedAfterMount) {
-    setDraft(openDraft(untouchedWork(editorId, topicId, stored.data)));
+    setDraft(new OpenDraft(untouchedWork(editorId, topicId, stored.data)));
   }
 
   // From the first change the address names the topic, so that a reload finds it.

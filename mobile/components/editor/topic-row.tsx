@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/scales';
 import { deleteDraft } from '@/hooks/editor/editor-topics';
 import { errorMessage } from '@/lib/api/api-error';
+import { isOutcomeUnknown } from '@/lib/api/write-outcome';
 import { momentInWords } from '@/lib/editor/local-time';
 import { stageOf } from '@/lib/editor/topic-stage';
 import { askToConfirm } from '@/stores/confirmation';
@@ -36,13 +37,14 @@ async function confirmDeletion(row: TopicRowProps, title: string): Promise<void>
     destructive: true,
   });
   if (!isConfirmed) return;
-  const mayBeOnServer = row.topic !== null || row.work?.unanswered.length !== 0;
+  const mayBeOnServer = row.topic !== null || row.work?.sent !== undefined;
   try {
     if (mayBeOnServer) await deleteDraft(row);
     else forgetWork(row);
     showMessage('Draft deleted.');
   } catch (error) {
-    showMessage(errorMessage(error));
+    const outcome = isOutcomeUnknown(error) ? 'It may not have been deleted.' : 'Not deleted.';
+    showMessage(`${outcome} ${errorMessage(error)}`);
   }
 }
 

@@ -43,11 +43,10 @@ export function OpenBoard({ slots, ends, onPlace, onClose }: OpenBoardProps): Re
 
   const footer = (
     <>
+      {/* Not where the other button was, so that a double tap cannot close the board unread. */}
+      {isRevealed && <Button label="Done" onPress={onClose} />}
       <LetterBar order={order} ends={ends} isLocked={isRevealed} onMove={move} />
-      <Button
-        label={isRevealed ? 'Done' : 'Place and reveal sources'}
-        onPress={isRevealed ? onClose : reveal}
-      />
+      {!isRevealed && <Button label="Place and reveal sources" onPress={reveal} />}
     </>
   );
 

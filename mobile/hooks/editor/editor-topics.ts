@@ -9,31 +9,28 @@ import { useIsFocused } from 'expo-router';
 
 import { accountApi } from '@/lib/api/client';
 import type { Span } from '@/lib/editor/local-time';
-import { nullIfMissing } from '@/lib/editor/missing';
+import { deleteTopic, type TopicKey } from '@/lib/editor/topic-writes';
 import { accountKey, queryClient } from '@/lib/api/query-client';
 import { useUser } from '@/stores/session';
 import { forgetWork } from '@/stores/unsaved-work';
 
 import { refreshTopics } from '@/hooks/topics/topics';
 
-export type StateChange = 'publish' | 'schedule' | 'withdraw';
-
-type TopicOwner = { editorId: string; topicId: string };
-type DeskQuery = { queryKey: readonly unknown[]; enabled: boolean } & typeof ALWAYS_ASK;
+type EditorQuery = { queryKey: readonly unknown[]; enabled: boolean } & typeof ALWAYS_ASK;
 
 /** Colleagues and the clock change these at any time, and a failure must show instead of waiting. */
 const ALWAYS_ASK = { staleTime: 0, networkMode: 'always', refetchOnReconnect: true } as const;
 
-function useDeskQuery(isWanted: boolean, ...key: unknown[]): DeskQuery {
+function useEditorQuery(isWanted: boolean, ...key: unknown[]): EditorQuery {
   const user = useUser();
   const isFocused = useIsFocused();
   const enabled = isWanted && isFocused && user !== null;
-  return { ...ALWAYS_ASK, queryKey: accountKey(user?.id, 'desk', ...key), enabled };
+  return { ...ALWAYS_ASK, queryKey: accountKey(user?.id, 'editor', ...key), enabled };
 }
 
 export function useEditorTopics(team: boolean): UseInfiniteQueryResult<EditorTopic[]> {
   return useInfiniteQuery({
-    ...useDeskQuery(true, 'list', team),
+    ...useEditorQuery(true, 'list', team),
     queryFn: ({ pageParam: cursor, signal }) =>
       accountApi.get<EditorTopicPage>('/editor/topics', { params: { team, cursor }, signal }),
     initialPageParam: undefined as string | undefined,
@@ -44,7 +41,7 @@ export function useEditorTopics(team: boolean): UseInfiniteQueryResult<EditorTop
 
 export function useEditorTopic(id: string, isWanted: boolean): UseQueryResult<EditorTopic> {
   return useQuery({
-    ...useDeskQuery(isWanted, 'topic', id),
+    ...useEditorQuery(isWanted, 'topic', id),
     queryFn: ({ signal }) =>
       accountApi.get<EditorTopic>(`/editor/topics/${encodeURIComponent(id)}`, { signal }),
   });
@@ -53,32 +50,20 @@ export function useEditorTopic(id: string, isWanted: boolean): UseQueryResult<Ed
 /** The team's scheduled and live topics within a span. Undefined until the server has said. */
 export function useCalendar(span: Span | null): Calendar['topics'] | undefined {
   return useQuery({
-    ...useDeskQuery(span !== null, 'calendar', span),
+    ...useEditorQuery(span !== null, 'calendar', span),
     queryFn: ({ signal }) => accountApi.get<Calendar>('/editor/calendar', { params: span, signal }),
   }).data?.topics;
 }
 
 /** Brings the editor's lists, and the reader's own screens, up to date with a change. */
 export function noteChange(editorId: string, topic: EditorTopic): void {
-  queryClient.setQueryData(accountKey(editorId, 'desk', 'topic', topic.id), topic);
-  void queryClient.invalidateQueries({ queryKey: accountKey(editorId, 'desk') });
+  queryClient.setQueryData(accountKey(editorId, 'editor', 'topic', topic.id), topic);
+  void queryClient.invalidateQueries({ queryKey: accountKey(editorId, 'editor') });
   if (topic.wasLive) void refreshTopics();
 }
 
-export async function changeState(
-  { editorId, topicId }: TopicOwner,
-  change: StateChange,
-  publishAt?: string | null,
-): Promise<EditorTopic> {
-  const path = `/editor/topics/${topicId}/${change}`;
-  const topic = await accountApi.post<EditorTopic>(path, { publishAt }, { userId: editorId });
-  noteChange(editorId, topic);
-  return topic;
-}
-
-export async function deleteDraft(owner: TopicOwner): Promise<void> {
-  const { editorId, topicId } = owner;
-  await accountApi.delete(`/editor/topics/${topicId}`, { userId: editorId }).catch(nullIfMissing);
-  forgetWork(owner);
-  await queryClient.invalidateQueries({ queryKey: accountKey(editorId, 'desk', 'list') });
+export async function deleteDraft(key: TopicKey): Promise<void> {
+  await deleteTopic(key);
+  forgetWork(key);
+  await queryClient.invalidateQueries({ queryKey: accountKey(key.editorId, 'editor', 'list') });
 }

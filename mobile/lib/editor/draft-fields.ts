@@ -1,61 +1,55 @@
-import { categoryLabel } from '@opinion-spectrum/contract';
+import { type Category, categoryLabel } from '@opinion-spectrum/contract';
 
-import type { DraftValues, SlotValues } from './draft-values';
+import { type DraftValues, type FactValues, fieldsOf, type SlotValues } from './draft-values';
+import { momentInWords } from './local-time';
 
-/** `path` is the name that both the form and the server's errors use. */
-export type DraftField = { path: string; label: string; text: string };
+/** In the form's order. A field that the contract gains does not compile until it is named here. */
+const TOPIC_LABELS: Record<keyof DraftValues, string> = {
+  title: 'Title',
+  category: 'Category',
+  summary: 'Summary',
+  facts: 'Fact',
+  opinions: 'Opinion',
+  leftLabel: 'Left end',
+  rightLabel: 'Right end',
+  correction: 'Correction note',
+  publishAt: 'Date and time',
+};
 
-type Row = [path: string, label: string, text?: string];
+const PART_LABELS: Record<keyof FactValues | Exclude<keyof SlotValues, 'id'>, string> = {
+  text: '',
+  sourceUrl: 'source link',
+  url: 'link',
+  headline: 'headline',
+  publication: 'publication',
+  byline: 'byline',
+  paywalled: 'paywall',
+  bullets: 'bullet',
+  position: 'position',
+};
 
-function slotRows(slot: SlotValues): Row[] {
-  return [
-    ['url', 'link', slot.url],
-    ['headline', 'headline', slot.headline],
-    ['publication', 'publication', slot.publication],
-    ['byline', 'byline', slot.byline],
-    ['paywalled', 'behind a paywall', slot.paywalled ? 'Yes' : 'No'],
-    ...slot.bullets.map((text, at): Row => [`bullets.${at}`, `bullet ${at + 1}`, text]),
-    ['position', 'position', slot.position?.toString()],
-  ];
+const LABELS: Record<string, string> = { ...TOPIC_LABELS, ...PART_LABELS };
+
+/** "Opinion 2 bullet 1" for `opinions.1.bullets.0`. */
+export function fieldLabel(path: string): string {
+  const words = path.split('.').map((key) => LABELS[key] ?? Number(key) + 1);
+  return words.join(' ').trim();
 }
 
-/** Every field of the form, from top to bottom. */
-export function draftFields(values: DraftValues): DraftField[] {
-  const rows: Row[] = [
-    ['title', 'Title', values.title],
-    ['category', 'Category', values.category ? categoryLabel(values.category) : ''],
-    ['summary', 'Summary', values.summary],
-    ...values.facts.flatMap((fact, at): Row[] => [
-      [`facts.${at}.text`, `Fact ${at + 1}`, fact.text],
-      [`facts.${at}.sourceUrl`, `Fact ${at + 1} source link`, fact.sourceUrl],
-    ]),
-    ...values.opinions.flatMap((slot, at) =>
-      slotRows(slot).map(([path, label, text]): Row => [
-        `opinions.${at}.${path}`,
-        `Opinion ${at + 1} ${label}`,
-        text,
-      ]),
-    ),
-    ['leftLabel', 'Left end', values.leftLabel],
-    ['rightLabel', 'Right end', values.rightLabel],
-    ['correction', 'Correction note', values.correction],
-    ['publishAt', 'Date and time'],
-  ];
-  return rows.map(([path, label, text = '']) => ({ path, label, text: text.trim() }));
+/** A field's value in words. A whole fact or opinion has a line for each of its fields. */
+export function fieldText(path: string, value: unknown): string {
+  const lines = fieldsOf(value, path).map(([field, content]) => {
+    if (content === null || content === undefined) return '';
+    if (field === 'category') return categoryLabel(content as Category);
+    if (field === 'publishAt') return momentInWords(content as string);
+    if (field.endsWith('paywalled')) return content ? 'Behind a paywall' : 'No paywall';
+    return field.endsWith('position') ? `Position ${content}` : String(content).trim();
+  });
+  return lines.filter(Boolean).join('\n');
 }
 
-export type Difference = { label: string; mine: string; theirs: string };
-
-export function differences(mine: DraftValues, theirs: DraftValues): Difference[] {
-  const textsOf = (values: DraftValues): Map<string, string> =>
-    new Map(draftFields(values).map(({ label, text }) => [label, text]));
-  const myTexts = textsOf(mine);
-  const theirTexts = textsOf(theirs);
-  return [...new Set([...myTexts.keys(), ...theirTexts.keys()])]
-    .map((label) => ({
-      label,
-      mine: myTexts.get(label) ?? '',
-      theirs: theirTexts.get(label) ?? '',
-    }))
-    .filter((field) => field.mine !== field.theirs);
+/** Every field of the form from top to bottom, by the path that the server's errors also use. */
+export function fieldPaths(values: DraftValues): string[] {
+  const keys = Object.keys(TOPIC_LABELS) as (keyof DraftValues)[];
+  return keys.flatMap((key) => fieldsOf(values[key], key).map(([path]) => path));
 }

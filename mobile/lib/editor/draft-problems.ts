@@ -4,6 +4,12 @@ import { publishingProblems } from '@opinion-spectrum/contract/rules';
 import { loadSchemas } from '@/lib/ui/forms';
 import type { DraftValues } from './draft-values';
 
+function trimmed(values: DraftValues): DraftValues {
+  return JSON.parse(JSON.stringify(values), (_key, value: unknown) =>
+    typeof value === 'string' ? value.trim() : value,
+  ) as DraftValues;
+}
+
 /** What the server would refuse, by its own schema and rules. Empty when there is nothing. */
 export async function draftProblems(
   values: DraftValues,
@@ -13,6 +19,6 @@ export async function draftProblems(
   const schemas = await loadSchemas().catch(() => null);
   if (!schemas) return {};
   const parsed = schemas.draftSchema.safeParse(values);
-  if (!parsed.success) return schemas.fieldErrors(parsed.error);
-  return (mustBeComplete && publishingProblems(parsed.data)) || {};
+  const gaps = mustBeComplete ? publishingProblems(parsed.data ?? trimmed(values)) : null;
+  return { ...gaps, ...(parsed.error && schemas.fieldErrors(parsed.error)) };
 }

@@ -1,38 +1,17 @@
-import {
-  BULLET_COUNT,
-  type Category,
-  type EditorTopic,
-  FACT_COUNT,
-  type Position,
-  POSITIONS,
-} from '@opinion-spectrum/contract';
-import { tidyLink } from '@opinion-spectrum/contract/rules';
+import { BULLET_COUNT, type CleanDraft, FACT_COUNT, POSITIONS } from '@opinion-spectrum/contract';
 
-export type FactValues = { text: string; sourceUrl: string };
+/** The contract's fields, with the `Optional` texts as a form holds them: empty rather than null. */
+type AsTyped<Fields, Optional extends keyof Fields> = Omit<Fields, Optional> &
+  Record<Optional, string>;
 
-export type SlotValues = {
-  id: string | null;
-  position: Position | null;
-  url: string;
-  headline: string;
-  publication: string;
-  byline: string;
-  paywalled: boolean;
-  bullets: string[];
-};
+export type FactValues = AsTyped<CleanDraft['facts'][number], 'sourceUrl'>;
+export type SlotValues = AsTyped<CleanDraft['opinions'][number], 'byline'>;
 
 /** What the topic form holds, exactly as typed. It is also a `Draft` that the server accepts. */
-export type DraftValues = {
-  title: string;
-  category: Category | null;
-  summary: string;
-  publishAt: string | null;
-  leftLabel: string;
-  rightLabel: string;
-  correction: string;
-  facts: FactValues[];
-  opinions: SlotValues[];
-};
+export type DraftValues = AsTyped<
+  Omit<CleanDraft, 'facts' | 'opinions'>,
+  'leftLabel' | 'rightLabel' | 'correction'
+> & { facts: FactValues[]; opinions: SlotValues[] };
 
 export const blankFact = (): FactValues => ({ text: '', sourceUrl: '' });
 
@@ -44,7 +23,7 @@ function mapAtLeast<Item, Value>(
   return Array.from({ length: Math.max(fewest, items.length) }, (_, at) => toValue(items[at]));
 }
 
-function slotValues(opinion: EditorTopic['opinions'][number] | undefined): SlotValues {
+function slotValues(opinion: CleanDraft['opinions'][number] | undefined): SlotValues {
   return {
     id: opinion?.id ?? null,
     position: opinion?.position ?? null,
@@ -58,7 +37,7 @@ function slotValues(opinion: EditorTopic['opinions'][number] | undefined): SlotV
 }
 
 /** A saved topic, or a new one, with an empty field for whatever publishing will ask for. */
-export function draftValues(topic: EditorTopic | null): DraftValues {
+export function draftValues(topic: CleanDraft | null): DraftValues {
   return {
     title: topic?.title ?? '',
     category: topic?.category ?? null,
@@ -75,25 +54,34 @@ export function draftValues(topic: EditorTopic | null): DraftValues {
   };
 }
 
-/** Equal for two versions that say the same, whatever their ids, date and stray spaces. */
-export function wordingOf(values: DraftValues): string {
-  const trimmed = (...texts: string[]): string[] => texts.map((text) => text.trim());
-  return JSON.stringify([
-    values.category,
-    trimmed(values.title, values.summary, values.leftLabel, values.rightLabel, values.correction),
-    values.facts.map((fact) => [fact.text.trim(), tidyLink(fact.sourceUrl)]),
-    values.opinions.map((slot) => [
-      slot.position,
-      slot.paywalled,
-      tidyLink(slot.url),
-      trimmed(slot.headline, slot.publication, slot.byline, ...slot.bullets),
-    ]),
-  ]);
+type Leaf = [path: string, value: unknown];
+
+export function isGroup(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
 }
 
-export function differsFrom(topic: EditorTopic | null, values: DraftValues): boolean {
-  const saved = draftValues(topic);
-  const savesItsDate = !topic?.wasLive || topic.state === 'scheduled';
-  if (savesItsDate && values.publishAt !== saved.publishAt) return true;
-  return wordingOf(values) !== wordingOf(saved);
+export const childPath = (path: string, key: string | number): string =>
+  path ? `${path}.${key}` : `${key}`;
+
+/** Each single value within a draft or a part of one, by its path, such as `facts.0.text`. */
+export function leavesOf(value: unknown, path = ''): Leaf[] {
+  if (!isGroup(value)) return [[path, value]];
+  return Object.entries(value).flatMap(([key, inner]) => leavesOf(inner, childPath(path, key)));
+}
+
+/** The values that an editor sets, which is all but the opinions' ids. */
+export function fieldsOf(value: unknown, path = ''): Leaf[] {
+  return leavesOf(value, path).filter(([leaf]) => !/^(opinions\.\d+\.)?id$/.test(leaf));
+}
+
+/** True for two drafts, or parts of them, that differ at most in ids and stray spaces. */
+export function saysTheSame(one: unknown, other: unknown): boolean {
+  if (one === other) return true;
+  const trimmed = (value: unknown): unknown => (typeof value === 'string' ? value.trim() : value);
+  const fields = fieldsOf(one);
+  const others = new Map(fieldsOf(other));
+  return (
+    fields.length === others.size &&
+    fields.every(([path, value]) => trimmed(value) === trimmed(others.get(path)))
+  );
 }

@@ -1,7 +1,7 @@
 import type { FieldErrors } from '@opinion-spectrum/contract';
 import type { Path, UseFormReturn } from 'react-hook-form';
 
-import { draftFields } from '@/lib/editor/draft-fields';
+import { fieldPaths } from '@/lib/editor/draft-fields';
 import { draftProblems } from '@/lib/editor/draft-problems';
 import type { DraftValues } from '@/lib/editor/draft-values';
 
@@ -12,7 +12,7 @@ export type FieldPath = Path<DraftValues>;
 export type Failure = { message: string; firstPath?: FieldPath };
 
 function pathsOf(form: DraftForm): FieldPath[] {
-  return draftFields(form.getValues()).map(({ path }) => path as FieldPath);
+  return fieldPaths(form.getValues()) as FieldPath[];
 }
 
 /** Puts each message at its field. Those about a whole list go into the summary. */

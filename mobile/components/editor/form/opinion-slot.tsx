@@ -11,8 +11,10 @@ import type { DraftValues } from '@/lib/editor/draft-values';
 import { LINK_KEYBOARD } from '../link-keyboard';
 import { DraftTextField } from './draft-text-field';
 import { PositionField } from './position-field';
+import { replaceArticleQuestion } from './questions';
 import { RemoveButton } from './remove-button';
 import { SuggestionsSheet } from './suggestions-sheet';
+import { sheetGap, useQuestion } from './use-question';
 
 type SlotProps = { index: number };
 type OpinionSlotProps = SlotProps & { onRemove?: (index: number) => void };
@@ -62,14 +64,29 @@ export function OpinionSlot({ index, onRemove }: OpinionSlotProps): ReactNode {
 }
 
 function SuggestButton({ index }: SlotProps): ReactNode {
-  const { setValue } = useFormContext<DraftValues>();
+  const { getValues, setValue } = useFormContext<DraftValues>();
   const [isOpen, setOpen] = useState(false);
+  const { ask, sheet } = useQuestion();
 
-  function fill(article: Article): void {
-    for (const field of ['url', 'headline', 'publication', 'byline'] as const) {
-      setValue(`opinions.${index}.${field}`, article[field] ?? '');
-    }
+  async function fill({ url, headline, publication, byline }: Article): Promise<void> {
     setOpen(false);
+    const name = `opinions.${index}` as const;
+    const slot = getValues(name);
+    const isFilled = slot.paywalled || slot.bullets.some((bullet) => bullet.trim());
+    if (isFilled) {
+      await sheetGap();
+      if (!(await ask(replaceArticleQuestion(index, headline)))) return;
+    }
+    const bullets = slot.bullets.map(() => '');
+    setValue(name, {
+      ...slot,
+      url,
+      headline,
+      publication,
+      byline: byline ?? '',
+      paywalled: false,
+      bullets,
+    });
   }
 
   return (
@@ -82,7 +99,10 @@ function SuggestButton({ index }: SlotProps): ReactNode {
         compact
         onPress={() => setOpen(true)}
       />
-      {isOpen && <SuggestionsSheet onPick={fill} onClose={() => setOpen(false)} />}
+      {isOpen && (
+        <SuggestionsSheet onPick={(article) => void fill(article)} onClose={() => setOpen(false)} />
+      )}
+      {sheet}
     </>
   );
 }

@@ -24,7 +24,7 @@ const HINTS: Record<Stage, string> = {
   scheduled: 'It goes out by itself. To move it, change the time and save.',
   published: 'Readers see your changes as soon as you save.',
   archived: 'Readers can still find it, and see your changes as soon as you save.',
-  withdrawn: 'Publishing it again keeps its date. Scheduling gives it a new one.',
+  withdrawn: 'Publish it again under a past date, or schedule it for a future one.',
 };
 
 export function PublishingSection(props: PublishingSectionProps): ReactNode {

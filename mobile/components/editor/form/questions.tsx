@@ -1,35 +1,30 @@
-import type { FieldErrors } from '@opinion-spectrum/contract';
+import type { EditorTopic, ReactionsChoice } from '@opinion-spectrum/contract';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { differences } from '@/lib/editor/draft-fields';
-import type { DraftValues } from '@/lib/editor/draft-values';
+import type { ChangedLink } from '@/lib/editor/changed-links';
+import { fieldLabel, fieldText } from '@/lib/editor/draft-fields';
+import type { SlotValues } from '@/lib/editor/draft-values';
 import { momentInWords } from '@/lib/editor/local-time';
-import type { ReactionsChoice } from '@/lib/editor/save-draft';
+import type { Conflict, Side } from '@/lib/editor/merge-drafts';
 
 import type { Question } from './use-question';
 
-export function conflictQuestion(
-  mine: DraftValues,
-  theirs: DraftValues,
-): Question<'mine' | 'theirs'> {
+export function conflictQuestion({ path, mine, theirs }: Conflict): Question<Side> {
+  const textOf = (value: unknown): string =>
+    value === undefined ? '(removed)' : fieldText(path, value) || '(empty)';
   return {
     title: 'Changed elsewhere',
     body: (
       <>
-        <Text>
-          Another version was saved after you opened this topic. Choose one, or close this to go on
-          editing yours.
-        </Text>
-        {differences(mine, theirs).map((field) => (
-          <Card key={field.label}>
-            <Text variant="label" heading={3}>
-              {field.label}
-            </Text>
-            <Text selectable>Yours: {field.mine || '(empty)'}</Text>
-            <Text selectable>Theirs: {field.theirs || '(empty)'}</Text>
-          </Card>
-        ))}
+        <Text>This was also changed while you were editing. Your choice affects nothing else.</Text>
+        <Card>
+          <Text variant="label" heading={3}>
+            {fieldLabel(path)}
+          </Text>
+          <Text selectable>Yours: {textOf(mine)}</Text>
+          <Text selectable>Theirs: {textOf(theirs)}</Text>
+        </Card>
       </>
     ),
     choices: [
@@ -39,39 +34,94 @@ export function conflictQuestion(
   };
 }
 
-/** `fields` names each changed link, and `opinions` if one was dropped altogether. */
-export function reactionsQuestion(fields: FieldErrors): Question<ReactionsChoice> {
-  const numbers = Object.keys(fields).map((path) => Number(path.split('.')[1]) + 1);
-  const discard = { answer: 'discard', kind: 'secondary', destructive: true } as const;
-  const title = 'Readers have reacted';
-  if (fields.opinions) {
-    const choices = [{ ...discard, label: 'Discard its reactions' }];
-    return { title, body: <Text>{fields.opinions}</Text>, choices };
-  }
+/** `slot` is what the opinion becomes in the form, if the answer changes it. */
+type LinkAnswer = { reactions: ReactionsChoice; slot?: SlotValues };
+
+export function changedLinkQuestion(link: ChangedLink, wasLive: boolean): Question<LinkAnswer> {
+  const newArticle = (
+    label: string,
+    slot?: SlotValues,
+  ): Question<LinkAnswer>['choices'][number] => ({
+    label: `New article: ${label}`,
+    answer: { reactions: 'discard', slot },
+    kind: 'secondary',
+    destructive: wasLive,
+  });
   return {
-    title,
+    title: `Is opinion ${link.index + 1} the same article?`,
     body: (
-      <Text>
-        You changed the link of opinion {numbers.join(' and opinion ')}. Reactions belong to the
-        article that readers saw. Discarding them cannot be undone.
-      </Text>
+      <>
+        <Card>
+          <Text selectable>Old link: {link.from}</Text>
+          <Text selectable>New link: {link.to || '(empty)'}</Text>
+        </Card>
+        {link.cleared && <Text>It still has bullets that were written for the old link.</Text>}
+        {wasLive && <Text>A new article discards any reactions to the old one, for good.</Text>}
+      </>
     ),
     choices: [
-      { label: 'Same article: keep reactions', answer: 'keep' },
-      { ...discard, label: 'New article: discard reactions' },
+      {
+        label: wasLive ? 'Same article: keep reactions' : 'Same article',
+        answer: { reactions: 'keep' },
+      },
+      ...(link.cleared
+        ? [newArticle('clear old bullets', link.cleared), newArticle('the bullets fit')]
+        : [newArticle('discard reactions')]),
     ],
   };
 }
 
-/** `pastDate` is offered for filling the archive. */
+export function replaceArticleQuestion(index: number, headline: string): Question<true> {
+  return {
+    title: `Replace opinion ${index + 1}?`,
+    body: <Text>Its bullets and paywall mark will be cleared, to make way for “{headline}”.</Text>,
+    choices: [{ label: 'Replace the article', answer: true, destructive: true }],
+  };
+}
+
+export function removalQuestion(): Question<'discard'> {
+  return {
+    title: 'Readers have reacted',
+    body: (
+      <Text>This save removes an opinion that has reactions. They cannot be brought back.</Text>
+    ),
+    choices: [
+      { label: 'Discard its reactions', answer: 'discard', kind: 'secondary', destructive: true },
+    ],
+  };
+}
+
+/** For a topic that was scheduled or published while this editor was working on it. */
+export function wentOutQuestion({ state, publishAt }: EditorTopic): Question<true> {
+  const when = fieldText('publishAt', publishAt);
+  const isScheduled = state === 'scheduled';
+  return {
+    title: isScheduled ? 'This topic is now scheduled' : 'This topic is now live',
+    body: (
+      <Text>
+        {isScheduled
+          ? `It was scheduled for ${when} while you were editing. What you save will go out with it.`
+          : `It was published while you were editing, and keeps the date ${when}. Readers will see what you save at once.`}
+      </Text>
+    ),
+    choices: [
+      {
+        label: isScheduled ? 'Save to the scheduled topic' : 'Save to the live topic',
+        answer: true,
+      },
+    ],
+  };
+}
+
+/** `pastDate` is kept by a topic that was live, and offered to any other for filling the archive. */
 export function publishQuestion(
   wasLive: boolean,
   pastDate: string | null,
 ): Question<{ publishAt: string | null }> {
   const choices: Question<{ publishAt: string | null }>['choices'] = [
-    { label: 'Publish now', answer: { publishAt: null } },
+    { label: 'Publish now', answer: { publishAt: wasLive ? pastDate : null } },
   ];
-  if (pastDate) {
+  if (pastDate && !wasLive) {
     const label = `Publish dated ${momentInWords(pastDate)}`;
     choices.push({ label, answer: { publishAt: pastDate }, kind: 'secondary' });
   }

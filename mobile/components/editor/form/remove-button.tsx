@@ -3,7 +3,7 @@ import { type Path, useFormContext } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { draftFields } from '@/lib/editor/draft-fields';
+import { fieldText } from '@/lib/editor/draft-fields';
 import type { DraftValues } from '@/lib/editor/draft-values';
 import { askToConfirm } from '@/stores/confirmation';
 
@@ -14,11 +14,9 @@ export function RemoveButton({ thing, path, onRemove }: RemoveButtonProps): Reac
   const { getValues } = useFormContext<DraftValues>();
 
   async function remove(): Promise<void> {
-    const written = draftFields(getValues()).find(
-      (field) => field.text && `${field.path}.`.startsWith(`${path}.`),
-    );
+    const written = fieldText(path, getValues(path));
     const question = { title: `Remove ${thing}?`, confirmLabel: 'Remove', destructive: true };
-    if (!written || (await askToConfirm({ ...question, message: written.text }))) onRemove();
+    if (!written || (await askToConfirm({ ...question, message: written }))) onRemove();
   }
 
   return (

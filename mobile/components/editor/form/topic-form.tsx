@@ -28,7 +28,7 @@ import { useTopicActions } from './use-topic-actions';
 
 /** Nothing here watches the text, so a keystroke renders only its own field. */
 export function TopicForm({ draft }: { draft: OpenDraft }): ReactNode {
-  const form = useForm<DraftValues>({ defaultValues: draft.firstValues });
+  const form = useForm<DraftValues>({ defaultValues: draft.values });
   const status = useStore(
     draft.status,
     useShallow((state) => state),

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
 
@@ -13,14 +13,24 @@ export type Question<Answer> = {
 /** Resolves to null if the editor closes the sheet. */
 export type Ask = <Answer>(question: Question<Answer>) => Promise<Answer | null>;
 
+const SHEET_GAP_MS = 400;
+
+/** A pause between two sheets, so that a double tap on the first cannot answer the second. */
+export function sheetGap(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, SHEET_GAP_MS));
+}
+
 /** A question with more answers than yes and no. Render `sheet` in the form. */
 export function useQuestion(): { ask: Ask; sheet: ReactNode } {
   const [sheet, setSheet] = useState<ReactNode>(null);
+  const gap = useRef<Promise<void>>(null);
 
-  function ask<Answer>({ title, body, choices }: Question<Answer>): Promise<Answer | null> {
+  async function ask<Answer>({ title, body, choices }: Question<Answer>): Promise<Answer | null> {
+    await gap.current;
     return new Promise((resolve) => {
       function close(answer: Answer | null): void {
         setSheet(null);
+        gap.current = sheetGap();
         resolve(answer);
       }
       const buttons = choices.map(({ answer, ...button }) => (

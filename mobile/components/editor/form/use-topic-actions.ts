@@ -1,18 +1,15 @@
 import { router, useNavigation } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { errorMessage, hasStatus } from '@/lib/api/api-error';
+import { isOutcomeUnknown } from '@/lib/api/write-outcome';
 import { haptics } from '@/lib/platform/haptics';
 import { showMessage } from '@/stores/messages';
 
 import { clearMendedErrors, type Failure, showProblems } from './form-errors';
-import {
-  type Desk,
-  InvalidDraft,
-  snapshotOf,
-  TOPIC_ACTIONS,
-  type TopicAction,
-} from './topic-actions';
+import { type Editing, NotSent } from './save-steps';
+import { runTopicAction, type TopicAction } from './topic-actions';
+import { useDraftSync } from './use-draft-sync';
 
 export type TopicActions = {
   run: (action: TopicAction) => void;
@@ -20,40 +17,45 @@ export type TopicActions = {
   failure: Failure | null;
 };
 
-const NOT_DONE: Record<TopicAction, string> = {
-  save: 'Not saved.',
-  schedule: 'Not scheduled.',
-  publish: 'Not published.',
-  withdraw: 'Not withdrawn.',
-  discard: 'Not discarded.',
+const DONE: Record<TopicAction, string> = {
+  save: 'saved',
+  schedule: 'scheduled',
+  publish: 'published',
+  withdraw: 'withdrawn',
+  discard: 'discarded',
 };
 
-function failureOf({ form }: Desk, action: TopicAction, error: unknown): Failure {
-  const isInvalid = error instanceof InvalidDraft || hasStatus(error, 422);
-  const failure = isInvalid ? showProblems(form, error.fields) : { message: '' };
-  return { ...failure, message: `${NOT_DONE[action]} ${failure.message || errorMessage(error)}` };
+/** An unknown outcome holds only while the form has the version of `unknownAsOf`. */
+type ActionFailure = Failure & { unknownAsOf?: string };
+
+function failureOf({ form, draft }: Editing, action: TopicAction, error: unknown): ActionFailure {
+  if (isOutcomeUnknown(error)) {
+    const message = `The server hasn't said whether this was ${DONE[action]}. It is safe to try again.`;
+    return { message, unknownAsOf: draft.base?.updatedAt };
+  }
+  const hasFields = error instanceof NotSent || hasStatus(error, 422);
+  const failure = showProblems(form, hasFields ? error.fields : {});
+  const cause = error instanceof NotSent ? error.message : errorMessage(error);
+  return { ...failure, message: `Not ${DONE[action]}. ${failure.message || cause}` };
 }
 
 /** Runs one action at a time, and keeps every change to the form on the device meanwhile. */
-export function useTopicActions(desk: Desk): TopicActions {
-  const { form, draft } = desk;
+export function useTopicActions(editing: Editing): TopicActions {
+  const { form, draft, topic } = editing;
   const navigation = useNavigation();
   const [running, setRunning] = useState<TopicAction | null>(null);
-  const [failure, setFailure] = useState<Failure | null>(null);
+  const [failure, setFailure] = useState<ActionFailure | null>(null);
   const isRunning = useRef(false);
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback() {
-          if (!draft.change(snapshotOf(form))) return;
-          setFailure(null);
-          void clearMendedErrors(form);
-        },
-      }),
-    [form, draft],
-  );
+  const onTyped = useCallback(() => {
+    setFailure(null);
+    void clearMendedErrors(form);
+  }, [form]);
+  useDraftSync(form, draft, onTyped);
+
+  useEffect(() => {
+    if (topic && !running) draft.follow(topic);
+  }, [draft, topic, running]);
 
   async function run(action: TopicAction): Promise<void> {
     if (isRunning.current) return;
@@ -62,8 +64,8 @@ export function useTopicActions(desk: Desk): TopicActions {
     setFailure(null);
     form.clearErrors();
 
-    const outcome = await TOPIC_ACTIONS[action](desk).catch((error: unknown) => {
-      const refusal = failureOf(desk, action, error);
+    const outcome = await runTopicAction(action, editing).catch((error: unknown) => {
+      const refusal = failureOf(editing, action, error);
       haptics.refuse();
       setFailure(refusal);
       // The editor may have left the form without waiting.
@@ -79,5 +81,6 @@ export function useTopicActions(desk: Desk): TopicActions {
     if (outcome.closesForm && !hasMoreToSave && navigation.isFocused()) router.dismissTo('/editor');
   }
 
-  return { run: (action) => void run(action), running, failure };
+  const isSettled = failure?.unknownAsOf && failure.unknownAsOf !== topic?.updatedAt;
+  return { run: (action) => void run(action), running, failure: isSettled ? null : failure };
 }

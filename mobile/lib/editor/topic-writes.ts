@@ -1,0 +1,92 @@
+import type { DraftEdit, EditorTopic, ReactionsChoice } from '@opinion-spectrum/contract';
+
+import { accountApi } from '@/lib/api/client';
+import { writeAndVerify } from '@/lib/api/write-outcome';
+import { loadSchemas } from '@/lib/ui/forms';
+
+import { draftValues } from './draft-values';
+import { type Edit, holdsEdit } from './merge-drafts';
+import { nullIfMissing } from './missing';
+import { isLive, stageOf } from './topic-stage';
+
+export type TopicKey = { editorId: string; topicId: string };
+
+export type SaveOptions = {
+  /** A change of state or date that is stored with the values, or not at all. */
+  step?: { action: 'publish' | 'schedule' | 'date'; publishAt: string | null };
+  /** The answer for each changed link, by slot. */
+  relinked?: Record<number, ReactionsChoice>;
+  /** The answer for the opinions that the save removes. */
+  reactions?: ReactionsChoice;
+};
+
+/** Null if the topic was never saved, or has been deleted. */
+export function fetchTopic({ editorId, topicId }: TopicKey): Promise<EditorTopic | null> {
+  return accountApi
+    .get<EditorTopic>(`/editor/topics/${topicId}`, { userId: editorId })
+    .catch(nullIfMissing);
+}
+
+async function sendEdit(key: TopicKey, edit: Edit, options: SaveOptions): Promise<EditorTopic> {
+  const { values } = edit;
+  const { step, relinked, reactions } = options;
+  const asEditor = { userId: key.editorId };
+  const base =
+    edit.base ??
+    (await accountApi.post<EditorTopic>(
+      '/editor/topics',
+      { ...values, id: key.topicId },
+      asEditor,
+    ));
+  // An earlier first save may still be on its way. It changes nothing once the revision has risen.
+  if (!edit.base && !edit.sent && !step) return base;
+
+  const body: DraftEdit = {
+    ...values,
+    opinions: values.opinions.map((slot, index) => ({ ...slot, reactions: relinked?.[index] })),
+    reactions,
+    revision: base.revision,
+    expected: { state: base.state, publishAt: base.publishAt },
+  };
+  const path = `/editor/topics/${key.topicId}`;
+  return step
+    ? accountApi.post(`${path}/${step.action}`, { publishAt: step.publishAt, edit: body }, asEditor)
+    : accountApi.put(path, body, asEditor);
+}
+
+function hasTakenStep(topic: EditorTopic, { step }: SaveOptions): boolean {
+  if (step?.action === 'publish') return isLive(stageOf(topic));
+  return step?.action !== 'schedule' || topic.state !== 'draft';
+}
+
+/** Creates or updates the topic. The server refuses if it has changed in any way since `edit.base`. */
+export function saveTopic(key: TopicKey, edit: Edit, options: SaveOptions): Promise<EditorTopic> {
+  return writeAndVerify(
+    () => sendEdit(key, edit, options),
+    async () => {
+      const [topic, { draftSchema }] = await Promise.all([fetchTopic(key), loadSchemas()]);
+      const tidied = { base: edit.base, values: draftValues(draftSchema.parse(edit.values)) };
+      return topic && hasTakenStep(topic, options) && holdsEdit(topic, tidied) ? topic : undefined;
+    },
+  );
+}
+
+export function withdrawTopic(key: TopicKey): Promise<EditorTopic> {
+  return writeAndVerify(
+    () =>
+      accountApi.post<EditorTopic>(
+        `/editor/topics/${key.topicId}/withdraw`,
+        {},
+        { userId: key.editorId },
+      ),
+    () => fetchTopic(key).then((topic) => (topic?.state === 'draft' ? topic : undefined)),
+  );
+}
+
+export async function deleteTopic(key: TopicKey): Promise<void> {
+  const path = `/editor/topics/${key.topicId}`;
+  await writeAndVerify(
+    () => accountApi.delete(path, { userId: key.editorId }).catch(nullIfMissing),
+    () => fetchTopic(key).then((topic) => (topic ? undefined : null)),
+  );
+}
