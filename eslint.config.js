@@ -8,7 +8,7 @@ const importPlugin = expo.find(({ plugins }) => plugins?.import).plugins.import;
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'api/faults/**', 'e2e/**'];
 
 /** Highest first. A folder may import from its own row and the rows below. */
-const APP_LAYERS = [['app'], ['components'], ['hooks'], ['stores', 'lib'], ['constants']];
+const APP_LAYERS = [['app'], ['components'], ['hooks'], ['stores'], ['lib'], ['constants']];
 const SERVER_LAYERS = [
   ['routes', 'jobs'],
   ['http'],

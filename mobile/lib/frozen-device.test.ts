@@ -20,6 +20,7 @@ test.each(readdirSync(FROZEN_DIR))('a phone keeps all that release %s saved', as
     await require(store).setItem(key, value);
   }
   await require('./device/device-storage').deviceStorage.load();
+  require('./api/session-source').setSessionSource(require('@/stores/session').deviceSession);
   require('./api/query-persistence').restoreQueries();
 
   expect(require('@/stores/session').currentSession()).toEqual(sessions.editor);

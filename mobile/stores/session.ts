@@ -1,8 +1,11 @@
 import type { Session, User } from '@opinion-spectrum/contract';
 
+import { accountDeleted } from '@/lib/accounts/account-events';
+import type { SessionSource } from '@/lib/api/session-source';
 import { secretStorage } from '@/lib/device/secret-storage';
 
 import { createDeviceStore } from './device-store';
+import { requestSignIn } from './sign-in-return';
 
 export const useSessionStore = createDeviceStore<{ session: Session | null }>(
   'session',
@@ -29,3 +32,13 @@ export function onUserChange(listener: (user: User | null) => void): () => void 
     if (session?.user.id !== before.session?.user.id) listener(session?.user ?? null);
   });
 }
+
+export const deviceSession: SessionSource = {
+  current: currentSession,
+  onUserChange,
+  end(session, error) {
+    if (error.code === 'account_deleted') accountDeleted.call(session.user.id);
+    else requestSignIn({ reason: 'Your sign-in has ended. Sign in again to carry on.' });
+    setSession(null);
+  },
+};

@@ -2,11 +2,8 @@ import { API_PREFIX, SECOND_MS } from '@opinion-spectrum/contract';
 import { onlineManager } from '@tanstack/react-query';
 import axios, { type AxiosRequestConfig, isAxiosError, isCancel } from 'axios';
 
-import { currentSession, setSession } from '@/stores/session';
-import { requestSignIn } from '@/stores/sign-in-return';
-
 import { ApiError, hasStatus } from './api-error';
-import { accountDeleted } from '@/lib/accounts/account-events';
+import { sessionSource } from './session-source';
 import { SERVER_URL } from '@/lib/platform/app-settings';
 import { createListeners } from '@/lib/listeners';
 
@@ -51,7 +48,7 @@ async function send<Answer>(call: Call): Promise<Answer> {
 }
 
 async function sendSignedIn<Answer>({ userId, ...call }: Call): Promise<Answer> {
-  const session = currentSession();
+  const session = sessionSource().current();
   if (!session || (userId && userId !== session.user.id)) {
     const error = { code: 'signed_out', message: 'Sign in to do this.' };
     throw new ApiError({ status: 401, data: { error }, headers: {} });
@@ -60,10 +57,8 @@ async function sendSignedIn<Answer>({ userId, ...call }: Call): Promise<Answer> 
     return await send({ ...call, headers: { Authorization: `Bearer ${session.token}` } });
   } catch (error) {
     // A late refusal of an old token must not end the sign-in that replaced it.
-    if (hasStatus(error, 401) && currentSession()?.token === session.token) {
-      if (error.code === 'account_deleted') accountDeleted.call(session.user.id);
-      else requestSignIn({ reason: 'Your sign-in has ended. Sign in again to carry on.' });
-      setSession(null);
+    if (hasStatus(error, 401) && sessionSource().current()?.token === session.token) {
+      sessionSource().end(session, error);
     }
     throw error;
   }

@@ -2,10 +2,9 @@ import { SECOND_MS } from '@opinion-spectrum/contract';
 import { dehydrate, type DehydratedState, hydrate, type Query } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import { currentSession, onUserChange } from '@/stores/session';
-
 import { deviceStorage } from '@/lib/device/device-storage';
 import { belongsToAnother, queryClient } from './query-client';
+import { sessionSource } from './session-source';
 
 const STORAGE_NAME = 'queries';
 const SAVE_DELAY_MS = SECOND_MS / 4;
@@ -17,7 +16,7 @@ function isAllowed(query: Query): boolean {
   return (
     query.meta?.persist === true &&
     query.state.data !== undefined &&
-    !belongsToAnother(query.queryKey, currentSession()?.user.id)
+    !belongsToAnother(query.queryKey, sessionSource().current()?.user.id)
   );
 }
 
@@ -43,7 +42,7 @@ export function saveQueries(): void {
 }
 
 function dropOtherAccounts(): void {
-  const userId = currentSession()?.user.id;
+  const userId = sessionSource().current()?.user.id;
   queryClient.removeQueries({ predicate: ({ queryKey }) => belongsToAnother(queryKey, userId) });
 }
 
@@ -73,7 +72,7 @@ export function keepSavingQueries(): () => void {
       event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
     if (changed && event.query.meta?.persist) timer ??= setTimeout(saveNow, SAVE_DELAY_MS);
   });
-  const stopWatchingUser = onUserChange(() => {
+  const stopWatchingUser = sessionSource().onUserChange(() => {
     dropOtherAccounts();
     saveNow();
   });
