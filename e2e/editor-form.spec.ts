@@ -207,6 +207,17 @@ test("a draft's new link keeps the old article's bullets only if the editor says
   expect((await stored()).opinions[1].bullets).toEqual(['Written for the new one.', '', '']);
 });
 
+test('a link that replaces one never saved is asked about too', async ({ page, newsroom }) => {
+  await openAs(page, await newsroom.editor(), '/editor/new');
+  await field(page, 'Opinion 1 link').fill('https://example.org/first');
+  await field(page, 'Opinion 1 bullet 1').fill('Written for the first.');
+  await field(page, 'Opinion 1 link').fill('https://example.org/second');
+  await button(page, 'Save draft').click();
+  await confirmIn(page, 'Is opinion 1 the same article?', 'New article: clear old bullets');
+  await expectSaved(page);
+  await expect(field(page, 'Opinion 1 bullet 1')).toHaveValue('');
+});
+
 test('Publish marks a field that is too long and an empty one together', async ({
   page,
   newsroom,

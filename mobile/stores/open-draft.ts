@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { isOutcomeUnknown } from '@/lib/api/write-outcome';
 import { deviceStorage } from '@/lib/device/device-storage';
+import { type ChangedLink, changedLinks, noteBulletLinks } from '@/lib/editor/changed-links';
 import { type DraftValues, draftValues, saysTheSame } from '@/lib/editor/draft-values';
 import {
   type Conflict,
@@ -72,6 +73,10 @@ export class OpenDraft {
     return this.work.values;
   }
 
+  get changedLinks(): ChangedLink[] {
+    return changedLinks(this.base, this.values, this.work.bulletLinks ?? []);
+  }
+
   /** Calls back with values that came from anywhere but this form. Returns the way to stop. */
   watch(show: (values: DraftValues) => void): () => void {
     this.show = show;
@@ -83,11 +88,13 @@ export class OpenDraft {
     const base = this.values;
     if (JSON.stringify(typed) === JSON.stringify(base)) return false;
     this.catchUpWithDevice();
-    if (this.values === base) this.keep({ values: typed });
-    else
-      this.replace({
-        values: mergeDrafts({ base, mine: typed, theirs: this.values }, () => 'mine'),
-      });
+    const bulletLinks = noteBulletLinks(base, typed, this.work.bulletLinks ?? []);
+    if (this.values === base) {
+      this.keep({ values: typed, bulletLinks });
+    } else {
+      const values = mergeDrafts({ base, mine: typed, theirs: this.values }, () => 'mine');
+      this.replace({ values, bulletLinks });
+    }
     return true;
   }
 
@@ -126,7 +133,7 @@ export class OpenDraft {
 
   /** Drops the unsaved changes. */
   reset(topic: EditorTopic | null): void {
-    this.replace({ base: topic, values: draftValues(topic), sent: undefined });
+    this.replace({ base: topic, values: draftValues(topic), sent: undefined, bulletLinks: [] });
   }
 
   async save(values: DraftValues, options: SaveOptions = {}): Promise<EditorTopic> {
@@ -137,6 +144,7 @@ export class OpenDraft {
     try {
       const saved = await saveTopic(this, { base, sent, values }, options);
       this.rebase(saved, values, draftValues(saved));
+      this.keep({ bulletLinks: [] });
       return saved;
     } catch (error) {
       this.catchUpWithDevice();

@@ -3,6 +3,21 @@ import { linkIdentity, tidyLink } from '@opinion-spectrum/contract/rules';
 
 import type { DraftValues, SlotValues } from './draft-values';
 
+/** By slot and bullet: the link that stood above an unsaved bullet when it was typed. */
+export type BulletLinks = (string | null)[][];
+
+export function noteBulletLinks(
+  before: DraftValues,
+  after: DraftValues,
+  links: BulletLinks,
+): BulletLinks {
+  return after.opinions.map(({ url, bullets }, index) =>
+    bullets.map((bullet, at) =>
+      bullet === before.opinions[index]?.bullets[at] ? (links[index]?.[at] ?? null) : url,
+    ),
+  );
+}
+
 export type ChangedLink = {
   index: number;
   from: string;
@@ -12,19 +27,26 @@ export type ChangedLink = {
 };
 
 /** The links whose change needs the editor's word, since reactions or bullets depend on it. */
-export function changedLinks(saved: EditorTopic | null, values: DraftValues): ChangedLink[] {
+export function changedLinks(
+  saved: EditorTopic | null,
+  values: DraftValues,
+  bulletLinks: BulletLinks,
+): ChangedLink[] {
   return values.opinions.flatMap((slot, index) => {
-    const old = saved?.opinions.find(({ id }) => id === slot.id);
-    if (!old?.url || tidyLink(old.url) === tidyLink(slot.url)) return [];
+    const savedSlot = saved?.opinions.find(({ id }) => id === slot.id);
+    const savedLink = savedSlot?.url ?? '';
+    if (tidyLink(savedLink) === tidyLink(slot.url)) return [];
 
-    const isOld = (bullet: string): boolean =>
-      bullet.trim() !== '' && old.bullets.includes(bullet.trim());
-    const hasOldBullets =
-      linkIdentity(old.url) !== linkIdentity(slot.url) && slot.bullets.some(isOld);
-    if (!hasOldBullets && !saved?.wasLive) return [];
+    const oldLinks = slot.bullets.map((bullet, at) => {
+      const link = bulletLinks[index]?.[at] ?? savedLink;
+      return bullet.trim() && linkIdentity(link) !== linkIdentity(slot.url) ? link : '';
+    });
+    const from = (saved?.wasLive && savedLink) || oldLinks.find(Boolean);
+    if (!from) return [];
 
-    const bullets = slot.bullets.map((bullet) => (isOld(bullet) ? '' : bullet));
-    const cleared = { ...slot, bullets, paywalled: slot.paywalled && !old.paywalled };
-    return [{ index, from: old.url, to: slot.url, cleared: hasOldBullets ? cleared : null }];
+    const bullets = slot.bullets.map((bullet, at) => (oldLinks[at] ? '' : bullet));
+    const paywalled = slot.paywalled && !savedSlot?.paywalled;
+    const cleared = oldLinks.some(Boolean) ? { ...slot, bullets, paywalled } : null;
+    return [{ index, from, to: slot.url, cleared }];
   });
 }

@@ -2,7 +2,6 @@ import type { EditorTopic, FieldErrors } from '@opinion-spectrum/contract';
 
 import { noteChange } from '@/hooks/editor/editor-topics';
 import { errorMessage, hasStatus } from '@/lib/api/api-error';
-import { changedLinks } from '@/lib/editor/changed-links';
 import { draftProblems } from '@/lib/editor/draft-problems';
 import type { DraftValues } from '@/lib/editor/draft-values';
 import { fetchTopic, type SaveOptions } from '@/lib/editor/topic-writes';
@@ -56,7 +55,7 @@ async function askAboutLinks({
   ask,
 }: Editing): Promise<SaveOptions['relinked'] | null> {
   const relinked: SaveOptions['relinked'] = {};
-  for (const link of changedLinks(draft.base, draft.values)) {
+  for (const link of draft.changedLinks) {
     const answer = await ask(changedLinkQuestion(link, draft.base?.wasLive ?? false));
     if (!answer) return null;
     if (answer.slot) form.setValue(`opinions.${link.index}`, answer.slot);
