@@ -122,7 +122,7 @@ test('the mailed code signs in on the device that asked, after a wrong one', asy
 }) => {
   await openSignIn(page);
   await askForLink(page, newsroom, EMAIL);
-  await field(page, 'Code').fill(otherCode(codeIn(newsroom.mailbox.letters.at(-1)!)));
+  await field(page, 'Code').fill(otherCode(codeIn(newsroom.mailbox.messages.at(-1)!)));
   await button(page, 'Continue').tap();
   await expect(field(page, 'Code')).toHaveAccessibleDescription(/not right/);
   await expectAccessible(page);
@@ -143,7 +143,7 @@ for (const way of ['a link', 'a link on another device', 'the code']) {
     const isElsewhere = way === 'a link on another device';
     if (isElsewhere) await page.evaluate(() => localStorage.clear());
     if (way === 'the code') {
-      await field(page, 'Code').fill(codeIn(newsroom.mailbox.letters.at(-1)!));
+      await field(page, 'Code').fill(codeIn(newsroom.mailbox.messages.at(-1)!));
       await button(page, 'Continue').tap();
     } else {
       await page.goto(link);

@@ -61,7 +61,7 @@ test('three instances started at once migrate once, publish once and mail each s
   ]);
 
   await Promise.all(instances.map((instance) => instance.signal('SIGTERM')));
-  const newsletters = site.mailbox.letters.filter(({ subject }) => subject?.includes(title));
+  const newsletters = site.mailbox.messages.filter(({ subject }) => subject?.includes(title));
   expect(newsletters.map(({ recipient }) => recipient).sort()).toEqual(addresses);
 });
 

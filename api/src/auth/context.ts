@@ -3,7 +3,7 @@ import { notSignedIn } from '../lib/refusal';
 import { writeForAddress } from '../storage/accounts/accounts';
 import type { Db } from '../storage/database/driver';
 import { findSession } from '../storage/accounts/sessions';
-import type { Announce, Storage } from '../storage/storage';
+import type { SendSignal, Storage } from '../storage/storage';
 import type { Caller } from './identify';
 import type { Keys } from './keys';
 import type { Limits } from './limits';
@@ -20,10 +20,10 @@ export type AuthContext = {
 export function writeAsCaller<Result>(
   storage: Storage,
   caller: Caller,
-  work: (tx: Db, announce: Announce) => Promise<Result>,
+  work: (tx: Db, signal: SendSignal) => Promise<Result>,
 ): Promise<Result> {
-  return writeForAddress(storage, caller.email, async (tx, announce) => {
+  return writeForAddress(storage, caller.email, async (tx, signal) => {
     if (!(await findSession(tx, caller.sessionId))) throw notSignedIn();
-    return work(tx, announce);
+    return work(tx, signal);
   });
 }

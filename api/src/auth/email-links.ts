@@ -20,7 +20,7 @@ import {
 import { endAllSessions } from '../storage/accounts/sessions';
 import type { Db } from '../storage/database/driver';
 import { queueMail } from '../storage/mail/outbox';
-import type { Announce } from '../storage/storage';
+import type { SendSignal } from '../storage/storage';
 import { checkCode, randomCode, unlockCodes } from './codes';
 import type { AuthContext } from './context';
 import { randomToken } from './keys';
@@ -55,9 +55,9 @@ export async function mailLink(
 ): Promise<void> {
   const { storage, limits, keys } = context;
   await limits.spend(storage.db, { action: 'linkMail', client, email });
-  await writeForAddress(storage, email, async (tx, announce) => {
+  await writeForAddress(storage, email, async (tx, signal) => {
     const { url, code, expiresAt } = await createLink(context, tx, email, purpose);
-    await queueMail(tx, announce, {
+    await queueMail(tx, signal, {
       kind: 'link',
       recipient: email,
       content: keys.encrypt(signInMailContent(url, code, purpose)),
@@ -71,7 +71,7 @@ export async function mailLink(
 async function signInByMail(
   context: AuthContext,
   tx: Db,
-  announce: Announce,
+  signal: SendSignal,
   { linkHash, signedInAs }: { linkHash: string; signedInAs?: string },
 ): Promise<LinkSession> {
   const now = context.storage.clock();
@@ -83,7 +83,7 @@ async function signInByMail(
     (await findAccount(tx, email)) ?? (await insertUser(tx, { email, proven: true }, now));
   // Anyone can register an address, so what was set up before its first proof may be a stranger's.
   const revokesAccess = !account.proven && account.id !== signedInAs;
-  if (!account.proven) await markProven(tx, announce, account.id, now);
+  if (!account.proven) await markProven(tx, signal, account.id, now);
   if (revokesAccess) {
     await removePassword(tx, account.id);
     await endAllSessions(tx, account.id);
@@ -97,8 +97,8 @@ export async function redeemLink(context: AuthContext, token: string): Promise<L
   const { storage, keys } = context;
   const link = await findLink(storage.db, keys.hash('link', token));
   if (!link) throw linkExpired();
-  return writeForAddress(storage, link.email, async (tx, announce) => {
-    const session = await signInByMail(context, tx, announce, { linkHash: link.tokenHash });
+  return writeForAddress(storage, link.email, async (tx, signal) => {
+    const session = await signInByMail(context, tx, signal, { linkHash: link.tokenHash });
     await unlockCodes(context, tx, link.email);
     return session;
   });
@@ -109,7 +109,7 @@ export async function redeemCode(
   { email, code }: { email: string; code: string },
   { client, signedInAs }: { client: string; signedInAs?: string },
 ): Promise<LinkSession> {
-  const result = await writeForAddress(context.storage, email, async (tx, announce) => {
+  const result = await writeForAddress(context.storage, email, async (tx, signal) => {
     const checked = await checkCode(context, tx, {
       email,
       client,
@@ -118,7 +118,7 @@ export async function redeemCode(
       countWrongTry: () => countWrongSignInCode(tx, email),
     });
     if (checked instanceof Refusal) return checked;
-    return signInByMail(context, tx, announce, { linkHash: checked.linkHash, signedInAs });
+    return signInByMail(context, tx, signal, { linkHash: checked.linkHash, signedInAs });
   });
   if (result instanceof Refusal) throw result;
   return result;

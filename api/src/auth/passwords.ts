@@ -79,11 +79,11 @@ export async function setPassword(
   await limits.spend(storage.db, { action: 'newPassword', client, email });
   const passwordHash = await hashPassword(password);
 
-  await writeAsCaller(storage, caller, async (tx, announce) => {
+  await writeAsCaller(storage, caller, async (tx, signal) => {
     await storePassword(tx, id, passwordHash);
     await revokeLinks(tx, email);
     await endOtherSessions(tx, id, sessionId);
     await limits.forgive(tx, { action: 'wrongPassword', email });
-    announce('account', id);
+    signal('account', id);
   });
 }

@@ -43,15 +43,15 @@ export async function refusalOfToken(
 }
 
 export function signOut(storage: Storage, caller: Caller): Promise<void> {
-  return writeAsCaller(storage, caller, async (tx, announce) => {
+  return writeAsCaller(storage, caller, async (tx, signal) => {
     await endSession(tx, caller.id, caller.sessionId);
-    announce('account', caller.id);
+    signal('account', caller.id);
   });
 }
 
 export function deleteAccount(storage: Storage, caller: Caller): Promise<void> {
-  return writeAsCaller(storage, caller, async (tx, announce) => {
+  return writeAsCaller(storage, caller, async (tx, signal) => {
     await eraseAccount(tx, caller, storage.clock());
-    announce('account', caller.id);
+    signal('account', caller.id);
   });
 }

@@ -14,7 +14,7 @@ import {
   replaceCode,
   writeSettings,
 } from '../storage/settings/settings';
-import type { Announce } from '../storage/storage';
+import type { SendSignal } from '../storage/storage';
 import { checkCode, randomCode } from './codes';
 import { type AuthContext, writeAsCaller } from './context';
 import type { Caller } from './identify';
@@ -28,14 +28,14 @@ async function mailCode(
   { storage, keys, limits }: AuthContext,
   { id: userId, email, client }: Asker,
   tx: Db,
-  announce: Announce,
+  signal: SendSignal,
 ): Promise<void> {
   await limits.spend(tx, { action: 'codeMail', client, email });
   const code = randomCode();
   const now = storage.clock();
   const expiresAt = endOf('code', now);
   await replaceCode(tx, { userId, hash: keys.hash('code', userId + code), expiresAt });
-  await queueMail(tx, announce, {
+  await queueMail(tx, signal, {
     kind: 'code',
     recipient: email,
     userId,
@@ -51,22 +51,22 @@ export function changeSettings(
   asker: Asker,
   change: SettingsChange,
 ): Promise<Settings> {
-  return writeAsCaller(context.storage, asker, async (tx, announce) => {
+  return writeAsCaller(context.storage, asker, async (tx, signal) => {
     const before = await readSettings(tx, asker.id);
     if (change.newsletter === false) await endSubscription(tx, asker.id);
     await writeSettings(tx, asker, change);
-    if (change.newsletter && !before.newsletter) await mailCode(context, asker, tx, announce);
+    if (change.newsletter && !before.newsletter) await mailCode(context, asker, tx, signal);
     return readSettings(tx, asker.id);
   });
 }
 
 export function resendCode(context: AuthContext, asker: Asker): Promise<Settings> {
-  return writeAsCaller(context.storage, asker, async (tx, announce) => {
+  return writeAsCaller(context.storage, asker, async (tx, signal) => {
     const settings = await readSettings(tx, asker.id);
     if (!settings.newsletter || settings.newsletterConfirmedAt) {
       throw new Refusal(409, 'not_pending', 'No subscription is waiting for a code.');
     }
-    await mailCode(context, asker, tx, announce);
+    await mailCode(context, asker, tx, signal);
     return settings;
   });
 }
@@ -79,7 +79,7 @@ export async function confirmCode(
 ): Promise<Settings> {
   const { storage, keys } = context;
   const { id: userId, email, client } = asker;
-  const result = await writeAsCaller(storage, asker, async (tx, announce) => {
+  const result = await writeAsCaller(storage, asker, async (tx, signal) => {
     const before = await readSettings(tx, userId);
     if (before.newsletterConfirmedAt) return before;
     const checked = await checkCode(context, tx, {
@@ -90,7 +90,7 @@ export async function confirmCode(
       countWrongTry: () => countWrongTry(tx, userId),
     });
     if (checked instanceof Refusal) return checked;
-    await markProven(tx, announce, userId, storage.clock());
+    await markProven(tx, signal, userId, storage.clock());
     await confirmSubscription(tx, userId, storage.clock());
     return readSettings(tx, userId);
   });

@@ -6,7 +6,7 @@ import { migrate } from './database/migrations';
 import { type Signal, type SignalKind, Signals, type Watcher } from './database/signals';
 import { skipDueAnnouncementsIfRestored } from './notices/after-restore';
 
-export type Announce = (kind: SignalKind, id: string) => void;
+export type SendSignal = (kind: SignalKind, id: string) => void;
 
 export type Storage = {
   db: Db;
@@ -17,10 +17,10 @@ export type Storage = {
    * would wait for ever. Locks are taken in one order, users before topics, and each by id.
    */
   write: <Result>(
-    work: (tx: Db, announce: Announce) => Promise<Result>,
+    work: (tx: Db, signal: SendSignal) => Promise<Result>,
     options?: TransactionOptions,
   ) => Promise<Result>;
-  /** Hears what writes announce: this process's before `write` returns, other processes' soon after. */
+  /** Hears the signals of writes: this process's before `write` returns, other processes' soon after. */
   watch: (kind: SignalKind, watcher: Watcher) => void;
   close: () => Promise<void>;
 };
@@ -57,16 +57,16 @@ export async function openStorage(config: Config, options: StorageOptions): Prom
   }
 
   const write: Storage['write'] = async (work, transactionOptions) => {
-    const announced: Signal[] = [];
+    const sent: Signal[] = [];
     try {
       return await driver.transaction(async (tx) => {
-        const result = await work(tx, (kind, id) => announced.push({ kind, id }));
-        if (announced.length > 0) await tx.execute(signals.statementFor(announced));
+        const result = await work(tx, (kind, id) => sent.push({ kind, id }));
+        if (sent.length > 0) await tx.execute(signals.statementFor(sent));
         return result;
       }, transactionOptions);
     } finally {
       // Also after an error, because a commit whose answer was lost may have happened.
-      for (const signal of announced) signals.deliver(signal);
+      for (const signal of sent) signals.deliver(signal);
     }
   };
 

@@ -14,15 +14,15 @@ const regular = await subscriber(newsroom);
 async function issueFor(reader, changes = {}) {
   const topic = await newsroom.publish(changes);
   await newsroom.runJobs();
-  const letter = newsroom.mailbox.letters.findLast(
+  const message = newsroom.mailbox.messages.findLast(
     ({ recipient }) => recipient === reader.user.email,
   )!;
-  return { topic, letter };
+  return { topic, message };
 }
 
 test('only confirmed subscribers get a topic: the facts, then the four opinions', async () => {
   await askForCode(newsroom, await provenReader(newsroom));
-  const { topic, letter } = await issueFor(regular, { opinions: validDraft().opinions.reverse() });
+  const { topic, message } = await issueFor(regular, { opinions: validDraft().opinions.reverse() });
   expect(recipientsOf(newsroom, topic.title)).toEqual([regular.user.email]);
 
   const inOrder = [
@@ -36,7 +36,7 @@ test('only confirmed subscribers get a topic: the facts, then the four opinions'
     `${newsroom.url}/topic/${topic.id}/spectrum`,
     '/unsubscribe?token=',
   ];
-  for (const body of [letter.text!, letter.html as string]) {
+  for (const body of [message.text!, message.html as string]) {
     const places = inOrder.map((part) => body.indexOf(part));
     expect(places).not.toContain(-1);
     expect(places).toEqual(places.toSorted((a, b) => a - b));
@@ -45,7 +45,7 @@ test('only confirmed subscribers get a topic: the facts, then the four opinions'
 
 test("an editor's text stays text in the headers and the HTML", async () => {
   const markup = '<img src=x> & "Orbán"';
-  const { letter } = await issueFor(regular, {
+  const { message } = await issueFor(regular, {
     title: `${markup}\r\nBcc: other@example.org`,
     summary: markup,
     leftLabel: '<img src=l>',
@@ -60,11 +60,11 @@ test("an editor's text stays text in the headers and the HTML", async () => {
       bullets: [markup, markup, markup],
     })),
   });
-  expect(letter.subject).toContain(markup);
-  expect(letter.headers.has('bcc')).toBe(false);
-  expect(letter.html).not.toContain('<img');
-  expect(letter.html).toContain('&lt;img src=x&gt; &amp; &quot;Orbán&quot;');
-  expect(letter.text).toContain(markup);
+  expect(message.subject).toContain(markup);
+  expect(message.headers.has('bcc')).toBe(false);
+  expect(message.html).not.toContain('<img');
+  expect(message.html).toContain('&lt;img src=x&gt; &amp; &quot;Orbán&quot;');
+  expect(message.text).toContain(markup);
 });
 
 describe('a topic is announced', () => {
@@ -101,19 +101,19 @@ describe('a topic is announced', () => {
 describe('unsubscribing', () => {
   async function subscriberWithLink() {
     const reader = await subscriber(newsroom);
-    const { letter } = await issueFor(reader);
-    const header = (name: string) => letter.headerLines.find(({ key }) => key === name)!.line;
+    const { message } = await issueFor(reader);
+    const header = (name: string) => message.headerLines.find(({ key }) => key === name)!.line;
     const link = /^List-Unsubscribe: <(\S+)>$/.exec(header('list-unsubscribe'))![1];
     const isSubscribed = async () => (await reader.get('/settings')).body.newsletter;
-    return { reader, letter, header, link, isSubscribed };
+    return { reader, message, header, link, isSubscribed };
   }
 
   test('takes one click and no sign-in, and a GET alone changes nothing', async () => {
-    const { reader, letter, header, link, isSubscribed } = await subscriberWithLink();
+    const { reader, message, header, link, isSubscribed } = await subscriberWithLink();
     expect(header('list-unsubscribe-post')).toBe(
       'List-Unsubscribe-Post: List-Unsubscribe=One-Click',
     );
-    expect(letter.text).toContain(link);
+    expect(message.text).toContain(link);
 
     expect(await (await fetch(link)).text()).toContain('<form method="post">');
     expect(await isSubscribed()).toBe(true);

@@ -167,7 +167,7 @@ test('a link that expires during an outage is never sent', async () => {
   await newsroom.advance(15 * MINUTE_MS);
   await regainRelay();
   await newsroom.advance(5 * MINUTE_MS);
-  expect(mailbox.letters.map(({ recipient }) => recipient)).not.toContain(email);
+  expect(mailbox.messages.map(({ recipient }) => recipient)).not.toContain(email);
 });
 
 test('everything that expires is cleaned up', async () => {

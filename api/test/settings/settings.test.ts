@@ -99,7 +99,7 @@ describe('subscribing to the newsletter', () => {
     expect((await reader.put('/settings', body)).body).toEqual(body);
     await newsroom.runJobs();
     expect(
-      newsroom.mailbox.letters.filter(({ recipient }) => recipient === reader.user.email),
+      newsroom.mailbox.messages.filter(({ recipient }) => recipient === reader.user.email),
     ).toHaveLength(1);
   });
 

@@ -3,13 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 
 import { PASSWORD, type Person, succeeded } from './client';
-import type { Letter } from './mailbox';
+import type { ReceivedMail } from './mailbox';
 import type { Newsroom } from './newsroom';
 
 export const newAddress = () => `person-${randomUUID()}@example.org`;
 
 export const tokenIn = (link: string) => new URL(link).searchParams.get('token')!;
-export const codeIn = (letter: Letter) => /\b\d{6}\b/.exec(letter.text!)![0];
+export const codeIn = (message: ReceivedMail) => /\b\d{6}\b/.exec(message.text!)![0];
 export const otherCode = (code: string) => (code === '000000' ? '111111' : '000000');
 
 export const statusOfMe = async (person: Pick<Person, 'get'>) => (await person.get('/me')).status;
@@ -35,8 +35,8 @@ export async function subscriber(newsroom: Newsroom) {
 }
 
 export const recipientsOf = ({ mailbox }: Pick<Newsroom, 'mailbox'>, subject: string) =>
-  mailbox.letters
-    .filter((letter) => letter.subject === subject)
+  mailbox.messages
+    .filter((message) => message.subject === subject)
     .map(({ recipient }) => recipient)
     .sort();
 
@@ -72,14 +72,14 @@ export async function tablesHolding(newsroom: Newsroom, text: string) {
 /** Makes the relay keep the matching messages unanswered, until `release`. */
 export function stallRelay(
   { mailbox }: Newsroom,
-  matches: (letter: Letter) => boolean = () => true,
+  matches: (message: ReceivedMail) => boolean = () => true,
 ) {
-  const held: Letter[] = [];
+  const held: ReceivedMail[] = [];
   let release!: () => void;
   const released = new Promise<void>((resolve) => (release = resolve));
-  mailbox.behaviour.beforeAccepting = async (letter) => {
-    if (!matches(letter)) return;
-    held.push(letter);
+  mailbox.behaviour.beforeAccepting = async (message) => {
+    if (!matches(message)) return;
+    held.push(message);
     await released;
   };
   return { held, release };

@@ -5,17 +5,17 @@ import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 import { freePort } from './free-port';
 
-export type Letter = ParsedMail & { recipient: string };
+export type ReceivedMail = ParsedMail & { recipient: string };
 
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function openMailbox(options: SMTPServerOptions = {}) {
   const port = await freePort();
-  const letters: Letter[] = [];
-  const taken = new Set<Letter>();
+  const messages: ReceivedMail[] = [];
+  const taken = new Set<ReceivedMail>();
   const arrivals = new EventEmitter().setMaxListeners(0);
   const behaviour = {
     /** Runs before each message is accepted: wait in it to stall the relay, throw to refuse. */
-    beforeAccepting: async (_letter: Letter) => {},
+    beforeAccepting: async (_letter: ReceivedMail) => {},
   };
 
   const relay = new SMTPServer({
@@ -26,10 +26,10 @@ export async function openMailbox(options: SMTPServerOptions = {}) {
     onData(stream, session, done) {
       simpleParser(stream)
         .then(async (mail) => {
-          const letter = { ...mail, recipient: session.envelope.rcptTo[0]!.address };
-          await behaviour.beforeAccepting(letter);
-          letters.push(letter);
-          arrivals.emit('letter');
+          const message = { ...mail, recipient: session.envelope.rcptTo[0]!.address };
+          await behaviour.beforeAccepting(message);
+          messages.push(message);
+          arrivals.emit('message');
         })
         .then(() => done(), done);
     },
@@ -40,17 +40,17 @@ export async function openMailbox(options: SMTPServerOptions = {}) {
 
   return {
     url: `smtp://127.0.0.1:${port}`,
-    letters,
+    messages,
     behaviour,
     /** Waits for the next message to this address that has not been taken yet. */
-    async next(recipient: string): Promise<Letter> {
+    async next(recipient: string): Promise<ReceivedMail> {
       for (;;) {
-        const letter = letters.find((each) => each.recipient === recipient && !taken.has(each));
-        if (letter) {
-          taken.add(letter);
-          return letter;
+        const message = messages.find((each) => each.recipient === recipient && !taken.has(each));
+        if (message) {
+          taken.add(message);
+          return message;
         }
-        await once(arrivals, 'letter', { signal: AbortSignal.timeout(30_000) });
+        await once(arrivals, 'message', { signal: AbortSignal.timeout(30_000) });
       }
     },
     close: () => new Promise<void>((resolve) => relay.close(resolve)),

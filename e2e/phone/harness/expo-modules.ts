@@ -4,6 +4,8 @@ import type { Bag, Callback } from './runtime';
 
 /** The base class of every Expo module. */
 export class ExpoEmitter {
+  /** Without a name here, Expo sends a module's events through React Native's emitter instead. */
+  readonly __expo_module_name__ = 'stand-in';
   private readonly listeners: Record<string, Set<Callback>> = {};
 
   addListener(event: string, listener: Callback) {

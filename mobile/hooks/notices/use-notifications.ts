@@ -13,7 +13,7 @@ import { useNotificationPermission } from './use-notification-permission';
 import { usePushTokenSync } from './use-notification-toggles';
 
 function openTarget({ topicId, position }: NoticeTarget): void {
-  if (!topicId) return router.navigate('/');
+  if (!topicId) return router.canDismiss() ? router.dismissTo('/') : router.navigate('/');
   router.push((position ? spectrumPath(topicId, position) : topicPath(topicId)) as Href);
 }
 

@@ -7,7 +7,7 @@ import { removeReaderReactions } from '../reactions/reaction-removal';
 import { credentials, deletedAccountTokens, sessions, users } from '../schema/accounts';
 import { settings } from '../schema/settings';
 import { IS_PRIVATE, topics } from '../schema/topics';
-import type { Announce, Storage } from '../storage';
+import type { SendSignal, Storage } from '../storage';
 import { revokeLinks } from './email-links';
 
 export type Account = { id: string; email: string; proven: boolean; passwordHash: string | null };
@@ -19,11 +19,11 @@ export type Account = { id: string; email: string; proven: boolean; passwordHash
 export function writeForAddress<Result>(
   storage: Storage,
   email: string,
-  work: (tx: Db, announce: Announce) => Promise<Result>,
+  work: (tx: Db, signal: SendSignal) => Promise<Result>,
 ): Promise<Result> {
-  return storage.write(async (tx, announce) => {
+  return storage.write(async (tx, signal) => {
     await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${email}, 0))`);
-    return work(tx, announce);
+    return work(tx, signal);
   });
 }
 
@@ -59,9 +59,9 @@ export async function insertUser(
 }
 
 /** Cached sessions are outdated by this, since a proven address may be an editor's. */
-export async function markProven(tx: Db, announce: Announce, id: string, now: Date): Promise<void> {
+export async function markProven(tx: Db, signal: SendSignal, id: string, now: Date): Promise<void> {
   await tx.update(users).set({ emailVerified: true, updatedAt: now }).where(eq(users.id, id));
-  announce('account', id);
+  signal('account', id);
 }
 
 export async function storePassword(tx: Db, userId: string, passwordHash: string): Promise<void> {

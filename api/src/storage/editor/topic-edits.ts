@@ -131,9 +131,9 @@ export function editTopic(
   access: TopicAccess,
   edit: CleanDraftEdit,
 ): Promise<EditorTopic> {
-  return storage.write(async (tx, announce) => {
+  return storage.write(async (tx, signal) => {
     const edited = await applyEdit(tx, access, edit, storage.clock());
-    if (edited.wasLive) announce('topic', edited.id);
+    if (edited.wasLive) signal('topic', edited.id);
     return edited;
   });
 }

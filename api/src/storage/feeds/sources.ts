@@ -87,12 +87,12 @@ export function queueSources(
   feeds: { url: string; publication: string }[],
 ): Promise<void> {
   const dueAt = storage.clock();
-  return storage.write(async (tx, announce) => {
+  return storage.write(async (tx, signal) => {
     await insertSources(
       tx,
       feeds.map((feed) => ({ ...feed, title: feed.publication, dueAt })),
     );
-    announce('sources', 'due');
+    signal('sources', 'due');
   });
 }
 

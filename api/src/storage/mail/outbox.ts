@@ -3,7 +3,7 @@ import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
 import { outbox } from '../schema/outbox';
-import type { Announce, Storage } from '../storage';
+import type { SendSignal, Storage } from '../storage';
 
 /** How long a killed sender's message waits before another takes it. */
 export const LEASE_MS = 30 * SECOND_MS;
@@ -13,11 +13,11 @@ export type MailKind = QueuedMail['kind'];
 
 export async function queueMail(
   tx: Db,
-  announce: Announce,
+  signal: SendSignal,
   mail: typeof outbox.$inferInsert,
 ): Promise<void> {
   await tx.insert(outbox).values(mail);
-  announce('mail', mail.kind);
+  signal('mail', mail.kind);
 }
 
 /** Leases the longest-waiting message in one statement, so no transaction stays open during SMTP. */

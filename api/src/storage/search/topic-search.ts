@@ -27,7 +27,7 @@ async function liveVersions(db: Db, ids?: string[]): Promise<Map<string, string>
   return new Map(rows.map(({ id, version }) => [id, version]));
 }
 
-/** Searches an index in memory, which first catches up with every write that has been announced. */
+/** Searches an index in memory, which first catches up with every write that has been signalled. */
 export class TopicSearch {
   private index = new TopicIndex();
   private outdated: Set<string> | typeof EVERYTHING = EVERYTHING;

@@ -31,7 +31,7 @@ function changeState(
   edit: CleanDraftEdit | null | undefined,
   decide: (stored: EditorTopic, now: Date) => Change | null,
 ): Promise<EditorTopic> {
-  return storage.write(async (tx, announce) => {
+  return storage.write(async (tx, signal) => {
     const now = storage.clock();
     const stored = await (edit ? applyEdit(tx, access, edit, now) : lockEditorTopic(tx, access));
     const change = decide(stored, now);
@@ -41,7 +41,7 @@ function changeState(
       .set({ ...change, updatedAt: now })
       .where(eq(topics.id, stored.id));
     const changed = await readEditorTopic(tx, access);
-    if (changed.wasLive) announce('topic', stored.id);
+    if (changed.wasLive) signal('topic', stored.id);
     return changed;
   });
 }
@@ -107,7 +107,7 @@ export function withdrawTopic(storage: Storage, access: TopicAccess): Promise<Ed
 
 /** Publishes what is due and archives what is old. The row locks let one instance do each change. */
 export function advanceTopics(storage: Storage): Promise<void> {
-  return storage.write(async (tx, announce) => {
+  return storage.write(async (tx, signal) => {
     const now = storage.clock();
     const due = await tx
       .select({ id: topics.id, publishAt: sql`${topics.publishAt}`.mapWith(topics.publishAt) })
@@ -122,7 +122,7 @@ export function advanceTopics(storage: Storage): Promise<void> {
       .for('update');
     for (const { id, publishAt } of due) {
       await tx.update(topics).set(goLive(publishAt, now)).where(eq(topics.id, id));
-      announce('topic', id);
+      signal('topic', id);
     }
   });
 }
