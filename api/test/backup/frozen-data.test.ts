@@ -1,3 +1,7 @@
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
+
 import { DAY_MS } from '@opinion-spectrum/contract';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
@@ -5,6 +9,7 @@ import { version } from '../../../package.json';
 import { codeIn, signIn } from '../support/account-helpers';
 import { succeeded } from '../support/client';
 import { react } from '../support/crowd';
+import { scratchFolder } from '../support/fresh-data';
 import { frozenCopies, thaw } from '../support/frozen';
 import { miscounts } from '../support/recount';
 
@@ -49,4 +54,29 @@ describe.for(copies)('data of release $release', (copy) => {
       topics.scheduled.title,
     );
   });
+});
+
+test('a link that 0.1.0 mailed still signs in', async () => {
+  const copy = copies.find(({ release }) => release === '0.1.0')!;
+  // The frozen copy has no unspent link, so this is the row that 0.1.0 stores for the token "unspent".
+  const row = {
+    id: crypto.randomUUID(),
+    identifier: 'magic-link:AXqPwHoGo5Aja_2L-JR6STdnInfuCPNCVs7_QwBEkO0',
+    value: JSON.stringify({ email: 'late@example.org' }),
+    expires_at: new Date(Date.parse(copy.record.frozenAt) + DAY_MS),
+    created_at: copy.record.frozenAt,
+    updated_at: copy.record.frozenAt,
+  };
+  const folder = scratchFolder();
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const lines =
+    gunzipSync(readFileSync(copy.file('backup'))) +
+    JSON.stringify({ table: 'verifications', rows: [row] });
+  writeFileSync(join(folder, 'backup'), gzipSync(lines));
+
+  const newsroom = await thaw({ ...copy, file: () => join(folder, 'backup') }, 'backup');
+  onTestFinished(newsroom.close);
+  expect(
+    await succeeded(newsroom.guest.post('/auth/email-link/verify', { token: 'unspent' })),
+  ).toMatchObject({ user: { email: 'late@example.org' }, purpose: 'sign_in' });
 });
