@@ -2,11 +2,13 @@ import { WORDING } from '@opinion-spectrum/contract';
 import type { Page } from '@playwright/test';
 
 import { succeeded } from '../api/test/support/client';
-import { button, confirmIn, enterPassword, tab } from './support/accounts';
-import { applyFilter, card, expectTopic, publishDaily } from './support/carousel';
+import { button, confirmIn, enterPassword, openAs, tab } from './support/accounts';
+import { applyFilter, card, expectTopic, publishDaily, returnToTab } from './support/carousel';
 import { expect, test } from './support/fixtures';
-import { openApp } from './support/open-app';
+import { appIsReady, openApp } from './support/open-app';
 import { expectPosition } from './support/spectrum';
+
+test.use({ serviceWorkers: 'block' });
 
 const filterOf = async (reader) => (await succeeded(reader.get('/settings'))).categoriesFilter;
 
@@ -44,6 +46,29 @@ test("a guest's filter goes to their account, and never on to the next reader's"
   await signIn(page, second);
   await expectTopic(page, 'Topic 3');
   expect([await filterOf(first), await filterOf(second)]).toEqual([['Sports'], ['Culture']]);
+});
+
+test('a slow copy of the filter comes to an end, although the settings are read meanwhile', async ({
+  page,
+  newsroom,
+}) => {
+  await publishDaily(newsroom, 1);
+  const reader = await newsroom.reader();
+  let copies = 0;
+  await page.route('**/api/v1/settings', async (route) => {
+    if (route.request().method() === 'PUT' && ++copies === 1) {
+      await Promise.all([page.waitForResponse(/\/settings$/), returnToTab(page)]);
+      await page.waitForTimeout(500);
+    }
+    await route.continue();
+  });
+  await openAs(page, reader, '/');
+  await appIsReady(page);
+  await applyFilter(page, 'Sports');
+
+  await expect.poll(() => filterOf(reader)).toEqual(['Sports']);
+  await page.waitForTimeout(2000);
+  expect(copies).toBeLessThanOrEqual(3);
 });
 
 test('reading marks follow a guest into their account, and show to nobody else', async ({

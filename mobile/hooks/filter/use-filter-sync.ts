@@ -9,7 +9,7 @@ export function useFilterSync(): void {
   const { categories, isOwn, userId: owner } = useFilterStore();
   const userId = useUser()?.id;
   const { data: settings, dataUpdatedAt } = useSettings();
-  const { mutate } = useChangeSettings();
+  const { mutateAsync } = useChangeSettings();
 
   useEffect(() => {
     if (settings) attachFilter(settings.userId, settings.categoriesFilter);
@@ -20,6 +20,6 @@ export function useFilterSync(): void {
   const needsCopy = isOwn && owner === userId;
   useEffect(() => {
     if (!needsCopy) return;
-    mutate({ categoriesFilter: categories }, { onSuccess: markFilterCopied });
-  }, [needsCopy, categories, dataUpdatedAt, mutate]);
+    mutateAsync({ categoriesFilter: categories }).then(markFilterCopied, () => undefined);
+  }, [needsCopy, categories, dataUpdatedAt, mutateAsync]);
 }
