@@ -15,7 +15,7 @@ export async function openMailbox(options: SMTPServerOptions = {}) {
   const arrivals = new EventEmitter().setMaxListeners(0);
   const behaviour = {
     /** Runs before each message is accepted: wait in it to stall the relay, throw to refuse. */
-    beforeAccepting: async (_letter: ReceivedMail) => {},
+    beforeAccepting: async (_message: ReceivedMail) => {},
   };
 
   const relay = new SMTPServer({

@@ -74,6 +74,7 @@ export function expoModules(app: App): Record<string, Bag> {
     ExponentConstants: { manifest: app.config, executionEnvironment: 'bare' },
     ExpoAsset: { downloadAsync: async (url: string) => url },
     ExpoCrypto: { randomUUID: () => crypto.randomUUID() },
+    ExpoCryptoAES: { EncryptionKey: ExpoEmitter, SealedData: ExpoEmitter },
     ExpoFetchModule: expoFetch(app),
     ExpoFontLoader: { getLoadedFonts: () => [] },
     ExpoLinking: { getLinkingURL: () => app.launchUrl },
