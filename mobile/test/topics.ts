@@ -1,10 +1,4 @@
-import {
-  CATEGORIES,
-  type Category,
-  DAY_MS,
-  POSITIONS,
-  type Topic,
-} from '@opinion-spectrum/contract';
+import { DAY_MS, POSITIONS, type Topic } from '@opinion-spectrum/contract';
 
 const NOW = Date.now();
 
@@ -46,24 +40,3 @@ export const dailyTopics = (
   length: number,
   changesFor = (_number: number): Partial<Topic> => ({}),
 ) => Array.from({ length }, (_, index) => dailyTopic(index + 1, changesFor(index + 1)));
-
-/** Answers for `serve`, from an archive that is sorted newest first and may change between calls. */
-export function archiveOf(topics: Topic[]) {
-  const within = (filter: Category[]) => topics.filter(({ category }) => filter.includes(category));
-  return {
-    'GET /topics': ({ params: { categories, cursor, limit } }) => {
-      const all = within(categories?.split(',') ?? CATEGORIES);
-      const rest = all.slice(all.findIndex(({ id }) => id === cursor) + 1);
-      return {
-        topics: rest.slice(0, limit),
-        nextCursor: rest.length > limit ? rest[limit - 1].id : null,
-      };
-    },
-    'GET /overview': () => ({
-      counts: Object.fromEntries(CATEGORIES.map((name) => [name, within([name]).length])),
-      newest: topics[0] ?? null,
-      withdrawnIds: [],
-      samples: false,
-    }),
-  };
-}
