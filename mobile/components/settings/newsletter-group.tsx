@@ -31,7 +31,7 @@ export function NewsletterGroup(props: { settings: Settings; email: string }): R
         onChange={(newsletter) => change.mutate({ newsletter })}
       />
       {state === 'pending' && !change.isPending && <NewsletterCodeForm email={props.email} />}
-      <ChangeError change={change} />
+      {change.error && <ChangeError change={change} />}
     </SettingsGroup>
   );
 }

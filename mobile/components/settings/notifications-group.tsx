@@ -63,7 +63,7 @@ export function NotificationsGroup({ settings }: { settings: Settings }): ReactN
       {isWanted && permission === 'granted' && (
         <ActionRow label="Send a test notification" color="accent" onPress={fireTestNotification} />
       )}
-      <ChangeError change={change} />
+      {change.error && <ChangeError change={change} />}
     </SettingsGroup>
   );
 }
