@@ -15,7 +15,6 @@ import { newsletterRoutes } from './routes/newsletter';
 import { noticeRoutes } from './routes/notices';
 import { openApiRoute } from './routes/openapi';
 import { reactionRoutes } from './routes/reactions';
-import { createRouter } from './routes/router';
 import { rssRoute } from './routes/rss';
 import { searchRoutes } from './routes/search';
 import { settingsRoutes } from './routes/settings';
@@ -45,7 +44,7 @@ function refuseUnknownRoute(): never {
 }
 
 export function createApp(services: Services, inFront?: MiddlewareHandler): App {
-  const app: App = new OpenAPIHono({ router: createRouter() });
+  const app: App = new OpenAPIHono();
   app.onError(answerErrors(services.storage.log));
   app.use(logRequests(services.storage.log), limitBody);
   if (inFront) app.use(inFront);

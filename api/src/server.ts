@@ -15,7 +15,6 @@ import type { Config } from './lib/config';
 import { createLog, errorCode, type Log } from './lib/log';
 import { SetupError } from './lib/refusal';
 import { securityHeaders } from './http/security-headers';
-import { createShortcut } from './routes/shortcut';
 import { openServices, type Services } from './services';
 
 export type ServerOptions = {
@@ -44,9 +43,7 @@ export async function startServer(
   const services = await openServices(config, { clock, log, samples, inMemory });
   const respond = getRequestListener(createApp(services, options.inFront).fetch);
   const headers = securityHeaders(config);
-  const shortcut = options.inFront ? null : createShortcut(services, headers);
   const http = createServer((request, response) => {
-    if (shortcut?.(request, response)) return;
     response.setHeaders(headers);
     void respond(request, response);
   });

@@ -1,5 +1,3 @@
-import type { IncomingMessage } from 'node:http';
-
 import { SHARED_CACHE_SECONDS } from '@opinion-spectrum/contract';
 import type { Context } from 'hono';
 
@@ -14,32 +12,21 @@ const ACCEPTS: [Encoding, RegExp][] = [
   ['gzip', /\bgzip\b(?!\s*;\s*q=0(?![.\d]*[1-9]))/i],
 ];
 
-/** The forms in which one body can be sent. */
-export type Variant = Encoding | 'plain' | 'unchanged';
-
-/** The best encoding that the client takes, unless it has the body already. */
-export function variantFor({ headers }: IncomingMessage, body: ReadyBody): Variant {
-  const { 'accept-encoding': accepted, 'if-none-match': known } = headers;
-  if (known?.includes(body.etag.slice('W/'.length))) return 'unchanged';
-  return (accepted && ACCEPTS.find(([, pattern]) => pattern.test(accepted))?.[0]) || 'plain';
-}
-
-export type Reply = { status: 200 | 304; headers: Record<string, string>; bytes?: Buffer };
-
-export async function replyWith(body: ReadyBody, variant: Variant): Promise<Reply> {
-  const headers: Reply['headers'] = {
+/** Sends the best encoding that the client takes, unless it has the body already. */
+export async function answerReady(c: Context<AppEnv>, body: ReadyBody): Promise<Response> {
+  const { 'accept-encoding': accepted, 'if-none-match': known } = c.env.incoming.headers;
+  const headers: Record<string, string> = {
     ETag: body.etag,
     'Cache-Control': SHARED_BRIEFLY,
     Vary: 'Accept-Encoding',
   };
-  if (variant === 'unchanged') return { status: 304, headers };
-  headers['Content-Type'] = body.contentType;
-  if (variant === 'plain') return { status: 200, headers, bytes: body.bytes };
-  headers['Content-Encoding'] = variant;
-  return { status: 200, headers, bytes: await body.compressed(variant) };
-}
+  if (known?.includes(body.etag.slice('W/'.length))) {
+    return new Response(null, { status: 304, headers });
+  }
 
-export async function answerReady(c: Context<AppEnv>, body: ReadyBody): Promise<Response> {
-  const { bytes, ...init } = await replyWith(body, variantFor(c.env.incoming, body));
-  return new Response((bytes as Uint8Array<ArrayBuffer> | undefined) ?? null, init);
+  headers['Content-Type'] = body.contentType;
+  const encoding = accepted && ACCEPTS.find(([, pattern]) => pattern.test(accepted))?.[0];
+  if (encoding) headers['Content-Encoding'] = encoding;
+  const bytes = encoding ? await body.compressed(encoding) : body.bytes;
+  return new Response(bytes as Uint8Array<ArrayBuffer>, { headers });
 }

@@ -11,7 +11,7 @@ import { notFound } from '../lib/refusal';
 import type { Services } from '../services';
 import { readOverview } from '../storage/topics/public-topics';
 import type { Endpoint } from '../http/endpoint';
-import { answerWithShortcut } from './shortcut';
+import { answerReady } from '../http/ready-answer';
 
 export function topicRoutes(endpoint: Endpoint, { liveTopics, storage, samples }: Services): void {
   const overviewBody = (): Promise<ReadyBody> =>
@@ -28,7 +28,7 @@ export function topicRoutes(endpoint: Endpoint, { liveTopics, storage, samples }
       query: topicsQuerySchema,
       answer: topicPageSchema,
     },
-    ({ c, query }) => answerWithShortcut(c, liveTopics, () => liveTopics.pageBody(query)),
+    async ({ c, query }) => answerReady(c, await liveTopics.pageBody(query)),
   );
 
   endpoint(
@@ -40,12 +40,11 @@ export function topicRoutes(endpoint: Endpoint, { liveTopics, storage, samples }
       params: idParamsSchema,
       answer: topicSchema,
     },
-    ({ c, params }) =>
-      answerWithShortcut(c, liveTopics, async () => {
-        const body = await liveTopics.topicBody(params.id);
-        if (!body) throw notFound('topic');
-        return body;
-      }),
+    async ({ c, params }) => {
+      const body = await liveTopics.topicBody(params.id);
+      if (!body) throw notFound('topic');
+      return answerReady(c, body);
+    },
   );
 
   endpoint(
@@ -56,6 +55,6 @@ export function topicRoutes(endpoint: Endpoint, { liveTopics, storage, samples }
       access: 'public',
       answer: overviewSchema,
     },
-    ({ c }) => answerWithShortcut(c, liveTopics, overviewBody),
+    async ({ c }) => answerReady(c, await overviewBody()),
   );
 }

@@ -25,11 +25,9 @@ export type LiveTopics = {
     key: string,
     build: () => Promise<Body>,
   ) => Promise<Body>;
-  /** What `remember` has under this key, without building it. */
-  recall: (key: string) => ReadyBody | undefined;
 };
 
-function cacheUntilChange(storage: Storage): Pick<LiveTopics, 'remember' | 'recall'> {
+function cacheUntilChange(storage: Storage): LiveTopics['remember'] {
   const kept = new LRUCache<string, ReadyBody>({
     maxSize: CACHE_BYTES,
     sizeCalculation: (body, key) => body.bytes.length + key.length + ENTRY_OVERHEAD_BYTES,
@@ -60,11 +58,11 @@ function cacheUntilChange(storage: Storage): Pick<LiveTopics, 'remember' | 'reca
       if (isCurrent()) building.delete(key);
     }
   }
-  return { remember, recall: (key) => kept.get(key) };
+  return remember;
 }
 
 export async function createLiveTopics(storage: Storage): Promise<LiveTopics> {
-  const { remember, recall } = cacheUntilChange(storage);
+  const remember = cacheUntilChange(storage);
 
   function pageBody({ categories = [], cursor = '', limit }: PageQuery): Promise<ReadyBody> {
     const filter = canonicalFilter(categories);
@@ -82,7 +80,6 @@ export async function createLiveTopics(storage: Storage): Promise<LiveTopics> {
 
   return {
     remember,
-    recall,
     search: new TopicSearch(storage),
     pageBody,
     topicBody,
