@@ -1,5 +1,5 @@
 import { type Accounts, createAccounts } from './auth/accounts';
-import { createNewsSource, type NewsSource } from './ingest/news-source';
+import { createFeedService, type FeedService } from './ingest/feed-service';
 import type { Config } from './lib/config';
 import { createMailer, type Mailer } from './mail/mailer';
 import { createLiveTopics, type LiveTopics } from './storage/topics/live-topics';
@@ -12,7 +12,7 @@ export type Services = {
   mailer: Mailer;
   accounts: Accounts;
   liveTopics: LiveTopics;
-  newsSource: NewsSource;
+  newsSource: FeedService;
   /** True when the data is the demo's samples. */
   samples: boolean;
   close: () => Promise<void>;
@@ -28,7 +28,7 @@ export async function openServices(
     throw error;
   });
   const mailer = await createMailer(config, storage);
-  const newsSource = createNewsSource(config, storage);
+  const newsSource = createFeedService(config, storage);
   return {
     config,
     storage,

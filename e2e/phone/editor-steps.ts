@@ -1,7 +1,7 @@
 import { categoryLabel } from '@opinion-spectrum/contract';
 
 import type { Newsroom } from '../../api/test/support/newsroom';
-import { draftIn } from '../support/desk';
+import { draftIn } from '../support/editor';
 import { expect, type Phone } from './fixtures';
 import { field, launchAs } from './steps';
 

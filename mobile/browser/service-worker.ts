@@ -6,7 +6,7 @@ declare const self: ServiceWorkerGlobalScope;
 declare const RELEASE: { name: string; files: string[] };
 
 /** A page that takes longer than this comes from the device instead. */
-const PATIENCE_MS = 2 * SECOND_MS;
+const FRESH_TOPICS_WAIT_MS = 2 * SECOND_MS;
 
 async function keepRelease(): Promise<void> {
   const cache = await caches.open(RELEASE.name);
@@ -37,7 +37,7 @@ function kept(path: string): Promise<Response | undefined> {
 /** The server's page comes first, so a new release is running from its first visit. */
 async function page(request: Request): Promise<Response> {
   const asked = fetch(request);
-  const tooSlow = new Promise<null>((resolve) => setTimeout(resolve, PATIENCE_MS, null));
+  const tooSlow = new Promise<null>((resolve) => setTimeout(resolve, FRESH_TOPICS_WAIT_MS, null));
   const fresh = await Promise.race([asked.catch(() => null), tooSlow]);
   if (fresh && fresh.status < 500) return fresh;
   return (await kept(APP_SHELL_PATH)) ?? asked;

@@ -3,9 +3,9 @@ import { queryOptions, skipToken } from '@tanstack/react-query';
 
 import { deviceStorage } from '@/lib/device/device-storage';
 import { queryClient } from '@/lib/api/query-client';
-import { combined, liesBeyond, passesFilter, underFilter } from '@/lib/topics/topic-lists';
+import { mergeTopics, liesBeyond, passesFilter, filterTopics } from '@/lib/topics/topic-lists';
 
-import { currentFilter } from './filter';
+import { currentFilter } from './filter/filter';
 
 const STORAGE_NAME = 'topics';
 
@@ -42,7 +42,7 @@ export function savedTopics(): SavedTopics {
 
 function withinLimits({ recent, opened }: SavedTopics): SavedTopics {
   const newestOf = (topics: Topic[]): Topic[] => topics.slice(0, MOST_TOPICS_SAVED.newest);
-  const wanted = combined(newestOf(recent), newestOf(underFilter(recent, currentFilter())));
+  const wanted = mergeTopics(newestOf(recent), newestOf(filterTopics(recent, currentFilter())));
   const older = opened.filter(({ id }) => !wanted.some((topic) => topic.id === id));
 
   let room = MOST_TOPICS_SAVED.characters;
@@ -68,7 +68,7 @@ export function saveNewest(page: TopicPage, filter: readonly Category[]): void {
   const isUntouched = (topic: Topic): boolean =>
     !passesFilter(topic, filter) || liesBeyond(page, topic);
   save({
-    recent: combined(page.topics, recent.filter(isUntouched)),
+    recent: mergeTopics(page.topics, recent.filter(isUntouched)),
     opened: opened.flatMap((topic) =>
       isUntouched(topic) ? topic : page.topics.filter(({ id }) => id === topic.id),
     ),

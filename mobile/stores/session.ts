@@ -1,7 +1,7 @@
 import type { Session, User } from '@opinion-spectrum/contract';
 
 import { accountDeleted } from '@/lib/accounts/account-events';
-import type { SessionSource } from '@/lib/api/session-source';
+import type { SessionProvider } from '@/lib/api/session-source';
 import { secretStorage } from '@/lib/device/secret-storage';
 
 import { createDeviceStore } from './device-store';
@@ -33,7 +33,7 @@ export function onUserChange(listener: (user: User | null) => void): () => void 
   });
 }
 
-export const deviceSession: SessionSource = {
+export const deviceSession: SessionProvider = {
   current: currentSession,
   onUserChange,
   end(session, error) {

@@ -2,8 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { deviceStorage } from '@/lib/device/device-storage';
 import { queryClient } from '@/lib/api/query-client';
-import { setSessionSource } from '@/lib/api/session-source';
-import { useConfirmationStore } from '@/stores/confirmation';
+import { setSessionProvider } from '@/lib/api/session-source';
+import { useConfirmationStore } from '@/stores/ui/confirmation';
 import { clearDevice } from '@/stores/device-store';
 import { useMessageStore } from '@/stores/messages';
 import { deviceSession } from '@/stores/session';
@@ -11,7 +11,7 @@ import { trackCurrentPath } from '@/stores/sign-in-return';
 
 import { serve } from './server';
 
-setSessionSource(deviceSession);
+setSessionProvider(deviceSession);
 
 // Collection timers would outlive the test and keep Jest waiting.
 const { queries, mutations } = queryClient.getDefaultOptions();

@@ -36,7 +36,7 @@ export async function restore(
         if (secret && !givenSecret) await saveSecret(config.dataDir, secret);
         return secret !== undefined;
       },
-      { unhurried: true },
+      { noTimeout: true },
     )
     .finally(driver.close);
 

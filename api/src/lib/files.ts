@@ -15,7 +15,7 @@ export function syncToDisk(path: string): void {
 }
 
 /** `file` appears whole and on disk, or not at all. */
-export async function writeWhole(
+export async function writeAtomically(
   file: string,
   write: (unfinished: string) => Promise<unknown>,
 ): Promise<void> {

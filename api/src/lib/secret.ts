@@ -2,13 +2,13 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { writeWhole } from './files';
+import { writeAtomically } from './files';
 
 export const secretFile = (dataDir: string): string => join(dataDir, 'secret');
 
 export async function saveSecret(dataDir: string, secret: string): Promise<void> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  await writeWhole(secretFile(dataDir), (unfinished) =>
+  await writeAtomically(secretFile(dataDir), (unfinished) =>
     writeFile(unfinished, secret, { mode: 0o600 }),
   );
 }

@@ -49,7 +49,7 @@ export async function openStorage(config: Config, options: StorageOptions): Prom
         await migrate(tx);
         await skipDueAnnouncementsIfRestored(tx, clock());
       },
-      { unhurried: true },
+      { noTimeout: true },
     );
   } catch (error) {
     await driver.close();

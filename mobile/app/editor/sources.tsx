@@ -1,4 +1,4 @@
-import { SourcesScreen } from '@/components/editor/sources-screen';
+import { FeedsScreen } from '@/components/feeds/feeds-screen';
 import { forEditors } from '@/components/shell/editors-only';
 
-export default forEditors(SourcesScreen);
+export default forEditors(FeedsScreen);

@@ -6,11 +6,11 @@ import { Screen } from '@/components/ui/screen';
 import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { useEditorTopic } from '@/hooks/editor/editor-topics';
 import { hasStatus } from '@/lib/api/api-error';
-import { OpenDraft, untouchedWork } from '@/stores/open-draft';
+import { OpenDraft, untouchedWork } from '@/stores/editor/open-draft';
 import { useUser } from '@/stores/session';
 import { findWork } from '@/stores/unsaved-work';
 
-import { TopicForm } from './form/topic-form';
+import { TopicForm } from './topic-form';
 
 type OpenerProps = { editorId: string; topicId: string; isNew: boolean };
 

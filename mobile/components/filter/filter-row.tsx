@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { GUTTER, SPACE } from '@/constants/scales';
 import { haptics } from '@/lib/platform/haptics';
-import { chooseFilter, useFilter } from '@/stores/filter';
+import { chooseFilter, useFilter } from '@/stores/filter/filter';
 
 import { CATEGORY_GLYPHS } from './category-glyphs';
 import { FilterSheet } from './filter-sheet';

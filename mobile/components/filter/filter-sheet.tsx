@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { SPACE } from '@/constants/scales';
 import { useOverview } from '@/hooks/topics/topics';
 import { haptics } from '@/lib/platform/haptics';
-import { countUnder } from '@/lib/topics/topic-lists';
+import { countInFilter } from '@/lib/topics/topic-lists';
 
 import { CATEGORY_GLYPHS } from './category-glyphs';
 import { FilterOption } from './filter-option';
@@ -44,7 +44,7 @@ export function FilterSheet({ applied, onApply, onClose }: FilterSheetProps): Re
         <FilterOption
           label="All"
           icon="topics"
-          count={counts && countUnder(counts, [])}
+          count={counts && countInFilter(counts, [])}
           checked={chosen.length === 0}
           onPress={() => choose([])}
         />

@@ -11,7 +11,7 @@ import { useOverview } from '@/hooks/topics/topics';
 import { useToday } from '@/hooks/topics/use-today';
 import { daysSince } from '@/lib/ui/dates';
 import { passesFilter } from '@/lib/topics/topic-lists';
-import { useFilter } from '@/stores/filter';
+import { useFilter } from '@/stores/filter/filter';
 
 const MESSAGE = "Your filter hides today's topic.";
 const INVITATION = 'Read it';

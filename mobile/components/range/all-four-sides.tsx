@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { grouped } from '@/components/reactions/tally-words';
+import { formatCount } from '@/components/reactions/tally-words';
 import { positionColor } from '@/components/spectrum/gradient-track';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -53,7 +53,7 @@ export function AllFourSides({ range }: { range: ReaderRange }): ReactNode {
           {`${debatesCompleted === 1 ? 'debate' : 'debates'} taken in from all four sides`}
         </Text>
         <Text variant="hint" color="muted">
-          {`Out of ${grouped(debatesStarted)} you began.`}
+          {`Out of ${formatCount(debatesStarted)} you began.`}
         </Text>
       </View>
     </Card>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CardHeading, SHARED_GROUND } from '@/components/reactions/card-heading';
+import { CardHeading, COMMON_GROUND_ICON } from '@/components/reactions/card-heading';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -18,7 +18,7 @@ export function BothHalves({ latest }: { latest: ReaderRange['bothHalves'] }): R
   return (
     <Card>
       <CardHeading
-        icon={SHARED_GROUND}
+        icon={COMMON_GROUND_ICON}
         title="A point on both sides"
         hint={latest ? LATEST : NOT_YET}
       />

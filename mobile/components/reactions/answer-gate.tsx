@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/topics/offline-banner';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Banner } from '@/components/ui/banner';
 import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { useIsOnline } from '@/hooks/ui/use-is-online';
@@ -10,7 +10,7 @@ import { topicNameOf } from '@/lib/reactions/tap-messages';
 import type { Tap } from '@/lib/reactions/tap-queue';
 import { useHeldTapIds } from '@/stores/reaction-queue';
 
-import { counted, WAITING } from './tally-words';
+import { countLabel, WAITING } from './tally-words';
 
 type AnswerGateProps<Answer> = {
   query: UseQueryResult<Answer>;
@@ -25,7 +25,7 @@ function describeQueue(queued: Tap[], heldIds: string[]): string {
   const withdrawn = new Set(queued.filter(({ id }) => heldIds.includes(id)).map(topicNameOf));
   const cause =
     withdrawn.size > 0 ? ` The editors have withdrawn ${[...withdrawn].join(', ')}.` : '';
-  return `${WAITING}: ${counted(queued.length, 'reaction')}.${cause}`;
+  return `${WAITING}: ${countLabel(queued.length, 'reaction')}.${cause}`;
 }
 
 /** Hands the server's figures to its children, and says so whenever they may be out of date. */

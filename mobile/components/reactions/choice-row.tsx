@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { BORDER, RADIUS, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
-import { CHOICE_ICONS } from './choice-look';
+import { CHOICE_ICONS } from './choice-icons';
 import { ShareBar } from './share-bar';
 
 type ChoiceRowProps = {

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { discardGuestTap, useGuestTap } from '@/hooks/reactions/guest-tap';
 import { topicNameOf } from '@/lib/reactions/tap-messages';
 
-import { CHOICE_ICONS } from './choice-look';
+import { CHOICE_ICONS } from './choice-icons';
 
 /** Shows whoever signs in the reaction that will be saved as theirs. */
 export function GuestTapNote(): ReactNode {

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
 import type { Reaction, UncountedStage } from '@/hooks/reactions/use-reaction';
 
-import { counted, describeTally } from './tally-words';
+import { countLabel, describeTally } from './tally-words';
 
 const STAGE_WORDS: Record<UncountedStage, string> = {
   unchosen: 'Pick one to see how others reacted.',
@@ -24,7 +24,7 @@ const STAGE_WORDS: Record<UncountedStage, string> = {
 function wordsFor({ stage, choice, tally }: Reaction): { shown: string; spoken: string } {
   if (stage !== 'counted') return { shown: STAGE_WORDS[stage], spoken: STAGE_WORDS[stage] };
   const whose = tally.total === 1 ? 'yours' : 'including yours';
-  const shown = `${counted(tally.total, 'reaction')}, ${whose}`;
+  const shown = `${countLabel(tally.total, 'reaction')}, ${whose}`;
   return { shown, spoken: describeTally(tally, choice) };
 }
 

@@ -10,15 +10,15 @@ import {
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EndLabels } from '@/components/spectrum/end-labels';
+import { EndLabels } from '@/components/positions/end-labels';
 import { positionColor, GradientTrack } from '@/components/spectrum/gradient-track';
 import { Icon } from '@/components/ui/icon';
 import { Text, type TextProps } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
-import { CHOICE_ICONS } from './choice-look';
-import { grouped } from './tally-words';
+import { CHOICE_ICONS } from './choice-icons';
+import { formatCount } from './tally-words';
 
 type SpectrumGridProps = {
   ends?: Ends;
@@ -87,7 +87,7 @@ export function SpectrumGrid(props: SpectrumGridProps): ReactNode {
         <Text variant="hint" color="muted">
           Reactions in all
         </Text>
-        <Columns render={(position) => <CellText>{grouped(totalOf(position))}</CellText>} />
+        <Columns render={(position) => <CellText>{formatCount(totalOf(position))}</CellText>} />
       </View>
     </View>
   );

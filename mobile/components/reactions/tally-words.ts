@@ -9,12 +9,12 @@ import {
 export const TOO_FEW = 'Too few reactions yet';
 export const WAITING = 'Waiting to send';
 
-export function grouped(count: number): string {
+export function formatCount(count: number): string {
   return count.toLocaleString('en-US');
 }
 
-export function counted(count: number, noun: string): string {
-  return `${grouped(count)} ${noun}${count === 1 ? '' : 's'}`;
+export function countLabel(count: number, noun: string): string {
+  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** A choice's percentage, or null while the server withholds the counts. */
@@ -24,7 +24,7 @@ export function shareOf({ counts, total }: Tally, choice: Choice): number | null
 
 /** What a breakdown shows, for a screen reader. */
 export function describeTally(tally: Tally, own: Choice): string {
-  const total = counted(tally.total, 'reaction');
+  const total = countLabel(tally.total, 'reaction');
   if (!tally.counts) return `You chose ${CHOICE_LABELS[own]}. ${total}. ${TOO_FEW}.`;
   const shares = CHOICES.map((choice) => `${CHOICE_LABELS[choice]} ${shareOf(tally, choice)}%`);
   return `You chose ${CHOICE_LABELS[own]}. ${total}: ${shares.join(', ')}.`;

@@ -9,9 +9,9 @@ import {
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CardHeading, SHARED_GROUND } from '@/components/reactions/card-heading';
+import { CardHeading, COMMON_GROUND_ICON } from '@/components/reactions/card-heading';
 import { ShareBar } from '@/components/reactions/share-bar';
-import { counted } from '@/components/reactions/tally-words';
+import { countLabel } from '@/components/reactions/tally-words';
 import { PositionTag } from '@/components/spectrum/position-tag';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -35,7 +35,7 @@ function SideSupport({ side, camps, ends }: SideSupportProps): ReactNode {
     <View accessible style={styles.side}>
       <Text variant="topicTitle" color={SIDE_COLORS[side]}>{`${percent}%`}</Text>
       <ShareBar percent={percent} color={SIDE_COLORS[side]} />
-      <Text variant="hint">{`of ${counted(readers, 'reader')}\n${leaning}`}</Text>
+      <Text variant="hint">{`of ${countLabel(readers, 'reader')}\n${leaning}`}</Text>
     </View>
   );
 }
@@ -51,14 +51,14 @@ export function CommonGround({ topic, recap }: { topic: Topic; recap: Recap }): 
     const hint = recap.opinions.every((entry) => entry.camps) ? NONE_AGREED : TOO_FEW_SIDES;
     return (
       <Card>
-        <CardHeading icon={SHARED_GROUND} title="No common ground yet" hint={hint} />
+        <CardHeading icon={COMMON_GROUND_ICON} title="No common ground yet" hint={hint} />
       </Card>
     );
   }
   return (
     <Card testID="common-ground" style={styles.found}>
       <View style={styles.top}>
-        <CardHeading icon={SHARED_GROUND} title="Common ground" />
+        <CardHeading icon={COMMON_GROUND_ICON} title="Common ground" />
         <PositionTag position={opinion.position} ends={topic} />
       </View>
       <Text variant="cardTitle">{opinion.headline}</Text>

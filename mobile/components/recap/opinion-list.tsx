@@ -10,7 +10,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CHOICE_ICONS } from '@/components/reactions/choice-look';
+import { CHOICE_ICONS } from '@/components/reactions/choice-icons';
 import { positionColor } from '@/components/spectrum/gradient-track';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';

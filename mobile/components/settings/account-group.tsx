@@ -10,7 +10,7 @@ import { useAccountDeletion } from '@/hooks/accounts/use-account-deletion';
 import { confirmSignOut } from '@/hooks/accounts/use-sign-out';
 import { errorMessage } from '@/lib/api/api-error';
 import { isOutcomeUnknown } from '@/lib/api/write-outcome';
-import { askToConfirm } from '@/stores/confirmation';
+import { askToConfirm } from '@/stores/ui/confirmation';
 
 import { ActionRow } from './action-row';
 import { SettingsGroup } from './settings-group';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { SPACE } from '@/constants/scales';
 import type { Appearance } from '@/constants/appearance';
-import { useAppearanceStore } from '@/stores/appearance';
+import { useAppearanceStore } from '@/stores/settings/appearance';
 
 import { SettingsGroup } from './settings-group';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/scales';
-import { setReminderTime, useReminderTime } from '@/stores/reminder-time';
+import { setReminderTime, useReminderTime } from '@/stores/notices/reminder-time';
 
 import { TimeInput } from './time-input';
 

@@ -2,7 +2,7 @@ import type { User } from '@opinion-spectrum/contract';
 import { type ReactNode, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { OfflineBanner } from '@/components/topics/offline-banner';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { useIsOnline } from '@/hooks/ui/use-is-online';

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { queryClient } from '@/lib/api/query-client';
-import { useConfirmationStore } from '@/stores/confirmation';
+import { useConfirmationStore } from '@/stores/ui/confirmation';
 
 import { MessageBar } from './message-bar';
 import { ThemeProvider } from './theme-provider';

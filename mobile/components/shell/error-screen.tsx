@@ -7,7 +7,7 @@ import { GUTTER, SIZE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/ui/use-theme';
 import { reportCrash } from '@/lib/crash-reports';
 import { removeFirstPaint } from '@/lib/platform/first-paint';
-import { startAfresh } from '@/lib/platform/platform-chrome';
+import { restartApp } from '@/lib/platform/platform-chrome';
 import { lastShownPath } from '@/stores/sign-in-return';
 
 import { ThemeProvider } from './theme-provider';
@@ -35,7 +35,7 @@ function Apology({ retry }: ErrorBoundaryProps): ReactNode {
         icon="warning"
         title="Something went wrong"
         message="This screen could not be shown. What you saved is still here."
-        action={{ label: 'Try again', onPress: () => startAfresh(lastShownPath(), retry) }}
+        action={{ label: 'Try again', onPress: () => restartApp(lastShownPath(), retry) }}
       />
     </ScrollView>
   );

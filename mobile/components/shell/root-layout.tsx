@@ -9,7 +9,7 @@ import { deviceStorage } from '@/lib/device/device-storage';
 import { readPageData } from '@/lib/platform/first-paint';
 import { loadFonts } from '@/lib/platform/load-fonts';
 import { keepSavingQueries, restoreQueries } from '@/lib/api/query-persistence';
-import { setSessionSource } from '@/lib/api/session-source';
+import { setSessionProvider } from '@/lib/api/session-source';
 import { deviceSession } from '@/stores/session';
 import { trackCurrentPath } from '@/stores/sign-in-return';
 
@@ -19,7 +19,7 @@ import { WindowFrame } from './window-frame';
 
 void SplashScreen.preventAutoHideAsync();
 startCrashReports();
-setSessionSource(deviceSession);
+setSessionProvider(deviceSession);
 
 // As the app loads, so that its very first render has the topic that the page is showing.
 const pageData = readPageData();

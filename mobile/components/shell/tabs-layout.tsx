@@ -3,7 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { OutOfReach } from '@/components/ui/out-of-reach';
+import { Inert } from '@/components/ui/inert';
 import { useLayout } from '@/hooks/ui/use-layout';
 
 import { TabBar } from './tab-bar';
@@ -26,9 +26,9 @@ export function TabsLayout(): ReactNode {
 function TabScene({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
   return (
-    <OutOfReach when={!isFocused} style={[styles.scene, !isFocused && styles.covered]}>
+    <Inert when={!isFocused} style={[styles.scene, !isFocused && styles.covered]}>
       {children}
-    </OutOfReach>
+    </Inert>
   );
 }
 

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { GLYPHS } from '@/constants/glyphs';
 import { ThemeContext, THEMES } from '@/hooks/ui/use-theme';
 import { applyAppearance } from '@/lib/platform/platform-chrome';
-import { useAppearanceStore } from '@/stores/appearance';
+import { useAppearanceStore } from '@/stores/settings/appearance';
 
 import { usePaperTheme } from './paper-theme';
 

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { ReactionPanel } from '@/components/reactions/reaction-panel';
 import { BORDER, GUTTER, RADIUS, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/ui/use-theme';
-import { useSpectrumPreferences } from '@/stores/spectrum-preferences';
+import { useSpectrumPreferences } from '@/stores/spectrum/spectrum-preferences';
 
 import { OpinionCard } from './opinion-card';
 

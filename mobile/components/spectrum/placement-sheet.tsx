@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
-import { EndLabels } from './end-labels';
+import { EndLabels } from '@/components/positions/end-labels';
 import { GradientTrack } from './gradient-track';
 import { STOP_WORDS, StopMark, type StopState } from './stop-mark';
 

@@ -2,7 +2,7 @@ import { topicPath, WORDING } from '@opinion-spectrum/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { OfflineBanner } from '@/components/topics/offline-banner';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { TopicGate } from '@/components/topics/topic-gate';
 import { Screen } from '@/components/ui/screen';
 

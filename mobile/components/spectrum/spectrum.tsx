@@ -10,8 +10,8 @@ import { usePagerMotion } from '@/hooks/ui/use-pager-motion';
 import { useSpectrumPosition } from '@/hooks/spectrum/use-spectrum-position';
 import { haptics } from '@/lib/platform/haptics';
 import { positionAt } from '@/lib/spectrum/stops';
-import { markOpinionRead, useTopicProgress } from '@/stores/reading-progress';
-import { noteTurn, useSpectrumPreferences } from '@/stores/spectrum-preferences';
+import { markOpinionRead, useTopicProgress } from '@/stores/topics/reading-progress';
+import { recordFirstSwipe, useSpectrumPreferences } from '@/stores/spectrum/spectrum-preferences';
 
 import { NextTopicOffer } from './next-topic-offer';
 import { OpinionPage } from './opinion-page';
@@ -48,7 +48,7 @@ export function Spectrum({ topic }: { topic: Topic }): ReactNode {
   function turnTo(next: number): void {
     setPosition(positionAt(next));
     setBump(null);
-    if (next !== stop) noteTurn();
+    if (next !== stop) recordFirstSwipe();
   }
 
   function onPastEnd(): void {

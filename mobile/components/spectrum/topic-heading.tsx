@@ -9,7 +9,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SIZE, SPACE } from '@/constants/scales';
-import { setArgumentFirst, useSpectrumPreferences } from '@/stores/spectrum-preferences';
+import { setArgumentFirst, useSpectrumPreferences } from '@/stores/spectrum/spectrum-preferences';
 
 /** Below this height the title gives up some room to the opinion. */
 const SHORT_WINDOW = 700;

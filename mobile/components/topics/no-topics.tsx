@@ -2,10 +2,10 @@ import { categoryLabel, WORDING } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 
 import { FailedCard, StateCard } from '@/components/ui/state-card';
-import { refreshTopics, type TopicFeed } from '@/hooks/topics/topics';
+import { refreshTopics, type TopicList } from '@/hooks/topics/topics';
 import { useIsOnline } from '@/hooks/ui/use-is-online';
 import { checkConnection } from '@/lib/api/connectivity';
-import { chooseFilter, useFilter } from '@/stores/filter';
+import { chooseFilter, useFilter } from '@/stores/filter/filter';
 
 import { StatePage } from './state-page';
 import { TopicSkeleton } from './topic-skeleton';
@@ -13,7 +13,7 @@ import { TopicSkeleton } from './topic-skeleton';
 const CLEAR_FILTER = { label: 'Clear filter', onPress: (): void => chooseFilter([]) };
 
 /** Says why the carousel has nothing to show, and what to do about it. */
-export function NoTopics({ feed }: { feed: TopicFeed }): ReactNode {
+export function NoTopics({ feed }: { feed: TopicList }): ReactNode {
   const filter = useFilter();
   const isOnline = useIsOnline();
   const isFiltered = filter.length > 0;

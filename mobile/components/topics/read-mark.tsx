@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
-import { markTopicSeen, useTopicProgress } from '@/stores/reading-progress';
+import { markTopicSeen, useTopicProgress } from '@/stores/topics/reading-progress';
 
 /** A topic that is swiped past faster than this has not been read. */
 const READING_MS = 3 * SECOND_MS;

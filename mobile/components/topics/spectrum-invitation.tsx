@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EndLabels } from '@/components/spectrum/end-labels';
+import { EndLabels } from '@/components/positions/end-labels';
 import { GradientTrack } from '@/components/spectrum/gradient-track';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { BORDER, ICON_SIZE, RADIUS, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/ui/use-theme';
 import { haptics } from '@/lib/platform/haptics';
-import { useTopicProgress } from '@/stores/reading-progress';
+import { useTopicProgress } from '@/stores/topics/reading-progress';
 
 /** Follows the facts: the bar with a stop for each opinion, ticked once read, and the way in. */
 export function SpectrumInvitation({ topic }: { topic: Topic }): ReactNode {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Screen } from '@/components/ui/screen';
 import { useTopic } from '@/hooks/topics/topics';
 
-import { OfflineBanner } from './offline-banner';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { TopicGate } from './topic-gate';
 import { TopicPage } from './topic-page';
 

@@ -8,33 +8,33 @@ import { HiddenTopicLine } from '@/components/filter/hidden-topic-line';
 import { Pager } from '@/components/ui/pager';
 import { Screen } from '@/components/ui/screen';
 import { BORDER, SPACE } from '@/constants/scales';
-import { refreshTopics, useLoadAhead, useOverview, useTopicFeed } from '@/hooks/topics/topics';
+import { refreshTopics, useLoadAhead, useOverview, useTopicList } from '@/hooks/topics/topics';
 import { useHasWaited } from '@/hooks/ui/use-has-waited';
 import { useIsOnline } from '@/hooks/ui/use-is-online';
 import { useReadingPlace } from '@/hooks/topics/use-reading-place';
 import { useTabRetap } from '@/hooks/ui/use-tab-retap';
 import { themedStyles } from '@/hooks/ui/use-theme';
-import { countUnder } from '@/lib/topics/topic-lists';
-import { useFilter } from '@/stores/filter';
+import { countInFilter } from '@/lib/topics/topic-lists';
+import { useFilter } from '@/stores/filter/filter';
 
 import { LastCard } from './last-card';
 import { Masthead } from './masthead';
 import { NewTopicPill } from './new-topic-pill';
 import { NoTopics } from './no-topics';
-import { OfflineBanner } from './offline-banner';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { PageTurner } from './page-turner';
 import { StatePage } from './state-page';
 import { TopicPage } from './topic-page';
 
 /** A morning's launch should open on today's topic, so saved ones wait this long for the server. */
-const PATIENCE_MS = 1200;
+const FRESH_TOPICS_WAIT_MS = 1200;
 
 const LAST_CARD = 'last card';
 type Page = Topic | typeof LAST_CARD;
 const keyOf = (page: Page): string => (page === LAST_CARD ? page : page.id);
 
 /** A card beside the one in view is drawn in spare time, so that it delays no start and no swipe. */
-function Unhurried({ unless, children }: { unless: boolean; children: ReactNode }): ReactNode {
+function Deferred({ unless, children }: { unless: boolean; children: ReactNode }): ReactNode {
   const isDue = useDeferredValue(true, unless);
   return (isDue || unless) && children;
 }
@@ -43,11 +43,11 @@ export function TopicsScreen(): ReactNode {
   const styles = useStyles();
   const filter = useFilter();
   const list = filter.join();
-  const feed = useTopicFeed();
+  const feed = useTopicList();
   const counts = useOverview()?.counts;
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const hasWaited = useHasWaited(PATIENCE_MS, list);
+  const hasWaited = useHasWaited(FRESH_TOPICS_WAIT_MS, list);
   const topics = feed.isCurrent || hasWaited || !isOnline ? feed.topics : [];
 
   const { index, hasNew, goTo } = useReadingPlace(list, topics);
@@ -58,7 +58,7 @@ export function TopicsScreen(): ReactNode {
     void refreshTopics();
   });
 
-  const total = Math.max(topics.length, counts && isOnline ? countUnder(counts, filter) : 0);
+  const total = Math.max(topics.length, counts && isOnline ? countInFilter(counts, filter) : 0);
   const header = (
     <View style={styles.header}>
       <Masthead>
@@ -98,9 +98,9 @@ export function TopicsScreen(): ReactNode {
                   />
                 </StatePage>
               ) : (
-                <Unhurried unless={active}>
+                <Deferred unless={active}>
                   <TopicPage topic={page} isInFront={active && isFocused} />
-                </Unhurried>
+                </Deferred>
               )
             }
           />

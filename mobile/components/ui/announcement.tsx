@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, use, useEffect, useRef } from 'react';
 import { AccessibilityInfo, type ViewProps } from 'react-native';
 
-import { OutOfReachContext } from './out-of-reach';
+import { InertContext } from './inert';
 
 export type AnnouncementProps = Pick<ViewProps, 'role'> & { message: string };
 
@@ -12,7 +12,7 @@ export type AnnouncementProps = Pick<ViewProps, 'role'> & { message: string };
  */
 export function Announcement({ message, role }: AnnouncementProps): ReactNode {
   const isFocused = useIsFocused();
-  const isHidden = use(OutOfReachContext);
+  const isHidden = use(InertContext);
   const previous = useRef(role === 'status' || role === 'alert' ? '' : message);
 
   useEffect(() => {

@@ -7,7 +7,7 @@ import { TYPE } from '@/constants/type';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { Icon } from './icon';
-import { OutOfReach } from './out-of-reach';
+import { Inert } from './inert';
 import { Touchable } from './touchable';
 import { WRAPPING_LABEL } from './wrapping-label';
 
@@ -36,7 +36,7 @@ export function Chip(props: ChipProps): ReactNode {
       disabled={props.disabled}
       style={styles.target}
     >
-      <OutOfReach when style={styles.drawing}>
+      <Inert when style={styles.drawing}>
         <PaperChip
           accessibilityRole="none"
           icon={icon && (() => <Icon source={icon} size="sm" color={ink} />)}
@@ -45,7 +45,7 @@ export function Chip(props: ChipProps): ReactNode {
         >
           {label}
         </PaperChip>
-      </OutOfReach>
+      </Inert>
     </Touchable>
   );
 }

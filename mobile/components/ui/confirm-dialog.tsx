@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import type { Question } from '@/stores/confirmation';
+import type { Confirmation } from '@/stores/ui/confirmation';
 
 import { Button } from './button';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
-type ConfirmDialogProps = Question & { onAnswer: (confirmed: boolean) => void };
+type ConfirmDialogProps = Confirmation & { onAnswer: (confirmed: boolean) => void };
 
 /** Open while it is mounted. `askToConfirm` shows one from anywhere outside a sheet. */
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {

@@ -14,7 +14,7 @@ import {
   usePagerMotion,
 } from '@/hooks/ui/use-pager-motion';
 
-import { OutOfReach } from './out-of-reach';
+import { Inert } from './inert';
 import { deckLayout, stripLayout } from './pager-layouts';
 
 type PagerProps<Item> = {
@@ -101,9 +101,9 @@ export function Pager<Item>(props: PagerProps<Item>): ReactNode {
         itemAnimation={isDeck ? deckLayout(width, motion.origin) : stripLayout(width)}
         style={{ position: 'absolute', width, height: height ?? '100%' }}
         renderItem={(page) => (
-          <OutOfReach when={page.index !== index} style={styles.fill}>
+          <Inert when={page.index !== index} style={styles.fill}>
             {renderItem(page.item, { index: page.index, active: page.index === index })}
-          </OutOfReach>
+          </Inert>
         )}
       />
     </View>

@@ -1,5 +1,5 @@
 import { signedOut, signOutWarnings } from '@/lib/accounts/account-events';
-import { askToConfirm } from '@/stores/confirmation';
+import { askToConfirm } from '@/stores/ui/confirmation';
 import { showMessage } from '@/stores/messages';
 import { retireToken } from '@/stores/retired-tokens';
 import { currentSession, setSession } from '@/stores/session';

@@ -1,7 +1,12 @@
 import { useEffect } from 'react';
 
 import { useChangeSettings, useSettings } from '@/hooks/settings/use-settings';
-import { attachFilter, detachFilter, markFilterCopied, useFilterStore } from '@/stores/filter';
+import {
+  attachFilter,
+  detachFilter,
+  markFilterCopied,
+  useFilterStore,
+} from '@/stores/filter/filter';
 import { useUser } from '@/stores/session';
 
 /** Signing in takes the account's filter, and a change on this device is copied to the account. */

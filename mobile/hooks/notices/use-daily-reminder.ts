@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useSettings } from '@/hooks/settings/use-settings';
 import { CAN_REMIND, scheduleReminder } from '@/lib/push/daily-reminder';
 import { showMessage } from '@/stores/messages';
-import { useReminderTime } from '@/stores/reminder-time';
+import { useReminderTime } from '@/stores/notices/reminder-time';
 import { useUser } from '@/stores/session';
 
 import { useNotificationPermission } from './use-notification-permission';

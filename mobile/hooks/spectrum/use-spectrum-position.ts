@@ -2,7 +2,7 @@ import { type Position, POSITIONS, type Topic } from '@opinion-spectrum/contract
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { useTopicProgress } from '@/stores/reading-progress';
+import { useTopicProgress } from '@/stores/topics/reading-progress';
 
 type Navigation = { setParams: (params: { position: string }) => void };
 

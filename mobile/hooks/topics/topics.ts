@@ -2,8 +2,14 @@ import type { PageData, Topic } from '@opinion-spectrum/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useCurrentQuery } from '@/hooks/ui/use-current-query';
-import { combined, type Dated, isNewer, liesBeyond, underFilter } from '@/lib/topics/topic-lists';
-import { useFilter } from '@/stores/filter';
+import {
+  mergeTopics,
+  type Dated,
+  isNewer,
+  liesBeyond,
+  filterTopics,
+} from '@/lib/topics/topic-lists';
+import { useFilter } from '@/stores/filter/filter';
 import { savedTopicsQuery } from '@/stores/saved-topics';
 
 import { feedQuery, olderQuery, overviewQuery, topicQuery } from './topic-queries';
@@ -13,7 +19,7 @@ export { refreshTopics } from './topic-queries';
 /** Older topics are asked for while this many are still ahead of the reader. */
 const LOAD_AHEAD = 10;
 
-export type TopicFeed = {
+export type TopicList = {
   /** Newest first, under the filter: what the server has sent, then what is only saved. */
   topics: Topic[];
   /** The server has vouched for the first of them since the app started. */
@@ -32,7 +38,7 @@ export function useOverview(): PageData['overview'] | undefined {
   return useQuery({ ...overviewQuery(), enabled: false }).data;
 }
 
-export function useTopicFeed(): TopicFeed {
+export function useTopicList(): TopicList {
   const filter = useFilter();
   useCurrentQuery(overviewQuery());
   const { data: feed, error } = useCurrentQuery(feedQuery(filter));
@@ -41,13 +47,13 @@ export function useTopicFeed(): TopicFeed {
 
   // Until a filter's own answer comes, its start can be read off the unfiltered list.
   const answer = feed ?? unfiltered;
-  const live = underFilter(answer?.topics ?? [], filter);
-  const onlySaved = underFilter(saved?.recent ?? [], filter).filter(
+  const live = filterTopics(answer?.topics ?? [], filter);
+  const onlySaved = filterTopics(saved?.recent ?? [], filter).filter(
     (topic) => !answer || liesBeyond(answer, topic),
   );
   const isComplete = answer?.nextCursor === null;
   return {
-    topics: combined(live, onlySaved),
+    topics: mergeTopics(live, onlySaved),
     isCurrent: isComplete || live.length > 0,
     isComplete,
     error,
@@ -66,7 +72,7 @@ export function useLoadAhead(place: Dated | undefined): Error | null {
 
 /** The topic that follows this one in the carousel, under the reader's filter. */
 export function useNextTopic(topic: Dated): Topic | undefined {
-  const { topics } = useTopicFeed();
+  const { topics } = useTopicList();
   useLoadAhead(topics.find(({ id }) => id === topic.id));
   return topics.find((other) => isNewer(topic, other));
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { accountDeleted } from '@/lib/accounts/account-events';
-import { adoptGuestReadings, forgetReadingsOf } from '@/stores/reading-progress';
+import { adoptGuestReadings, forgetReadingsOf } from '@/stores/topics/reading-progress';
 import { useUser } from '@/stores/session';
 
 /** Keeps reading marks with their account, from sign-in until it is deleted. */

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { removeFirstPaint } from '@/lib/platform/first-paint';
 import { keepAppOffline } from '@/lib/platform/offline-app';
-import { useFilter } from '@/stores/filter';
+import { useFilter } from '@/stores/filter/filter';
 
 import { feedQuery, overviewQuery } from './topic-queries';
 import { useReadingOwner } from './use-reading-owner';

@@ -8,7 +8,7 @@ import type { CarouselPanGesture } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { pointerTime, takeSidewaysDrags } from '@/lib/platform/pointer';
-import { pagesTurned, withinReach } from '@/lib/ui/swipe';
+import { pagesTurned, rubberBand } from '@/lib/ui/swipe';
 
 import { glideTo, jumpTo, type PagerMotion } from './use-pager-motion';
 
@@ -72,7 +72,7 @@ export function usePagerDrag(options: DragOptions): CarouselWiring {
       const page = target.get();
       const pulled = page + grip.get().lag + (forward * event.translationX) / width;
       const nearby = Math.min(page + 1, Math.max(page - 1, pulled));
-      position.set(withinReach(nearby, 0, lastPage));
+      position.set(rubberBand(nearby, 0, lastPage));
       holdOffset();
       movedAt.set(pointerTime());
     });

@@ -1,7 +1,7 @@
 import { type Category, categoryLabel } from '@opinion-spectrum/contract';
 
 import { type DraftValues, type FactValues, fieldsOf, type SlotValues } from './draft-values';
-import { momentInWords } from './local-time';
+import { dateTimeLabel } from './local-time';
 
 /** In the form's order. A field that the contract gains does not compile until it is named here. */
 const TOPIC_LABELS: Record<keyof DraftValues, string> = {
@@ -41,7 +41,7 @@ export function fieldText(path: string, value: unknown): string {
   const lines = fieldsOf(value, path).map(([field, content]) => {
     if (content === null || content === undefined) return '';
     if (field === 'category') return categoryLabel(content as Category);
-    if (field === 'publishAt') return momentInWords(content as string);
+    if (field === 'publishAt') return dateTimeLabel(content as string);
     if (field.endsWith('paywalled')) return content ? 'Behind a paywall' : 'No paywall';
     return field.endsWith('position') ? `Position ${content}` : String(content).trim();
   });

@@ -75,7 +75,7 @@ export function fieldsOf(value: unknown, path = ''): Leaf[] {
 }
 
 /** True for two drafts, or parts of them, that differ at most in ids and stray spaces. */
-export function saysTheSame(one: unknown, other: unknown): boolean {
+export function hasSameContent(one: unknown, other: unknown): boolean {
   if (one === other) return true;
   const trimmed = (value: unknown): unknown => (typeof value === 'string' ? value.trim() : value);
   const fields = fieldsOf(one);

@@ -25,7 +25,7 @@ export function timeZoneName(): string {
 }
 
 /** Names the offset in force at that moment, which tells a repeated hour's two halves apart. */
-export function momentInWords(moment: string): string {
+export function dateTimeLabel(moment: string): string {
   return new Date(moment).toLocaleString(undefined, {
     weekday: 'short',
     year: 'numeric',

@@ -1,7 +1,7 @@
 import type { EditorTopic } from '@opinion-spectrum/contract';
 
 import { alignList } from './align-list';
-import { childPath, type DraftValues, draftValues, isGroup, saysTheSame } from './draft-values';
+import { childPath, type DraftValues, draftValues, isGroup, hasSameContent } from './draft-values';
 import { isLive, stageOf } from './topic-stage';
 
 export type Versions<Value> = { base: Value; mine: Value; theirs: Value };
@@ -26,7 +26,7 @@ const keyOf = (item: unknown): unknown => isGroup(item) && (item.id ?? item.text
 /** What one side wrote about an article must not be mixed with the other side's replacement. */
 function isAnotherArticle(base: Record<string, unknown>, slot: Record<string, unknown>): boolean {
   const differs = (key: string): boolean =>
-    Boolean(base[key]) && !saysTheSame(base[key], slot[key]);
+    Boolean(base[key]) && !hasSameContent(base[key], slot[key]);
   return differs('url') && (differs('id') || differs('headline'));
 }
 
@@ -37,7 +37,7 @@ function mergeList(path: string, lists: Versions<unknown[]>, choose: Choose): un
   function addedBefore(at: number): unknown[] {
     const theirItems = theirs.added[at] ?? [];
     const isOnlyMine = (item: unknown): boolean =>
-      !theirItems.some((other) => saysTheSame(item, other));
+      !theirItems.some((other) => hasSameContent(item, other));
     return [...theirItems, ...(mine.added[at] ?? []).filter(isOnlyMine)];
   }
 
@@ -62,9 +62,9 @@ function mergeValue(path: string, versions: Versions<unknown>, choose: Choose): 
     return Object.fromEntries(entries);
   }
   // Equal text stays as it was typed, and an equal opinion takes the server's id.
-  if (saysTheSame(mine, theirs)) return areGroups ? theirs : mine;
-  if (saysTheSame(mine, base)) return theirs;
-  return saysTheSame(theirs, base) ? mine : versions[choose({ path, mine, theirs })];
+  if (hasSameContent(mine, theirs)) return areGroups ? theirs : mine;
+  if (hasSameContent(mine, base)) return theirs;
+  return hasSameContent(theirs, base) ? mine : versions[choose({ path, mine, theirs })];
 }
 
 /** Keeps each side's changes to `base`. It walks whatever the draft holds, and lists no fields. */
@@ -91,7 +91,7 @@ export function replayEdit(edit: Edit, topic: EditorTopic, choose: Choose): Draf
 /** True if the topic already has every change of the edit. */
 export function holdsEdit(topic: EditorTopic, edit: Edit): boolean {
   const merged = replayEdit(edit, topic, () => 'mine');
-  return saysTheSame(merged, draftValues(topic));
+  return hasSameContent(merged, draftValues(topic));
 }
 
 /** Puts each conflict to the editor in turn. Null if they leave one unanswered. */

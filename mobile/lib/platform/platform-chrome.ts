@@ -13,6 +13,6 @@ export function applyAppearance(appearance: Appearance, scheme: 'light' | 'dark'
 /** Only a browser has a window title. */
 export const setWindowTitle: (title: string) => void = () => undefined;
 
-export function startAfresh(_path: string, redraw: () => void): void {
+export function restartApp(_path: string, redraw: () => void): void {
   redraw();
 }

@@ -14,7 +14,7 @@ export function setWindowTitle(title: string): void {
 }
 
 /** React remembers a screen whose script failed to load, so only a reload fetches it again. */
-export function startAfresh(path: string, _redraw: () => void): void {
+export function restartApp(path: string, _redraw: () => void): void {
   // The router has already forgotten its address.
   location.replace(path);
 }

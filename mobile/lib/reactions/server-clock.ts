@@ -4,7 +4,7 @@ import type { StoreApi } from 'zustand';
 import {
   leastElapsed,
   type Moment,
-  ranSteadily,
+  isClockContinuous,
   type ServerMoment,
   serverTimeOf,
   type TapTime,
@@ -42,7 +42,7 @@ export function createServerClock({ readDevice, askServer, memory }: ClockParts)
     const asked = readDevice();
     const contact = { server: await askServer(), ...readDevice() };
     // The answer may have lain unread while the device slept.
-    if (!ranSteadily(asked, contact)) return ask();
+    if (!isClockContinuous(asked, contact)) return ask();
     trusted = leastElapsed(asked, contact) <= PROMPT_ANSWER_MS ? contact : null;
     // If the server's own clock was put back, times from its future must not linger here.
     memory.setState(({ lastSent }) => ({ contact, lastSent: Math.min(lastSent, contact.server) }));
@@ -52,7 +52,11 @@ export function createServerClock({ readDevice, askServer, memory }: ClockParts)
   return {
     async now() {
       const now = readDevice();
-      if (trusted && ranSteadily(trusted, now) && leastElapsed(trusted, now) < TRUSTED_FOR_MS) {
+      if (
+        trusted &&
+        isClockContinuous(trusted, now) &&
+        leastElapsed(trusted, now) < TRUSTED_FOR_MS
+      ) {
         return { ...now, server: trusted.server + leastElapsed(trusted, now) };
       }
       return (asking ??= ask().finally(() => (asking = null)));

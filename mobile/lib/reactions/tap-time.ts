@@ -25,7 +25,7 @@ export function leastElapsed(from: Moment, to: Moment): number {
 }
 
 /** True if the device has not restarted, slept or had its clock changed in between. */
-export function ranSteadily(from: Moment, to: Moment): boolean {
+export function isClockContinuous(from: Moment, to: Moment): boolean {
   const drift = to.wall - from.wall - leastElapsed(from, to);
   return from.launch === to.launch && Math.abs(drift) < TOLERANCE_MS;
 }

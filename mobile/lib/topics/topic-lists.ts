@@ -18,7 +18,7 @@ export function passesFilter(topic: Pick<Topic, 'category'>, filter: readonly Ca
   return filter.length === 0 || filter.includes(topic.category);
 }
 
-export function underFilter(topics: Topic[], filter: readonly Category[]): Topic[] {
+export function filterTopics(topics: Topic[], filter: readonly Category[]): Topic[] {
   return topics.filter((topic) => passesFilter(topic, filter));
 }
 
@@ -29,16 +29,16 @@ export function liesBeyond(list: TopicPage, topic: Dated): boolean {
 }
 
 /** Both lists as one, newest first. Where both have a topic, the first one's copy wins. */
-export function combined(preferred: Topic[], others: Topic[]): Topic[] {
+export function mergeTopics(preferred: Topic[], others: Topic[]): Topic[] {
   const byId = new Map([...others, ...preferred].map((topic) => [topic.id, topic]));
   return [...byId.values()].sort((a, b) => (isNewer(a, b) ? -1 : 1));
 }
 
 export function withPage(list: TopicPage, next: TopicPage): TopicPage {
-  return { topics: combined(next.topics, list.topics), nextCursor: next.nextCursor };
+  return { topics: mergeTopics(next.topics, list.topics), nextCursor: next.nextCursor };
 }
 
-export function countUnder(counts: Overview['counts'], filter: readonly Category[]): number {
+export function countInFilter(counts: Overview['counts'], filter: readonly Category[]): number {
   const shown = CATEGORIES.filter((category) => passesFilter({ category }, filter));
   return shown.reduce((total, category) => total + counts[category], 0);
 }

@@ -1,4 +1,4 @@
-import { pagesTurned, withinReach } from './swipe';
+import { pagesTurned, rubberBand } from './swipe';
 
 const WIDTH = 400;
 const slow = { velocity: 0, durationMs: 900, restMs: 0 };
@@ -25,7 +25,7 @@ describe.each([1, -1])('a swipe in direction %i', (direction) => {
 });
 
 it('gives a little past an end, and never enough to reach another page', () => {
-  expect(withinReach(1.5, 0, 3)).toBe(1.5);
-  expect(withinReach(-0.4, 0, 3)).toBeCloseTo(-0.1);
-  expect(withinReach(300, 0, 3)).toBeLessThan(3.2);
+  expect(rubberBand(1.5, 0, 3)).toBe(1.5);
+  expect(rubberBand(-0.4, 0, 3)).toBeCloseTo(-0.1);
+  expect(rubberBand(300, 0, 3)).toBeLessThan(3.2);
 });

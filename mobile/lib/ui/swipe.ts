@@ -26,7 +26,7 @@ export function pagesTurned(swipe: Swipe, pageWidth: number): number {
 const MOST_STRETCH = 0.2;
 
 /** Keeps a position between two pages, with a little elastic give beyond them. */
-export function withinReach(position: number, first: number, last: number): number {
+export function rubberBand(position: number, first: number, last: number): number {
   'worklet';
   const held = Math.min(last, Math.max(first, position));
   const excess = position - held;

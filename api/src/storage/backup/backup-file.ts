@@ -6,7 +6,7 @@ import { createGunzip, createGzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import * as z from 'zod';
 
-import { writeWhole } from '../../lib/files';
+import { writeAtomically } from '../../lib/files';
 import { errorCode } from '../../lib/log';
 import { SetupError } from '../../lib/refusal';
 import type { Db } from '../database/driver';
@@ -27,7 +27,7 @@ export async function writeBackup(tx: Db, file: string, secret?: string): Promis
     yield `${JSON.stringify({ format: FORMAT, dataVersion: DATA_VERSION, secret })}\n`;
     yield* dumpLines(tx);
   }
-  await writeWhole(file, (unfinished) =>
+  await writeAtomically(file, (unfinished) =>
     pipeline(lines, createGzip({ level: 1 }), createWriteStream(unfinished, { mode: 0o600 })),
   );
 }

@@ -4,7 +4,7 @@ import { copyFile, mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
-import { writeWhole } from '../../lib/files';
+import { writeAtomically } from '../../lib/files';
 import { SetupError } from '../../lib/refusal';
 
 // Only the process that holds the data folder can read its database, so `backup` asks the running
@@ -31,7 +31,7 @@ export async function requestBackup(
     }
     if (!existsSync(answer))
       throw new SetupError('The server could not write the backup. Its log says why.');
-    await writeWhole(file, (unfinished) => copyFile(answer, unfinished));
+    await writeAtomically(file, (unfinished) => copyFile(answer, unfinished));
     return true;
   } finally {
     await Promise.all([answer, answer + ASKING].map((path) => rm(path, { force: true })));

@@ -21,13 +21,13 @@ export type SignalListener = {
 
 export type TransactionOptions = {
   /** Without a time limit, as a migration needs. */
-  unhurried?: boolean;
+  noTimeout?: boolean;
   /** The work's first queries change nothing, so they need not wait for BEGIN's answer. */
   readsFirst?: boolean;
 };
 
 /** For work that touches a row for every reader, which a time limit would fail on every try. */
-export const GROWS_WITH_READERS: TransactionOptions = { unhurried: true };
+export const GROWS_WITH_READERS: TransactionOptions = { noTimeout: true };
 
 /** What differs between the embedded database and PostgreSQL. */
 export type Driver = {

@@ -80,14 +80,14 @@ export async function openPostgres(
     query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
   });
-  const unhurriedPool = openPool({ max: 2, maxUses: 1 });
+  const noTimeoutPool = openPool({ max: 2, maxUses: 1 });
 
   return {
     db: drizzle(pool) as unknown as Db,
-    transaction: (work, { unhurried, readsFirst } = {}) =>
-      transactionOn(unhurried ? unhurriedPool : pool, work, readsFirst),
+    transaction: (work, { noTimeout, readsFirst } = {}) =>
+      transactionOn(noTimeout ? noTimeoutPool : pool, work, readsFirst),
     close: async () => {
-      await Promise.all([stopListening(), pool.end(), unhurriedPool.end()]);
+      await Promise.all([stopListening(), pool.end(), noTimeoutPool.end()]);
     },
   };
 }

@@ -7,18 +7,18 @@ import type { Db } from '../database/driver';
 import { sources } from '../schema/sources';
 import type { Storage } from '../storage';
 
-export type SourceRow = typeof sources.$inferSelect;
+export type FeedRow = typeof sources.$inferSelect;
 
 /** What a conditional request sends back. */
-export type Validators = Pick<SourceRow, 'etag' | 'lastModified'>;
+export type Validators = Pick<FeedRow, 'etag' | 'lastModified'>;
 export type Listing = Validators & { title: string; itemCount: number; articles: ListedArticle[] };
 
 export const REFRESH_EVERY_MS = 30 * MINUTE_MS;
-export const MOST_SOURCES = 100;
+export const MOST_FEEDS = 100;
 
 const nextTurn = (now: Date): Date => new Date(now.getTime() + REFRESH_EVERY_MS);
 
-function sourceOf({ id, url, title, itemCount, checkedAt, lastError }: SourceRow): Source {
+function sourceOf({ id, url, title, itemCount, checkedAt, lastError }: FeedRow): Source {
   return { id, url, title, itemCount, checkedAt: checkedAt?.toISOString() ?? null, lastError };
 }
 
@@ -30,15 +30,15 @@ export async function listSources({ db }: Storage): Promise<Source[]> {
   return rows.map(sourceOf);
 }
 
-export async function findSource({ db }: Storage, url: string): Promise<SourceRow | undefined> {
+export async function findFeed({ db }: Storage, url: string): Promise<FeedRow | undefined> {
   const [row] = await db.select().from(sources).where(eq(sources.url, url));
   return row;
 }
 
-async function insertSources(tx: Db, rows: (typeof sources.$inferInsert)[]): Promise<void> {
+async function insertFeeds(tx: Db, rows: (typeof sources.$inferInsert)[]): Promise<void> {
   await tx.insert(sources).values(rows).onConflictDoNothing({ target: sources.url });
-  if ((await tx.$count(sources)) > MOST_SOURCES) {
-    throw invalid({ url: `The list holds at most ${MOST_SOURCES} feeds. Remove some first.` });
+  if ((await tx.$count(sources)) > MOST_FEEDS) {
+    throw invalid({ url: `The list holds at most ${MOST_FEEDS} feeds. Remove some first.` });
   }
 }
 
@@ -48,7 +48,7 @@ async function applyReading(
   url: string,
   listing: Listing | null,
   now: Date,
-): Promise<SourceRow | undefined> {
+): Promise<FeedRow | undefined> {
   const [source] = await tx.select().from(sources).where(eq(sources.url, url)).for('update');
   if (!source) return undefined;
 
@@ -71,10 +71,10 @@ async function applyReading(
 }
 
 /** Adds a feed that has just been read. One that is already listed keeps its id. */
-export function addSource(storage: Storage, url: string, listing: Listing): Promise<Source> {
+export function addFeed(storage: Storage, url: string, listing: Listing): Promise<Source> {
   const now = storage.clock();
   return storage.write(async (tx) => {
-    await insertSources(tx, [{ url, title: listing.title, dueAt: now }]);
+    await insertFeeds(tx, [{ url, title: listing.title, dueAt: now }]);
     const source = await applyReading(tx, url, listing, now);
     if (!source) throw notFound('feed');
     return sourceOf(source);
@@ -88,7 +88,7 @@ export function queueSources(
 ): Promise<void> {
   const dueAt = storage.clock();
   return storage.write(async (tx, signal) => {
-    await insertSources(
+    await insertFeeds(
       tx,
       feeds.map((feed) => ({ ...feed, title: feed.publication, dueAt })),
     );
@@ -104,7 +104,7 @@ export async function removeSource(storage: Storage, id: string): Promise<void> 
 }
 
 /** Takes the turn of the feed that has waited longest, so that no other instance reads it too. */
-export async function claimDueSource(storage: Storage): Promise<SourceRow | undefined> {
+export async function claimDueFeed(storage: Storage): Promise<FeedRow | undefined> {
   const now = storage.clock();
   return storage.write(async (tx) => {
     const [due] = await tx
@@ -124,11 +124,11 @@ async function setDue(tx: Db, id: string, dueAt: Date): Promise<void> {
 }
 
 /** Hands back a turn that was claimed and not used. */
-export function releaseSource(storage: Storage, { id, dueAt }: SourceRow): Promise<void> {
+export function releaseFeed(storage: Storage, { id, dueAt }: FeedRow): Promise<void> {
   return storage.write((tx) => setDue(tx, id, dueAt));
 }
 
-export async function recordReading(
+export async function recordFetch(
   storage: Storage,
   url: string,
   listing: Listing | null,

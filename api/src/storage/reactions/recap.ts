@@ -11,7 +11,7 @@ import {
   type Lookup,
   shownTally,
   type StoredCounts,
-  tableOf,
+  lookupTable,
   TOPIC_IS_LIVE,
 } from './tallies';
 
@@ -60,7 +60,7 @@ async function readRecaps(db: Db, lookups: Lookup[]): Promise<(Recap | Refusal)[
         select json_object_agg(opinion_id, choice) from reactions
         where user_id = asked.user_id and topic_id = asked.id
       )) as choices
-      from ${tableOf(lookups)} group by id
+      from ${lookupTable(lookups)} group by id
     ) askers
     join topics t on t.id = askers.id and ${TOPIC_IS_LIVE}`);
   const recaps = new Map(rows.map((topic) => [topic.id, recapsOf(topic)]));

@@ -44,7 +44,7 @@ export function shownTally(opinionId: string, stored: StoredCounts): Tally {
 export type Lookup = { id: string; userId: string };
 
 /** The lookups as a table `asked(id, user_id, turn)`. */
-export function tableOf(lookups: Lookup[]): SQL {
+export function lookupTable(lookups: Lookup[]): SQL {
   const column = (key: keyof Lookup): Param => sql.param(lookups.map((each) => each[key]));
   return sql`unnest(${column('id')}::uuid[], ${column('userId')}::uuid[])
     with ordinality asked(id, user_id, turn)`;
@@ -58,7 +58,7 @@ async function readTallies(db: Db, lookups: Lookup[]): Promise<(OwnTally | Refus
       (select ${TOPIC_IS_LIVE} from topics t
         where t.id = (select topic_id from opinions where id = o.id)) as live,
       (select choice from reactions where opinion_id = o.id and user_id = o.user_id) as choice
-    from (select * from ${tableOf(lookups)}) o order by turn`);
+    from (select * from ${lookupTable(lookups)}) o order by turn`);
   return rows.map(({ id, live, choice, counts }) => {
     if (!live) return notFound('opinion');
     if (!choice)

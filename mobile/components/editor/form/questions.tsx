@@ -5,12 +5,12 @@ import { Text } from '@/components/ui/text';
 import type { ChangedLink } from '@/lib/editor/changed-links';
 import { fieldLabel, fieldText } from '@/lib/editor/draft-fields';
 import type { SlotValues } from '@/lib/editor/draft-values';
-import { momentInWords } from '@/lib/editor/local-time';
+import { dateTimeLabel } from '@/lib/editor/local-time';
 import type { Conflict, Side } from '@/lib/editor/merge-drafts';
 
-import type { Question } from './use-question';
+import type { Prompt } from './use-question';
 
-export function conflictQuestion({ path, mine, theirs }: Conflict): Question<Side> {
+export function conflictPrompt({ path, mine, theirs }: Conflict): Prompt<Side> {
   const textOf = (value: unknown): string =>
     value === undefined ? '(removed)' : fieldText(path, value) || '(empty)';
   return {
@@ -37,11 +37,8 @@ export function conflictQuestion({ path, mine, theirs }: Conflict): Question<Sid
 /** `slot` is what the opinion becomes in the form, if the answer changes it. */
 type LinkAnswer = { reactions: ReactionsChoice; slot?: SlotValues };
 
-export function changedLinkQuestion(link: ChangedLink, wasLive: boolean): Question<LinkAnswer> {
-  const newArticle = (
-    label: string,
-    slot?: SlotValues,
-  ): Question<LinkAnswer>['choices'][number] => ({
+export function changedLinkPrompt(link: ChangedLink, wasLive: boolean): Prompt<LinkAnswer> {
+  const newArticle = (label: string, slot?: SlotValues): Prompt<LinkAnswer>['choices'][number] => ({
     label: `New article: ${label}`,
     answer: { reactions: 'discard', slot },
     kind: 'secondary',
@@ -71,7 +68,7 @@ export function changedLinkQuestion(link: ChangedLink, wasLive: boolean): Questi
   };
 }
 
-export function replaceArticleQuestion(index: number, headline: string): Question<true> {
+export function replaceArticleQuestion(index: number, headline: string): Prompt<true> {
   return {
     title: `Replace opinion ${index + 1}?`,
     body: <Text>Its bullets and paywall mark will be cleared, to make way for “{headline}”.</Text>,
@@ -79,7 +76,7 @@ export function replaceArticleQuestion(index: number, headline: string): Questio
   };
 }
 
-export function removalQuestion(): Question<'discard'> {
+export function removalPrompt(): Prompt<'discard'> {
   return {
     title: 'Readers have reacted',
     body: (
@@ -92,7 +89,7 @@ export function removalQuestion(): Question<'discard'> {
 }
 
 /** For a topic that was scheduled or published while this editor was working on it. */
-export function wentOutQuestion({ state, publishAt }: EditorTopic): Question<true> {
+export function noLongerDraftPrompt({ state, publishAt }: EditorTopic): Prompt<true> {
   const when = fieldText('publishAt', publishAt);
   const isScheduled = state === 'scheduled';
   return {
@@ -114,15 +111,15 @@ export function wentOutQuestion({ state, publishAt }: EditorTopic): Question<tru
 }
 
 /** `pastDate` is kept by a topic that was live, and offered to any other for filling the archive. */
-export function publishQuestion(
+export function publishPrompt(
   wasLive: boolean,
   pastDate: string | null,
-): Question<{ publishAt: string | null }> {
-  const choices: Question<{ publishAt: string | null }>['choices'] = [
+): Prompt<{ publishAt: string | null }> {
+  const choices: Prompt<{ publishAt: string | null }>['choices'] = [
     { label: 'Publish now', answer: { publishAt: wasLive ? pastDate : null } },
   ];
   if (pastDate && !wasLive) {
-    const label = `Publish dated ${momentInWords(pastDate)}`;
+    const label = `Publish dated ${dateTimeLabel(pastDate)}`;
     choices.push({ label, answer: { publishAt: pastDate }, kind: 'secondary' });
   }
   return {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { fieldText } from '@/lib/editor/draft-fields';
 import type { DraftValues } from '@/lib/editor/draft-values';
-import { askToConfirm } from '@/stores/confirmation';
+import { askToConfirm } from '@/stores/ui/confirmation';
 
 type RemoveButtonProps = { thing: string; path: Path<DraftValues>; onRemove: () => void };
 

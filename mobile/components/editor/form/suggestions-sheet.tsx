@@ -17,7 +17,7 @@ import { useSuggestions } from '@/hooks/feeds/editor-sources';
 import { dayLabel } from '@/lib/ui/dates';
 import type { DraftValues } from '@/lib/editor/draft-values';
 
-import { FormSheet } from './form-sheet';
+import { FormSheet } from '@/components/editor/sheets/form-sheet';
 
 type SuggestionsSheetProps = { onPick: (article: Article) => void; onClose: () => void };
 

@@ -2,16 +2,16 @@ import { type ReactNode, useRef, useState } from 'react';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
 
-import { FormSheet } from './form-sheet';
+import { FormSheet } from '@/components/editor/sheets/form-sheet';
 
-export type Question<Answer> = {
+export type Prompt<Answer> = {
   title: string;
   body: ReactNode;
   choices: (Pick<ButtonProps, 'label' | 'kind' | 'destructive'> & { answer: Answer })[];
 };
 
 /** Resolves to null if the editor closes the sheet. */
-export type Ask = <Answer>(question: Question<Answer>) => Promise<Answer | null>;
+export type Ask = <Answer>(question: Prompt<Answer>) => Promise<Answer | null>;
 
 const SHEET_GAP_MS = 400;
 
@@ -25,7 +25,7 @@ export function useQuestion(): { ask: Ask; sheet: ReactNode } {
   const [sheet, setSheet] = useState<ReactNode>(null);
   const gap = useRef<Promise<void>>(null);
 
-  async function ask<Answer>({ title, body, choices }: Question<Answer>): Promise<Answer | null> {
+  async function ask<Answer>({ title, body, choices }: Prompt<Answer>): Promise<Answer | null> {
     await gap.current;
     return new Promise((resolve) => {
       function close(answer: Answer | null): void {

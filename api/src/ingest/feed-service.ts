@@ -1,0 +1,91 @@
+import type { Article, Source } from '@opinion-spectrum/contract';
+
+import type { Config } from '../lib/config';
+import { invalid } from '../lib/refusal';
+import { rankArticles } from '../storage/feeds/articles';
+import {
+  addFeed,
+  claimDueFeed,
+  findFeed,
+  type Listing,
+  recordFailure,
+  recordFetch,
+  releaseFeed,
+  type FeedRow,
+} from '../storage/feeds/sources';
+import type { Storage } from '../storage/storage';
+import { FeedProblem } from './feed-problem';
+import { termsOf } from './terms';
+import { feedAddress } from './web-address';
+
+export type FeedService = {
+  /** Reads the feed at once, and adds it only if that works. */
+  add: (typedAddress: string) => Promise<Source>;
+  /** Reads every feed whose turn has come. */
+  refresh: (stopping: AbortSignal) => Promise<void>;
+  suggest: (words: string | undefined, limit: number) => Promise<Article[]>;
+  close: () => Promise<void>;
+};
+
+const FEEDS_AT_ONCE = 4;
+
+export function createFeedService(config: Config, storage: Storage): FeedService {
+  const closing = new AbortController();
+
+  async function read(
+    url: URL,
+    signal: AbortSignal,
+    known: Partial<FeedRow> = {},
+  ): Promise<Listing | null> {
+    // A server with no feeds never pays for the HTTP client and the parsers.
+    const { readFeed } = await import('./read-feed');
+    const { etag = null, lastModified = null, publication } = known;
+    const validators = etag || lastModified ? { etag, lastModified } : undefined;
+    const privateHosts = config.feedPrivateHosts;
+    return readFeed(url, { privateHosts, signal, validators, publication });
+  }
+
+  async function add(typedAddress: string): Promise<Source> {
+    try {
+      const url = feedAddress(typedAddress);
+      const known = await findFeed(storage, url.href);
+      const listing = await read(url, closing.signal, { publication: known?.publication });
+      if (!listing) throw new FeedProblem('The site sent no feed.');
+      return await addFeed(storage, url.href, listing);
+    } catch (error) {
+      throw error instanceof FeedProblem ? invalid({ url: error.message }) : error;
+    }
+  }
+
+  async function refreshOne(source: FeedRow, stopping: AbortSignal): Promise<void> {
+    try {
+      await recordFetch(storage, source.url, await read(new URL(source.url), stopping, source));
+    } catch (error) {
+      if (stopping.aborted) return releaseFeed(storage, source);
+      if (error instanceof FeedProblem) return recordFailure(storage, source.id, error.message);
+      storage.log.error({ error, source: source.id }, 'A feed could not be stored');
+      await recordFailure(
+        storage,
+        source.id,
+        "This feed could not be stored. See the server's log.",
+      );
+    }
+  }
+
+  async function refreshInTurn(stopping: AbortSignal): Promise<void> {
+    while (!stopping.aborted) {
+      const source = await claimDueFeed(storage);
+      if (!source) return;
+      await refreshOne(source, stopping);
+    }
+  }
+
+  return {
+    add,
+    refresh: async (stopping) => {
+      await Promise.all(Array.from({ length: FEEDS_AT_ONCE }, () => refreshInTurn(stopping)));
+    },
+    suggest: (words, limit) => rankArticles(storage, words ? termsOf(words) : null, limit),
+    close: async () => closing.abort(),
+  };
+}

@@ -1,0 +1,57 @@
+import { CHOICE_LABELS, WORDING } from '@opinion-spectrum/contract';
+
+import { succeeded } from '../../api/test/support/client';
+import { readRealData, REAL_DATA_DIR } from '../../api/test/support/drafts';
+import { button, openAs } from '../support/accounts';
+import {
+  applyFilter,
+  expectTopic,
+  pageThrough,
+  publishDaily,
+  swipeToOlder,
+} from '../support/carousel';
+import { expect, test } from '../support/fixtures';
+import { swipe } from '../support/gestures';
+import { appIsReady } from '../support/open-app';
+import { expectPosition, topCard } from '../support/spectrum';
+
+test.skip(!REAL_DATA_DIR, 'Set REAL_DATA_DIR to a folder of real news text.');
+
+test('real input: a reader pages through every topic, filters, swipes a spectrum and reacts', async ({
+  page,
+  newsroom,
+}) => {
+  test.slow();
+  const drafts = readRealData('topics.json');
+  const topics = await publishDaily(newsroom, drafts.length, (number) => drafts[number - 1]);
+  const reader = await newsroom.reader();
+  await openAs(page, reader, '/');
+  await appIsReady(page);
+
+  await pageThrough(
+    page,
+    drafts.map(({ title }) => title),
+  );
+  await expect(page.getByText(`${drafts.length} of ${drafts.length}`)).toBeVisible();
+
+  const [first, second] = topics.filter(({ category }) => category === 'International');
+  await applyFilter(page, 'International');
+  await expectTopic(page, first.title);
+  await swipeToOlder(page);
+  await expectTopic(page, second.title);
+
+  await button(page, WORDING.spectrum).tap();
+  await expectPosition(page, 1);
+  for (const position of [2, 3, 4]) {
+    await swipe(page, { dx: 180 });
+    await expectPosition(page, position);
+  }
+  const opinion = second.opinions.find(({ position }) => position === 4);
+  await expect(topCard(page)).toContainText(opinion.headline);
+
+  await button(page, CHOICE_LABELS.not_full_picture).tap();
+  await expect(topCard(page)).toContainText('Too few reactions yet');
+  await expect
+    .poll(async () => (await succeeded(reader.get('/me/reactions'))).reactions)
+    .toMatchObject([{ opinionId: opinion.id, choice: 'not_full_picture' }]);
+});

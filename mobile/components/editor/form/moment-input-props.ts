@@ -1,7 +1,0 @@
-/** What each platform's date and time control takes. Times are ISO 8601, in UTC. */
-export type MomentInputProps = {
-  label: string;
-  value: string | null;
-  invalid: boolean;
-  onChange: (moment: string | null) => void;
-};

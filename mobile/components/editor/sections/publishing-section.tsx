@@ -1,0 +1,64 @@
+import { type EditorTopic, LONGEST } from '@opinion-spectrum/contract';
+import type { ReactNode } from 'react';
+
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { dateTimeLabel } from '@/lib/editor/local-time';
+import { isCommitted, isLive, type Stage, stageOf } from '@/lib/editor/topic-stage';
+
+import { DateField } from '@/components/editor/fields/date-field';
+import { DraftTextField } from '@/components/editor/form/draft-text-field';
+import { FormSection } from './form-section';
+import type { TopicAction } from '@/components/editor/saving/topic-actions';
+import type { TopicActions } from '@/components/editor/saving/use-topic-actions';
+
+type PublishingSectionProps = {
+  topicId: string;
+  topic: EditorTopic | null;
+  isUnsaved: boolean;
+  actions: TopicActions;
+};
+
+const HINTS: Record<Stage, string> = {
+  draft: 'Schedule it for a date and time, or publish it now.',
+  scheduled: 'It goes out by itself. To move it, change the time and save.',
+  published: 'Readers see your changes as soon as you save.',
+  archived: 'Readers can still find it, and see your changes as soon as you save.',
+  withdrawn: 'Publish it again under a past date, or schedule it for a future one.',
+};
+
+export function PublishingSection(props: PublishingSectionProps): ReactNode {
+  const { topicId, topic, isUnsaved, actions } = props;
+  const stage = stageOf(topic);
+
+  function doing(action: TopicAction): Pick<ButtonProps, 'busy' | 'onPress'> {
+    return { busy: actions.running === action, onPress: () => actions.run(action) };
+  }
+
+  return (
+    <FormSection title="Publishing" hint={HINTS[stage]}>
+      {(topic?.wasLive || Boolean(topic?.correction)) && (
+        <DraftTextField
+          name="correction"
+          label="Correction note (optional)"
+          hint="Say what was wrong. Readers see it on the topic, with its date."
+          longest={LONGEST.correction}
+          multiline
+        />
+      )}
+      {isLive(stage) && topic?.publishAt ? (
+        <Text>Live since {dateTimeLabel(topic.publishAt)}</Text>
+      ) : (
+        <DateField topicId={topicId} />
+      )}
+      {!isCommitted(stage) && <Button label="Schedule" kind="secondary" {...doing('schedule')} />}
+      {!isLive(stage) && <Button label="Publish" {...doing('publish')} />}
+      {isCommitted(stage) && (
+        <Button label="Withdraw" kind="secondary" destructive {...doing('withdraw')} />
+      )}
+      {isUnsaved && topic && (
+        <Button label="Discard changes" kind="quiet" destructive {...doing('discard')} />
+      )}
+    </FormSection>
+  );
+}

@@ -1,0 +1,105 @@
+import { LONGEST } from '@opinion-spectrum/contract';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { SPACE } from '@/constants/scales';
+import { useEditorTopic } from '@/hooks/editor/editor-topics';
+import type { DraftValues } from '@/lib/editor/draft-values';
+import { stageOf } from '@/lib/editor/topic-stage';
+import type { OpenDraft } from '@/stores/editor/open-draft';
+
+import { StageTag } from './list/stage-tag';
+import { CategoryField } from './fields/category-field';
+import { DraftTextField } from './form/draft-text-field';
+import { FactsSection } from './sections/facts-section';
+import { FieldAnchors } from './fields/field-anchors';
+import { OpinionsSection } from './sections/opinions-section';
+import { PlacementSection } from './sections/placement-section';
+import { PreviewSheet } from './sheets/preview-sheet';
+import { PublishingSection } from './sections/publishing-section';
+import { SaveBar } from './save-bar';
+import { useQuestion } from './form/use-question';
+import { useTopicActions } from './saving/use-topic-actions';
+
+/** Nothing here watches the text, so a keystroke renders only its own field. */
+export function TopicForm({ draft }: { draft: OpenDraft }): ReactNode {
+  const form = useForm<DraftValues>({ defaultValues: draft.values });
+  const status = useStore(
+    draft.status,
+    useShallow((state) => state),
+  );
+  const topic = useEditorTopic(draft.topicId, status.base !== null).data ?? status.base;
+  const stage = stageOf(topic);
+  const { ask, sheet } = useQuestion();
+  const pending = useTopicActions({ form, draft, topic, ask });
+  // Nothing spins while it is the editor's turn to answer.
+  const actions = sheet ? { ...pending, running: null } : pending;
+  const [isPreviewing, setPreviewing] = useState(false);
+
+  const [anchors] = useState(() => new Map<string, View>());
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const { failure } = actions;
+  useEffect(() => {
+    if (!failure?.firstPath || !content.current) return;
+    form.setFocus(failure.firstPath);
+    anchors.get(failure.firstPath)?.measureLayout(content.current, (_x, y) => {
+      scroller.current?.scrollTo({ y: y - SPACE.xxl, animated: false });
+    });
+  }, [failure, form, anchors]);
+
+  return (
+    <FormProvider {...form}>
+      <FieldAnchors value={anchors}>
+        <Screen
+          title={topic ? 'Edit topic' : 'New topic'}
+          backTo="/editor"
+          scrollRef={scroller}
+          actions={
+            <Button label="Preview" kind="quiet" compact onPress={() => setPreviewing(true)} />
+          }
+          footer={<SaveBar stage={stage} status={status} actions={actions} />}
+        >
+          <View ref={content} collapsable={false} style={styles.sections}>
+            <View style={styles.basics}>
+              <View style={styles.stage}>
+                <StageTag stage={stage} />
+              </View>
+              <DraftTextField name="title" label="Title" longest={LONGEST.title} />
+              <CategoryField />
+              <DraftTextField
+                name="summary"
+                label="Summary"
+                hint="What the debate is, without taking a side."
+                longest={LONGEST.summary}
+                multiline
+              />
+            </View>
+            <FactsSection />
+            <OpinionsSection />
+            <PlacementSection />
+            <PublishingSection
+              topicId={draft.topicId}
+              topic={topic}
+              isUnsaved={status.isUnsaved}
+              actions={actions}
+            />
+          </View>
+        </Screen>
+        {sheet}
+        {isPreviewing && <PreviewSheet topic={topic} onClose={() => setPreviewing(false)} />}
+      </FieldAnchors>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACE.xxl },
+  basics: { gap: SPACE.lg },
+  stage: { flexDirection: 'row' },
+});

@@ -1,7 +1,0 @@
-import type { Appearance } from '@/constants/appearance';
-
-import { createDeviceStore } from './device-store';
-
-export const useAppearanceStore = createDeviceStore<{ appearance: Appearance }>('appearance', {
-  appearance: 'system',
-});

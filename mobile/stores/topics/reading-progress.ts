@@ -1,0 +1,76 @@
+import { type Position, POSITIONS } from '@opinion-spectrum/contract';
+import { useShallow } from 'zustand/react/shallow';
+
+import { createDeviceStore } from '@/stores/device-store';
+import { currentSession, useUser } from '@/stores/session';
+
+/** Without a `userId`, it is a guest's. */
+type Reading = { topicId: string; opinionIds: string[]; userId?: string };
+type TopicOutline = { id: string; opinions: { id: string; position: Position }[] };
+
+/** More than a year of daily topics. The ones opened longest ago are forgotten first. */
+export const MOST_TOPICS_REMEMBERED = 500;
+
+const useReadingStore = createDeviceStore<{ readings: Reading[] }>('reading-progress', {
+  readings: [],
+});
+
+function withReading(readings: Reading[], added: Reading): Reading[] {
+  const known = readings.find(
+    ({ topicId, userId }) => topicId === added.topicId && userId === added.userId,
+  );
+  const opinionIds = [...new Set([...(known?.opinionIds ?? []), ...added.opinionIds])];
+  if (known?.opinionIds.length === opinionIds.length) return readings;
+  const others = readings.filter((other) => other !== known);
+  return [...others, { ...added, opinionIds }].slice(-MOST_TOPICS_REMEMBERED);
+}
+
+function remember(topicId: string, opinionIds: string[]): void {
+  const reading = { topicId, opinionIds, userId: currentSession()?.user.id };
+  useReadingStore.setState(({ readings }) => ({ readings: withReading(readings, reading) }));
+}
+
+/** What a guest read goes with them into the account that they sign in to. */
+export function adoptGuestReadings(userId: string): void {
+  useReadingStore.setState(({ readings }) => ({
+    readings: readings
+      .filter((reading) => !reading.userId)
+      .reduce(
+        (all, reading) => withReading(all, { ...reading, userId }),
+        readings.filter((reading) => reading.userId),
+      ),
+  }));
+}
+
+export function forgetReadingsOf(userId: string): void {
+  useReadingStore.setState(({ readings }) => ({
+    readings: readings.filter((reading) => reading.userId !== userId),
+  }));
+}
+
+export function markTopicSeen(topicId: string): void {
+  remember(topicId, []);
+}
+
+/** Kept by id, so that the mark follows an opinion which an editor moves. */
+export function markOpinionRead(topicId: string, opinionId: string): void {
+  remember(topicId, [opinionId]);
+}
+
+export type TopicProgress = { seen: boolean; read: Position[]; firstUnread: Position | undefined };
+
+export function useTopicProgress(topic: TopicOutline): TopicProgress {
+  const userId = useUser()?.id;
+  const own = useReadingStore(
+    useShallow(({ readings }) =>
+      readings.filter(
+        (reading) => reading.topicId === topic.id && (!reading.userId || reading.userId === userId),
+      ),
+    ),
+  );
+  const read = topic.opinions
+    .filter(({ id }) => own.some(({ opinionIds }) => opinionIds.includes(id)))
+    .map(({ position }) => position);
+  const firstUnread = POSITIONS.find((position) => !read.includes(position));
+  return { seen: own.length > 0, read, firstUnread };
+}
