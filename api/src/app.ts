@@ -6,38 +6,13 @@ import { answerErrors } from './http/errors';
 import { limitBody } from './http/request-body';
 import { logRequests } from './http/request-log';
 import { appLinkRoutes } from './routes/app-links';
-import { authRoutes } from './routes/auth';
-import { editorTopicRoutes } from './routes/editor-topics';
-import { type App, endpointsOn } from './http/endpoint';
-import { healthRoutes } from './routes/health';
-import { meRoutes } from './routes/me';
-import { newsletterRoutes } from './routes/newsletter';
-import { noticeRoutes } from './routes/notices';
+import { apiRoutes } from './routes/api';
+import { type App, serveCalls } from './http/endpoint';
 import { openApiRoute } from './routes/openapi';
-import { reactionRoutes } from './routes/reactions';
 import { rssRoute } from './routes/rss';
-import { searchRoutes } from './routes/search';
-import { settingsRoutes } from './routes/settings';
-import { sourceRoutes } from './routes/sources';
-import { topicRoutes } from './routes/topics';
 import { unsubscribeRoutes } from './routes/unsubscribe';
 import { webRoutes } from './routes/web';
 import type { Services } from './services';
-
-/** Search comes before topics, whose `:id` would match it. */
-const RESOURCES = [
-  healthRoutes,
-  authRoutes,
-  meRoutes,
-  settingsRoutes,
-  newsletterRoutes,
-  noticeRoutes,
-  searchRoutes,
-  topicRoutes,
-  reactionRoutes,
-  editorTopicRoutes,
-  sourceRoutes,
-];
 
 function refuseUnknownRoute(): never {
   throw notFound('route');
@@ -49,8 +24,7 @@ export function createApp(services: Services, inFront?: MiddlewareHandler): App 
   app.use(logRequests(services.storage.log), limitBody);
   if (inFront) app.use(inFront);
 
-  const endpoint = endpointsOn(app, services.accounts);
-  for (const mount of RESOURCES) mount(endpoint, services);
+  serveCalls(app, services.accounts, apiRoutes(services));
   openApiRoute(app);
   app.all('/api/*', refuseUnknownRoute);
 

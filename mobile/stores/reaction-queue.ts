@@ -17,7 +17,7 @@ export function deviceMoment(): Moment {
 
 export const serverClock = createServerClock({
   readDevice: deviceMoment,
-  askServer: async () => Date.parse((await publicApi.get<{ now: string }>('/time')).now),
+  askServer: async () => Date.parse((await publicApi('GET /time')).now),
   memory: createDeviceStore<ClockMemory>('server-clock', { contact: null, lastSent: 0 }),
 });
 

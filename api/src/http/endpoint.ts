@@ -1,9 +1,16 @@
 import type { HttpBindings } from '@hono/node-server';
 import type { OpenAPIHono, RouteConfig } from '@hono/zod-openapi';
 import { API_PREFIX } from '@opinion-spectrum/contract';
-import { errorBodySchema, fieldErrors } from '@opinion-spectrum/contract/schemas';
+import {
+  type Access,
+  type Call,
+  type CallName,
+  CALLS,
+  type ParamsOf,
+} from '@opinion-spectrum/contract/calls';
+import { errorBodySchema, fieldErrors, idSchema } from '@opinion-spectrum/contract/schemas';
 import type { Context } from 'hono';
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import type { Accounts, Caller } from '../auth/accounts';
 import { refusalOfToken } from '../auth/sessions';
@@ -13,56 +20,43 @@ import { readJson } from './request-body';
 export type AppEnv = { Bindings: HttpBindings };
 export type App = OpenAPIHono<AppEnv>;
 
-type Access = 'public' | 'reader' | 'editor';
-type Optional<Schema> = Schema | undefined;
-type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
+type CallerBy = { public: null; optional: Caller | null; reader: Caller; editor: Caller };
+type Parsed<Entry, Part extends string> =
+  Entry extends Record<Part, infer Schema> ? z.output<Schema> : unknown;
 
-type Description<Who, Params, Query, Body, Answer> = {
-  method: 'get' | 'post' | 'put' | 'delete';
-  /** Below the API's prefix, with `:name` for a parameter. */
-  path: string;
-  summary: string;
-  access: Who;
-  params?: Params;
-  query?: Query;
-  body?: Body;
-  /** Without one, the answer has no body. */
-  answer?: Answer;
-  /** 200 with an answer and 204 without, unless given. */
-  status?: 201 | 202;
+/** One for each of these calls. It gets the checked input, and gives the answer or a whole response. */
+export type Handlers<Entries extends Record<keyof Entries, Call>> = {
+  [Name in keyof Entries]: (
+    request: ParamsOf<Name> & {
+      c: Context<AppEnv>;
+      caller: CallerBy[Entries[Name]['access']];
+      query: Parsed<Entries[Name], 'query'>;
+      body: Parsed<Entries[Name], 'body'>;
+    },
+  ) => Promise<Parsed<Entries[Name], 'answer'> | Response>;
 };
 
-type AnyDescription = Description<
-  Access,
-  Optional<z.ZodObject>,
-  Optional<z.ZodObject>,
-  Optional<z.ZodType>,
-  Optional<z.ZodType>
->;
+type Endpoint = Call & Pick<RouteConfig, 'method' | 'path'> & { params?: z.ZodObject };
 
-/** Declares one call: who may make it, what it takes and gives, and its entry in the OpenAPI document. */
-export type Endpoint = <
-  Who extends Access,
-  Params extends Optional<z.ZodObject> = undefined,
-  Query extends Optional<z.ZodObject> = undefined,
-  Body extends Optional<z.ZodType> = undefined,
-  Answer extends Optional<z.ZodType> = undefined,
->(
-  description: Description<Who, Params, Query, Body, Answer>,
-  handle: (call: {
-    c: Context<AppEnv>;
-    caller: Who extends 'public' ? undefined : Caller;
-    params: Parsed<Params>;
-    query: Parsed<Query>;
-    body: Parsed<Body>;
-  }) => Promise<NoInfer<Answer extends z.ZodType ? z.output<Answer> | Response : unknown>>,
-) => void;
+function endpointOf(name: CallName): Endpoint {
+  const [method = '', path = ''] = name.split(' ');
+  const ids = path.match(/(?<=:)\w+/g)?.map((param) => [param, idSchema]);
+  const params = ids && z.object(Object.fromEntries(ids));
+  return { ...CALLS[name], method: method.toLowerCase() as Endpoint['method'], path, params };
+}
 
-const statusOf = ({ status, answer }: AnyDescription): 200 | 201 | 202 | 204 =>
+const statusOf = ({ status, answer }: Call): 200 | 201 | 202 | 204 =>
   status ?? (answer ? 200 : 204);
 
-function documentationOf(description: AnyDescription): RouteConfig {
-  const { method, path, summary, access, params, query, body, answer } = description;
+const SECURITY = {
+  public: [],
+  optional: [],
+  reader: [{ bearer: [] }],
+  editor: [{ bearer: ['editor'] }],
+};
+
+function documentationOf(endpoint: Endpoint): RouteConfig {
+  const { method, path, summary, access, params, query, body, answer } = endpoint;
   const json = (schema: z.ZodType): { 'application/json': { schema: z.ZodType } } => ({
     'application/json': { schema },
   });
@@ -70,10 +64,10 @@ function documentationOf(description: AnyDescription): RouteConfig {
     method,
     path: path.replace(/:(\w+)/g, '{$1}'),
     summary,
-    security: access === 'public' ? [] : [{ bearer: access === 'editor' ? ['editor'] : [] }],
+    security: SECURITY[access],
     request: { params, query, body: body && { content: json(body) } },
     responses: {
-      [statusOf(description)]: { description: 'Done', content: answer && json(answer) },
+      [statusOf(endpoint)]: { description: 'Done', content: answer && json(answer) },
       default: { description: 'Refused', content: json(errorBodySchema) },
     },
   };
@@ -93,12 +87,13 @@ function checkParams(schema: z.ZodType, input: unknown): unknown {
 }
 
 /** Empty for a guest. */
-export function bearerOf(c: Context): string {
+function bearerOf(c: Context): string {
   return /^Bearer +(\S+)$/i.exec(c.req.header('authorization') ?? '')?.[1] ?? '';
 }
 
-async function admit(accounts: Accounts, access: Access, c: Context): Promise<Caller> {
+async function admit(accounts: Accounts, access: Access, c: Context): Promise<Caller | null> {
   const caller = await accounts.identify(bearerOf(c));
+  if (access === 'optional') return caller;
   if (!caller) throw await refusalOfToken(accounts, bearerOf(c));
   if (access === 'editor' && caller.role !== 'editor') {
     throw new Refusal(403, 'editors_only', 'Only editors can do this.');
@@ -106,25 +101,28 @@ async function admit(accounts: Accounts, access: Access, c: Context): Promise<Ca
   return caller;
 }
 
-export function endpointsOn(app: App, accounts: Accounts): Endpoint {
-  return (description, handle) => {
-    const { method, path, access, params, query, body, answer } = description;
-    const status = statusOf(description);
-    app.openAPIRegistry.registerPath(documentationOf(description));
+/** Serves each call behind its checks of access and input, and adds it to the OpenAPI document. */
+export function serveCalls(app: App, accounts: Accounts, handlers: Handlers<typeof CALLS>): void {
+  for (const [name, handle] of Object.entries(handlers)) {
+    const endpoint = endpointOf(name as CallName);
+    const { method, path, access, params, query, body, answer } = endpoint;
+    const status = statusOf(endpoint);
+    app.openAPIRegistry.registerPath(documentationOf(endpoint));
 
     app.on(method, API_PREFIX + path, async (c) => {
       const call = {
         c,
-        caller: access === 'public' ? undefined : await admit(accounts, access, c),
+        caller: access === 'public' ? null : await admit(accounts, access, c),
         params: params && checkParams(params, c.req.param()),
         query: query && check(query, c.req.query()),
         body: body && check(body, await readJson(c)),
       };
-      const result = await handle(call as Parameters<typeof handle>[0]);
+      // The handler is typed from the schemas that have just parsed this input.
+      const result = await handle(call as never);
       if (result instanceof Response) return result;
       if (!answer) return c.body(null, status);
       const headers = { 'Content-Type': 'application/json', 'Cache-Control': 'no-store' };
       return new Response(JSON.stringify(result), { status, headers });
     });
-  };
+  }
 }

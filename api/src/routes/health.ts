@@ -1,21 +1,14 @@
-import * as z from 'zod';
+import type { healthCalls } from '@opinion-spectrum/contract/calls';
 
+import type { Handlers } from '../http/endpoint';
 import type { Services } from '../services';
 import { pingDatabase } from '../storage/database/health';
-import type { Endpoint } from '../http/endpoint';
 
-export function healthRoutes(endpoint: Endpoint, { storage }: Services): void {
-  endpoint(
-    {
-      method: 'get',
-      path: '/health',
-      summary: 'Succeeds once the server is ready',
-      access: 'public',
-      answer: z.object({ ready: z.literal(true) }),
-    },
-    async () => {
+export function healthRoutes({ storage }: Services): Handlers<typeof healthCalls> {
+  return {
+    'GET /health': async () => {
       await pingDatabase(storage.db);
       return { ready: true } as const;
     },
-  );
+  };
 }

@@ -1,34 +1,14 @@
-import {
-  cursorQuerySchema,
-  noticeListSchema,
-  noticePageSchema,
-} from '@opinion-spectrum/contract/schemas';
+import type { noticeCalls } from '@opinion-spectrum/contract/calls';
 
-import type { Endpoint } from '../http/endpoint';
+import type { Handlers } from '../http/endpoint';
 import type { Services } from '../services';
 import { collectNotices, readNotices } from '../storage/notices/notices';
 
-export function noticeRoutes(endpoint: Endpoint, { storage }: Services): void {
-  endpoint(
-    {
-      method: 'get',
-      path: '/me/notices',
-      summary: "The reader's notices after a cursor, or since this sign-in",
-      access: 'reader',
-      query: cursorQuerySchema,
-      answer: noticePageSchema,
-    },
-    ({ caller, query }) => readNotices(storage, caller, query.cursor),
-  );
-
-  endpoint(
-    {
-      method: 'post',
-      path: '/me/notices/collect',
-      summary: "Hands over the reader's waiting notices, each once to a session",
-      access: 'reader',
-      answer: noticeListSchema,
-    },
-    async ({ caller }) => ({ notices: await collectNotices(storage, caller) }),
-  );
+export function noticeRoutes({ storage }: Services): Handlers<typeof noticeCalls> {
+  return {
+    'GET /me/notices': ({ caller, query }) => readNotices(storage, caller, query.cursor),
+    'POST /me/notices/collect': async ({ caller }) => ({
+      notices: await collectNotices(storage, caller),
+    }),
+  };
 }

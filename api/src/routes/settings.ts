@@ -1,33 +1,23 @@
-import { settingsChangeSchema, settingsSchema } from '@opinion-spectrum/contract/schemas';
+import type { settingsCalls } from '@opinion-spectrum/contract/calls';
 
-import { changeSettings } from '../auth/subscriptions';
+import { changeSettings, confirmCode, resendCode } from '../auth/subscriptions';
 import { clientAddress } from '../http/client-address';
+import type { Handlers } from '../http/endpoint';
 import type { Services } from '../services';
 import { readSettings } from '../storage/settings/settings';
-import type { Endpoint } from '../http/endpoint';
 
-export function settingsRoutes(endpoint: Endpoint, { accounts, config, storage }: Services): void {
-  endpoint(
-    {
-      method: 'get',
-      path: '/settings',
-      summary: "The reader's settings",
-      access: 'reader',
-      answer: settingsSchema,
-    },
-    ({ caller }) => readSettings(storage.db, caller.id),
-  );
-
-  endpoint(
-    {
-      method: 'put',
-      path: '/settings',
-      summary: 'Changes the given settings. Turning the newsletter on mails a code',
-      access: 'reader',
-      body: settingsChangeSchema,
-      answer: settingsSchema,
-    },
-    ({ c, caller, body }) =>
+export function settingsRoutes({
+  accounts,
+  config,
+  storage,
+}: Services): Handlers<typeof settingsCalls> {
+  return {
+    'GET /settings': ({ caller }) => readSettings(storage.db, caller.id),
+    'PUT /settings': ({ c, caller, body }) =>
       changeSettings(accounts, { ...caller, client: clientAddress(c, config) }, body),
-  );
+    'POST /newsletter/confirm': ({ c, caller, body }) =>
+      confirmCode(accounts, { ...caller, client: clientAddress(c, config) }, body.code),
+    'POST /newsletter/resend': ({ c, caller }) =>
+      resendCode(accounts, { ...caller, client: clientAddress(c, config) }),
+  };
 }

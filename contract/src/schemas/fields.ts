@@ -44,15 +44,17 @@ export const givenTimeSchema = z.iso
     return year >= 1970 && year <= 9999;
   }, 'Choose a year from 1970 to 9999.');
 
-export function pageSize(page: { usual: number; most: number }): z.ZodDefault<z.ZodCoercedNumber> {
+export function pageSize(page: {
+  usual: number;
+  most: number;
+}): z.ZodDefault<z.ZodCoercedNumber<number>> {
   const message = `Ask for 1 to ${page.most}.`;
   return z.coerce
-    .number(message)
+    .number<number>(message)
     .int(message)
     .min(1, message)
     .max(page.most, message)
     .default(page.usual);
 }
 
-export const idParamsSchema = z.object({ id: idSchema });
 export const cursorQuerySchema = z.object({ cursor: cursorSchema.optional() });

@@ -15,9 +15,9 @@ export function useAccountDeletion(userId: string): UseMutationResult<void, Erro
   return useMutation({
     mutationFn: () =>
       writeAndVerify(
-        () => accountApi.delete('/me', { userId }),
+        () => accountApi('DELETE /me', { userId }),
         // If the account is gone, the server's refusal says so, and the client calls `accountDeleted`.
-        () => accountApi.get('/me', { userId }).then(() => undefined),
+        () => accountApi('GET /me', { userId }).then(() => undefined),
       ),
     onSuccess: () => void accountDeleted.call(userId),
   });

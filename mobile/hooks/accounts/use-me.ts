@@ -1,4 +1,3 @@
-import type { User } from '@opinion-spectrum/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -17,7 +16,7 @@ export function useAccountRefresh(): void {
     enabled: userId !== undefined,
     queryFn: async ({ signal }) => {
       const token = currentSession()?.token;
-      const user = await accountApi.get<User>('/me', { signal, userId });
+      const user = await accountApi('GET /me', { signal, userId });
       const session = currentSession();
       const roleChanged = session && session.token === token && session.user.role !== user.role;
       if (roleChanged) setSession({ ...session, user });

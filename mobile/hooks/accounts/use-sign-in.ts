@@ -27,11 +27,12 @@ export async function signInWithPassword(
   route: 'sign-in' | 'sign-up',
   credentials: Credentials,
 ): Promise<void> {
-  beginSession(await publicApi.post<Session>(`/auth/${route}`, credentials), { byLink: false });
+  const session = await publicApi(`POST /auth/${route}`, { body: credentials });
+  beginSession(session, { byLink: false });
 }
 
 export async function requestEmailLink(request: LinkRequest): Promise<void> {
-  await publicApi.post('/auth/email-link', request);
+  await publicApi('POST /auth/email-link', { body: request });
   awaitEmailLink();
 }
 
@@ -42,10 +43,10 @@ export function useEmailLinkRequest(): UseMutationResult<void, Error, LinkReques
 /** Signs in with a link's token, or with the code that was mailed beside it. */
 export function useEmailSignIn(): UseMutationResult<LinkSession, Error, LinkProof> {
   return useMutation({
-    mutationFn: (proof: LinkProof) => {
+    mutationFn: (body: LinkProof) => {
       // A code keeps the password only if the server sees that the account's own device sent it.
-      const api = currentSession() ? accountApi : publicApi;
-      return api.post<LinkSession>('/auth/email-link/verify', proof);
+      const call = 'POST /auth/email-link/verify';
+      return currentSession() ? accountApi(call, { body }) : publicApi(call, { body });
     },
     onSuccess: (session) => beginSession(session, { byLink: true }),
   });
@@ -53,7 +54,7 @@ export function useEmailSignIn(): UseMutationResult<LinkSession, Error, LinkProo
 
 export async function savePassword(password: string): Promise<void> {
   try {
-    await accountApi.put('/me/password', { password });
+    await accountApi('PUT /me/password', { body: { password } });
   } catch (error) {
     if (hasStatus(error, 403)) noteProof({ byLink: false });
     throw error;

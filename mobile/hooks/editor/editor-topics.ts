@@ -1,4 +1,4 @@
-import type { Calendar, EditorTopic, EditorTopicPage } from '@opinion-spectrum/contract';
+import type { Calendar, EditorTopic } from '@opinion-spectrum/contract';
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -32,7 +32,7 @@ export function useEditorTopics(team: boolean): UseInfiniteQueryResult<EditorTop
   return useInfiniteQuery({
     ...useEditorQuery(true, 'list', team),
     queryFn: ({ pageParam: cursor, signal }) =>
-      accountApi.get<EditorTopicPage>('/editor/topics', { params: { team, cursor }, signal }),
+      accountApi('GET /editor/topics', { query: { team: String(team), cursor }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.topics),
@@ -42,8 +42,7 @@ export function useEditorTopics(team: boolean): UseInfiniteQueryResult<EditorTop
 export function useEditorTopic(id: string, isWanted: boolean): UseQueryResult<EditorTopic> {
   return useQuery({
     ...useEditorQuery(isWanted, 'topic', id),
-    queryFn: ({ signal }) =>
-      accountApi.get<EditorTopic>(`/editor/topics/${encodeURIComponent(id)}`, { signal }),
+    queryFn: ({ signal }) => accountApi('GET /editor/topics/:id', { params: { id }, signal }),
   });
 }
 
@@ -51,7 +50,7 @@ export function useEditorTopic(id: string, isWanted: boolean): UseQueryResult<Ed
 export function useCalendar(span: Span | null): Calendar['topics'] | undefined {
   return useQuery({
     ...useEditorQuery(span !== null, 'calendar', span),
-    queryFn: ({ signal }) => accountApi.get<Calendar>('/editor/calendar', { params: span, signal }),
+    queryFn: ({ signal }) => span && accountApi('GET /editor/calendar', { query: span, signal }),
   }).data?.topics;
 }
 

@@ -1,10 +1,4 @@
-import {
-  type Article,
-  SECOND_MS,
-  type Source,
-  type SourceList,
-  type Suggestions,
-} from '@opinion-spectrum/contract';
+import { type Article, SECOND_MS, type Source } from '@opinion-spectrum/contract';
 import {
   keepPreviousData,
   useMutation,
@@ -25,8 +19,7 @@ export function useSources(): UseQueryResult<Source[]> {
   const user = useUser();
   return useQuery({
     queryKey: accountKey(user?.id, 'feeds', 'list'),
-    queryFn: async ({ signal }) =>
-      (await accountApi.get<SourceList>('/editor/sources', { signal })).sources,
+    queryFn: async ({ signal }) => (await accountApi('GET /editor/sources', { signal })).sources,
     enabled: user !== null,
     staleTime: 0,
     networkMode: 'always',
@@ -47,16 +40,18 @@ function useFeedChange<Input>(
 
 export function useAddSource(): UseMutationResult<unknown, Error, string> {
   return useFeedChange((url: string) =>
-    accountApi.post('/editor/sources', { url }, { timeout: ADDING_TIMEOUT_MS }),
+    accountApi('POST /editor/sources', { body: { url }, timeout: ADDING_TIMEOUT_MS }),
   );
 }
 
 export function useAddStarterSources(): UseMutationResult<unknown, Error, undefined> {
-  return useFeedChange(() => accountApi.post('/editor/sources/starter'));
+  return useFeedChange(() => accountApi('POST /editor/sources/starter'));
 }
 
 export function useRemoveSource(): UseMutationResult<unknown, Error, string> {
-  return useFeedChange((id: string) => accountApi.delete(`/editor/sources/${id}`));
+  return useFeedChange((id: string) =>
+    accountApi('DELETE /editor/sources/:id', { params: { id } }),
+  );
 }
 
 export function useSuggestions(words: string): UseQueryResult<Article[]> {
@@ -64,8 +59,8 @@ export function useSuggestions(words: string): UseQueryResult<Article[]> {
   return useQuery({
     queryKey: accountKey(user?.id, 'feeds', 'suggestions', words),
     queryFn: async ({ signal }) => {
-      const options = { params: { q: words }, signal };
-      return (await accountApi.get<Suggestions>('/editor/suggestions', options)).articles;
+      const options = { query: { q: words }, signal };
+      return (await accountApi('GET /editor/suggestions', options)).articles;
     },
     enabled: user !== null,
     staleTime: 0,

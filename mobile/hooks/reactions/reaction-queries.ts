@@ -1,11 +1,4 @@
-import type {
-  Choice,
-  OwnReactionPage,
-  OwnTally,
-  ReaderRange,
-  Recap,
-  Tally,
-} from '@opinion-spectrum/contract';
+import type { Choice, ReaderRange, Recap, Tally } from '@opinion-spectrum/contract';
 import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import { useDeferredValue } from 'react';
 
@@ -33,8 +26,8 @@ export function choicesQuery(userId: string | undefined): UseQueryOptions<OwnCho
       const choices: OwnChoices = {};
       let cursor: string | undefined;
       do {
-        const options = { params: { cursor }, signal, userId };
-        const page: OwnReactionPage = await accountApi.get('/me/reactions', options);
+        const options = { query: { cursor }, signal, userId };
+        const page = await accountApi('GET /me/reactions', options);
         for (const { opinionId, choice } of page.reactions) choices[opinionId] = choice;
         cursor = page.nextCursor ?? undefined;
       } while (cursor);
@@ -57,8 +50,8 @@ export function tallyQuery(
     refetchOnReconnect: 'always',
     async queryFn({ signal }) {
       try {
-        const path = `/opinions/${opinionId}/tally`;
-        const tally = await accountApi.get<OwnTally>(path, { signal, userId });
+        const options = { params: { id: opinionId }, signal, userId };
+        const tally = await accountApi('GET /opinions/:id/tally', options);
         cacheChoice(userId, opinionId, tally.choice);
         return tally;
       } catch (error) {
@@ -77,7 +70,8 @@ export function recapQuery(userId: string | undefined, topicId: string): UseQuer
     queryKey: reactionKeys.recap(userId, topicId),
     async queryFn({ signal }) {
       try {
-        const recap = await accountApi.get<Recap>(`/topics/${topicId}/recap`, { signal, userId });
+        const options = { params: { id: topicId }, signal, userId };
+        const recap = await accountApi('GET /topics/:id/recap', options);
         for (const { opinionId, choice } of recap.opinions) cacheChoice(userId, opinionId, choice);
         return recap;
       } catch (error) {
@@ -110,6 +104,6 @@ export function useRange(isShown: boolean): UseQueryResult<ReaderRange> {
     ...KEEP_ON_DEVICE,
     queryKey: reactionKeys.range(userId),
     enabled: isShown && userId !== undefined,
-    queryFn: ({ signal }) => accountApi.get<ReaderRange>('/me/range', { signal, userId }),
+    queryFn: ({ signal }) => accountApi('GET /me/range', { signal, userId }),
   });
 }

@@ -37,8 +37,8 @@ export function useReactionSender(): void {
       clock: serverClock,
       queryClient,
       signedInId,
-      put: (tap, request) =>
-        accountApi.put(`/opinions/${tap.opinionId}/reaction`, request, { userId: tap.owner }),
+      put: ({ opinionId: id, owner: userId }, body) =>
+        accountApi('PUT /opinions/:id/reaction', { params: { id }, body, userId }),
       onAccepted,
       onHeld,
       onDropped,

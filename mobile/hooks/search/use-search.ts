@@ -1,4 +1,4 @@
-import { type SearchPage, SHORTEST, type TopicStub } from '@opinion-spectrum/contract';
+import { SHORTEST, type TopicStub } from '@opinion-spectrum/contract';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
@@ -25,7 +25,7 @@ export function useSearch(term: string): UseInfiniteQueryResult<TopicStub[]> {
   return useInfiniteQuery({
     queryKey: ['search', term],
     queryFn: ({ pageParam: cursor, signal }) =>
-      publicApi.get<SearchPage>('/topics/search', { params: { q: term, cursor }, signal }),
+      publicApi('GET /topics/search', { query: { q: term, cursor }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.results),

@@ -18,7 +18,7 @@ function settingsQuery(userId: string | undefined): UseQueryOptions<Settings> {
   return {
     ...KEEP_ON_DEVICE,
     queryKey: accountKey(userId, 'settings'),
-    queryFn: ({ signal }) => accountApi.get<Settings>('/settings', { signal, userId }),
+    queryFn: ({ signal }) => accountApi('GET /settings', { signal, userId }),
     enabled: userId !== undefined,
     staleTime: 0,
   };
@@ -35,7 +35,7 @@ type ShownSettings = { settings?: Settings; error: Error | null; retry: () => vo
 export function useShownSettings(): ShownSettings {
   const { data, error, refetch } = useCurrentQuery(settingsQuery(useUser()?.id));
   const changes = useMutationState({
-    filters: { mutationKey: ['/settings'], status: 'pending' },
+    filters: { mutationKey: ['settings'], status: 'pending' },
     select: (mutation) => mutation.state.variables,
   });
   const settings = data && Object.assign({ ...data }, ...changes);
@@ -48,19 +48,19 @@ export function holdsChange(settings: Settings, change: SettingsChange): boolean
 
 /** Every write answers with the whole settings. They run in turn, so the last answer is the truth. */
 function useSettingsWrite<Body>(
-  method: 'put' | 'post',
-  path: string,
+  name: string,
+  write: (options: { body: Body; userId?: string }) => Promise<Settings>,
   isDone: (settings: Settings, body: Body) => boolean,
 ): UseMutationResult<Settings, Error, Body> {
   const userId = useUser()?.id;
   return useMutation({
-    mutationKey: [path],
+    mutationKey: [name],
     scope: { id: 'settings' },
     mutationFn: (body: Body) =>
       writeAndVerify(
-        () => accountApi[method]<Settings>(path, body, { userId }),
+        () => write({ body, userId }),
         async () => {
-          const settings = await accountApi.get<Settings>('/settings', { userId });
+          const settings = await accountApi('GET /settings', { userId });
           return isDone(settings, body) ? settings : undefined;
         },
       ),
@@ -75,17 +75,21 @@ function useSettingsWrite<Body>(
 export type SettingsMutation = UseMutationResult<Settings, Error, SettingsChange>;
 
 export function useChangeSettings(): SettingsMutation {
-  return useSettingsWrite('put', '/settings', holdsChange);
+  return useSettingsWrite(
+    'settings',
+    (options) => accountApi('PUT /settings', options),
+    holdsChange,
+  );
 }
 
 export function useConfirmNewsletter(): UseMutationResult<Settings, Error, { code: string }> {
   return useSettingsWrite(
-    'post',
-    '/newsletter/confirm',
+    'newsletter',
+    (options) => accountApi('POST /newsletter/confirm', options),
     (settings) => settings.newsletterConfirmedAt !== null,
   );
 }
 
 export function useResendNewsletterCode(): UseMutationResult<unknown, Error, void> {
-  return useMutation({ mutationFn: () => accountApi.post('/newsletter/resend') });
+  return useMutation({ mutationFn: () => accountApi('POST /newsletter/resend') });
 }

@@ -1,6 +1,5 @@
 import {
   type Category,
-  type Overview,
   type PageData,
   SECOND_MS,
   SHARED_CACHE_SECONDS,
@@ -67,12 +66,12 @@ function fetchPage(
   signal: AbortSignal,
   cursor?: string,
 ): Promise<TopicPage> {
-  const params = {
+  const query = {
     categories: filter.join() || undefined,
     limit: MOST_TOPICS_SAVED.newest,
     cursor,
   };
-  return publicApi.get('/topics', { params, signal });
+  return publicApi('GET /topics', { query, signal });
 }
 
 /** Reloaded only when the overview shows a change, and then as far as the reader had paged. */
@@ -122,9 +121,7 @@ export function overviewQuery(): UseQueryOptions<PageData['overview']> {
     ...KEPT_CURRENT,
     queryKey: OVERVIEW,
     queryFn: async ({ signal }) => {
-      const { withdrawnIds, version, ...overview } = await publicApi.get<Overview>('/overview', {
-        signal,
-      });
+      const { withdrawnIds, version, ...overview } = await publicApi('GET /overview', { signal });
       forgetTopics(withdrawnIds);
       followVersion(version);
       return overview;
@@ -146,7 +143,7 @@ export function topicQuery(id: string): UseQueryOptions<Topic | null> {
     initialData: () => knownTopic(id),
     queryFn: async ({ signal }) => {
       try {
-        const topic = await publicApi.get<Topic>(`/topics/${encodeURIComponent(id)}`, { signal });
+        const topic = await publicApi('GET /topics/:id', { params: { id }, signal });
         saveOpened(topic);
         return topic;
       } catch (error) {

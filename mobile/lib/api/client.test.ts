@@ -12,17 +12,24 @@ jest.spyOn(router, 'push').mockImplementation(() => {});
 test('only account calls carry the token, and never for another account', async () => {
   signInAs('reader', 'one');
   const requests = serve({ 'GET /topics': {}, 'GET /me': {} });
-  await publicApi.get('/topics');
-  await accountApi.get('/me');
-  await expect(accountApi.get('/me', { userId: 'two' })).rejects.toMatchObject({ status: 401 });
+  await publicApi('GET /topics', { query: {} });
+  await accountApi('GET /me');
+  await expect(accountApi('GET /me', { userId: 'two' })).rejects.toMatchObject({ status: 401 });
   expect(requests.map(({ token }) => token)).toEqual([undefined, 'one-token']);
   expect(currentSession()).not.toBeNull();
+});
+
+test('a parameter stays within its part of the path', async () => {
+  const requests = serve({ 'GET /topics/a%2Fb%3Fc': {} });
+  await publicApi('GET /topics/:id', { params: { id: 'a/b?c' } });
+  expect(requests).toHaveLength(1);
 });
 
 test('a refusal carries its code, fields and wait', async () => {
   const error = { code: 'slow_down', message: 'Wait.', fields: { email: 'Not now.' } };
   serve({ 'POST /auth/sign-in': refusal(429, error, { 'retry-after': '7' }) });
-  await expect(publicApi.post('/auth/sign-in')).rejects.toMatchObject({
+  const body = { email: 'reader@example.org', password: 'a password' };
+  await expect(publicApi('POST /auth/sign-in', { body })).rejects.toMatchObject({
     ...error,
     status: 429,
     retryAfterMs: 7000,
@@ -32,11 +39,13 @@ test('a refusal carries its code, fields and wait', async () => {
 test('no answer means offline until the next one, and signs nobody out', async () => {
   signInAs();
   serve({ 'GET /me': NO_ANSWER });
-  await expect(accountApi.get('/me')).rejects.toMatchObject({ unreachable: true });
+  await expect(accountApi('GET /me')).rejects.toMatchObject({ unreachable: true });
   expect(onlineManager.isOnline()).toBe(false);
   expect(currentSession()).not.toBeNull();
 
-  await expect(publicApi.get('/topics/gone')).rejects.toMatchObject({ status: 404 });
+  await expect(publicApi('GET /topics/:id', { params: { id: 'gone' } })).rejects.toMatchObject({
+    status: 404,
+  });
   expect(onlineManager.isOnline()).toBe(true);
 });
 
@@ -44,7 +53,7 @@ test('several 401s open Sign-in once, and remember where the reader was', async 
   signInAs();
   trackCurrentPath('/topic/1/spectrum?position=3');
   serve({ 'GET /me': refusal(401) });
-  await Promise.allSettled([accountApi.get('/me'), accountApi.get('/me')]);
+  await Promise.allSettled([accountApi('GET /me'), accountApi('GET /me')]);
   expect(currentSession()).toBeNull();
   expect(jest.mocked(router.push).mock.calls).toEqual([['/sign-in']]);
   expect(pendingReturn().path).toBe('/topic/1/spectrum?position=3');
@@ -53,7 +62,7 @@ test('several 401s open Sign-in once, and remember where the reader was', async 
 test('a late 401 for an old token leaves the new sign-in alone', async () => {
   signInAs('reader', 'old');
   serve({ 'GET /me': () => signInAs('reader', 'new') && refusal(401) });
-  await expect(accountApi.get('/me')).rejects.toMatchObject({ status: 401 });
+  await expect(accountApi('GET /me')).rejects.toMatchObject({ status: 401 });
   expect(currentSession()?.user.id).toBe('new');
 });
 

@@ -1,4 +1,5 @@
 import { API_PREFIX, SECOND_MS } from '@opinion-spectrum/contract';
+import type { AnswerOf, CallName, CallWith, InputOf } from '@opinion-spectrum/contract/calls';
 import { onlineManager } from '@tanstack/react-query';
 import axios, { type AxiosRequestConfig, isAxiosError, isCancel } from 'axios';
 
@@ -7,20 +8,21 @@ import { sessionSource } from './session-source';
 import { SERVER_URL } from '@/lib/platform/app-settings';
 import { createListeners } from '@/lib/listeners';
 
-export type CallOptions = Pick<AxiosRequestConfig, 'params' | 'signal' | 'timeout'> & {
+type CallOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout'> & {
   /** Sends the call only if this account is the one signed in. */
   userId?: string;
 };
 
-type Call = CallOptions & Pick<AxiosRequestConfig, 'headers' | 'data'> & FailedCall['call'];
+type Input = { params?: Record<string, string>; query?: unknown; body?: unknown };
 type FailedCall = { call: { method: string; url: string }; error: ApiError };
 
-export type ApiClient = {
-  get<Answer>(path: string, options?: CallOptions): Promise<Answer>;
-  post<Answer>(path: string, body?: unknown, options?: CallOptions): Promise<Answer>;
-  put<Answer>(path: string, body?: unknown, options?: CallOptions): Promise<Answer>;
-  delete(path: string, options?: CallOptions): Promise<void>;
-};
+/** The options may be left out only where the call needs no input. */
+type Client<Names extends CallName> = <Name extends Names>(
+  name: Name,
+  ...options: object extends InputOf<Name>
+    ? [options?: InputOf<Name> & CallOptions]
+    : [options: InputOf<Name> & CallOptions]
+) => Promise<AnswerOf<Name>>;
 
 export const http = axios.create({
   baseURL: SERVER_URL + API_PREFIX,
@@ -30,9 +32,23 @@ export const http = axios.create({
 
 export const callFailed = createListeners<[FailedCall]>();
 
-async function send<Answer>(call: Call): Promise<Answer> {
+async function send<Name extends CallName>(
+  name: Name,
+  { params = {}, query, body, signal, timeout }: Input & CallOptions = {},
+  token?: string,
+): Promise<AnswerOf<Name>> {
+  const [method = '', path = ''] = name.split(' ');
+  const url = path.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(params[key] ?? ''));
   try {
-    const { data, headers } = await http.request<Answer>(call);
+    const { data, headers } = await http.request<AnswerOf<Name>>({
+      method,
+      url,
+      params: query,
+      data: body,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      signal,
+      timeout,
+    });
     // A hotel's sign-in page answers 200 too, but in HTML.
     if (String(headers['content-type']).includes('html')) throw new ApiError();
     onlineManager.setOnline(true);
@@ -42,19 +58,22 @@ async function send<Answer>(call: Call): Promise<Answer> {
     const failure = isAxiosError(cause) ? cause : undefined;
     const error = new ApiError(failure?.response, { timedOut: failure?.code === 'ETIMEDOUT' });
     onlineManager.setOnline(!error.unreachable);
-    callFailed.call({ call: { method: call.method, url: call.url }, error });
+    callFailed.call({ call: { method, url }, error });
     throw error;
   }
 }
 
-async function sendSignedIn<Answer>({ userId, ...call }: Call): Promise<Answer> {
+async function sendSignedIn<Name extends CallName>(
+  name: Name,
+  { userId, ...options }: Input & CallOptions = {},
+): Promise<AnswerOf<Name>> {
   const session = sessionSource().current();
   if (!session || (userId && userId !== session.user.id)) {
     const error = { code: 'signed_out', message: 'Sign in to do this.' };
     throw new ApiError({ status: 401, data: { error }, headers: {} });
   }
   try {
-    return await send({ ...call, headers: { Authorization: `Bearer ${session.token}` } });
+    return await send(name, options, session.token);
   } catch (error) {
     // A late refusal of an old token must not end the sign-in that replaced it.
     if (hasStatus(error, 401) && sessionSource().current()?.token === session.token) {
@@ -64,23 +83,13 @@ async function sendSignedIn<Answer>({ userId, ...call }: Call): Promise<Answer> 
   }
 }
 
-function clientOf(sender: typeof send): ApiClient {
-  return {
-    get: (url, options) => sender({ ...options, method: 'GET', url }),
-    post: (url, data = {}, options) => sender({ ...options, method: 'POST', url, data }),
-    put: (url, data = {}, options) => sender({ ...options, method: 'PUT', url, data }),
-    delete: (url, options) => sender({ ...options, method: 'DELETE', url }),
-  };
-}
-
 /** Carries no token, so its answers can be cached and what a reader reads is not tied to them. */
-export const publicApi = clientOf(send);
+export const publicApi: Client<CallWith<'public' | 'optional'>> = send;
+
+/** Carries the token. A 401 ends the sign-in and leads to Sign-in and back. */
+export const accountApi: Client<CallWith<'optional' | 'reader' | 'editor'>> = sendSignedIn;
 
 /** Ends a sign-in on the server, whether or not the device still uses it. */
 export function revokeToken(token: string): Promise<void> {
-  const headers = { Authorization: `Bearer ${token}` };
-  return send({ method: 'POST', url: '/auth/sign-out', data: {}, headers });
+  return send('POST /auth/sign-out', {}, token);
 }
-
-/** Carries the token. A 401 ends the sign-in and leads to Sign-in and back. */
-export const accountApi = clientOf(sendSignedIn);

@@ -9,7 +9,7 @@ const PROBE_WAIT_MS = { first: SECOND_MS, longest: 15 * SECOND_MS };
 
 /** Asks the server whether it is there. The HTTP client records the outcome. */
 export async function checkConnection(): Promise<void> {
-  await publicApi.get('/health').catch(() => undefined);
+  await publicApi('GET /health').catch(() => undefined);
 }
 
 /** Online means that our own server answers. While it does not, this keeps asking. */

@@ -20,24 +20,22 @@ export type SaveOptions = {
   reactions?: ReactionsChoice;
 };
 
+function optionsFor(key: TopicKey): { params: { id: string }; userId: string } {
+  return { params: { id: key.topicId }, userId: key.editorId };
+}
+
 /** Null if the topic was never saved, or has been deleted. */
-export function fetchTopic({ editorId, topicId }: TopicKey): Promise<EditorTopic | null> {
-  return accountApi
-    .get<EditorTopic>(`/editor/topics/${topicId}`, { userId: editorId })
-    .catch(nullIfMissing);
+export function fetchTopic(key: TopicKey): Promise<EditorTopic | null> {
+  return accountApi('GET /editor/topics/:id', optionsFor(key)).catch(nullIfMissing);
 }
 
 async function sendEdit(key: TopicKey, edit: Edit, options: SaveOptions): Promise<EditorTopic> {
   const { values } = edit;
   const { step, relinked, reactions } = options;
-  const asEditor = { userId: key.editorId };
+  const { params, userId } = optionsFor(key);
   const base =
     edit.base ??
-    (await accountApi.post<EditorTopic>(
-      '/editor/topics',
-      { ...values, id: key.topicId },
-      asEditor,
-    ));
+    (await accountApi('POST /editor/topics', { body: { ...values, id: key.topicId }, userId }));
   // An earlier first save may still be on its way. It changes nothing once the revision has risen.
   if (!edit.base && !edit.sent && !step) return base;
 
@@ -48,10 +46,9 @@ async function sendEdit(key: TopicKey, edit: Edit, options: SaveOptions): Promis
     revision: base.revision,
     expected: { state: base.state, publishAt: base.publishAt },
   };
-  const path = `/editor/topics/${key.topicId}`;
-  return step
-    ? accountApi.post(`${path}/${step.action}`, { publishAt: step.publishAt, edit: body }, asEditor)
-    : accountApi.put(path, body, asEditor);
+  if (!step) return accountApi('PUT /editor/topics/:id', { params, body, userId });
+  const change = { publishAt: step.publishAt, edit: body };
+  return accountApi(`POST /editor/topics/:id/${step.action}`, { params, body: change, userId });
 }
 
 function hasTakenStep(topic: EditorTopic, { step }: SaveOptions): boolean {
@@ -73,20 +70,14 @@ export function saveTopic(key: TopicKey, edit: Edit, options: SaveOptions): Prom
 
 export function withdrawTopic(key: TopicKey): Promise<EditorTopic> {
   return writeAndVerify(
-    () =>
-      accountApi.post<EditorTopic>(
-        `/editor/topics/${key.topicId}/withdraw`,
-        {},
-        { userId: key.editorId },
-      ),
+    () => accountApi('POST /editor/topics/:id/withdraw', optionsFor(key)),
     () => fetchTopic(key).then((topic) => (topic?.state === 'draft' ? topic : undefined)),
   );
 }
 
 export async function deleteTopic(key: TopicKey): Promise<void> {
-  const path = `/editor/topics/${key.topicId}`;
   await writeAndVerify(
-    () => accountApi.delete(path, { userId: key.editorId }).catch(nullIfMissing),
+    () => accountApi('DELETE /editor/topics/:id', optionsFor(key)).catch(nullIfMissing),
     () => fetchTopic(key).then((topic) => (topic ? undefined : null)),
   );
 }

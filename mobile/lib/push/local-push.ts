@@ -1,4 +1,4 @@
-import { MINUTE_MS, type NoticePage } from '@opinion-spectrum/contract';
+import { MINUTE_MS } from '@opinion-spectrum/contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { accountApi } from '@/lib/api/client';
@@ -18,9 +18,10 @@ const arrived = createListeners<[ShownNotice]>();
 async function fetchNotices(signal: AbortSignal): Promise<void> {
   if (!focusManager.isFocused() || !onlineManager.isOnline()) return;
   const cursor = deviceStorage.getItem(CURSOR_NAME);
-  const page = await accountApi
-    .get<NoticePage>('/me/notices', { params: { cursor }, signal })
-    .catch(() => null);
+  const page = await accountApi('GET /me/notices', {
+    query: { cursor: cursor ?? undefined },
+    signal,
+  }).catch(() => null);
   // If the cursor has moved, another call or browser tab has shown these already.
   if (!page || deviceStorage.getItem(CURSOR_NAME) !== cursor) return;
   deviceStorage.setItem(CURSOR_NAME, page.cursor);

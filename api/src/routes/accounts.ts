@@ -1,0 +1,29 @@
+import type { accountCalls } from '@opinion-spectrum/contract/calls';
+
+import { mailLink, redeemCode, redeemLink } from '../auth/email-links';
+import { setPassword, signIn, signUp } from '../auth/passwords';
+import { deleteAccount, signOut } from '../auth/sessions';
+import { clientAddress } from '../http/client-address';
+import type { Handlers } from '../http/endpoint';
+import type { Services } from '../services';
+
+export function accountRoutes({
+  accounts,
+  config,
+  storage,
+}: Services): Handlers<typeof accountCalls> {
+  return {
+    'POST /auth/sign-up': ({ c, body }) => signUp(accounts, body, clientAddress(c, config)),
+    'POST /auth/sign-in': ({ c, body }) => signIn(accounts, body, clientAddress(c, config)),
+    'POST /auth/email-link': ({ c, body }) => mailLink(accounts, body, clientAddress(c, config)),
+    'POST /auth/email-link/verify': ({ c, caller, body }) =>
+      'token' in body
+        ? redeemLink(accounts, body.token)
+        : redeemCode(accounts, body, { client: clientAddress(c, config), signedInAs: caller?.id }),
+    'POST /auth/sign-out': ({ caller }) => signOut(storage, caller),
+    'GET /me': async ({ caller: { id, email, role } }) => ({ id, email, role }),
+    'PUT /me/password': ({ c, caller, body }) =>
+      setPassword(accounts, caller, body.password, clientAddress(c, config)),
+    'DELETE /me': ({ caller }) => deleteAccount(storage, caller),
+  };
+}

@@ -1,0 +1,28 @@
+import type { CALLS } from '@opinion-spectrum/contract/calls';
+
+import type { Handlers } from '../http/endpoint';
+import type { Services } from '../services';
+import { accountRoutes } from './accounts';
+import { editorRoutes } from './editor';
+import { feedRoutes } from './feeds';
+import { healthRoutes } from './health';
+import { noticeRoutes } from './notices';
+import { reactionRoutes } from './reactions';
+import { searchRoutes } from './search';
+import { settingsRoutes } from './settings';
+import { topicRoutes } from './topics';
+
+/** Search comes before topics, whose `:id` would match it. */
+export function apiRoutes(services: Services): Handlers<typeof CALLS> {
+  return {
+    ...healthRoutes(services),
+    ...accountRoutes(services),
+    ...settingsRoutes(services),
+    ...noticeRoutes(services),
+    ...searchRoutes(services),
+    ...topicRoutes(services),
+    ...reactionRoutes(services),
+    ...editorRoutes(services),
+    ...feedRoutes(services),
+  };
+}

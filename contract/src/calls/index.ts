@@ -1,0 +1,58 @@
+import type * as z from 'zod';
+
+import type { Access, ParamsOf } from './call';
+import { accountCalls } from './accounts';
+import { editorCalls } from './editor';
+import { feedCalls } from './feeds';
+import { healthCalls } from './health';
+import { noticeCalls } from './notices';
+import { reactionCalls } from './reactions';
+import { searchCalls } from './search';
+import { settingsCalls } from './settings';
+import { topicCalls } from './topics';
+
+export type * from './call';
+export {
+  accountCalls,
+  editorCalls,
+  feedCalls,
+  healthCalls,
+  noticeCalls,
+  reactionCalls,
+  searchCalls,
+  settingsCalls,
+  topicCalls,
+};
+
+export const CALLS = {
+  ...accountCalls,
+  ...editorCalls,
+  ...feedCalls,
+  ...healthCalls,
+  ...noticeCalls,
+  ...reactionCalls,
+  ...searchCalls,
+  ...settingsCalls,
+  ...topicCalls,
+};
+
+type AllCalls = typeof CALLS;
+export type CallName = keyof AllCalls;
+
+export type CallWith<Who extends Access> = {
+  [Name in CallName]: AllCalls[Name]['access'] extends Who ? Name : never;
+}[CallName];
+
+type Sent<Call, Part extends string> =
+  Call extends Record<Part, infer Schema>
+    ? Record<Part, z.input<Schema>>
+    : Partial<Record<Part, never>>;
+
+/** What a client sends, before the server tidies it. */
+export type InputOf<Name extends CallName> = ParamsOf<Name> &
+  Sent<AllCalls[Name], 'query'> &
+  Sent<AllCalls[Name], 'body'>;
+
+export type AnswerOf<Name extends CallName> = AllCalls[Name] extends { answer: infer Schema }
+  ? z.output<Schema>
+  : undefined;

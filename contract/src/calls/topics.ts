@@ -1,0 +1,21 @@
+import { overviewSchema, topicPageSchema, topicSchema, topicsQuerySchema } from '../schemas';
+import type { Calls } from './call';
+
+export const topicCalls = {
+  'GET /topics': {
+    summary: 'Published and archived topics, newest first',
+    access: 'public',
+    query: topicsQuerySchema,
+    answer: topicPageSchema,
+  },
+  'GET /topics/:id': {
+    summary: 'One topic with its facts and opinions',
+    access: 'public',
+    answer: topicSchema,
+  },
+  'GET /overview': {
+    summary: 'Counts by category, the newest topic, and recent withdrawals',
+    access: 'public',
+    answer: overviewSchema,
+  },
+} satisfies Calls;
