@@ -8,5 +8,6 @@ export * from './page-data';
 export * from './palette';
 export * from './phone-app';
 export * from './positions';
+export * from './shown-opinion';
 export * from './wording';
 export type * from './schemas';

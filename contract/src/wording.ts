@@ -11,6 +11,7 @@ export const WORDING = {
   correction: 'Correction',
   spectrum: 'Opinion Spectrum',
   readOriginal: 'Read original',
+  paywalled: 'Paywalled',
   noTopics: 'No topics yet',
   offline: "You're offline. Showing saved topics.",
   samples: 'Sample debates. Publications and reactions are fictional.',

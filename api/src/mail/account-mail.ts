@@ -7,7 +7,8 @@ import {
 import { html } from 'hono/html';
 
 import { LIFETIME_MS } from '../lib/lifetimes';
-import { button, layOut, type Markup } from './layout';
+import type { Markup } from '../pages/topic-html';
+import { button, layOut } from './layout';
 import type { MailMessage } from './mailer';
 
 const NOT_YOU = "If you didn't ask for this, you can ignore it. Don't pass it on to anyone.";

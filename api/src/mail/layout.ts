@@ -1,7 +1,7 @@
 import { PALETTES, PRODUCT_NAME } from '@opinion-spectrum/contract';
 import { html } from 'hono/html';
 
-export type Markup = ReturnType<typeof html>;
+import type { Markup } from '../pages/topic-html';
 
 const { accent, canvas, ink, muted, onAccent } = PALETTES.light;
 

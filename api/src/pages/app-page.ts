@@ -15,8 +15,9 @@ import {
 } from '@opinion-spectrum/contract';
 import { html, raw } from 'hono/html';
 
-import { firstPaint, type Markup } from './first-paint';
+import { firstPaint } from './first-paint';
 import { RSS_PATH } from './rss';
+import type { Markup } from './topic-html';
 
 const ROOT = '<div id="root"></div>';
 const TITLE = `<title>${PRODUCT_NAME}</title>`;

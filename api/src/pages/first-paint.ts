@@ -3,49 +3,23 @@ import {
   endLabels,
   PAGE_PARTS,
   POSITIONS,
-  siteOf,
   spectrumPath,
   type Topic,
   WORDING,
 } from '@opinion-spectrum/contract';
 import { html } from 'hono/html';
 
-export type Markup = ReturnType<typeof html>;
-
-/** The page's own script rewrites this in the reader's zone. */
-const timeOf = (time: string): Markup => html`<time datetime="${time}">${time.slice(0, 10)}</time>`;
-
-function correctionOf({ correction, correctedAt }: Topic): Markup | null {
-  if (!correction) return null;
-  return html`<div role="note">
-    <b>${WORDING.correction}${correctedAt && html`, ${timeOf(correctedAt)}`}</b>
-    <p dir="auto">${correction}</p>
-  </div>`;
-}
-
-function factOf({ text, sourceUrl }: Topic['facts'][number]): Markup {
-  return html`<li>
-    <div>
-      <p dir="auto">${text}</p>
-      ${sourceUrl && html`<a href="${sourceUrl}" target="_blank">${siteOf(sourceUrl)}</a>`}
-    </div>
-  </li>`;
-}
+import { type Markup, summaryAndFactsHtml, timeHtml } from './topic-html';
 
 function articleOf(topic: Topic, isSample: boolean): Markup {
   const { left, right } = endLabels(topic);
   return html`<article tabindex="0" data-category="${topic.category}">
     <p class="labels">
       <b>${categoryLabel(topic.category)}</b>
-      ${timeOf(topic.publishAt)} ${isSample && html`<b class="sample">${WORDING.sample}</b>`}
+      ${timeHtml(topic.publishAt)} ${isSample && html`<b class="sample">${WORDING.sample}</b>`}
     </p>
     <h1 dir="auto">${topic.title}</h1>
-    ${topic.summary && html`<p class="summary" dir="auto">${topic.summary}</p>`}
-    ${correctionOf(topic)}
-    <h2>${WORDING.quickFacts}</h2>
-    <ol>
-      ${topic.facts.map(factOf)}
-    </ol>
+    ${summaryAndFactsHtml(topic)}
     <h2>${WORDING.fourOpinions}</h2>
     <div class="track">${POSITIONS.map(() => html`<span></span>`)}</div>
     <p class="ends"><span dir="auto">${left}</span><span dir="auto">${right}</span></p>

@@ -14,7 +14,7 @@ import {
   timeSchema,
   trimmedText,
 } from './fields';
-import { opinionSchema, topicSchema } from './topics';
+import { type Opinion, opinionSchema, topicSchema } from './topics';
 
 type OrElse<Schema extends z.ZodType, Fallback> = z.ZodPipe<
   z.ZodOptional<z.ZodNullable<Schema>>,
@@ -51,7 +51,7 @@ const draftOpinionSchema = z.object({
   byline: orElse(trimmedText(LONGEST.byline), null),
   paywalled: orElse(z.boolean(), false),
   bullets: listOf(trimmedText(LONGEST.bullet), DRAFT_ROOM.bullets),
-});
+} satisfies Record<keyof Opinion, z.ZodType>);
 
 /** Shape and lengths only. `publishingProblems` holds the rules for going live. */
 export const draftSchema = z.object({

@@ -1,4 +1,10 @@
-import { type Ends, type Opinion, POSITIONS, WORDING } from '@opinion-spectrum/contract';
+import {
+  type Ends,
+  type NoFields,
+  type Opinion,
+  POSITIONS,
+  shownOpinion,
+} from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -28,28 +34,31 @@ type OpinionCardProps = {
 
 export function OpinionCard(props: OpinionCardProps): ReactNode {
   const { opinion, ends, onReveal } = props;
+  const { position, headline, credits, paywallMark, bullets, link, ...rest } =
+    shownOpinion(opinion);
+  rest satisfies NoFields;
   const shown = (text: string): string => (onReveal ? withoutSource(text, opinion) : text);
   return (
     <Card style={props.style}>
       <View style={[styles.row, styles.spread]}>
-        <PositionTag position={opinion.position} ends={ends} />
+        <PositionTag position={position} ends={ends} />
         <Text variant="hintStrong" color="muted">
-          {opinion.position} of {POSITIONS.length}
+          {position} of {POSITIONS.length}
         </Text>
       </View>
       <View style={styles.heading}>
         <Text variant="cardTitle" heading={3}>
-          {shown(opinion.headline)}
+          {shown(headline)}
         </Text>
         <LiveRegion message={onReveal ? '' : opinion.publication}>
-          {onReveal ? <HiddenSource onReveal={onReveal} /> : <Source opinion={opinion} />}
+          {onReveal ? <HiddenSource onReveal={onReveal} /> : <Source credits={credits} />}
         </LiveRegion>
       </View>
-      <BulletList bullets={opinion.bullets.map(shown)} color={positionColor(opinion.position)} />
+      <BulletList bullets={bullets.map(shown)} color={positionColor(position)} />
       <View style={[styles.row, styles.link]}>
-        <ExternalLink url={opinion.url} label={WORDING.readOriginal} />
-        {opinion.paywalled && !onReveal && (
-          <Tag label="Paywalled" icon="lock" color="muted" ground="raised" />
+        <ExternalLink {...link} />
+        {paywallMark !== null && !onReveal && (
+          <Tag label={paywallMark} icon="lock" color="muted" ground="raised" />
         )}
       </View>
       {props.children}
@@ -57,13 +66,13 @@ export function OpinionCard(props: OpinionCardProps): ReactNode {
   );
 }
 
-function Source({ opinion }: Pick<OpinionCardProps, 'opinion'>): ReactNode {
+function Source({ credits: [publication, ...others] }: { credits: string[] }): ReactNode {
   return (
     <View style={[styles.row, styles.source]}>
-      <Text variant="label">{opinion.publication}</Text>
-      {opinion.byline ? (
+      <Text variant="label">{publication}</Text>
+      {others.length > 0 ? (
         <Text variant="hint" color="muted">
-          {opinion.byline}
+          {others.join(' · ')}
         </Text>
       ) : null}
     </View>

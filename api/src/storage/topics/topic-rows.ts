@@ -1,12 +1,21 @@
 import type { EditorTopic, Topic } from '@opinion-spectrum/contract';
-import { idSchema } from '@opinion-spectrum/contract/schemas';
+import { factSchema, idSchema, opinionSchema } from '@opinion-spectrum/contract/schemas';
 import { desc, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 
 import { cutPage, decodeCursor } from '../../lib/cursor';
 import type { Db } from '../database/driver';
-import { topics } from '../schema/topics';
+import { facts, opinions, topics } from '../schema/topics';
+
+/** A row as JSON with the contract's fields. One that has no column fails to compile. */
+function jsonOf<Field extends string>(
+  fields: Field[],
+  table: Record<NoInfer<Field>, PgColumn>,
+): SQL {
+  const pairs = fields.map((field) => `'${field}', part."${table[field].name}"`);
+  return sql.raw(`json_build_object(${pairs.join(', ')})`);
+}
 
 /** Facts and opinions come in the topic's own statement, so an edit is seen whole or not at all. */
 const COLUMNS = {
@@ -25,18 +34,12 @@ const COLUMNS = {
   wasLive: topics.wasLive,
   createdAt: topics.createdAt,
   facts: sql<EditorTopic['facts']>`(
-    select coalesce(json_agg(json_build_object(
-      'id', f.id, 'text', f.text, 'sourceUrl', f.source_url
-    ) order by f."order"), '[]')
-    from facts f where f.topic_id = topics.id
+    select coalesce(json_agg(${jsonOf(factSchema.keyof().options, facts)} order by part."order"), '[]')
+    from facts part where part.topic_id = topics.id
   )`,
   opinions: sql<EditorTopic['opinions']>`(
-    select coalesce(json_agg(json_build_object(
-      'id', o.id, 'position', o.position, 'url', o.url, 'headline', o.headline,
-      'publication', o.publication, 'byline', o.byline, 'paywalled', o.paywalled,
-      'bullets', o.bullets
-    ) order by o.slot), '[]')
-    from opinions o where o.topic_id = topics.id
+    select coalesce(json_agg(${jsonOf(opinionSchema.keyof().options, opinions)} order by part.slot), '[]')
+    from opinions part where part.topic_id = topics.id
   )`,
 };
 

@@ -1,4 +1,4 @@
-import { type Article, BULLET_COUNT, LONGEST } from '@opinion-spectrum/contract';
+import { type Article, BULLET_COUNT, LONGEST, type Opinion } from '@opinion-spectrum/contract';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 
@@ -22,6 +22,43 @@ type OpinionSlotProps = SlotProps & { onRemove?: (index: number) => void };
 export function OpinionSlot({ index, onRemove }: OpinionSlotProps): ReactNode {
   const slot = `opinions.${index}` as const;
   const name = `Opinion ${index + 1}`;
+  const inputs: Record<Exclude<keyof Opinion, 'id'>, ReactNode> = {
+    url: (
+      <DraftTextField
+        {...LINK_KEYBOARD}
+        name={`${slot}.url`}
+        label="Link"
+        spokenLabel={`${name} link`}
+      />
+    ),
+    headline: (
+      <DraftTextField
+        name={`${slot}.headline`}
+        label="Headline"
+        spokenLabel={`${name} headline`}
+        longest={LONGEST.headline}
+      />
+    ),
+    publication: (
+      <DraftTextField
+        name={`${slot}.publication`}
+        label="Publication"
+        spokenLabel={`${name} publication`}
+        longest={LONGEST.publication}
+      />
+    ),
+    byline: (
+      <DraftTextField
+        name={`${slot}.byline`}
+        label="Byline (optional)"
+        spokenLabel={`${name} byline (optional)`}
+        longest={LONGEST.byline}
+      />
+    ),
+    paywalled: <PaywallSwitch index={index} />,
+    bullets: <Bullets index={index} />,
+    position: <PositionField index={index} />,
+  };
 
   return (
     <Card role="group" aria-label={name}>
@@ -29,33 +66,9 @@ export function OpinionSlot({ index, onRemove }: OpinionSlotProps): ReactNode {
         {name}
       </Text>
       <SuggestButton index={index} />
-      <DraftTextField
-        {...LINK_KEYBOARD}
-        name={`${slot}.url`}
-        label="Link"
-        spokenLabel={`${name} link`}
-      />
-      <DraftTextField
-        name={`${slot}.headline`}
-        label="Headline"
-        spokenLabel={`${name} headline`}
-        longest={LONGEST.headline}
-      />
-      <DraftTextField
-        name={`${slot}.publication`}
-        label="Publication"
-        spokenLabel={`${name} publication`}
-        longest={LONGEST.publication}
-      />
-      <DraftTextField
-        name={`${slot}.byline`}
-        label="Byline (optional)"
-        spokenLabel={`${name} byline (optional)`}
-        longest={LONGEST.byline}
-      />
-      <PaywallSwitch index={index} />
-      <Bullets index={index} />
-      <PositionField index={index} />
+      {Object.entries(inputs).map(([field, input]) => (
+        <Fragment key={field}>{input}</Fragment>
+      ))}
       {onRemove && (
         <RemoveButton thing={name.toLowerCase()} path={slot} onRemove={() => onRemove(index)} />
       )}
@@ -79,7 +92,8 @@ function SuggestButton({ index }: SlotProps): ReactNode {
     }
     const bullets = slot.bullets.map(() => '');
     setValue(name, {
-      ...slot,
+      id: slot.id,
+      position: slot.position,
       url,
       headline,
       publication,
