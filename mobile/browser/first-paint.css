@@ -90,10 +90,9 @@ html {
   .chips {
     display: flex;
     gap: 8px;
-    padding: 5px 16px 9px;
+    padding: 0 16px 4px;
     b {
-      padding: 7px 16px;
-      border: 1px solid var(--cardBorder);
+      padding: 13px 16px;
       border-radius: 10px;
       background: var(--accentSoft);
       color: var(--accent);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui/chip';
+import { RadioChip } from '@/components/ui/chip';
 import { SPACE } from '@/constants/scales';
 import type { Appearance } from '@/constants/appearance';
 import { useAppearanceStore } from '@/stores/settings/appearance';
@@ -20,9 +20,8 @@ export function AppearanceGroup(): ReactNode {
     <SettingsGroup title="Appearance">
       <View role="radiogroup" aria-label="Appearance" style={styles.options}>
         {OPTIONS.map(({ appearance, label }) => (
-          <Chip
+          <RadioChip
             key={appearance}
-            role="radio"
             label={label}
             selected={appearance === chosen}
             onPress={() => useAppearanceStore.setState({ appearance })}
@@ -34,5 +33,5 @@ export function AppearanceGroup(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, paddingVertical: SPACE.xs },
 });

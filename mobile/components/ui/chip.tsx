@@ -2,66 +2,62 @@ import type { ReactNode } from 'react';
 import { Chip as PaperChip } from 'react-native-paper';
 
 import type { IconSource } from '@/constants/glyphs';
-import { BORDER, RADIUS, SIZE } from '@/constants/scales';
+import { RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { TYPE } from '@/constants/type';
-import { themedStyles } from '@/hooks/ui/use-theme';
+import { themedStyles, useTheme } from '@/hooks/ui/use-theme';
 
 import { Icon } from './icon';
-import { Inert } from './inert';
+import { Text } from './text';
 import { Touchable } from './touchable';
 import { WRAPPING_LABEL } from './wrapping-label';
 
-type ChipProps = {
-  label: string;
-  onPress: () => void;
-  spokenLabel?: string;
-  /** A checkbox or a radio tells assistive technology whether it is selected. */
-  role?: 'button' | 'checkbox' | 'radio';
-  selected?: boolean;
-  icon?: IconSource;
-  disabled?: boolean;
-};
+type ChipProps = { label: string; onPress: () => void; selected?: boolean };
 
-/** Paper draws the chip. The wrapper adds the thumb-sized target and state that it lacks on web. */
-export function Chip(props: ChipProps): ReactNode {
-  const { label, role = 'button', selected = false, icon } = props;
+export function Chip(props: ChipProps & { icon?: IconSource }): ReactNode {
+  const { label, onPress, selected, icon } = props;
   const styles = useStyles();
+  const { colors } = useTheme();
   const ink = selected ? 'onAccent' : 'accent';
   return (
-    <Touchable
-      label={props.spokenLabel ?? label}
-      role={role}
-      aria-checked={role === 'button' ? undefined : selected}
-      onPress={props.onPress}
-      disabled={props.disabled}
-      style={styles.target}
+    <PaperChip
+      accessibilityLabel={label}
+      onPress={() => onPress()}
+      selected={selected}
+      showSelectedCheck={false}
+      selectedColor={colors[ink]}
+      icon={icon && (() => <Icon source={icon} size="sm" color={ink} />)}
+      style={[styles.chip, selected && styles.selected]}
+      textStyle={styles.label}
     >
-      <Inert when style={styles.drawing}>
-        <PaperChip
-          accessibilityRole="none"
-          icon={icon && (() => <Icon source={icon} size="sm" color={ink} />)}
-          style={[styles.chip, selected && styles.selected]}
-          textStyle={[styles.label, selected && styles.selectedLabel]}
-        >
-          {label}
-        </PaperChip>
-      </Inert>
+      {label}
+    </PaperChip>
+  );
+}
+
+/** One option of a radio group. Paper's chip has no way to report a checked state. */
+export function RadioChip({ label, onPress, selected }: Required<ChipProps>): ReactNode {
+  const styles = useStyles();
+  const style = [styles.chip, styles.radio, selected && styles.selected];
+  return (
+    <Touchable label={label} role="radio" aria-checked={selected} onPress={onPress} style={style}>
+      <Text variant="hintStrong" color={selected ? 'onAccent' : 'accent'}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  target: { maxWidth: '100%', borderRadius: RADIUS.chip },
-  drawing: { pointerEvents: 'none' },
+// Paper's touch target is as tall as the label and its margins, and browsers ignore `hitSlop`.
+const LABEL_MARGIN = (SIZE.target - TYPE.hintStrong.lineHeight) / 2;
+
+const useStyles = themedStyles(({ accent, accentSoft }) => ({
   chip: {
-    minHeight: SIZE.chip,
-    justifyContent: 'center',
+    maxWidth: '100%',
     borderRadius: RADIUS.chip,
-    borderWidth: BORDER.thin,
-    borderColor: colors.cardBorder,
-    backgroundColor: colors.accentSoft,
+    borderWidth: 0,
+    backgroundColor: accentSoft,
   },
-  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
-  label: { ...TYPE.hintStrong, ...WRAPPING_LABEL, color: colors.accent },
-  selectedLabel: { color: colors.onAccent },
+  radio: { paddingHorizontal: SPACE.lg },
+  selected: { backgroundColor: accent },
+  label: { ...TYPE.hintStrong, ...WRAPPING_LABEL, marginVertical: LABEL_MARGIN },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui/chip';
+import { RadioChip } from '@/components/ui/chip';
 import { ErrorText } from '@/components/ui/error-text';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
@@ -29,9 +29,8 @@ export function PositionField({ index }: { index: number }): ReactNode {
       <Text variant="label">Position</Text>
       <View role="radiogroup" aria-label={`Opinion ${index + 1} position`} style={styles.choices}>
         {POSITIONS.map((position) => (
-          <Chip
+          <RadioChip
             key={position}
-            role="radio"
             label={`${position} · ${positionLabel(position, ends)}`}
             selected={position === value}
             onPress={() => onChange(position)}
@@ -44,5 +43,5 @@ export function PositionField({ index }: { index: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
 });
