@@ -5,7 +5,7 @@ import { createMailer, type Mailer } from './mail/mailer';
 import { createLiveTopics, type LiveTopics } from './storage/topics/live-topics';
 import { openStorage, type Storage, type StorageOptions } from './storage/storage';
 
-/** Everything with a life as long as the server's, built once and handed to routes and jobs. */
+/** Built once at start, and shared by routes and jobs. */
 export type Services = {
   config: Config;
   storage: Storage;

@@ -1,4 +1,4 @@
-/** A release that raises this must carry over what earlier ones saved, as `frozen/` tests. */
+/** Raising this version needs a migration of saved data. Tests on `frozen/` check that. */
 const STORAGE_VERSION = 1;
 
 export const STORAGE_PREFIX = `opinion-spectrum.v${STORAGE_VERSION}.`;

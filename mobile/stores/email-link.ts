@@ -10,7 +10,7 @@ export function noteProof({ byLink }: { byLink: boolean }): void {
   linkStore.setState({ provenAt: byLink ? Date.now() : 0 });
 }
 
-/** A guess that picks which form to show. The server has the last word. */
+/** Only picks which form to show. The server enforces the time limit. */
 export function useMaySetPassword(): boolean {
   return isRecent(linkStore((state) => state.provenAt));
 }

@@ -4,7 +4,7 @@ import { secretStorage } from '@/lib/device/secret-storage';
 
 import { createDeviceStore } from './device-store';
 
-/** Sign-ins that the device has left but the server has not yet heard of, as when offline. */
+/** Tokens that were signed out on this device, but are not yet revoked on the server. */
 const retiredStore = createDeviceStore<{ tokens: string[] }>(
   'retired-tokens',
   { tokens: [] },

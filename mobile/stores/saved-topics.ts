@@ -62,7 +62,7 @@ function save(changed: SavedTopics): void {
   if (after !== before) deviceStorage.setItem(STORAGE_NAME, JSON.stringify(after));
 }
 
-/** Takes the server's list as the truth: a saved topic that it passes over is gone. */
+/** Saves the newest topics, and drops any saved one that the server's list skips. */
 export function saveNewest(page: TopicPage, filter: readonly Category[]): void {
   const { recent, opened } = savedTopics();
   const isUntouched = (topic: Topic): boolean =>

@@ -13,7 +13,7 @@ import { loadSecret } from './secret';
 export type { Caller } from './identify';
 
 export type Accounts = AuthContext & {
-  /** Null unless the token is a living session's. */
+  /** Null unless the token belongs to an active session. */
   identify: Identify;
   /** A sign-in link that is not mailed, for the demo. */
   signInLink: (email: string) => Promise<string>;

@@ -11,7 +11,7 @@ import type { Attempt } from './limits';
 
 // The rules for every mailed code that proves an address, whatever it is for.
 
-/** Time never lowers the count for an address, so patience cannot guess a code. */
+/** An address's count of wrong codes never expires, which also stops slow guessing. */
 const MOST_WRONG_TRIES = { forCode: 5, forAddress: 10 };
 
 const MESSAGES = {
@@ -72,7 +72,7 @@ export async function checkCode<Stored extends StoredCode>(
   return refusal('wrong_code');
 }
 
-/** Only the use of a link does this. */
+/** Resets the count of wrong codes. Call it only once a sign-in link has been used. */
 export async function unlockCodes(
   { keys, limits }: AuthContext,
   tx: Db,

@@ -23,7 +23,7 @@ export function createIdentify(config: Config, storage: Storage, keys: Keys): Id
   const isRenewalDue = ({ expiresAt }: KnownSession): boolean =>
     endOf('session', storage.clock()).getTime() - expiresAt.getTime() > RENEW_EVERY_MS;
 
-  // Every daily reader is due each morning, so those who arrive together share one commit.
+  // Renewals are batched, because most sessions need theirs at the same time each morning.
   const renew = batched(async (due: KnownSession[]) => {
     const expiresAt = endOf('session', storage.clock());
     const ids = due.map(({ id }) => id);

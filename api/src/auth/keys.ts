@@ -3,10 +3,10 @@ import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypt
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { managedNonce } from '@noble/ciphers/utils.js';
 
-/** Keeps what was made for one use from passing for another. */
+/** Keeps a value that was signed or hashed for one purpose from being valid for another. */
 type Purpose = 'session' | 'unsubscribe' | 'link' | 'code' | 'limit' | 'address' | 'fingerprint';
 
-/** What the server's secret does. */
+/** Signing, hashing and encryption with the server's secret. */
 export type Keys = {
   hash: (purpose: Purpose, value: string) => string;
   sign: (purpose: Purpose, value: string) => string;

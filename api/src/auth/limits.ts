@@ -40,7 +40,7 @@ export type Limits = {
   spend: (db: Db, attempt: Attempt) => Promise<void>;
   /** Takes back an attempt that proved right. Counting first stops a burst of guesses. */
   refund: (db: Db, attempt: Attempt) => Promise<void>;
-  /** Lets the account start again. */
+  /** Resets the account's count of attempts. */
   forgive: (db: Db, attempt: Omit<Attempt, 'client'>) => Promise<void>;
 };
 

@@ -31,7 +31,7 @@ export async function startSession(
   };
 }
 
-/** The 401 for a token that is no living session's. */
+/** The 401 for a token without an active session. */
 export async function refusalOfToken(
   { storage, keys }: AuthContext,
   bearer: string,

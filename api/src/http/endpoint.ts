@@ -79,7 +79,7 @@ function check(schema: z.ZodType, input: unknown): unknown {
   return data;
 }
 
-/** A malformed id names nothing, just as an unknown one does. */
+/** A malformed id gets a 404, as an unknown one does. */
 function checkParams(schema: z.ZodType, input: unknown): unknown {
   const { data, error } = schema.safeParse(input);
   if (error) throw notFound('item');

@@ -25,7 +25,7 @@ export type DownloadOptions = {
 /** `url` is where the redirects ended. */
 export type Download = Validators & { url: URL; text: string };
 
-/** Judges the address that is about to be connected to, so a name cannot resolve its way past it. */
+/** Checks the resolved IP address on connecting, so a DNS name cannot hide a private one. */
 function guardedAgent(url: URL, privateHosts: readonly string[]): Agent {
   return useAgent(url.href, {
     // The filter alone decides, because the list may hold names as well as addresses.

@@ -21,7 +21,7 @@ import { feedAddress } from './web-address';
 export type FeedService = {
   /** Reads the feed at once, and adds it only if that works. */
   add: (typedAddress: string) => Promise<Source>;
-  /** Reads every feed whose turn has come. */
+  /** Reads every feed that is due for a refresh. */
   refresh: (stopping: AbortSignal) => Promise<void>;
   suggest: (words: string | undefined, limit: number) => Promise<Article[]>;
   close: () => Promise<void>;
@@ -37,7 +37,7 @@ export function createFeedService(config: Config, storage: Storage): FeedService
     signal: AbortSignal,
     known: Partial<FeedRow> = {},
   ): Promise<Listing | null> {
-    // A server with no feeds never pays for the HTTP client and the parsers.
+    // Imported here, so that a server with no feeds never loads the HTTP client or parsers.
     const { readFeed } = await import('./read-feed');
     const { etag = null, lastModified = null, publication } = known;
     const validators = etag || lastModified ? { etag, lastModified } : undefined;

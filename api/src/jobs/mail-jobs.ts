@@ -76,7 +76,7 @@ async function drain(services: Services, kind: MailKind, stopping: AbortSignal):
       storage.log.warn({ error, kind, refusal, attempts: mail.attempts }, 'Could not send mail');
       await postponeMail(storage, mail, retryWait(mail, refusal));
       if (refusal) continue;
-      // The relay is away, so the rest can wait for the next run.
+      // The relay is unreachable, so the rest can wait for the next run.
       return;
     }
     if (wasSent) await removeMail(storage.db, mail.id);

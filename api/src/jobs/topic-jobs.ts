@@ -8,7 +8,7 @@ export const topicJobs: Job[] = [
     run: ({ storage }) => advanceTopics(storage),
   },
   {
-    // Spares the first reader who searches after a start the wait.
+    // Builds the search index at start, so that the first search need not wait for it.
     name: 'index topics for search',
     schedule: EVERY_MINUTE,
     run: ({ liveTopics }, stopping) => liveTopics.search.catchUp(stopping),

@@ -22,7 +22,7 @@ async function backUpOnceADay(services: Services): Promise<void> {
   const { config, storage } = services;
   const folder = join(config.dataDir, 'backups');
   const file = join(folder, `${storage.clock().toISOString().slice(0, 10)}.backup`);
-  // An empty database is not worth pushing an older backup out for.
+  // Skips an empty database, whose backup would rotate out an older one that has data.
   if (existsSync(file) || !(await holdsRows(storage.db))) return;
 
   await mkdir(folder, { recursive: true, mode: 0o700 });

@@ -1,4 +1,4 @@
-/** The server's idea of now. Tests pass their own. */
+/** The current time. Tests pass their own. */
 export type Clock = () => Date;
 
 export const systemClock: Clock = () => new Date();

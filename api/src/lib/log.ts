@@ -19,7 +19,7 @@ function describeError(error: unknown): object {
   return { type: cause.constructor.name, code: errorCode(cause), stack: frames?.trim() };
 }
 
-/** A write for each line would cost a busy server more than its cached answers do. */
+/** Buffered, because one write per log line takes longer than serving a cached answer. */
 const standardOutput = (): DestinationStream =>
   pino.destination({ sync: false, minLength: 2048, periodicFlush: 250 });
 

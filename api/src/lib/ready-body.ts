@@ -15,7 +15,7 @@ export type Encoding = keyof typeof COMPRESSORS;
 /** An answer that is the same for everyone: encoded once, and compressed once when first asked. */
 export class ReadyBody {
   readonly bytes: Buffer;
-  /** Weak, so that it stands for every encoding. */
+  /** A weak ETag, since every encoding shares it. */
   readonly etag: string;
   private readonly packed: Partial<Record<Encoding, Promise<Buffer>>> = {};
 

@@ -3,7 +3,7 @@ import { type ErrorBody, type FieldErrors, HOUR_MS, MINUTE_MS } from '@opinion-s
 type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 422 | 429 | 503;
 type Details = { fields?: FieldErrors; retryAfterSeconds?: number };
 
-/** An expected "no", with a message for a person. Any layer may throw one. */
+/** An expected HTTP error, with a message for a person. Any layer may throw one. */
 export class Refusal extends Error {
   constructor(
     readonly status: RefusalStatus,
@@ -42,5 +42,5 @@ export function tooManyRequests(waitMs: number, wayOut = ''): Refusal {
   });
 }
 
-/** A fault that whoever runs the command can mend. It is printed without a stack. */
+/** An error that the operator can fix. It is printed without a stack. */
 export class SetupError extends Error {}

@@ -9,7 +9,7 @@ import { readOwnReactions, readRange } from '../storage/reactions/reader-history
 import { createRecapReader } from '../storage/reactions/recap';
 import { createTallyReader } from '../storage/reactions/tallies';
 
-/** Far above any person, so that a long offline queue drains. Counted in each process. */
+/** High enough for a long offline queue to drain. Counted in each process. */
 const REACTIONS_PER_MINUTE = 300;
 
 export function reactionRoutes({ storage }: Services): Handlers<typeof reactionCalls> {

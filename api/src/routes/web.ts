@@ -18,7 +18,7 @@ import { readOverview } from '../storage/topics/public-topics';
 import type { App, AppEnv } from '../http/endpoint';
 import { answerReady } from '../http/ready-answer';
 
-/** Enough to swipe on before the app's first call returns. */
+/** Enough topics to swipe through before the app's first call returns. */
 const TOPICS_IN_PAGE = 3;
 
 const FILE = /\.\w+$/;

@@ -8,7 +8,7 @@ export const settingsSchema = z
     userId: idSchema,
     notifyDaily: z.boolean(),
     notifyMilestones: z.boolean(),
-    /** On but unconfirmed means pending. */
+    /** The subscription is pending while the newsletter is on but not confirmed. */
     newsletter: z.boolean(),
     newsletterConfirmedAt: timeSchema.nullable(),
     pushToken: trimmedText(1024).nullable(),

@@ -37,7 +37,7 @@ export function TopicForm({ draft }: { draft: OpenDraft }): ReactNode {
   const stage = stageOf(topic);
   const { ask, sheet } = useQuestion();
   const pending = useTopicActions({ form, draft, topic, ask });
-  // Nothing spins while it is the editor's turn to answer.
+  // No spinner shows while a prompt waits for the editor.
   const actions = sheet ? { ...pending, running: null } : pending;
   const [isPreviewing, setPreviewing] = useState(false);
 

@@ -16,7 +16,7 @@ export function ReminderRow(): ReactNode {
       <Text variant="label">{LABEL}</Text>
       <TimeInput
         label={LABEL}
-        // Not today, when a clock change might skip the chosen time.
+        // A fixed day, since a clock change today might skip the chosen time.
         value={new Date(new Date().getFullYear(), 0, 15, hour, minute)}
         onChange={(time) => setReminderTime({ hour: time.getHours(), minute: time.getMinutes() })}
       />

@@ -22,7 +22,7 @@ export function EditorsOnly({ children }: { children: ReactNode }): ReactNode {
   const editorId = isEditor ? user.id : null;
   if (user && admittedId !== editorId) setAdmittedId(editorId);
 
-  // Asks once, so that backing out of Sign-in is not a trap.
+  // Opens Sign-in only once, or going back from it would reopen it.
   const hasAsked = useRef(false);
   useEffect(() => {
     if (!isFocused || hasAsked.current) return;

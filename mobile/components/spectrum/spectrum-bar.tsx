@@ -13,7 +13,7 @@ import { LAST_STOP, nearestStop } from '@/lib/spectrum/stops';
 import { PLACEMENT_TITLE, PlacementSheet } from './placement-sheet';
 import { type SliderProps, SpectrumSlider } from './spectrum-slider';
 
-/** The slider, over its two named ends and the way to their explanation. */
+/** The slider, with its end labels and the link that explains placement. */
 export function SpectrumBar(props: Omit<SliderProps, 'width'>): ReactNode {
   const { stop, ends, onChange } = props;
   const styles = useStyles();

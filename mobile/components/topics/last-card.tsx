@@ -6,7 +6,7 @@ import { useIsOnline } from '@/hooks/ui/use-is-online';
 
 type LastCardProps = { isComplete: boolean; error: Error | null; onRestart: () => void };
 
-/** What follows the oldest topic at hand. */
+/** The card after the oldest loaded topic. */
 export function LastCard({ isComplete, error, onRestart }: LastCardProps): ReactNode {
   const isOnline = useIsOnline();
   const action = { label: 'Back to the newest', onPress: onRestart };

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { GUTTER, ICON_SIZE, SIZE, SPACE } from '@/constants/scales';
 import { useLayout } from '@/hooks/ui/use-layout';
 
-/** The name gives way before the reader's text does. */
+/** Caps the app name's growth at large text sizes, to leave room for the content. */
 const LARGEST_NAME_SCALE = 1.2;
 
 /** The top row of the first screen. In a wide window the sidebar carries the name instead. */

@@ -13,7 +13,7 @@ import { themedStyles } from '@/hooks/ui/use-theme';
 import { haptics } from '@/lib/platform/haptics';
 import { useTopicProgress } from '@/stores/topics/reading-progress';
 
-/** Follows the facts: the bar with a stop for each opinion, ticked once read, and the way in. */
+/** Below the facts: a bar that ticks each opinion once read, and the spectrum's button. */
 export function SpectrumInvitation({ topic }: { topic: Topic }): ReactNode {
   const styles = useStyles();
   const { read } = useTopicProgress(topic);

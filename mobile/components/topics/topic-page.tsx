@@ -18,7 +18,7 @@ import { TopicCard } from './topic-card';
 
 const SPINNER_LIMIT_MS = 3000;
 
-/** One topic from its title to the way into its spectrum, in a vertical scroll. */
+/** One topic from its title to its spectrum button, in a vertical scroll. */
 export function TopicPage({ topic, isInFront }: { topic: Topic; isInFront: boolean }): ReactNode {
   const { colors } = useTheme();
   const isSample = useOverview()?.samples;

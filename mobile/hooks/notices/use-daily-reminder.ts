@@ -22,7 +22,7 @@ export function useReminderState(): ReminderState {
   return settings.notifyDaily && permission === 'granted' ? 'on' : 'off';
 }
 
-/** Keeps the system's schedule true to the toggle, the permission, the sign-in and the chosen time. */
+/** Syncs the system's schedule with the toggle, the permission, the sign-in and the chosen time. */
 export function useReminderSchedule(): void {
   const state = useReminderState();
   const time = useReminderTime();

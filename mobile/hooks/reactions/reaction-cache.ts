@@ -26,7 +26,7 @@ export function refetch(queryKey: QueryKey): void {
 export function cacheChoice(userId: UserId, opinionId: string, choice: Choice | undefined): void {
   const queryKey = reactionKeys.choices(userId);
   const before = queryClient.getQueryState<OwnChoices>(queryKey);
-  // One choice alone would pass for the whole list, so a missing list is only read again.
+  // Without a cached list, only refetch: a lone choice would look like the complete list.
   if (!before?.data) return refetch(queryKey);
   if (before.data[opinionId] === choice) return;
   void queryClient.cancelQueries({ queryKey });

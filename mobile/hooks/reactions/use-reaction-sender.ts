@@ -73,7 +73,7 @@ function onAccepted(tap: Tap, result: ReactionResult): void {
 }
 
 function onHeld(tap: Tap): void {
-  // A topic's one message must not be spent on a tab that nobody is looking at.
+  // The message shows only once for a topic, so a hidden browser tab must not show it.
   if (!focusManager.isFocused()) return;
   const wasTold = heldTaps().some(
     (held) => held.owner === tap.owner && held.topicId === tap.topicId,

@@ -36,7 +36,7 @@ let latest = { version: '', seenAt: 0 };
 /** Called when the server first answers, and whenever it says that a topic has changed. */
 export const topicsChanged = createListeners();
 
-/** Reloads each feed that may predate this version, as one read through a shared cache may. */
+/** Reloads each list that may predate this version, as one read through a shared cache may. */
 function followVersion(version: string): void {
   if (version !== latest.version) {
     latest = { version, seenAt: performance.now() };
@@ -99,7 +99,7 @@ export function feedQuery(filter: readonly Category[]): UseQueryOptions<Feed> {
   };
 }
 
-/** Adds the page after `cursor` to the feed. It keeps no data of its own. */
+/** Adds the page after `cursor` to the list. It keeps no data of its own. */
 export function olderQuery(filter: readonly Category[], cursor: string): UseQueryOptions<null> {
   return {
     queryKey: ['topics', 'older', filter.join(), cursor],

@@ -22,7 +22,7 @@ const LOAD_AHEAD = 10;
 export type TopicList = {
   /** Newest first, under the filter: what the server has sent, then what is only saved. */
   topics: Topic[];
-  /** The server has vouched for the first of them since the app started. */
+  /** The server has confirmed the newest topic since the app started. */
   isCurrent: boolean;
   /** The server has no older ones. */
   isComplete: boolean;
@@ -60,7 +60,7 @@ export function useTopicList(): TopicList {
   };
 }
 
-/** Keeps the feed loaded well past `place`, and returns what stopped it, if anything did. */
+/** Keeps the list loaded well past `place`, and returns what stopped it, if anything did. */
 export function useLoadAhead(place: Dated | undefined): Error | null {
   const filter = useFilter();
   const { data: feed, isFetching } = useQuery({ ...feedQuery(filter), enabled: false });

@@ -25,7 +25,7 @@ function indexOf({ topic: held, isPast }: Place, topics: Dated[]): number {
   return found >= 0 ? found : topics.length;
 }
 
-/** Holds the reader by topic, not by number, so that a refresh never moves them. */
+/** Tracks the reader's place by topic, not by index, so that a refresh never moves it. */
 export function useReadingPlace(list: string, topics: Dated[]): ReadingPlace {
   const [held, setPlace] = useState<Place>();
   const [newest] = topics;

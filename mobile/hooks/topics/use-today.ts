@@ -19,7 +19,7 @@ function watchClock(onTick: () => void): () => void {
   };
 }
 
-/** Some moment of the reader's present day. It changes at midnight, so "Today" never outlives it. */
+/** A time within the reader's current day. It updates at midnight, so "Today" stays right. */
 export function useToday(): Date {
   return useSyncExternalStore(watchClock, readToday);
 }

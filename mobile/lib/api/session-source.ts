@@ -2,7 +2,7 @@ import type { Session } from '@opinion-spectrum/contract';
 
 import type { ApiError } from './api-error';
 
-/** What calls and saved answers need from whatever keeps the sign-in. */
+/** Gives the API client and query cache the session, since `lib` may not import a store. */
 export type SessionProvider = {
   current(): Session | null;
   onUserChange(listener: () => void): () => void;

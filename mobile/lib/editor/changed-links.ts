@@ -26,7 +26,7 @@ export type ChangedLink = {
   cleared: SlotValues | null;
 };
 
-/** The links whose change needs the editor's word, since reactions or bullets depend on it. */
+/** The changed links that the editor must confirm, since reactions or bullets depend on it. */
 export function changedLinks(
   saved: EditorTopic | null,
   values: DraftValues,

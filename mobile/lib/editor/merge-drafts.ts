@@ -94,7 +94,7 @@ export function holdsEdit(topic: EditorTopic, edit: Edit): boolean {
   return hasSameContent(merged, draftValues(topic));
 }
 
-/** Puts each conflict to the editor in turn. Null if they leave one unanswered. */
+/** Asks the editor about each conflict in turn. Null if they leave one unanswered. */
 export async function replayEditAsking(
   edit: Edit,
   topic: EditorTopic,

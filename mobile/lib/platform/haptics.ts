@@ -5,7 +5,7 @@ function play(effect: Promise<void>): void {
   effect.catch(() => undefined);
 }
 
-/** Weakest first: strength follows consequence. */
+/** Weakest first. More important actions get stronger feedback. */
 export const haptics = {
   tick: (): void => play(Haptics.selectionAsync()),
   tap: (): void => play(Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light)),

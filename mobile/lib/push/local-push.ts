@@ -9,7 +9,7 @@ import { readPermission, requestPermission } from './permission';
 import type { PushProvider, ShownNotice } from './push-provider';
 
 const TOKEN_NAME = 'push-token';
-/** One serves every account, since the server gives nothing from before the current sign-in. */
+/** One cursor serves every account, since the server sends nothing from before the sign-in. */
 const CURSOR_NAME = 'notice-cursor';
 
 const arrived = createListeners<[ShownNotice]>();

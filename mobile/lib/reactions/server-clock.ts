@@ -30,7 +30,7 @@ type ClockParts = {
 
 const TRUSTED_FOR_MS = 30 * MINUTE_MS;
 
-/** An answer may be as old as it was slow, so a slower one than this is used only once. */
+/** A time can be off by as long as its request took, so a slower answer is not reused. */
 const PROMPT_ANSWER_MS = 400;
 
 export function createServerClock({ readDevice, askServer, memory }: ClockParts): ServerClock {
@@ -41,7 +41,7 @@ export function createServerClock({ readDevice, askServer, memory }: ClockParts)
   async function ask(): Promise<ServerMoment> {
     const asked = readDevice();
     const contact = { server: await askServer(), ...readDevice() };
-    // The answer may have lain unread while the device slept.
+    // The device may have slept between the answer's arrival and now.
     if (!isClockContinuous(asked, contact)) return ask();
     trusted = leastElapsed(asked, contact) <= PROMPT_ANSWER_MS ? contact : null;
     // If the server's own clock was put back, times from its future must not linger here.

@@ -41,7 +41,7 @@ function retryDelay(failures: number): number {
   return Math.min(SECOND_MS * 2 ** failures, 30 * SECOND_MS) * (1 - Math.random() / 4);
 }
 
-/** Only our own server's word ends a tap: a proxy's 404 page does not. */
+/** Only our own server's error drops a tap. A proxy's 404 page does not. */
 function dropReason(error: unknown, ageMs: number): DropReason | null {
   if (!(error instanceof ApiError) || error.code === 'unknown') return null;
   if (error.status === 404) return 'replaced';
@@ -87,7 +87,7 @@ export function startTapSender(parts: SenderParts): TapSender {
       const request = { choice: tap.choice, chosenAt: new Date(chosenAt).toISOString() };
       parts.onAccepted(tap, await parts.put(tap, request));
     } catch (error) {
-      // The refusal will come again when its account is back to hear of it.
+      // The tap stays queued, so its account gets the refusal when it next signs in.
       if (tap.owner !== parts.signedInId()) throw error;
       const reason = dropReason(error, now.server - chosenAt);
       if (!reason) {

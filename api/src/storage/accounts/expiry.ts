@@ -33,7 +33,7 @@ export async function removeExpired(storage: Storage): Promise<void> {
     newsletterCodes.expiresAt,
   ];
   for (const column of deadlines) await removeUpTo(storage, column, now);
-  // The limiter keeps the machine's own time.
+  // The rate limiter uses the system time, not the injected clock.
   await removeUpTo(storage, rateLimits.expire, new Date());
   await removeUpTo(storage, notices.createdAt, new Date(now.getTime() - LIFETIME_MS.notice));
 

@@ -10,7 +10,7 @@ const LOST_CONNECTION = /connection terminated|not queryable|timeout exceeded|re
 /** The embedded database is down until it can be restarted. */
 export class Outage extends Error {}
 
-/** True when the database is away or full, so that the same request may work later. */
+/** True when the database is unreachable or full, so that the same request may work later. */
 export function isOutage(error: unknown): boolean {
   const cause = rootCause(error);
   return (

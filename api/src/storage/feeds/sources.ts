@@ -103,7 +103,7 @@ export async function removeSource(storage: Storage, id: string): Promise<void> 
   if (removed.length === 0) throw notFound('feed');
 }
 
-/** Takes the turn of the feed that has waited longest, so that no other instance reads it too. */
+/** Claims the most overdue feed, so that no other instance reads it too. */
 export async function claimDueFeed(storage: Storage): Promise<FeedRow | undefined> {
   const now = storage.clock();
   return storage.write(async (tx) => {
@@ -123,7 +123,7 @@ async function setDue(tx: Db, id: string, dueAt: Date): Promise<void> {
   await tx.update(sources).set({ dueAt }).where(eq(sources.id, id));
 }
 
-/** Hands back a turn that was claimed and not used. */
+/** Makes a feed due again, after it was claimed but not read. */
 export function releaseFeed(storage: Storage, { id, dueAt }: FeedRow): Promise<void> {
   return storage.write((tx) => setDue(tx, id, dueAt));
 }

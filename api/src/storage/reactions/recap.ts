@@ -19,11 +19,11 @@ type TopicRow = {
   id: string;
   opinions: { opinionId: string; position: Position; counts: StoredCounts }[];
   patterns: Record<string, number> | null;
-  /** Of those who asked, by user id and then by opinion id. */
+  /** The requesting readers' own choices, by user id and then by opinion id. */
   choices: Record<string, Partial<Record<string, Choice>> | null>;
 };
 
-/** Works the camps out once, and gives each reader's recap from them. */
+/** Computes the left and right camps once, and builds each reader's recap from them. */
 function recapsOf(topic: TopicRow): (userId: string) => Recap | Refusal {
   const opinionIds = topic.opinions.map(({ opinionId }) => opinionId);
   const crowd = crowdIn(topic.patterns ?? {}, opinionIds);
@@ -46,7 +46,7 @@ function recapsOf(topic: TopicRow): (userId: string) => Recap | Refusal {
   };
 }
 
-/** Reads a topic's patterns, never its crowd's reactions, so any number of readers costs the same. */
+/** Reads the counts in `patterns`, not each reaction, so the cost does not grow with readers. */
 async function readRecaps(db: Db, lookups: Lookup[]): Promise<(Recap | Refusal)[]> {
   const { rows } = await db.execute<TopicRow>(sql`
     select t.id, askers.choices, (

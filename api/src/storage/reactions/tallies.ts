@@ -52,7 +52,7 @@ export function lookupTable(lookups: Lookup[]): SQL {
 
 async function readTallies(db: Db, lookups: Lookup[]): Promise<(OwnTally | Refusal)[]> {
   type Row = { id: string; live: boolean | null; choice: Choice | null; counts: StoredCounts };
-  // Subqueries, since a join's plan would follow statistics that predate today's rush.
+  // Subqueries, since a join would be planned from statistics that lack today's topic.
   const { rows } = await db.execute<Row>(sql`
     select o.id, ${COUNTS_OF_OPINION} as counts,
       (select ${TOPIC_IS_LIVE} from topics t

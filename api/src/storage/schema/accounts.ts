@@ -29,7 +29,7 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId)],
 );
 
-/** Names nobody. It lets a device learn that its account was deleted, and not just signed out. */
+/** Token hashes with no user, so that a device can tell a deleted account from a sign-out. */
 export const deletedAccountTokens = pgTable('deleted_account_tokens', {
   tokenHash: text('token_hash').primaryKey(),
   expiresAt: moment('expires_at').notNull(),

@@ -4,7 +4,7 @@ import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-cor
 import { users } from './accounts';
 import { moment } from './columns';
 
-/** A row appears with a reader's first change. Their code, notices and newsletters hang on it. */
+/** A row appears with a reader's first change. Their code, notices and newsletters refer to it. */
 export const settings = pgTable('settings', {
   userId: uuid('user_id')
     .primaryKey()

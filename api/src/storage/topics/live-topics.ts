@@ -48,7 +48,7 @@ function cacheUntilChange(storage: Storage): LiveTopics['remember'] {
 
     const pending = build();
     building.set(key, pending);
-    // A read that began before a write answers those who asked before it, and is then forgotten.
+    // A read that a write overtakes still answers its waiting callers, but is not cached.
     const isCurrent = (): boolean => building.get(key) === pending;
     try {
       const body = await pending;

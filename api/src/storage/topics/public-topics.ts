@@ -14,7 +14,7 @@ import type { Db } from '../database/driver';
 import { IS_LIVE, topics } from '../schema/topics';
 import { readTopicPage, readTopics, toReaderTopic } from './topic-rows';
 
-/** Far more than a device saves, so none is missed unless this many follow it. */
+/** A device misses a withdrawal only if this many more happen before it next connects. */
 export const MOST_WITHDRAWN_IDS = 500;
 
 export type PageQuery = { categories?: readonly Category[]; cursor?: string; limit: number };
@@ -38,7 +38,7 @@ export function stubOf({ id, title, category, publishAt }: Topic): TopicStub {
   return { id, title, category, publishAt };
 }
 
-/** Moves with every edit and change of state or date, in whatever order they commit. */
+/** Changes with every edit and change of state or date, in whatever order they commit. */
 const CHANGE_SUMS = sql<string>`concat_ws(' ',
   sum(${topics.revision}),
   sum(extract(epoch from ${topics.updatedAt})),

@@ -2,7 +2,7 @@ import { BORDER, RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { TYPE } from '@/constants/type';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
-/** Dresses the platform's own pickers like a text field. */
+/** Styles the platform's own pickers like a text field. */
 export const useFieldBox = themedStyles((colors) => ({
   box: {
     overflow: 'hidden',

@@ -59,7 +59,7 @@ function TopicList({ editorId, team }: { editorId: string; team: boolean }): Rea
   const works = useUnsavedWork();
   const topics = list.data ?? [];
 
-  // Unsaved work leads, whichever page its topic is on and even if the server is out of reach.
+  // Unsaved work is first, whichever page its topic is on and even if the server is out of reach.
   const unlisted = works.filter((work) => !team && !topics.some(({ id }) => id === work.topicId));
   const rows = [
     ...unlisted.map((work) => ({ topicId: work.topicId, topic: work.base, work })),

@@ -19,7 +19,7 @@ type PlacementBoardProps = {
   onPlace: (positions: Position[]) => void;
 };
 
-/** The form's way into the blind board, which covers the form so that no source shows. */
+/** Opens the blind board, which covers the form so that no source shows. */
 export function PlacementBoard({ slots, ends, onPlace }: PlacementBoardProps): ReactNode {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);

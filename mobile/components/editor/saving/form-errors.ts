@@ -8,7 +8,7 @@ import type { DraftValues } from '@/lib/editor/draft-values';
 export type DraftForm = UseFormReturn<DraftValues>;
 export type FieldPath = Path<DraftValues>;
 
-/** Why an action stopped, and the topmost field to blame, if there is one. */
+/** Why an action stopped, and the first invalid field, if there is one. */
 export type Failure = { message: string; firstPath?: FieldPath };
 
 function pathsOf(form: DraftForm): FieldPath[] {
@@ -28,7 +28,7 @@ export function showProblems(form: DraftForm, problems: FieldErrors): Failure {
   return { message: sentences.join(' '), firstPath: paths[0] };
 }
 
-/** Mending one field can mend another, as with two opinions at one position. */
+/** Fixing one field can clear another's error, as with two opinions at one position. */
 export async function clearFixedErrors(form: DraftForm): Promise<void> {
   const refused = pathsOf(form).filter((path) => form.getFieldState(path).invalid);
   if (refused.length === 0) return;

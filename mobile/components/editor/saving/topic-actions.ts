@@ -14,7 +14,7 @@ import { checkedValues, type Editing, latestTopic, mergeWith, checkAndSave } fro
 /** Null when there is nothing to tell: the editor backed out, or the form's status line says it. */
 type Outcome = { message: string; closesForm?: boolean } | null;
 
-/** True if saving would put the editor's words before readers sooner than they meant. */
+/** True if saving would publish the changes sooner than the editor expects. */
 function goesOutUnasked({ base, values }: OpenDraft, topic: EditorTopic): boolean {
   const [before, now] = [stageOf(base), stageOf(topic)];
   if (before === 'scheduled') return isLive(now) && topic.publishAt !== values.publishAt;

@@ -4,7 +4,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Sheet } from '@/components/ui/sheet';
 import { useUser } from '@/stores/session';
 
-/** Steps aside while Sign-in or Feeds covers the form, and comes back with it. */
+/** A sheet that hides while another screen, such as Sign-in, covers the form. */
 export function FormSheet(props: Omit<ComponentProps<typeof Sheet>, 'visible'>): ReactNode {
   const isFocused = useIsFocused();
   const user = useUser();
