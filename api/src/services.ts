@@ -12,7 +12,7 @@ export type Services = {
   mailer: Mailer;
   accounts: Accounts;
   liveTopics: LiveTopics;
-  newsSource: FeedService;
+  feedService: FeedService;
   /** True when the data is the demo's samples. */
   samples: boolean;
   close: () => Promise<void>;
@@ -28,17 +28,17 @@ export async function openServices(
     throw error;
   });
   const mailer = await createMailer(config, storage);
-  const newsSource = createFeedService(config, storage);
+  const feedService = createFeedService(config, storage);
   return {
     config,
     storage,
     mailer,
-    newsSource,
+    feedService,
     accounts,
     liveTopics: await createLiveTopics(storage),
     samples: options.samples,
     close: async () => {
-      await Promise.all([mailer.close(), newsSource.close()]);
+      await Promise.all([mailer.close(), feedService.close()]);
       await storage.close();
     },
   };

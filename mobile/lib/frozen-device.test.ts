@@ -28,12 +28,14 @@ test.each(readdirSync(FROZEN_DIR))('a phone keeps all that release %s saved', as
   expect(require('@/stores/settings/appearance').useAppearanceStore.getState().appearance).toBe(
     'dark',
   );
-  expect(require('@/stores/unsaved-work').useUnsavedWorkStore.getState().works).toMatchObject([
-    { values: { title: 'Half a thought' } },
-  ]);
-  expect(require('@/stores/saved-topics').savedTopics().recent[0].title).toBe(topics.debated.title);
+  expect(
+    require('@/stores/editor/unsaved-work').useUnsavedWorkStore.getState().works,
+  ).toMatchObject([{ values: { title: 'Half a thought' } }]);
+  expect(require('@/stores/topics/saved-topics').savedTopics().recent[0].title).toBe(
+    topics.debated.title,
+  );
 
-  const { tapQueue } = require('@/stores/reaction-queue');
+  const { tapQueue } = require('@/stores/reactions/reaction-queue');
   tapQueue.reload();
   expect(tapQueue.store.getState().taps).toMatchObject([
     { owner: sessions.editor.user.id, opinionId: opinions[1].id, choice: 'not_full_picture' },

@@ -5,7 +5,7 @@ import { queryClient } from '@/lib/api/query-client';
 import { setSessionProvider } from '@/lib/api/session-source';
 import { useConfirmationStore } from '@/stores/ui/confirmation';
 import { clearDevice } from '@/stores/device-store';
-import { useMessageStore } from '@/stores/messages';
+import { useMessageStore } from '@/stores/ui/messages';
 import { deviceSession } from '@/stores/session';
 import { trackCurrentPath } from '@/stores/sign-in-return';
 

@@ -6,7 +6,7 @@ import { decodeBuffer } from 'encoding-sniffer';
 import { useAgent } from 'request-filtering-agent';
 
 import { errorCode, rootCause } from '../lib/log';
-import type { Validators } from '../storage/feeds/sources';
+import type { Validators } from '../storage/feeds/feeds';
 import { FeedProblem } from './feed-problem';
 import { webAddress } from './web-address';
 

@@ -12,7 +12,7 @@ import {
   recordFetch,
   releaseFeed,
   type FeedRow,
-} from '../storage/feeds/sources';
+} from '../storage/feeds/feeds';
 import type { Storage } from '../storage/storage';
 import { FeedProblem } from './feed-problem';
 import { termsOf } from './terms';

@@ -2,7 +2,7 @@ import { LONGEST } from '@opinion-spectrum/contract';
 import { linkIdentity } from '@opinion-spectrum/contract/rules';
 
 import type { ListedArticle } from '../storage/feeds/articles';
-import type { Listing } from '../storage/feeds/sources';
+import type { Listing } from '../storage/feeds/feeds';
 import { download, type Download, type DownloadOptions } from './download';
 import { type Entry, readChannel } from './formats';
 import { oneLine } from './plain-text';

@@ -5,6 +5,6 @@ export const feedJobs: Job[] = [
     name: 'refresh feeds',
     schedule: EVERY_MINUTE,
     wakeOn: ['sources'],
-    run: ({ newsSource }, stopping) => newsSource.refresh(stopping),
+    run: ({ feedService }, stopping) => feedService.refresh(stopping),
   },
 ];

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@opinion-spectrum/contract';
 import { afterAll, afterEach, expect, test } from 'vitest';
 
-import { REFRESH_EVERY_MS } from '../../src/storage/feeds/sources';
+import { REFRESH_EVERY_MS } from '../../src/storage/feeds/feeds';
 import { succeeded } from '../support/client';
 import { type Item, openFeedSite, rss } from '../support/feed-site';
 import { sharedNewsroom } from '../support/shared-newsroom';
@@ -155,7 +155,7 @@ test('a feed that is being read is left to its reader, and may be removed meanwh
   const refreshing = newsroom.advance(REFRESH_EVERY_MS);
   await expect.poll(() => finish).toBeDefined();
 
-  await newsroom.services.newsSource.refresh(new AbortController().signal);
+  await newsroom.services.feedService.refresh(new AbortController().signal);
   expect(site.requestsFor('/slow')).toHaveLength(2);
   expect(await headlines()).toEqual(['Early']);
 

@@ -7,7 +7,7 @@ import { ErrorText } from '@/components/ui/error-text';
 import { FormField } from '@/components/ui/form-field';
 import { SPACE } from '@/constants/scales';
 import { schemaResolver, showRefusal } from '@/lib/ui/forms';
-import { showMessage } from '@/stores/messages';
+import { showMessage } from '@/stores/ui/messages';
 
 const resolver = schemaResolver((schemas) => schemas.codeEntrySchema);
 

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { savePassword } from '@/hooks/accounts/use-sign-in';
 import { schemaResolver, showRefusal } from '@/lib/ui/forms';
-import { showMessage } from '@/stores/messages';
+import { showMessage } from '@/stores/ui/messages';
 
 import { PasswordField } from './password-field';
 

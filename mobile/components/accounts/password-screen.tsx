@@ -6,7 +6,7 @@ import { ErrorText } from '@/components/ui/error-text';
 import { goBack } from '@/components/ui/screen';
 import { useEmailLinkRequest, useEmailSignIn } from '@/hooks/accounts/use-sign-in';
 import { errorMessage } from '@/lib/api/api-error';
-import { useMaySetPassword } from '@/stores/email-link';
+import { useMaySetPassword } from '@/stores/accounts/email-link';
 import { useUser } from '@/stores/session';
 import { rememberReturn } from '@/stores/sign-in-return';
 

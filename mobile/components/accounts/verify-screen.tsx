@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { useEmailSignIn } from '@/hooks/accounts/use-sign-in';
 import { errorMessage, hasStatus } from '@/lib/api/api-error';
-import { showMessage } from '@/stores/messages';
+import { showMessage } from '@/stores/ui/messages';
 import { useUser } from '@/stores/session';
 import { pendingReturn, returnFromSignIn } from '@/stores/sign-in-return';
 

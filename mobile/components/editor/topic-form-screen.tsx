@@ -8,7 +8,7 @@ import { useEditorTopic } from '@/hooks/editor/editor-topics';
 import { hasStatus } from '@/lib/api/api-error';
 import { OpenDraft, untouchedWork } from '@/stores/editor/open-draft';
 import { useUser } from '@/stores/session';
-import { findWork } from '@/stores/unsaved-work';
+import { findWork } from '@/stores/editor/unsaved-work';
 
 import { TopicForm } from './topic-form';
 

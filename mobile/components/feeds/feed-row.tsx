@@ -6,11 +6,11 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
-import { useRemoveSource } from '@/hooks/feeds/editor-sources';
+import { useRemoveFeed } from '@/hooks/feeds/feeds';
 import { errorMessage } from '@/lib/api/api-error';
 import { dateTimeLabel } from '@/lib/editor/local-time';
 import { askToConfirm } from '@/stores/ui/confirmation';
-import { showMessage } from '@/stores/messages';
+import { showMessage } from '@/stores/ui/messages';
 
 function readingInWords({ itemCount, checkedAt }: Source): string {
   if (!checkedAt) return 'Not read yet';
@@ -19,7 +19,7 @@ function readingInWords({ itemCount, checkedAt }: Source): string {
 }
 
 export function FeedRow({ source }: { source: Source }): ReactNode {
-  const removal = useRemoveSource();
+  const removal = useRemoveFeed();
 
   async function remove(): Promise<void> {
     const isConfirmed = await askToConfirm({

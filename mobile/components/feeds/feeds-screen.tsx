@@ -8,16 +8,16 @@ import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/scales';
-import { useAddSource, useAddStarterSources, useSources } from '@/hooks/feeds/editor-sources';
+import { useAddFeed, useAddStarterFeeds, useFeeds } from '@/hooks/feeds/feeds';
 import { ApiError, errorMessage } from '@/lib/api/api-error';
-import { showMessage } from '@/stores/messages';
+import { showMessage } from '@/stores/ui/messages';
 
 import { LINK_KEYBOARD } from '@/components/editor/link-keyboard';
 import { FeedRow } from './feed-row';
 
 export function FeedsScreen(): ReactNode {
-  const sources = useSources();
-  const starter = useAddStarterSources();
+  const sources = useFeeds();
+  const starter = useAddStarterFeeds();
 
   return (
     <Screen title="Feeds" backTo="/editor">
@@ -59,7 +59,7 @@ export function FeedsScreen(): ReactNode {
 
 function NewFeed(): ReactNode {
   const [url, setUrl] = useState('');
-  const adding = useAddSource();
+  const adding = useAddFeed();
   const { error } = adding;
   const fieldError = error instanceof ApiError ? error.fields.url : undefined;
 

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
 import { useRange } from '@/hooks/reactions/reaction-queries';
 import { useTabRetap } from '@/hooks/ui/use-tab-retap';
-import { useQueuedTaps } from '@/stores/reaction-queue';
+import { useQueuedTaps } from '@/stores/reactions/reaction-queue';
 import { useUser } from '@/stores/session';
 
 import { AllFourSides } from './all-four-sides';

@@ -8,7 +8,7 @@ import { useIsOnline } from '@/hooks/ui/use-is-online';
 import { checkConnection } from '@/lib/api/connectivity';
 import { topicNameOf } from '@/lib/reactions/tap-messages';
 import type { Tap } from '@/lib/reactions/tap-queue';
-import { useHeldTapIds } from '@/stores/reaction-queue';
+import { useHeldTapIds } from '@/stores/reactions/reaction-queue';
 
 import { countLabel, WAITING } from './tally-words';
 

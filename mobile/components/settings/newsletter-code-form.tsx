@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { CodeForm } from '@/components/accounts/code-form';
 import { useConfirmNewsletter, useResendNewsletterCode } from '@/hooks/settings/use-settings';
-import { showMessage } from '@/stores/messages';
+import { showMessage } from '@/stores/ui/messages';
 
 export function NewsletterCodeForm({ email }: { email: string }): ReactNode {
   const confirm = useConfirmNewsletter();

@@ -6,7 +6,7 @@ import { Snackbar } from 'react-native-paper';
 import { Announcement } from '@/components/ui/announcement';
 import { RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { useLayout } from '@/hooks/ui/use-layout';
-import { dismissMessage, useMessageStore } from '@/stores/messages';
+import { dismissMessage, useMessageStore } from '@/stores/ui/messages';
 
 const SHOWN_MS = { plain: 5 * SECOND_MS, withAction: 10 * SECOND_MS, hurried: 2 * SECOND_MS };
 

@@ -13,13 +13,13 @@ import { TopicSkeleton } from './topic-skeleton';
 const CLEAR_FILTER = { label: 'Clear filter', onPress: (): void => chooseFilter([]) };
 
 /** Says why the carousel has nothing to show, and what to do about it. */
-export function NoTopics({ feed }: { feed: TopicList }): ReactNode {
+export function NoTopics({ list }: { list: TopicList }): ReactNode {
   const filter = useFilter();
   const isOnline = useIsOnline();
   const isFiltered = filter.length > 0;
 
   function reason(): ReactNode {
-    if (feed.isComplete && isFiltered) {
+    if (list.isComplete && isFiltered) {
       const message = `Nothing has been published in ${filter.map(categoryLabel).join(' or ')} yet.`;
       return (
         <StateCard
@@ -30,7 +30,7 @@ export function NoTopics({ feed }: { feed: TopicList }): ReactNode {
         />
       );
     }
-    if (feed.isComplete) {
+    if (list.isComplete) {
       const message = 'The editors pick one debate a day. The first will appear here.';
       const action = { label: 'Check again', onPress: refreshTopics };
       return <StateCard icon="topics" title={WORDING.noTopics} message={message} action={action} />;
@@ -46,8 +46,8 @@ export function NoTopics({ feed }: { feed: TopicList }): ReactNode {
       );
     }
     return (
-      feed.error && (
-        <FailedCard title="Topics didn't load" error={feed.error} onRetry={refreshTopics} />
+      list.error && (
+        <FailedCard title="Topics didn't load" error={list.error} onRetry={refreshTopics} />
       )
     );
   }

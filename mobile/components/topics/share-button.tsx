@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SPACE } from '@/constants/scales';
 import { SERVER_URL } from '@/lib/platform/app-settings';
 import { shareLink } from '@/lib/platform/share-link';
-import { showMessage } from '@/stores/messages';
+import { showMessage } from '@/stores/ui/messages';
 
 export function ShareButton({ topic }: { topic: Topic }): ReactNode {
   function share(): void {

@@ -43,12 +43,12 @@ export function TopicsScreen(): ReactNode {
   const styles = useStyles();
   const filter = useFilter();
   const list = filter.join();
-  const feed = useTopicList();
+  const topicList = useTopicList();
   const counts = useOverview()?.counts;
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const hasWaited = useHasWaited(FRESH_TOPICS_WAIT_MS, list);
-  const topics = feed.isCurrent || hasWaited || !isOnline ? feed.topics : [];
+  const topics = topicList.isCurrent || hasWaited || !isOnline ? topicList.topics : [];
 
   const { index, hasNew, goTo } = useReadingPlace(list, topics);
   const olderError = useLoadAhead(topics[index] ?? topics.at(-1));
@@ -77,7 +77,7 @@ export function TopicsScreen(): ReactNode {
   return (
     <Screen title={PRODUCT_NAME} header={header} scroll={false}>
       {topics.length === 0 ? (
-        <NoTopics feed={feed} />
+        <NoTopics list={topicList} />
       ) : (
         <>
           <OfflineBanner />
@@ -92,8 +92,8 @@ export function TopicsScreen(): ReactNode {
               page === LAST_CARD ? (
                 <StatePage isInFront={active}>
                   <LastCard
-                    isComplete={feed.isComplete}
-                    error={olderError ?? feed.error}
+                    isComplete={topicList.isComplete}
+                    error={olderError ?? topicList.error}
                     onRestart={goToNewest}
                   />
                 </StatePage>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/scales';
 import type { TypeVariant } from '@/constants/type';
 import { openLink } from '@/lib/platform/open-link';
-import { showMessage } from '@/stores/messages';
+import { showMessage } from '@/stores/ui/messages';
 
 import { Icon } from './icon';
 import { Text } from './text';

@@ -6,7 +6,7 @@ import { accountApi } from '@/lib/api/client';
 import { writeAndVerify } from '@/lib/api/write-outcome';
 import { TAP_PREFIX } from '@/lib/reactions/tap-queue';
 import { clearDevice } from '@/stores/device-store';
-import { showMessage } from '@/stores/messages';
+import { showMessage } from '@/stores/ui/messages';
 
 /** These may hold other accounts' unsent work. Their owners erase the deleted account's share. */
 const SHARED_BY_ACCOUNTS = [TAP_PREFIX, 'unsaved-work', 'reading-progress', 'retired-tokens'];

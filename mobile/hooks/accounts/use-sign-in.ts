@@ -10,14 +10,14 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { accountApi, publicApi } from '@/lib/api/client';
 import { hasStatus } from '@/lib/api/api-error';
 import { haptics } from '@/lib/platform/haptics';
-import { noteProof } from '@/stores/email-link';
-import { retireToken } from '@/stores/retired-tokens';
+import { recordEmailProof } from '@/stores/accounts/email-link';
+import { retireToken } from '@/stores/accounts/retired-tokens';
 import { currentSession, setSession } from '@/stores/session';
 import { awaitEmailLink } from '@/stores/sign-in-return';
 
 function beginSession(session: Session, proof: { byLink: boolean }): void {
   const replaced = currentSession();
-  noteProof(proof);
+  recordEmailProof(proof);
   setSession(session);
   haptics.success();
   if (replaced) void retireToken(replaced.token);
@@ -56,7 +56,7 @@ export async function savePassword(password: string): Promise<void> {
   try {
     await accountApi('PUT /me/password', { body: { password } });
   } catch (error) {
-    if (hasStatus(error, 403)) noteProof({ byLink: false });
+    if (hasStatus(error, 403)) recordEmailProof({ byLink: false });
     throw error;
   }
 }

@@ -8,11 +8,11 @@ import {
 import { useIsFocused } from 'expo-router';
 
 import { accountApi } from '@/lib/api/client';
-import type { Span } from '@/lib/editor/local-time';
+import type { TimeRange } from '@/lib/editor/local-time';
 import { deleteTopic, type TopicKey } from '@/lib/editor/topic-writes';
 import { accountKey, queryClient } from '@/lib/api/query-client';
 import { useUser } from '@/stores/session';
-import { forgetWork } from '@/stores/unsaved-work';
+import { forgetWork } from '@/stores/editor/unsaved-work';
 
 import { refreshTopics } from '@/hooks/topics/topics';
 
@@ -47,7 +47,7 @@ export function useEditorTopic(id: string, isWanted: boolean): UseQueryResult<Ed
 }
 
 /** The team's scheduled and live topics within a span. Undefined until the server has said. */
-export function useCalendar(span: Span | null): Calendar['topics'] | undefined {
+export function useCalendar(span: TimeRange | null): Calendar['topics'] | undefined {
   return useQuery({
     ...useEditorQuery(span !== null, 'calendar', span),
     queryFn: ({ signal }) => span && accountApi('GET /editor/calendar', { query: span, signal }),
@@ -55,7 +55,7 @@ export function useCalendar(span: Span | null): Calendar['topics'] | undefined {
 }
 
 /** Brings the editor's lists, and the reader's own screens, up to date with a change. */
-export function noteChange(editorId: string, topic: EditorTopic): void {
+export function cacheSavedTopic(editorId: string, topic: EditorTopic): void {
   queryClient.setQueryData(accountKey(editorId, 'editor', 'topic', topic.id), topic);
   void queryClient.invalidateQueries({ queryKey: accountKey(editorId, 'editor') });
   if (topic.wasLive) void refreshTopics();

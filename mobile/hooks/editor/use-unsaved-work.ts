@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { accountDeleted } from '@/lib/accounts/account-events';
 import { useUser } from '@/stores/session';
-import { forgetWorkOf, type UnsavedWork, useUnsavedWorkStore } from '@/stores/unsaved-work';
+import { forgetWorkOf, type UnsavedWork, useUnsavedWorkStore } from '@/stores/editor/unsaved-work';
 
 export function useUnsavedWork(): UnsavedWork[] {
   const editorId = useUser()?.id;

@@ -1,6 +1,6 @@
 import { createListeners } from '@/lib/listeners';
 import type { NoticeTarget, ShownNotice } from '@/lib/push/push-provider';
-import { dismissMessage, showMessage, useMessageStore } from '@/stores/messages';
+import { dismissMessage, showMessage, useMessageStore } from '@/stores/ui/messages';
 
 const tapped = createListeners<[NoticeTarget]>();
 const shownTexts = new Set<string>();

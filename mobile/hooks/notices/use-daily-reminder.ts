@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useSettings } from '@/hooks/settings/use-settings';
 import { CAN_REMIND, scheduleReminder } from '@/lib/push/daily-reminder';
-import { showMessage } from '@/stores/messages';
+import { showMessage } from '@/stores/ui/messages';
 import { useReminderTime } from '@/stores/notices/reminder-time';
 import { useUser } from '@/stores/session';
 

@@ -9,8 +9,8 @@ import {
   type QueueState,
   type Tap,
 } from '@/lib/reactions/tap-queue';
-import { showMessage } from '@/stores/messages';
-import { deviceMoment, tapQueue } from '@/stores/reaction-queue';
+import { showMessage } from '@/stores/ui/messages';
+import { deviceMoment, tapQueue } from '@/stores/reactions/reaction-queue';
 import { requestSignIn, useSignInRequest } from '@/stores/sign-in-return';
 
 const guestTapIn = ({ taps }: QueueState): Tap | undefined =>

@@ -8,7 +8,7 @@ import { hasStatus } from '@/lib/api/api-error';
 import { accountApi } from '@/lib/api/client';
 import { KEEP_ON_DEVICE } from '@/lib/api/query-client';
 import type { Tap } from '@/lib/reactions/tap-queue';
-import { useQueuedTaps } from '@/stores/reaction-queue';
+import { useQueuedTaps } from '@/stores/reactions/reaction-queue';
 import { useUser } from '@/stores/session';
 
 import { cacheChoice, type OwnChoices, reactionKeys, refetch } from './reaction-cache';

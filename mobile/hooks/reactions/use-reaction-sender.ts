@@ -17,8 +17,8 @@ import { deviceStorage } from '@/lib/device/device-storage';
 import { opinionPathOf, TAP_MESSAGES } from '@/lib/reactions/tap-messages';
 import { type Tap, TAP_PREFIX } from '@/lib/reactions/tap-queue';
 import { type DropReason, startTapSender } from '@/lib/reactions/tap-sender';
-import { showMessage } from '@/stores/messages';
-import { heldTaps, markHeld, serverClock, tapQueue } from '@/stores/reaction-queue';
+import { showMessage } from '@/stores/ui/messages';
+import { heldTaps, markHeld, serverClock, tapQueue } from '@/stores/reactions/reaction-queue';
 import { currentSession, onUserChange } from '@/stores/session';
 
 import { discardGuestTap, settleGuestTap } from './guest-tap';

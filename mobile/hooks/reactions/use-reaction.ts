@@ -13,8 +13,13 @@ import { useIsOnline } from '@/hooks/ui/use-is-online';
 import { checkConnection } from '@/lib/api/connectivity';
 import { queryClient } from '@/lib/api/query-client';
 import { TAP_MESSAGES } from '@/lib/reactions/tap-messages';
-import { showMessage } from '@/stores/messages';
-import { serverClock, tapQueue, useHeldTapIds, useQueuedTap } from '@/stores/reaction-queue';
+import { showMessage } from '@/stores/ui/messages';
+import {
+  serverClock,
+  tapQueue,
+  useHeldTapIds,
+  useQueuedTap,
+} from '@/stores/reactions/reaction-queue';
 import { currentSession, useUser } from '@/stores/session';
 
 import { queueGuestTap } from './guest-tap';

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useCurrentQuery } from '@/hooks/ui/use-current-query';
 import type { Tap } from '@/lib/reactions/tap-queue';
-import { useQueuedTaps } from '@/stores/reaction-queue';
+import { useQueuedTaps } from '@/stores/reactions/reaction-queue';
 import { useUser } from '@/stores/session';
 
 import type { OwnChoices } from './reaction-cache';

@@ -19,16 +19,16 @@ import {
   savedTopics,
   saveNewest,
   saveOpened,
-} from '@/stores/saved-topics';
-import { liesBeyond, withPage } from '@/lib/topics/topic-lists';
+} from '@/stores/topics/saved-topics';
+import { isPastLoaded, withPage } from '@/lib/topics/topic-lists';
 
-const FEEDS = ['topics', 'feed'];
+const LISTS = ['topics', 'list'];
 const OVERVIEW = ['topics', 'overview'];
-const feedKey = (filter: readonly Category[]): string[] => [...FEEDS, filter.join()];
+const listKey = (filter: readonly Category[]): string[] => [...LISTS, filter.join()];
 const topicKey = (id: string): string[] => ['topics', 'one', id];
 
 /** Every topic loaded so far under one filter. `readAt` is when its last whole read began. */
-type Feed = TopicPage & { readAt: number };
+type LoadedList = TopicPage & { readAt: number };
 
 /** The server's version of the topics, and when this launch first saw it. */
 let latest = { version: '', seenAt: 0 };
@@ -43,9 +43,9 @@ function followVersion(version: string): void {
     topicsChanged.call();
   }
   const currentFrom = latest.seenAt + SHARED_CACHE_SECONDS * SECOND_MS;
-  for (const { queryKey, state } of queryClient.getQueryCache().findAll({ queryKey: FEEDS })) {
-    const feed = state.data as Feed | undefined;
-    if (feed && feed.readAt >= currentFrom && !state.error) continue;
+  for (const { queryKey, state } of queryClient.getQueryCache().findAll({ queryKey: LISTS })) {
+    const list = state.data as LoadedList | undefined;
+    if (list && list.readAt >= currentFrom && !state.error) continue;
     void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
   }
 }
@@ -75,11 +75,11 @@ function fetchPage(
 }
 
 /** Reloaded only when the overview shows a change, and then as far as the reader had paged. */
-export function feedQuery(filter: readonly Category[]): UseQueryOptions<Feed> {
-  const queryKey = feedKey(filter);
+export function topicListQuery(filter: readonly Category[]): UseQueryOptions<LoadedList> {
+  const queryKey = listKey(filter);
   function fallsShort(fresh: TopicPage): boolean {
-    const oldest = queryClient.getQueryData<Feed>(queryKey)?.topics.at(-1);
-    return oldest !== undefined && liesBeyond(fresh, oldest);
+    const oldest = queryClient.getQueryData<LoadedList>(queryKey)?.topics.at(-1);
+    return oldest !== undefined && isPastLoaded(fresh, oldest);
   }
   return {
     queryKey,
@@ -107,8 +107,8 @@ export function olderQuery(filter: readonly Category[], cursor: string): UseQuer
     gcTime: 0,
     queryFn: async ({ signal }) => {
       const page = await fetchPage(filter, signal, cursor);
-      queryClient.setQueryData<Feed>(feedKey(filter), (feed) =>
-        feed?.nextCursor === cursor ? { ...feed, ...withPage(feed, page) } : feed,
+      queryClient.setQueryData<LoadedList>(listKey(filter), (list) =>
+        list?.nextCursor === cursor ? { ...list, ...withPage(list, page) } : list,
       );
       return null;
     },
@@ -130,9 +130,9 @@ export function overviewQuery(): UseQueryOptions<PageData['overview']> {
 }
 
 function knownTopic(id: string): Topic | undefined {
-  const feeds = queryClient.getQueriesData<TopicPage>({ queryKey: FEEDS });
+  const lists = queryClient.getQueriesData<TopicPage>({ queryKey: LISTS });
   const { recent, opened } = savedTopics();
-  const known = [...feeds.flatMap(([, feed]) => feed?.topics ?? []), ...recent, ...opened];
+  const known = [...lists.flatMap(([, list]) => list?.topics ?? []), ...recent, ...opened];
   return known.find((topic) => topic.id === id);
 }
 
@@ -159,7 +159,7 @@ export function topicQuery(id: string): UseQueryOptions<Topic | null> {
 export function adoptPageData({ overview, newest, topic }: PageData): void {
   queryClient.setQueryDefaults(OVERVIEW, KEEP_ON_DEVICE);
   queryClient.setQueryData(OVERVIEW, overview);
-  if (newest) queryClient.setQueryData(feedKey([]), { ...newest, readAt: 0 });
+  if (newest) queryClient.setQueryData(listKey([]), { ...newest, readAt: 0 });
   if (topic) queryClient.setQueryData(topicKey(topic.id), topic);
   void refreshTopics();
 }

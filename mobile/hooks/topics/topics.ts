@@ -6,13 +6,13 @@ import {
   mergeTopics,
   type Dated,
   isNewer,
-  liesBeyond,
+  isPastLoaded,
   filterTopics,
 } from '@/lib/topics/topic-lists';
 import { useFilter } from '@/stores/filter/filter';
-import { savedTopicsQuery } from '@/stores/saved-topics';
+import { savedTopicsQuery } from '@/stores/topics/saved-topics';
 
-import { feedQuery, olderQuery, overviewQuery, topicQuery } from './topic-queries';
+import { topicListQuery, olderQuery, overviewQuery, topicQuery } from './topic-queries';
 
 export { refreshTopics } from './topic-queries';
 
@@ -41,15 +41,15 @@ export function useOverview(): PageData['overview'] | undefined {
 export function useTopicList(): TopicList {
   const filter = useFilter();
   useCurrentQuery(overviewQuery());
-  const { data: feed, error } = useCurrentQuery(feedQuery(filter));
-  const { data: unfiltered } = useQuery({ ...feedQuery([]), enabled: false });
+  const { data: list, error } = useCurrentQuery(topicListQuery(filter));
+  const { data: unfiltered } = useQuery({ ...topicListQuery([]), enabled: false });
   const { data: saved } = useQuery(savedTopicsQuery);
 
   // Until a filter's own answer comes, its start can be read off the unfiltered list.
-  const answer = feed ?? unfiltered;
+  const answer = list ?? unfiltered;
   const live = filterTopics(answer?.topics ?? [], filter);
   const onlySaved = filterTopics(saved?.recent ?? [], filter).filter(
-    (topic) => !answer || liesBeyond(answer, topic),
+    (topic) => !answer || isPastLoaded(answer, topic),
   );
   const isComplete = answer?.nextCursor === null;
   return {
@@ -63,9 +63,9 @@ export function useTopicList(): TopicList {
 /** Keeps the list loaded well past `place`, and returns what stopped it, if anything did. */
 export function useLoadAhead(place: Dated | undefined): Error | null {
   const filter = useFilter();
-  const { data: feed, isFetching } = useQuery({ ...feedQuery(filter), enabled: false });
-  const cursor = feed?.nextCursor ?? '';
-  const ahead = feed?.topics.filter((topic) => place && isNewer(place, topic)) ?? [];
+  const { data: list, isFetching } = useQuery({ ...topicListQuery(filter), enabled: false });
+  const cursor = list?.nextCursor ?? '';
+  const ahead = list?.topics.filter((topic) => place && isNewer(place, topic)) ?? [];
   const isNeeded = place !== undefined && cursor !== '' && ahead.length < LOAD_AHEAD;
   return useQuery({ ...olderQuery(filter, cursor), enabled: isNeeded && !isFetching }).error;
 }

@@ -6,7 +6,7 @@ import { removeFirstPaint } from '@/lib/platform/first-paint';
 import { keepAppOffline } from '@/lib/platform/offline-app';
 import { useFilter } from '@/stores/filter/filter';
 
-import { feedQuery, overviewQuery } from './topic-queries';
+import { topicListQuery, overviewQuery } from './topic-queries';
 import { useReadingOwner } from './use-reading-owner';
 import { useFilterSync } from '@/hooks/filter/use-filter-sync';
 
@@ -16,8 +16,8 @@ const TAKES_OVER_FIRST_PAINT = /^\/(topic\/[^/]+)?$/;
 export function useTopicUpkeep(): void {
   const filter = useFilter();
   useQuery(overviewQuery());
-  useQuery(feedQuery([]));
-  useQuery(feedQuery(filter));
+  useQuery(topicListQuery([]));
+  useQuery(topicListQuery(filter));
   useFilterSync();
   useReadingOwner();
   useEffect(() => keepAppOffline(), []);

@@ -1,4 +1,4 @@
-export type Span = { from: string; to: string };
+export type TimeRange = { from: string; to: string };
 
 const USUAL_HOUR = 7;
 
@@ -8,7 +8,7 @@ function localTime(moment: Date, daysLater: number, hour = 0): Date {
 }
 
 /** The editor's own day around a moment, or one some days later. */
-export function localDay(moment: Date, daysLater = 0): Span {
+export function localDay(moment: Date, daysLater = 0): TimeRange {
   return {
     from: localTime(moment, daysLater).toISOString(),
     to: localTime(moment, daysLater + 1).toISOString(),

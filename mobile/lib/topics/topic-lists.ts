@@ -23,7 +23,7 @@ export function filterTopics(topics: Topic[], filter: readonly Category[]): Topi
 }
 
 /** Whether a list that starts at the newest topic stops short of this one. */
-export function liesBeyond(list: TopicPage, topic: Dated): boolean {
+export function isPastLoaded(list: TopicPage, topic: Dated): boolean {
   const last = list.topics.at(-1);
   return list.nextCursor !== null && (!last || isNewer(last, topic));
 }

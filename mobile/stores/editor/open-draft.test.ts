@@ -3,7 +3,7 @@ import { draftValues } from '@/lib/editor/draft-values';
 import { NO_ANSWER, serve, signInAs } from '@/test/server';
 
 import { OpenDraft, untouchedWork } from './open-draft';
-import { findWork } from '@/stores/unsaved-work';
+import { findWork } from './unsaved-work';
 
 const KEY = { editorId: 'editor-id', topicId: 'topic-id' };
 const PATH = '/editor/topics/topic-id';

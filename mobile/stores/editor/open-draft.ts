@@ -22,7 +22,7 @@ import {
   rereadWork,
   type UnsavedWork,
   useUnsavedWorkStore,
-} from '@/stores/unsaved-work';
+} from './unsaved-work';
 
 export type DraftStatus = {
   base: EditorTopic | null;

@@ -13,7 +13,7 @@ import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/scales';
-import { useSuggestions } from '@/hooks/feeds/editor-sources';
+import { useSuggestions } from '@/hooks/feeds/feeds';
 import { dayLabel } from '@/lib/ui/dates';
 import type { DraftValues } from '@/lib/editor/draft-values';
 

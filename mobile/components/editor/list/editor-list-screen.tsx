@@ -10,7 +10,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { SPACE } from '@/constants/scales';
 import { useCalendar, useEditorTopics } from '@/hooks/editor/editor-topics';
 import { useUnsavedWork } from '@/hooks/editor/use-unsaved-work';
-import { localDay, type Span } from '@/lib/editor/local-time';
+import { localDay, type TimeRange } from '@/lib/editor/local-time';
 import { useUser } from '@/stores/session';
 
 import { TopicRow } from './topic-row';
@@ -48,7 +48,7 @@ export function EditorListScreen(): ReactNode {
 
 /** Mounted anew on each visit, so that "tomorrow" moves on. */
 function TomorrowNotice(): ReactNode {
-  const [tomorrow] = useState<Span>(() => localDay(new Date(), 1));
+  const [tomorrow] = useState<TimeRange>(() => localDay(new Date(), 1));
   const topics = useCalendar(tomorrow);
   if (topics?.length !== 0) return null;
   return <Banner tone="warning" icon="calendar" message="Tomorrow has no topic yet." />;

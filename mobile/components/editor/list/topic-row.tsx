@@ -16,8 +16,8 @@ import { isOutcomeUnknown } from '@/lib/api/write-outcome';
 import { dateTimeLabel } from '@/lib/editor/local-time';
 import { stageOf } from '@/lib/editor/topic-stage';
 import { askToConfirm } from '@/stores/ui/confirmation';
-import { showMessage } from '@/stores/messages';
-import { forgetWork, type UnsavedWork } from '@/stores/unsaved-work';
+import { showMessage } from '@/stores/ui/messages';
+import { forgetWork, type UnsavedWork } from '@/stores/editor/unsaved-work';
 
 import { StageTag } from './stage-tag';
 

@@ -53,7 +53,7 @@ function Letter({ letter, place, isLocked, onMove }: LetterProps): ReactNode {
   const { colors } = useTheme();
   const spacing = (useLayout().columnWidth - 2 * GUTTER) / POSITIONS.length;
   const grabbed = useSharedValue({ x: 0, place });
-  /** The dragged letter's offset, measured in stops along the bar. */
+  /** The dragged letter's position, measured in stops along the bar. */
   const held = useSharedValue<number | null>(null);
 
   const pan = Gesture.Pan()

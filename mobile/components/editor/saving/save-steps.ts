@@ -1,6 +1,6 @@
 import type { EditorTopic, FieldErrors } from '@opinion-spectrum/contract';
 
-import { noteChange } from '@/hooks/editor/editor-topics';
+import { cacheSavedTopic } from '@/hooks/editor/editor-topics';
 import { errorMessage, hasStatus } from '@/lib/api/api-error';
 import { draftProblems } from '@/lib/editor/draft-problems';
 import type { DraftValues } from '@/lib/editor/draft-values';
@@ -39,7 +39,7 @@ export async function mergeWith(
   { draft, ask }: Editing,
   topic: EditorTopic | null,
 ): Promise<boolean> {
-  if (topic && topic.updatedAt !== draft.base?.updatedAt) noteChange(draft.editorId, topic);
+  if (topic && topic.updatedAt !== draft.base?.updatedAt) cacheSavedTopic(draft.editorId, topic);
   return draft.mergeWith(topic, (conflict) => ask(conflictPrompt(conflict)));
 }
 
@@ -85,6 +85,6 @@ export async function checkAndSave(
     const reactions = await ask(removalPrompt());
     return reactions && draft.save(values, { step, relinked, reactions });
   });
-  if (saved) noteChange(draft.editorId, saved);
+  if (saved) cacheSavedTopic(draft.editorId, saved);
   return saved;
 }

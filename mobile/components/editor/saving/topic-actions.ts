@@ -1,6 +1,6 @@
 import type { EditorTopic } from '@opinion-spectrum/contract';
 
-import { noteChange } from '@/hooks/editor/editor-topics';
+import { cacheSavedTopic } from '@/hooks/editor/editor-topics';
 import { hasStatus } from '@/lib/api/api-error';
 import { dateTimeLabel } from '@/lib/editor/local-time';
 import { isCommitted, isLive, type Stage, stageOf } from '@/lib/editor/topic-stage';
@@ -88,7 +88,7 @@ async function withdraw(editing: Editing): Promise<Outcome> {
   if (!isConfirmed) return null;
   const withdrawn = await withdrawTopic(editing.draft);
   editing.draft.noteState(withdrawn);
-  noteChange(editing.draft.editorId, withdrawn);
+  cacheSavedTopic(editing.draft.editorId, withdrawn);
   return { message: 'Withdrawn.' };
 }
 

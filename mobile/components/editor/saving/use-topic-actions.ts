@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { errorMessage, hasStatus } from '@/lib/api/api-error';
 import { isOutcomeUnknown } from '@/lib/api/write-outcome';
 import { haptics } from '@/lib/platform/haptics';
-import { showMessage } from '@/stores/messages';
+import { showMessage } from '@/stores/ui/messages';
 
 import { clearFixedErrors, type Failure, showProblems } from './form-errors';
 import { type Editing, NotSent } from './save-steps';

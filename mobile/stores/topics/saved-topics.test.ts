@@ -1,5 +1,5 @@
 import { storageKey } from '@/constants/storage';
-import { chooseFilter } from './filter/filter';
+import { chooseFilter } from '@/stores/filter/filter';
 import { dailyTopic, dailyTopics } from '@/test/topics';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 

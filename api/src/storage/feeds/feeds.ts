@@ -22,7 +22,7 @@ function sourceOf({ id, url, title, itemCount, checkedAt, lastError }: FeedRow):
   return { id, url, title, itemCount, checkedAt: checkedAt?.toISOString() ?? null, lastError };
 }
 
-export async function listSources({ db }: Storage): Promise<Source[]> {
+export async function listFeeds({ db }: Storage): Promise<Source[]> {
   const rows = await db
     .select()
     .from(sources)
@@ -82,7 +82,7 @@ export function addFeed(storage: Storage, url: string, listing: Listing): Promis
 }
 
 /** Adds feeds without reading them, and wakes the job that will. */
-export function queueSources(
+export function queueFeeds(
   storage: Storage,
   feeds: { url: string; publication: string }[],
 ): Promise<void> {
@@ -96,7 +96,7 @@ export function queueSources(
   });
 }
 
-export async function removeSource(storage: Storage, id: string): Promise<void> {
+export async function removeFeed(storage: Storage, id: string): Promise<void> {
   const removed = await storage.write((tx) =>
     tx.delete(sources).where(eq(sources.id, id)).returning({ id: sources.id }),
   );

@@ -2,7 +2,7 @@ import { revokeToken } from '@/lib/api/client';
 import { hasStatus } from '@/lib/api/api-error';
 import { secretStorage } from '@/lib/device/secret-storage';
 
-import { createDeviceStore } from './device-store';
+import { createDeviceStore } from '@/stores/device-store';
 
 /** Tokens that were signed out on this device, but are not yet revoked on the server. */
 const retiredStore = createDeviceStore<{ tokens: string[] }>(

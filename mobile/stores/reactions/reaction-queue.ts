@@ -6,8 +6,8 @@ import { type ClockMemory, createServerClock } from '@/lib/reactions/server-cloc
 import { createTapQueue, type Tap } from '@/lib/reactions/tap-queue';
 import type { Moment } from '@/lib/reactions/tap-time';
 
-import { createDeviceStore } from './device-store';
-import { useUser } from './session';
+import { createDeviceStore } from '@/stores/device-store';
+import { useUser } from '@/stores/session';
 
 const LAUNCH = Math.random().toString(36).slice(2);
 

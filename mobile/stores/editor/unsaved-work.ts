@@ -2,7 +2,7 @@ import type { BulletLinks } from '@/lib/editor/changed-links';
 import type { Edit } from '@/lib/editor/merge-drafts';
 import type { TopicKey } from '@/lib/editor/topic-writes';
 
-import { createDeviceStore } from './device-store';
+import { createDeviceStore } from '@/stores/device-store';
 
 /** What an editor has typed into one topic, and the server is not known to have. */
 export type UnsavedWork = TopicKey & Edit & { bulletLinks?: BulletLinks };

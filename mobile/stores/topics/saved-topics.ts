@@ -3,9 +3,9 @@ import { queryOptions, skipToken } from '@tanstack/react-query';
 
 import { deviceStorage } from '@/lib/device/device-storage';
 import { queryClient } from '@/lib/api/query-client';
-import { mergeTopics, liesBeyond, passesFilter, filterTopics } from '@/lib/topics/topic-lists';
+import { mergeTopics, isPastLoaded, passesFilter, filterTopics } from '@/lib/topics/topic-lists';
 
-import { currentFilter } from './filter/filter';
+import { currentFilter } from '@/stores/filter/filter';
 
 const STORAGE_NAME = 'topics';
 
@@ -66,7 +66,7 @@ function save(changed: SavedTopics): void {
 export function saveNewest(page: TopicPage, filter: readonly Category[]): void {
   const { recent, opened } = savedTopics();
   const isUntouched = (topic: Topic): boolean =>
-    !passesFilter(topic, filter) || liesBeyond(page, topic);
+    !passesFilter(topic, filter) || isPastLoaded(page, topic);
   save({
     recent: mergeTopics(page.topics, recent.filter(isUntouched)),
     opened: opened.flatMap((topic) =>

@@ -1,12 +1,12 @@
 import { LINK_MINUTES, MINUTE_MS } from '@opinion-spectrum/contract';
 
-import { createDeviceStore } from './device-store';
+import { createDeviceStore } from '@/stores/device-store';
 
 const linkStore = createDeviceStore('email-link', { provenAt: 0 });
 
 const isRecent = (time: number): boolean => Math.abs(Date.now() - time) < LINK_MINUTES * MINUTE_MS;
 
-export function noteProof({ byLink }: { byLink: boolean }): void {
+export function recordEmailProof({ byLink }: { byLink: boolean }): void {
   linkStore.setState({ provenAt: byLink ? Date.now() : 0 });
 }
 

@@ -15,7 +15,7 @@ import { useUser } from '@/stores/session';
 const ADDING_TIMEOUT_MS = 20 * SECOND_MS;
 const UNREAD_POLL_MS = 2 * SECOND_MS;
 
-export function useSources(): UseQueryResult<Source[]> {
+export function useFeeds(): UseQueryResult<Source[]> {
   const user = useUser();
   return useQuery({
     queryKey: accountKey(user?.id, 'feeds', 'list'),
@@ -38,17 +38,17 @@ function useFeedChange<Input>(
   });
 }
 
-export function useAddSource(): UseMutationResult<unknown, Error, string> {
+export function useAddFeed(): UseMutationResult<unknown, Error, string> {
   return useFeedChange((url: string) =>
     accountApi('POST /editor/sources', { body: { url }, timeout: ADDING_TIMEOUT_MS }),
   );
 }
 
-export function useAddStarterSources(): UseMutationResult<unknown, Error, undefined> {
+export function useAddStarterFeeds(): UseMutationResult<unknown, Error, undefined> {
   return useFeedChange(() => accountApi('POST /editor/sources/starter'));
 }
 
-export function useRemoveSource(): UseMutationResult<unknown, Error, string> {
+export function useRemoveFeed(): UseMutationResult<unknown, Error, string> {
   return useFeedChange((id: string) =>
     accountApi('DELETE /editor/sources/:id', { params: { id } }),
   );
