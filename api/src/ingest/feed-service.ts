@@ -57,26 +57,22 @@ export function createFeedService(config: Config, storage: Storage): FeedService
     }
   }
 
-  async function refreshOne(source: FeedRow, stopping: AbortSignal): Promise<void> {
+  async function refreshOne(feed: FeedRow, stopping: AbortSignal): Promise<void> {
     try {
-      await recordFetch(storage, source.url, await read(new URL(source.url), stopping, source));
+      await recordFetch(storage, feed.url, await read(new URL(feed.url), stopping, feed));
     } catch (error) {
-      if (stopping.aborted) return releaseFeed(storage, source);
-      if (error instanceof FeedProblem) return recordFailure(storage, source.id, error.message);
-      storage.log.error({ error, source: source.id }, 'A feed could not be stored');
-      await recordFailure(
-        storage,
-        source.id,
-        "This feed could not be stored. See the server's log.",
-      );
+      if (stopping.aborted) return releaseFeed(storage, feed);
+      if (error instanceof FeedProblem) return recordFailure(storage, feed.id, error.message);
+      storage.log.error({ error, feed: feed.id }, 'A feed could not be stored');
+      await recordFailure(storage, feed.id, "This feed could not be stored. See the server's log.");
     }
   }
 
   async function refreshInTurn(stopping: AbortSignal): Promise<void> {
     while (!stopping.aborted) {
-      const source = await claimDueFeed(storage);
-      if (!source) return;
-      await refreshOne(source, stopping);
+      const feed = await claimDueFeed(storage);
+      if (!feed) return;
+      await refreshOne(feed, stopping);
     }
   }
 

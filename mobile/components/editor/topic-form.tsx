@@ -15,7 +15,7 @@ import type { OpenDraft } from '@/stores/editor/open-draft';
 
 import { StageTag } from './list/stage-tag';
 import { CategoryField } from './fields/category-field';
-import { DraftTextField } from './form/draft-text-field';
+import { DraftTextField } from './fields/draft-text-field';
 import { FactsSection } from './sections/facts-section';
 import { FieldAnchors } from './fields/field-anchors';
 import { OpinionsSection } from './sections/opinions-section';
@@ -23,7 +23,7 @@ import { PlacementSection } from './sections/placement-section';
 import { PreviewSheet } from './sheets/preview-sheet';
 import { PublishingSection } from './sections/publishing-section';
 import { SaveBar } from './save-bar';
-import { useQuestion } from './form/use-question';
+import { usePrompt } from './sheets/use-prompt';
 import { useTopicActions } from './saving/use-topic-actions';
 
 /** Nothing here watches the text, so a keystroke renders only its own field. */
@@ -35,7 +35,7 @@ export function TopicForm({ draft }: { draft: OpenDraft }): ReactNode {
   );
   const topic = useEditorTopic(draft.topicId, status.base !== null).data ?? status.base;
   const stage = stageOf(topic);
-  const { ask, sheet } = useQuestion();
+  const { ask, sheet } = usePrompt();
   const pending = useTopicActions({ form, draft, topic, ask });
   // No spinner shows while a prompt waits for the editor.
   const actions = sheet ? { ...pending, running: null } : pending;

@@ -12,44 +12,44 @@ import { dateTimeLabel } from '@/lib/editor/local-time';
 import { askToConfirm } from '@/stores/ui/confirmation';
 import { showMessage } from '@/stores/ui/messages';
 
-function readingInWords({ itemCount, checkedAt }: Source): string {
+function statusLabel({ itemCount, checkedAt }: Source): string {
   if (!checkedAt) return 'Not read yet';
   const articles = itemCount === 1 ? '1 article' : `${itemCount} articles`;
   return `${articles} · checked ${dateTimeLabel(checkedAt)}`;
 }
 
-export function FeedRow({ source }: { source: Source }): ReactNode {
+export function FeedRow({ feed }: { feed: Source }): ReactNode {
   const removal = useRemoveFeed();
 
   async function remove(): Promise<void> {
     const isConfirmed = await askToConfirm({
       title: 'Remove this feed?',
-      message: `Articles from ${source.title} will no longer be suggested to any editor.`,
+      message: `Articles from ${feed.title} will no longer be suggested to any editor.`,
       confirmLabel: 'Remove feed',
       destructive: true,
     });
     if (!isConfirmed) return;
-    removal.mutate(source.id, { onError: (error) => showMessage(errorMessage(error)) });
+    removal.mutate(feed.id, { onError: (error) => showMessage(errorMessage(error)) });
   }
 
   return (
     <Card role="listitem" style={styles.card}>
       <View style={styles.words}>
-        <Text variant="section">{source.title}</Text>
+        <Text variant="section">{feed.title}</Text>
         <Text variant="hint" color="muted">
-          {source.url}
+          {feed.url}
         </Text>
-        <Text variant="hint">{readingInWords(source)}</Text>
-        {source.lastError ? (
+        <Text variant="hint">{statusLabel(feed)}</Text>
+        {feed.lastError ? (
           <Text variant="hintStrong" color="warning">
-            Last error: {source.lastError}
+            Last error: {feed.lastError}
           </Text>
         ) : null}
       </View>
       <IconButton
         icon="delete"
         color="warning"
-        label={`Remove ${source.title}`}
+        label={`Remove ${feed.title}`}
         disabled={removal.isPending}
         onPress={() => void remove()}
         style={styles.remove}

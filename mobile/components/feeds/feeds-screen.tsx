@@ -12,11 +12,11 @@ import { useAddFeed, useAddStarterFeeds, useFeeds } from '@/hooks/feeds/feeds';
 import { ApiError, errorMessage } from '@/lib/api/api-error';
 import { showMessage } from '@/stores/ui/messages';
 
-import { LINK_KEYBOARD } from '@/components/editor/link-keyboard';
+import { LINK_KEYBOARD } from '@/components/ui/link-keyboard';
 import { FeedRow } from './feed-row';
 
 export function FeedsScreen(): ReactNode {
-  const sources = useFeeds();
+  const feeds = useFeeds();
   const starter = useAddStarterFeeds();
 
   return (
@@ -31,25 +31,25 @@ export function FeedsScreen(): ReactNode {
       />
       <ErrorText message={starter.error && errorMessage(starter.error)} />
 
-      {sources.isPending && <LoadingCard label="Loading feeds" />}
-      {sources.isError && (
+      {feeds.isPending && <LoadingCard label="Loading feeds" />}
+      {feeds.isError && (
         <FailedCard
           title="Feeds didn't load"
-          error={sources.error}
-          onRetry={() => void sources.refetch()}
+          error={feeds.error}
+          onRetry={() => void feeds.refetch()}
         />
       )}
-      {sources.data?.length === 0 && (
+      {feeds.data?.length === 0 && (
         <StateCard
           icon="feed"
           title="No feeds yet"
           message="Add one by its address, or begin with the starter list of opinion pages."
         />
       )}
-      {sources.data && sources.data.length > 0 && (
+      {feeds.data && feeds.data.length > 0 && (
         <View role="list" style={styles.list}>
-          {sources.data.map((source) => (
-            <FeedRow key={source.id} source={source} />
+          {feeds.data.map((feed) => (
+            <FeedRow key={feed.id} feed={feed} />
           ))}
         </View>
       )}

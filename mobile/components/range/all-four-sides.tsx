@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { formatCount } from '@/components/reactions/tally-words';
-import { positionColor } from '@/components/spectrum/gradient-track';
+import { positionColor } from '@/components/positions/gradient-track';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';

@@ -12,7 +12,7 @@ import { View } from 'react-native';
 
 import { CardHeading } from '@/components/reactions/card-heading';
 import { CellText, SpectrumGrid } from '@/components/reactions/spectrum-grid';
-import { positionColor } from '@/components/spectrum/gradient-track';
+import { positionColor } from '@/components/positions/gradient-track';
 import { Card } from '@/components/ui/card';
 import { RADIUS, SPACE } from '@/constants/scales';
 import { themedStyles, useTheme } from '@/hooks/ui/use-theme';

@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { EndLabels } from '@/components/positions/end-labels';
-import { positionColor, GradientTrack } from '@/components/spectrum/gradient-track';
+import { positionColor, GradientTrack } from '@/components/positions/gradient-track';
 import { Icon } from '@/components/ui/icon';
 import { Text, type TextProps } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/scales';

@@ -12,7 +12,7 @@ import { View } from 'react-native';
 import { CardHeading, COMMON_GROUND_ICON } from '@/components/reactions/card-heading';
 import { ShareBar } from '@/components/reactions/share-bar';
 import { countLabel } from '@/components/reactions/tally-words';
-import { PositionTag } from '@/components/spectrum/position-tag';
+import { PositionTag } from '@/components/positions/position-tag';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { BORDER, RADIUS, SPACE } from '@/constants/scales';

@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CHOICE_ICONS } from '@/components/reactions/choice-icons';
-import { positionColor } from '@/components/spectrum/gradient-track';
+import { positionColor } from '@/components/positions/gradient-track';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';

@@ -19,8 +19,8 @@ import { SPACE } from '@/constants/scales';
 import { withoutSource } from '@/lib/spectrum/hide-source';
 
 import { BulletList } from './bullet-list';
-import { PositionTag } from './position-tag';
-import { positionColor } from './gradient-track';
+import { PositionTag } from '@/components/positions/position-tag';
+import { positionColor } from '@/components/positions/gradient-track';
 
 type OpinionCardProps = {
   opinion: Omit<Opinion, 'id'>;

@@ -9,7 +9,7 @@ import { RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { EndLabels } from '@/components/positions/end-labels';
-import { GradientTrack } from './gradient-track';
+import { GradientTrack } from '@/components/positions/gradient-track';
 import { STOP_WORDS, StopMark, type StopState } from './stop-mark';
 
 export const PLACEMENT_TITLE = 'How we place opinions';

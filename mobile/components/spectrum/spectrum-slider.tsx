@@ -13,7 +13,7 @@ import { haptics } from '@/lib/platform/haptics';
 import { SLOP } from '@/lib/platform/pointer';
 import { LAST_STOP, nearestStop, positionAt } from '@/lib/spectrum/stops';
 
-import { positionColor, GradientTrack } from './gradient-track';
+import { positionColor, GradientTrack } from '@/components/positions/gradient-track';
 import { STOP_WORDS, StopMark, type StopState } from './stop-mark';
 
 export type SliderProps = {

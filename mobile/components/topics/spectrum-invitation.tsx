@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { EndLabels } from '@/components/positions/end-labels';
-import { GradientTrack } from '@/components/spectrum/gradient-track';
+import { GradientTrack } from '@/components/positions/gradient-track';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';

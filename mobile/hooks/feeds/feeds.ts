@@ -24,7 +24,7 @@ export function useFeeds(): UseQueryResult<Source[]> {
     staleTime: 0,
     networkMode: 'always',
     refetchInterval: ({ state }) =>
-      state.data?.some((source) => source.checkedAt === null) ? UNREAD_POLL_MS : false,
+      state.data?.some((feed) => feed.checkedAt === null) ? UNREAD_POLL_MS : false,
   });
 }
 

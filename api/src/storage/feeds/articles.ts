@@ -2,7 +2,7 @@ import { type Article, DAY_MS } from '@opinion-spectrum/contract';
 import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
-import { articles } from '../schema/sources';
+import { articles } from '../schema/feeds';
 import type { Storage } from '../storage';
 
 export type ListedArticle = Omit<

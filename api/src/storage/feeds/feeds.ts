@@ -4,7 +4,7 @@ import { eq, lte, sql } from 'drizzle-orm';
 import { invalid, notFound } from '../../lib/refusal';
 import { dropExpiredArticles, type ListedArticle, renewListing, storeListing } from './articles';
 import type { Db } from '../database/driver';
-import { sources } from '../schema/sources';
+import { sources } from '../schema/feeds';
 import type { Storage } from '../storage';
 
 export type FeedRow = typeof sources.$inferSelect;
@@ -18,7 +18,7 @@ export const MOST_FEEDS = 100;
 
 const nextTurn = (now: Date): Date => new Date(now.getTime() + REFRESH_EVERY_MS);
 
-function sourceOf({ id, url, title, itemCount, checkedAt, lastError }: FeedRow): Source {
+function toFeed({ id, url, title, itemCount, checkedAt, lastError }: FeedRow): Source {
   return { id, url, title, itemCount, checkedAt: checkedAt?.toISOString() ?? null, lastError };
 }
 
@@ -27,7 +27,7 @@ export async function listFeeds({ db }: Storage): Promise<Source[]> {
     .select()
     .from(sources)
     .orderBy(sql`lower(${sources.title})`, sources.url);
-  return rows.map(sourceOf);
+  return rows.map(toFeed);
 }
 
 export async function findFeed({ db }: Storage, url: string): Promise<FeedRow | undefined> {
@@ -42,19 +42,19 @@ async function insertFeeds(tx: Db, rows: (typeof sources.$inferInsert)[]): Promi
   }
 }
 
-/** A null listing means that the feed is unchanged. Gives nothing if the source has been removed. */
-async function applyReading(
+/** A null listing means that the feed is unchanged. Gives nothing if the feed has been removed. */
+async function applyFetch(
   tx: Db,
   url: string,
   listing: Listing | null,
   now: Date,
 ): Promise<FeedRow | undefined> {
-  const [source] = await tx.select().from(sources).where(eq(sources.url, url)).for('update');
-  if (!source) return undefined;
+  const [feed] = await tx.select().from(sources).where(eq(sources.url, url)).for('update');
+  if (!feed) return undefined;
 
-  if (listing) await storeListing(tx, source.id, listing.articles, now);
-  else if (source.readAt) await renewListing(tx, source.id, source.readAt, now);
-  await dropExpiredArticles(tx, source.id, now);
+  if (listing) await storeListing(tx, feed.id, listing.articles, now);
+  else if (feed.readAt) await renewListing(tx, feed.id, feed.readAt, now);
+  await dropExpiredArticles(tx, feed.id, now);
 
   const news = listing && {
     title: listing.title,
@@ -65,7 +65,7 @@ async function applyReading(
   const [updated] = await tx
     .update(sources)
     .set({ ...news, lastError: null, checkedAt: now, readAt: now, dueAt: nextTurn(now) })
-    .where(eq(sources.id, source.id))
+    .where(eq(sources.id, feed.id))
     .returning();
   return updated;
 }
@@ -75,9 +75,9 @@ export function addFeed(storage: Storage, url: string, listing: Listing): Promis
   const now = storage.clock();
   return storage.write(async (tx) => {
     await insertFeeds(tx, [{ url, title: listing.title, dueAt: now }]);
-    const source = await applyReading(tx, url, listing, now);
-    if (!source) throw notFound('feed');
-    return sourceOf(source);
+    const feed = await applyFetch(tx, url, listing, now);
+    if (!feed) throw notFound('feed');
+    return toFeed(feed);
   });
 }
 
@@ -133,7 +133,7 @@ export async function recordFetch(
   url: string,
   listing: Listing | null,
 ): Promise<void> {
-  await storage.write((tx) => applyReading(tx, url, listing, storage.clock()));
+  await storage.write((tx) => applyFetch(tx, url, listing, storage.clock()));
 }
 
 export async function recordFailure(storage: Storage, id: string, message: string): Promise<void> {

@@ -8,7 +8,7 @@ import type { SlotValues } from '@/lib/editor/draft-values';
 import { dateTimeLabel } from '@/lib/editor/local-time';
 import type { Conflict, Side } from '@/lib/editor/merge-drafts';
 
-import type { Prompt } from './use-question';
+import type { Prompt } from '@/components/editor/sheets/use-prompt';
 
 export function conflictPrompt({ path, mine, theirs }: Conflict): Prompt<Side> {
   const textOf = (value: unknown): string =>
@@ -68,7 +68,7 @@ export function changedLinkPrompt(link: ChangedLink, wasLive: boolean): Prompt<L
   };
 }
 
-export function replaceArticleQuestion(index: number, headline: string): Prompt<true> {
+export function replaceArticlePrompt(index: number, headline: string): Prompt<true> {
   return {
     title: `Replace opinion ${index + 1}?`,
     body: <Text>Its bullets and paywall mark will be cleared, to make way for “{headline}”.</Text>,

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BulletList } from '@/components/spectrum/bullet-list';
-import { PositionTag } from '@/components/spectrum/position-tag';
-import { positionColor } from '@/components/spectrum/gradient-track';
+import { PositionTag } from '@/components/positions/position-tag';
+import { positionColor } from '@/components/positions/gradient-track';
 import { Card } from '@/components/ui/card';
 import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';

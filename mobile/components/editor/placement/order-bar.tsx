@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { EndLabels } from '@/components/positions/end-labels';
-import { positionColor, GradientTrack } from '@/components/spectrum/gradient-track';
+import { positionColor, GradientTrack } from '@/components/positions/gradient-track';
 import { Text } from '@/components/ui/text';
 import { BORDER, GUTTER, RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { useLayout } from '@/hooks/ui/use-layout';

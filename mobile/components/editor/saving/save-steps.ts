@@ -13,7 +13,7 @@ import {
   conflictPrompt,
   removalPrompt,
 } from '@/components/editor/form/questions';
-import type { Ask } from '@/components/editor/form/use-question';
+import type { Ask } from '@/components/editor/sheets/use-prompt';
 
 /** `topic` is the newest saved version known, which may have gone live since the form opened. */
 export type Editing = { form: DraftForm; draft: OpenDraft; topic: EditorTopic | null; ask: Ask };

@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { blankFact, type DraftValues } from '@/lib/editor/draft-values';
 
-import { LINK_KEYBOARD } from '@/components/editor/link-keyboard';
-import { DraftTextField } from '@/components/editor/form/draft-text-field';
+import { LINK_KEYBOARD } from '@/components/ui/link-keyboard';
+import { DraftTextField } from '@/components/editor/fields/draft-text-field';
 import { FormSection } from './form-section';
-import { RemoveButton } from '@/components/editor/form/remove-button';
+import { RemoveButton } from '@/components/editor/fields/remove-button';
 
 export function FactsSection(): ReactNode {
   const { fields, append, remove } = useFieldArray<DraftValues, 'facts'>({ name: 'facts' });

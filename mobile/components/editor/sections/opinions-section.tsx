@@ -5,7 +5,7 @@ import { useFieldArray } from 'react-hook-form';
 import type { DraftValues } from '@/lib/editor/draft-values';
 
 import { FormSection } from './form-section';
-import { OpinionSlot } from '@/components/editor/form/opinion-slot';
+import { OpinionSlot } from './opinion-slot';
 
 export function OpinionsSection(): ReactNode {
   const { fields, remove } = useFieldArray<DraftValues, 'opinions', 'key'>({

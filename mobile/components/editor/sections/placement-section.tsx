@@ -5,9 +5,9 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { PlacementBoard } from '@/components/editor/placement/placement-board';
 import type { DraftValues } from '@/lib/editor/draft-values';
 
-import { DraftTextField } from '@/components/editor/form/draft-text-field';
+import { DraftTextField } from '@/components/editor/fields/draft-text-field';
 import { FormSection } from './form-section';
-import { useEnds } from '@/components/editor/form/position-field';
+import { useEnds } from '@/components/editor/fields/position-field';
 
 export function PlacementSection(): ReactNode {
   return (

@@ -7,7 +7,7 @@ import { dateTimeLabel } from '@/lib/editor/local-time';
 import { isCommitted, isLive, type Stage, stageOf } from '@/lib/editor/topic-stage';
 
 import { DateField } from '@/components/editor/fields/date-field';
-import { DraftTextField } from '@/components/editor/form/draft-text-field';
+import { DraftTextField } from '@/components/editor/fields/draft-text-field';
 import { FormSection } from './form-section';
 import type { TopicAction } from '@/components/editor/saving/topic-actions';
 import type { TopicActions } from '@/components/editor/saving/use-topic-actions';

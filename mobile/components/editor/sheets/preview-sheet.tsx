@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import type { DraftValues } from '@/lib/editor/draft-values';
 
 import { FormSheet } from './form-sheet';
-import { useEnds } from '@/components/editor/form/position-field';
+import { useEnds } from '@/components/editor/fields/position-field';
 
 type PreviewSheetProps = { topic: EditorTopic | null; onClose: () => void };
 

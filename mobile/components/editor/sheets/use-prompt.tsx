@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
 
-import { FormSheet } from '@/components/editor/sheets/form-sheet';
+import { FormSheet } from './form-sheet';
 
 export type Prompt<Answer> = {
   title: string;
@@ -21,7 +21,7 @@ export function sheetGap(): Promise<void> {
 }
 
 /** A question with more answers than yes and no. Render `sheet` in the form. */
-export function useQuestion(): { ask: Ask; sheet: ReactNode } {
+export function usePrompt(): { ask: Ask; sheet: ReactNode } {
   const [sheet, setSheet] = useState<ReactNode>(null);
   const gap = useRef<Promise<void>>(null);
 

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
 import type { DraftValues } from '@/lib/editor/draft-values';
 
-import { FieldAnchor } from '@/components/editor/fields/field-anchors';
+import { FieldAnchor } from './field-anchors';
 
 export function useEnds(): Ends {
   const [left, right] = useWatch<DraftValues, ['leftLabel', 'rightLabel']>({

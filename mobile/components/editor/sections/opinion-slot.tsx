@@ -8,13 +8,13 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import type { DraftValues } from '@/lib/editor/draft-values';
 
-import { LINK_KEYBOARD } from '../link-keyboard';
-import { DraftTextField } from './draft-text-field';
-import { PositionField } from './position-field';
-import { replaceArticleQuestion } from './questions';
-import { RemoveButton } from './remove-button';
-import { SuggestionsSheet } from './suggestions-sheet';
-import { sheetGap, useQuestion } from './use-question';
+import { LINK_KEYBOARD } from '@/components/ui/link-keyboard';
+import { DraftTextField } from '@/components/editor/fields/draft-text-field';
+import { PositionField } from '@/components/editor/fields/position-field';
+import { replaceArticlePrompt } from '@/components/editor/form/questions';
+import { RemoveButton } from '@/components/editor/fields/remove-button';
+import { SuggestionsSheet } from '@/components/editor/sheets/suggestions-sheet';
+import { sheetGap, usePrompt } from '@/components/editor/sheets/use-prompt';
 
 type SlotProps = { index: number };
 type OpinionSlotProps = SlotProps & { onRemove?: (index: number) => void };
@@ -79,7 +79,7 @@ export function OpinionSlot({ index, onRemove }: OpinionSlotProps): ReactNode {
 function SuggestButton({ index }: SlotProps): ReactNode {
   const { getValues, setValue } = useFormContext<DraftValues>();
   const [isOpen, setOpen] = useState(false);
-  const { ask, sheet } = useQuestion();
+  const { ask, sheet } = usePrompt();
 
   async function fill({ url, headline, publication, byline }: Article): Promise<void> {
     setOpen(false);
@@ -88,7 +88,7 @@ function SuggestButton({ index }: SlotProps): ReactNode {
     const isFilled = slot.paywalled || slot.bullets.some((bullet) => bullet.trim());
     if (isFilled) {
       await sheetGap();
-      if (!(await ask(replaceArticleQuestion(index, headline)))) return;
+      if (!(await ask(replaceArticlePrompt(index, headline)))) return;
     }
     const bullets = slot.bullets.map(() => '');
     setValue(name, {

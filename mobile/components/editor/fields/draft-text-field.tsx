@@ -6,7 +6,7 @@ import { FormField } from '@/components/ui/form-field';
 import type { TextFieldProps } from '@/components/ui/text-field';
 import type { DraftValues } from '@/lib/editor/draft-values';
 
-import { FieldAnchor } from '@/components/editor/fields/field-anchors';
+import { FieldAnchor } from './field-anchors';
 
 type DraftTextFieldProps = Omit<TextFieldProps, 'ref'> & {
   name: Path<DraftValues>;

@@ -17,7 +17,7 @@ import { useSuggestions } from '@/hooks/feeds/feeds';
 import { dayLabel } from '@/lib/ui/dates';
 import type { DraftValues } from '@/lib/editor/draft-values';
 
-import { FormSheet } from '@/components/editor/sheets/form-sheet';
+import { FormSheet } from './form-sheet';
 
 type SuggestionsSheetProps = { onPick: (article: Article) => void; onClose: () => void };
 
