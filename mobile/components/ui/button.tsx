@@ -1,21 +1,20 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 
 import type { IconSource } from '@/constants/glyphs';
 import { BORDER, RADIUS, SIZE, SPACE } from '@/constants/scales';
-import { TYPE } from '@/constants/type';
 import { themedStyles, useTheme } from '@/hooks/ui/use-theme';
 
 import { Icon } from './icon';
-import { WRAPPING_LABEL } from './wrapping-label';
+import { Text } from './text';
 
 export type ButtonProps = {
   label: string;
   onPress: () => void;
   /** What a screen reader says, where the label alone is ambiguous. It should contain the label. */
   spokenLabel?: string;
-  kind?: keyof typeof MODES;
+  kind?: 'primary' | 'secondary' | 'quiet';
   destructive?: boolean;
   icon?: IconSource;
   iconAfter?: boolean;
@@ -23,57 +22,75 @@ export type ButtonProps = {
   /** Shows a spinner and ignores presses, but keeps the keyboard's focus. */
   busy?: boolean;
   disabled?: boolean;
-  /** Its place and size. */
   style?: StyleProp<ViewStyle>;
   testID?: string;
 };
 
-const MODES = { primary: 'contained', secondary: 'outlined', quiet: 'text' } as const;
 const LARGEST_LABEL_SCALE = 1.5;
 
+/** Paper's own Button cuts a label off after one line, and on iOS splits its style between two views. */
 export function Button(props: ButtonProps): ReactNode {
   const { label, kind = 'primary', icon, compact, busy, disabled } = props;
   const styles = useStyles();
   const { colors } = useTheme();
   const hue = props.destructive ? 'warning' : 'accent';
-  const ink = kind === 'primary' ? 'onAccent' : hue;
-  const glyph = icon && (() => <Icon source={icon} color={disabled ? 'muted' : ink} />);
-  // Paper's own spinner is a progress bar without a name.
-  const spinner = (): ReactNode => <ActivityIndicator aria-hidden color={colors[ink]} />;
+  const enabledInk = kind === 'primary' ? 'onAccent' : hue;
+  const ink = disabled ? 'muted' : enabledInk;
+  const fill = colors[disabled ? 'hairline' : hue];
 
-  // On iOS Paper splits a style between two views, so layout goes on a view of our own.
   return (
-    <View style={[styles.frame, props.style]}>
-      <PaperButton
-        mode={MODES[kind]}
-        accessibilityLabel={props.spokenLabel ?? label}
-        onPress={() => !busy && props.onPress()}
-        disabled={disabled}
-        icon={busy ? spinner : glyph}
-        buttonColor={kind === 'primary' ? colors[hue] : undefined}
-        textColor={colors[ink]}
-        maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
-        testID={props.testID}
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={props.spokenLabel ?? label}
+      onPress={() => !busy && props.onPress()}
+      disabled={disabled}
+      testID={props.testID}
+      style={[
+        styles.button,
+        kind === 'primary' && { backgroundColor: fill },
+        kind === 'secondary' && [styles.outlined, { borderColor: fill }],
+        props.style,
+      ]}
+    >
+      <View
         style={[
-          styles.button,
-          kind === 'secondary' && !disabled && [styles.outlined, { borderColor: colors[hue] }],
+          styles.content,
+          kind === 'quiet' && styles.quiet,
+          compact && styles.compact,
+          props.iconAfter && styles.reversed,
         ]}
-        contentStyle={[compact ? styles.short : styles.tall, props.iconAfter && styles.reversed]}
-        labelStyle={[styles.label, compact && !icon && !busy && styles.tightLabel]}
       >
-        {label}
-      </PaperButton>
-    </View>
+        {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
+        {icon && !busy && <Icon source={icon} color={ink} />}
+        <Text
+          variant="button"
+          color={ink}
+          centered
+          maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
   );
 }
 
 const useStyles = themedStyles(() => ({
-  frame: { maxWidth: '100%' },
-  button: { borderRadius: RADIUS.card },
+  button: { borderRadius: RADIUS.card, minWidth: SIZE.target, maxWidth: '100%' },
   outlined: { borderWidth: BORDER.control },
-  tall: { minHeight: SIZE.control },
-  short: { minHeight: SIZE.target },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    minHeight: SIZE.control,
+    paddingHorizontal: SPACE.xl,
+    paddingVertical: SPACE.sm,
+  },
+  quiet: { paddingHorizontal: SPACE.md },
+  compact: { minHeight: SIZE.target, paddingHorizontal: SPACE.lg },
   reversed: { flexDirection: 'row-reverse' },
-  label: { ...TYPE.button, ...WRAPPING_LABEL },
-  tightLabel: { marginHorizontal: SPACE.lg },
+  label: { userSelect: 'none' },
 }));
