@@ -1,4 +1,4 @@
-export * from './characters';
+export * from '../text/characters';
+export * from '../text/links';
 export * from './common-ground';
-export * from './links';
 export * from './publishing';

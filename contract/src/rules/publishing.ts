@@ -1,7 +1,7 @@
 import { BULLET_COUNT, FACT_COUNT } from '../limits';
 import { POSITIONS } from '../positions';
 import type { CleanDraft, FieldErrors } from '../schemas';
-import { linkIdentity, linkProblem } from './links';
+import { linkIdentity, linkProblem } from '../text/links';
 
 type Problem = [path: string, message: string];
 type Slot = CleanDraft['opinions'][number];

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { CODE_DIGITS, LONGEST, SHORTEST } from '../limits';
-import { countCharacters } from '../rules';
+import { countCharacters } from '../text/characters';
 import { idSchema, storableSchema } from './fields';
 
 const NOT_AN_ADDRESS = 'Enter an email address, such as name@example.org.';

@@ -132,7 +132,6 @@ export const calendarSchema = z.object({
 
 export type Draft = z.input<typeof draftSchema>;
 export type CleanDraft = z.output<typeof draftSchema>;
-export type NewDraft = z.input<typeof newDraftSchema>;
 export type DraftEdit = z.input<typeof draftEditSchema>;
 export type CleanDraftEdit = z.output<typeof draftEditSchema>;
 export type ReactionsChoice = z.infer<typeof reactionsChoiceSchema>;

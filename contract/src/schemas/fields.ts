@@ -3,7 +3,8 @@ import * as z from 'zod';
 import { CATEGORIES } from '../categories';
 import { LONGEST } from '../limits';
 import { POSITIONS } from '../positions';
-import { fitsWithin, tidyLink } from '../rules';
+import { fitsWithin } from '../text/characters';
+import { tidyLink } from '../text/links';
 
 /** NUL and half a surrogate pair, neither of which PostgreSQL can store. */
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;

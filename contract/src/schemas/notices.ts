@@ -20,5 +20,4 @@ export const noticeListSchema = z.object({ notices: z.array(noticeSchema) });
 export const noticePageSchema = noticeListSchema.extend({ cursor: z.string() });
 
 export type Notice = z.infer<typeof noticeSchema>;
-export type NoticeList = z.infer<typeof noticeListSchema>;
 export type NoticePage = z.infer<typeof noticePageSchema>;

@@ -79,7 +79,6 @@ export const rangeSchema = z.object({
 });
 
 export type ReactionRequest = z.infer<typeof reactionRequestSchema>;
-export type ServerTime = z.infer<typeof serverTimeSchema>;
 export type Tally = z.infer<typeof tallySchema>;
 export type OwnTally = z.infer<typeof ownTallySchema>;
 export type ReactionResult = z.infer<typeof reactionResultSchema>;

@@ -35,6 +35,4 @@ export const articleSchema = z.object({
 export const suggestionsSchema = z.object({ articles: z.array(articleSchema) });
 
 export type Source = z.infer<typeof sourceSchema>;
-export type SourceList = z.infer<typeof sourceListSchema>;
 export type Article = z.infer<typeof articleSchema>;
-export type Suggestions = z.infer<typeof suggestionsSchema>;

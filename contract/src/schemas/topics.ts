@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { CATEGORIES, canonicalFilter, categoryLabel } from '../categories';
 import { LONGEST, SHORTEST, TOPIC_PAGE } from '../limits';
-import { countCharacters } from '../rules';
+import { countCharacters } from '../text/characters';
 import {
   categorySchema,
   countSchema,
