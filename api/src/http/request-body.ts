@@ -4,22 +4,26 @@ import { bodyLimit } from 'hono/body-limit';
 
 import { Refusal } from '../lib/refusal';
 
-function refuseLargeBody(): never {
-  throw new Refusal(
-    413,
-    'too_large',
-    `A request may hold at most ${LARGEST_BODY_BYTES / 1024} kB.`,
-  );
+function limitBodyTo(maxSize: number): MiddlewareHandler {
+  function refuse(): never {
+    throw new Refusal(413, 'too_large', `A request may hold at most ${maxSize / 1024} kB.`);
+  }
+  const countStreamedBody = bodyLimit({ maxSize, onError: refuse });
+
+  // Hono's own limit turns every body into a web stream, which only a chunked one needs.
+  return (c, next) => {
+    if (c.req.header('transfer-encoding')) return countStreamedBody(c, next);
+    if (Number(c.req.header('content-length')) > maxSize) refuse();
+    return next();
+  };
 }
 
-const countStreamedBody = bodyLimit({ maxSize: LARGEST_BODY_BYTES, onError: refuseLargeBody });
+export const limitBody = limitBodyTo(LARGEST_BODY_BYTES);
 
-/** Hono's own limit turns every body into a web stream, which only a chunked one needs. */
-export const limitBody: MiddlewareHandler = (c, next) => {
-  if (c.req.header('transfer-encoding')) return countStreamedBody(c, next);
-  if (Number(c.req.header('content-length')) > LARGEST_BODY_BYTES) refuseLargeBody();
-  return next();
-};
+export async function readUpload(c: Context, largestBytes: number): Promise<Buffer> {
+  await limitBodyTo(largestBytes)(c, async () => {});
+  return Buffer.from(await c.req.arrayBuffer());
+}
 
 /** An empty body counts as `{}`, so a call with only optional fields needs none. */
 export async function readJson(c: Context): Promise<unknown> {

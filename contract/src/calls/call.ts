@@ -8,6 +8,8 @@ export type Call = {
   access: Access;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** In place of `body`: the request's body is one file's bytes. */
+  file?: { largestBytes: number };
   /** Without one, the answer has no body. */
   answer?: z.ZodType;
   /** 200 with an answer and 204 without, unless given. */

@@ -13,7 +13,7 @@ type CallOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout'> & {
   userId?: string;
 };
 
-type Input = { params?: Record<string, string>; query?: unknown; body?: unknown };
+type Input = { params?: Record<string, string>; query?: unknown; body?: unknown; file?: Blob };
 type FailedCall = { call: { method: string; url: string }; error: ApiError };
 
 /** The options may be left out only where the call needs no input. */
@@ -34,7 +34,7 @@ export const callFailed = createListeners<[FailedCall]>();
 
 async function send<Name extends CallName>(
   name: Name,
-  { params = {}, query, body, signal, timeout }: Input & CallOptions = {},
+  { params = {}, query, body, file, signal, timeout }: Input & CallOptions = {},
   token?: string,
 ): Promise<AnswerOf<Name>> {
   const [method = '', path = ''] = name.split(' ');
@@ -44,8 +44,8 @@ async function send<Name extends CallName>(
       method,
       url,
       params: query,
-      data: body,
-      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      data: file ?? body,
+      headers: { ...(token && { Authorization: `Bearer ${token}` }), ...(file && { 'Content-Type': 'application/octet-stream' }) },
       signal,
       timeout,
     });
