@@ -17,6 +17,7 @@ const SERVER_LAYERS = [
   ['storage'],
   ['lib'],
 ];
+const CONTRACT_LAYERS = [['calls', 'rules'], ['schemas'], ['text']];
 
 const layerZones = (root, layers) =>
   layers.slice(1).map((folders, index) => ({
@@ -28,6 +29,7 @@ const layerZones = (root, layers) =>
 const ZONES = [
   ...layerZones('mobile', APP_LAYERS),
   ...layerZones('api/src', SERVER_LAYERS),
+  ...layerZones('contract/src', CONTRACT_LAYERS),
   { target: 'mobile', from: 'api', message: 'The app and the server meet only in the contract.' },
   { target: 'api', from: 'mobile', message: 'The app and the server meet only in the contract.' },
 ];
@@ -89,6 +91,20 @@ export default defineConfig(
     plugins: { import: importPlugin },
     settings: { 'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } } },
     rules: { 'import/no-restricted-paths': ['error', { zones: ZONES }] },
+  },
+  {
+    files: ['mobile/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        ...['calls', 'schemas'].map((entry) => ({
+          name: `@opinion-spectrum/contract/${entry}`,
+          allowTypeImports: true,
+          message: 'This would put zod on the first screen. Use loadSchemas().',
+        })),
+      ],
+    },
   },
   {
     files: ['mobile/components/**/*.tsx'],

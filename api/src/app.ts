@@ -1,4 +1,5 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
+import { CALLS } from '@opinion-spectrum/contract/calls';
 import type { MiddlewareHandler } from 'hono';
 
 import { notFound } from './lib/refusal';
@@ -21,10 +22,11 @@ function refuseUnknownRoute(): never {
 export function createApp(services: Services, inFront?: MiddlewareHandler): App {
   const app: App = new OpenAPIHono();
   app.onError(answerErrors(services.storage.log));
-  app.use(logRequests(services.storage.log), limitBody);
+  app.use(logRequests(services.storage.log));
   if (inFront) app.use(inFront);
 
-  serveCalls(app, services.accounts, apiRoutes(services));
+  serveCalls(app, services.accounts, CALLS, apiRoutes(services));
+  app.use(limitBody);
   openApiRoute(app);
   app.all('/api/*', refuseUnknownRoute);
 

@@ -1,13 +1,7 @@
 import type { HttpBindings } from '@hono/node-server';
 import type { OpenAPIHono, RouteConfig } from '@hono/zod-openapi';
 import { API_PREFIX } from '@opinion-spectrum/contract';
-import {
-  type Access,
-  type Call,
-  type CallName,
-  CALLS,
-  type ParamsOf,
-} from '@opinion-spectrum/contract/calls';
+import { type Access, type Call, type ParamsOf } from '@opinion-spectrum/contract/calls';
 import { errorBodySchema, fieldErrors, idSchema } from '@opinion-spectrum/contract/schemas';
 import type { Context } from 'hono';
 import * as z from 'zod';
@@ -15,7 +9,7 @@ import * as z from 'zod';
 import type { Accounts, Caller } from '../auth/accounts';
 import { refusalOfToken } from '../auth/sessions';
 import { invalid, notFound, Refusal } from '../lib/refusal';
-import { readJson } from './request-body';
+import { limitBody, readJson, readUpload } from './request-body';
 
 export type AppEnv = { Bindings: HttpBindings };
 export type App = OpenAPIHono<AppEnv>;
@@ -32,17 +26,18 @@ export type Handlers<Entries extends Record<keyof Entries, Call>> = {
       caller: CallerBy[Entries[Name]['access']];
       query: Parsed<Entries[Name], 'query'>;
       body: Parsed<Entries[Name], 'body'>;
+      file: Entries[Name] extends { file: object } ? Buffer : undefined;
     },
   ) => Promise<Parsed<Entries[Name], 'answer'> | Response>;
 };
 
 type Endpoint = Call & Pick<RouteConfig, 'method' | 'path'> & { params?: z.ZodObject };
 
-function endpointOf(name: CallName): Endpoint {
+function endpointOf(name: string, call: Call): Endpoint {
   const [method = '', path = ''] = name.split(' ');
   const ids = path.match(/(?<=:)\w+/g)?.map((param) => [param, idSchema]);
   const params = ids && z.object(Object.fromEntries(ids));
-  return { ...CALLS[name], method: method.toLowerCase() as Endpoint['method'], path, params };
+  return { ...call, method: method.toLowerCase() as Endpoint['method'], path, params };
 }
 
 const statusOf = ({ status, answer }: Call): 200 | 201 | 202 | 204 =>
@@ -55,8 +50,10 @@ const SECURITY = {
   editor: [{ bearer: ['editor'] }],
 };
 
+const BYTES = { content: { 'application/octet-stream': { schema: {} } } };
+
 function documentationOf(endpoint: Endpoint): RouteConfig {
-  const { method, path, summary, access, params, query, body, answer } = endpoint;
+  const { method, path, summary, access, params, query, body, file, answer } = endpoint;
   const json = (schema: z.ZodType): { 'application/json': { schema: z.ZodType } } => ({
     'application/json': { schema },
   });
@@ -65,7 +62,7 @@ function documentationOf(endpoint: Endpoint): RouteConfig {
     path: path.replace(/:(\w+)/g, '{$1}'),
     summary,
     security: SECURITY[access],
-    request: { params, query, body: body && { content: json(body) } },
+    request: { params, query, body: file ? BYTES : body && { content: json(body) } },
     responses: {
       [statusOf(endpoint)]: { description: 'Done', content: answer && json(answer) },
       default: { description: 'Refused', content: json(errorBodySchema) },
@@ -102,13 +99,20 @@ async function admit(accounts: Accounts, access: Access, c: Context): Promise<Ca
 }
 
 /** Serves each call behind its checks of access and input, and adds it to the OpenAPI document. */
-export function serveCalls(app: App, accounts: Accounts, handlers: Handlers<typeof CALLS>): void {
-  for (const [name, handle] of Object.entries(handlers)) {
-    const endpoint = endpointOf(name as CallName);
-    const { method, path, access, params, query, body, answer } = endpoint;
+export function serveCalls<Entries extends Record<keyof Entries, Call>>(
+  app: App,
+  accounts: Accounts,
+  calls: Entries,
+  handlers: Handlers<NoInfer<Entries>>,
+): void {
+  for (const name of Object.keys(handlers) as (keyof Entries & string)[]) {
+    const endpoint = endpointOf(name, calls[name]);
+    const { method, path, access, params, query, body, file, answer } = endpoint;
     const status = statusOf(endpoint);
     app.openAPIRegistry.registerPath(documentationOf(endpoint));
 
+    // A file has its own limit, and is read only once its sender has been admitted.
+    if (!file) app.on(method, API_PREFIX + path, limitBody);
     app.on(method, API_PREFIX + path, async (c) => {
       const call = {
         c,
@@ -116,9 +120,10 @@ export function serveCalls(app: App, accounts: Accounts, handlers: Handlers<type
         params: params && checkParams(params, c.req.param()),
         query: query && check(query, c.req.query()),
         body: body && check(body, await readJson(c)),
+        file: file && (await readUpload(c, file.largestBytes)),
       };
       // The handler is typed from the schemas that have just parsed this input.
-      const result = await handle(call as never);
+      const result = await handlers[name](call as never);
       if (result instanceof Response) return result;
       if (!answer) return c.body(null, status);
       const headers = { 'Content-Type': 'application/json', 'Cache-Control': 'no-store' };

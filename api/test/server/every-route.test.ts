@@ -146,7 +146,7 @@ test.for(routes)(
   '$name answers bad requests with the error shape, never a 5xx',
   async ({ method, path, operation }) => {
     const pick = (names: string[]) => Object.fromEntries(names.map((name) => [name, GOOD[name]]));
-    const bodySchema = resolve(operation.requestBody?.content['application/json'].schema);
+    const bodySchema = resolve(operation.requestBody?.content['application/json']?.schema);
     const editor = await signedIn(EDITOR_EMAIL);
     const draft = await succeeded(editor.post('/editor/topics', validDraft()));
     const live = await succeeded(editor.post('/editor/topics', validDraft()));

@@ -44,17 +44,23 @@ export type CallWith<Who extends Access> = {
 }[CallName];
 
 type Sent<Call, Part extends string> =
-  Call extends Record<Part, infer Schema> ? Record<Part, z.input<Schema>> : Partial<Record<Part, never>>;
+  Call extends Record<Part, infer Schema>
+    ? Record<Part, z.input<Schema>>
+    : Partial<Record<Part, never>>;
 
 type Senders = {
   [Name in CallName]: (
-    input: ParamsOf<Name> & Sent<AllCalls[Name], 'query'> & Sent<AllCalls[Name], 'body'> &
+    input: ParamsOf<Name> &
+      Sent<AllCalls[Name], 'query'> &
+      Sent<AllCalls[Name], 'body'> &
       (AllCalls[Name] extends { file: object } ? { file: Blob } : unknown),
   ) => void;
 };
 
 /** What a client sends. Where the name is one of several, the input must suit them all. */
-export type InputOf<Name extends CallName> = Senders[Name] extends (input: infer Input) => void ? Input : never;
+export type InputOf<Name extends CallName> = Senders[Name] extends (input: infer Input) => void
+  ? Input
+  : never;
 
 export type AnswerOf<Name extends CallName> = AllCalls[Name] extends { answer: infer Schema }
   ? z.output<Schema>

@@ -45,7 +45,10 @@ async function send<Name extends CallName>(
       url,
       params: query,
       data: file ?? body,
-      headers: { ...(token && { Authorization: `Bearer ${token}` }), ...(file && { 'Content-Type': 'application/octet-stream' }) },
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(file && { 'Content-Type': 'application/octet-stream' }),
+      },
       signal,
       timeout,
     });

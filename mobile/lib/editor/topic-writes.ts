@@ -13,7 +13,9 @@ export type TopicKey = { editorId: string; topicId: string };
 
 export type SaveOptions = {
   /** A change of state or date that is stored with the values, or not at all. */
-  step?: { action: 'publish' | 'schedule' | 'date'; publishAt: string | null };
+  step?:
+    | { action: 'publish'; publishAt: string | null }
+    | { action: 'schedule' | 'date'; publishAt: string };
   /** The answer for each changed link, by slot. */
   relinked?: Record<number, ReactionsChoice>;
   /** The answer for the opinions that the save removes. */
@@ -47,6 +49,10 @@ async function sendEdit(key: TopicKey, edit: Edit, options: SaveOptions): Promis
     expected: { state: base.state, publishAt: base.publishAt },
   };
   if (!step) return accountApi('PUT /editor/topics/:id', { params, body, userId });
+  if (step.action === 'publish') {
+    const change = { publishAt: step.publishAt, edit: body };
+    return accountApi('POST /editor/topics/:id/publish', { params, body: change, userId });
+  }
   const change = { publishAt: step.publishAt, edit: body };
   return accountApi(`POST /editor/topics/:id/${step.action}`, { params, body: change, userId });
 }

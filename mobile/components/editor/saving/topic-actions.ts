@@ -46,7 +46,7 @@ async function save(editing: Editing): Promise<Outcome> {
   const saved = await checkAndSave(
     editing,
     needs,
-    isMoved ? { action: 'date', publishAt } : undefined,
+    isMoved && publishAt ? { action: 'date', publishAt } : undefined,
   );
   if (!saved) return null;
   if (stage === 'scheduled' && isMoved && publishAt) return { message: scheduledFor(publishAt) };
@@ -59,7 +59,7 @@ async function schedule(editing: Editing): Promise<Outcome> {
   const saved = await checkAndSave(
     editing,
     { complete: true, date: true },
-    { action: 'schedule', publishAt },
+    publishAt ? { action: 'schedule', publishAt } : undefined,
   );
   return saved && publishAt ? { message: scheduledFor(publishAt), closesForm: true } : null;
 }
