@@ -28,3 +28,5 @@ export function shownOpinion(opinion: Omit<Opinion, 'id'>): ShownOpinion {
     link: { label: WORDING.readOriginal, url },
   };
 }
+
+export * from './hide-sources';

@@ -1,0 +1,40 @@
+import { type Opinion, siteOf, type Topic, withoutSources } from '@opinion-spectrum/contract';
+import { useQuery } from '@tanstack/react-query';
+
+import { choicesQuery, withQueued } from '@/hooks/reactions/reaction-queries';
+import { useQueuedTaps } from '@/stores/reactions/reaction-queue';
+import { useUser } from '@/stores/session';
+import { useRevealedSources, useSpectrumPreferences } from '@/stores/spectrum/spectrum-preferences';
+
+export type HiddenSources = {
+  /** Whether to leave out this opinion's publication, byline and paywall mark. */
+  isHidden: (opinion: Pick<Opinion, 'id'>) => boolean;
+  /** Any of the topic's text, without the names of the hidden sources. */
+  hide: (text: string) => string;
+  /** The Quick Facts without those names, and without links to those sources' sites. */
+  facts: Topic['facts'];
+};
+
+/** Argument first, for every screen: a source is hidden until the reader reacts or reveals it. */
+export function useHiddenSources(topic: Pick<Topic, 'opinions' | 'facts'>): HiddenSources {
+  const argumentFirst = useSpectrumPreferences((preferences) => preferences.argumentFirst);
+  const revealed = useRevealedSources((state) => state.opinionIds);
+  // Cards come and go with each swipe, and must not each ask for the choices again.
+  const saved = useQuery({ ...choicesQuery(useUser()?.id), refetchOnMount: false });
+  const choices = withQueued(saved.data, useQueuedTaps());
+  const hidden = topic.opinions.filter(
+    ({ id }) => argumentFirst && !choices[id] && !revealed.includes(id),
+  );
+  const sites = hidden.map(({ url }) => siteOf(url));
+  const hide = (text: string): string => withoutSources(text, hidden);
+
+  return {
+    isHidden: (opinion) => hidden.some(({ id }) => id === opinion.id),
+    hide,
+    facts: topic.facts.map((fact) => ({
+      ...fact,
+      text: hide(fact.text),
+      sourceUrl: fact.sourceUrl && sites.includes(siteOf(fact.sourceUrl)) ? null : fact.sourceUrl,
+    })),
+  };
+}
