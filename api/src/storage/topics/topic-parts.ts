@@ -32,7 +32,7 @@ async function refuseMisplacedIds(tx: Db, topicId: string, slots: Slot[]): Promi
   if (Object.keys(fields).length > 0) throw invalid(fields);
 }
 
-/** A slot continues the stored opinion with its id, or else the one with its link, or else is new. */
+/** Matches each slot to a stored opinion by id, then by link. An unmatched slot is new. */
 export async function identifySlots(
   tx: Db,
   stored: StoredParts,
