@@ -9,6 +9,15 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'api/faults/**', 'e2e/**'];
 
 /** Highest first. A folder may import from its own row and the rows below. */
 const APP_LAYERS = [['app'], ['components'], ['hooks'], ['stores'], ['lib'], ['constants']];
+const COMPONENT_LAYERS = [
+  ['shell'],
+  ['accounts', 'editor', 'feeds', 'range', 'recap', 'search', 'settings'],
+  ['spectrum'],
+  ['reactions'],
+  ['topics'],
+  ['filter', 'positions'],
+  ['ui'],
+];
 const SERVER_LAYERS = [
   ['routes', 'jobs'],
   ['http'],
@@ -28,6 +37,7 @@ const layerZones = (root, layers) =>
 
 const ZONES = [
   ...layerZones('mobile', APP_LAYERS),
+  ...layerZones('mobile/components', COMPONENT_LAYERS),
   ...layerZones('api/src', SERVER_LAYERS),
   ...layerZones('contract/src', CONTRACT_LAYERS),
   { target: 'mobile', from: 'api', message: 'The app and the server meet only in the contract.' },

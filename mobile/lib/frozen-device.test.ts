@@ -20,10 +20,12 @@ test.each(readdirSync(FROZEN_DIR))('a phone keeps all that release %s saved', as
     await require(store).setItem(key, value);
   }
   await require('./device/device-storage').deviceStorage.load();
-  require('./api/session-source').setSessionProvider(require('@/stores/session').deviceSession);
+  require('./api/session-provider').setSessionProvider(
+    require('@/stores/accounts/session').deviceSession,
+  );
   require('./api/query-persistence').restoreQueries();
 
-  expect(require('@/stores/session').currentSession()).toEqual(sessions.editor);
+  expect(require('@/stores/accounts/session').currentSession()).toEqual(sessions.editor);
   expect(require('@/stores/filter/filter').currentFilter()).toEqual(['Sports']);
   expect(require('@/stores/settings/appearance').useAppearanceStore.getState().appearance).toBe(
     'dark',

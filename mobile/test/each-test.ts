@@ -2,12 +2,12 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { deviceStorage } from '@/lib/device/device-storage';
 import { queryClient } from '@/lib/api/query-client';
-import { setSessionProvider } from '@/lib/api/session-source';
+import { setSessionProvider } from '@/lib/api/session-provider';
 import { useConfirmationStore } from '@/stores/ui/confirmation';
 import { clearDevice } from '@/stores/device-store';
 import { useMessageStore } from '@/stores/ui/messages';
-import { deviceSession } from '@/stores/session';
-import { trackCurrentPath } from '@/stores/sign-in-return';
+import { deviceSession } from '@/stores/accounts/session';
+import { trackCurrentPath } from '@/stores/accounts/sign-in-return';
 
 import { serve } from './server';
 

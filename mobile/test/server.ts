@@ -1,7 +1,7 @@
 import { AxiosError } from 'axios';
 
 import { http } from '@/lib/api/client';
-import { setSession } from '@/stores/session';
+import { setSession } from '@/stores/accounts/session';
 
 export type SeenRequest = { call: string; params: any; body: any; token?: string };
 

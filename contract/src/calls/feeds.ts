@@ -1,7 +1,7 @@
 import {
-  newSourceSchema,
-  sourceListSchema,
-  sourceSchema,
+  newFeedSchema,
+  feedListSchema,
+  feedSchema,
   suggestionsQuerySchema,
   suggestionsSchema,
 } from '../schemas';
@@ -11,19 +11,19 @@ export const feedCalls = {
   'GET /editor/sources': {
     summary: 'List the feeds that suggestions come from',
     access: 'editor',
-    answer: sourceListSchema,
+    answer: feedListSchema,
   },
   'POST /editor/sources': {
     summary: 'Read a feed now and add it',
     access: 'editor',
-    body: newSourceSchema,
-    answer: sourceSchema,
+    body: newFeedSchema,
+    answer: feedSchema,
     status: 201,
   },
   'POST /editor/sources/starter': {
     summary: 'Add the starter feeds, to be read in the background',
     access: 'editor',
-    answer: sourceListSchema,
+    answer: feedListSchema,
   },
   'DELETE /editor/sources/:id': {
     summary: 'Remove a feed and its suggestions',

@@ -3,9 +3,9 @@ import * as z from 'zod';
 import { LONGEST, SUGGESTION_PAGE } from '../limits';
 import { countSchema, idSchema, linkSchema, pageSize, timeSchema, trimmedText } from './fields';
 
-export const newSourceSchema = z.object({ url: linkSchema.min(1, "Enter the feed's address.") });
+export const newFeedSchema = z.object({ url: linkSchema.min(1, "Enter the feed's address.") });
 
-export const sourceSchema = z
+export const feedSchema = z
   .object({
     id: idSchema,
     url: z.string(),
@@ -17,7 +17,7 @@ export const sourceSchema = z
   })
   .meta({ id: 'Source' });
 
-export const sourceListSchema = z.object({ sources: z.array(sourceSchema) });
+export const feedListSchema = z.object({ sources: z.array(feedSchema) });
 
 export const suggestionsQuerySchema = z.object({
   q: trimmedText(LONGEST.summary).optional(),
@@ -34,5 +34,5 @@ export const articleSchema = z.object({
 
 export const suggestionsSchema = z.object({ articles: z.array(articleSchema) });
 
-export type Source = z.infer<typeof sourceSchema>;
+export type Source = z.infer<typeof feedSchema>;
 export type Article = z.infer<typeof articleSchema>;

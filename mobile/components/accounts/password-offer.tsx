@@ -2,7 +2,7 @@ import type { LinkSession } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { returnFromSignIn } from '@/stores/sign-in-return';
+import { returnFromSignIn } from '@/stores/accounts/sign-in-return';
 
 import { AccountFrame } from './account-frame';
 import { NewPasswordForm } from './new-password-form';

@@ -7,8 +7,8 @@ import { goBack } from '@/components/ui/screen';
 import { useEmailLinkRequest, useEmailSignIn } from '@/hooks/accounts/use-sign-in';
 import { errorMessage } from '@/lib/api/api-error';
 import { useMaySetPassword } from '@/stores/accounts/email-link';
-import { useUser } from '@/stores/session';
-import { rememberReturn } from '@/stores/sign-in-return';
+import { useUser } from '@/stores/accounts/session';
+import { rememberReturn } from '@/stores/accounts/sign-in-return';
 
 import { AccountFrame } from './account-frame';
 import { CheckEmail } from './check-email';

@@ -9,8 +9,8 @@ import { ErrorText } from '@/components/ui/error-text';
 import { FormField } from '@/components/ui/form-field';
 import { requestEmailLink, signInWithPassword, useEmailSignIn } from '@/hooks/accounts/use-sign-in';
 import { schemaResolver, showRefusal } from '@/lib/ui/forms';
-import { currentSession, useUser } from '@/stores/session';
-import { leaveSignIn, pendingReturn, returnFromSignIn } from '@/stores/sign-in-return';
+import { currentSession, useUser } from '@/stores/accounts/session';
+import { leaveSignIn, pendingReturn, returnFromSignIn } from '@/stores/accounts/sign-in-return';
 
 import { AccountFrame } from './account-frame';
 import { CheckEmail } from './check-email';

@@ -7,8 +7,8 @@ import { ErrorText } from '@/components/ui/error-text';
 import { useEmailSignIn } from '@/hooks/accounts/use-sign-in';
 import { errorMessage, hasStatus } from '@/lib/api/api-error';
 import { showMessage } from '@/stores/ui/messages';
-import { useUser } from '@/stores/session';
-import { pendingReturn, returnFromSignIn } from '@/stores/sign-in-return';
+import { useUser } from '@/stores/accounts/session';
+import { pendingReturn, returnFromSignIn } from '@/stores/accounts/sign-in-return';
 
 import { AccountFrame } from './account-frame';
 import { OpenInApp } from './open-in-app';

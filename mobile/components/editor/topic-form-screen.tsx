@@ -7,7 +7,7 @@ import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { useEditorTopic } from '@/hooks/editor/editor-topics';
 import { hasStatus } from '@/lib/api/api-error';
 import { OpenDraft, untouchedWork } from '@/stores/editor/open-draft';
-import { useUser } from '@/stores/session';
+import { useUser } from '@/stores/accounts/session';
 import { findWork } from '@/stores/editor/unsaved-work';
 
 import { TopicForm } from './topic-form';

@@ -11,7 +11,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { requestSignIn } from '@/stores/sign-in-return';
+import { requestSignIn } from '@/stores/accounts/sign-in-return';
 
 import { AllFourSides } from './all-four-sides';
 import { BothHalves } from './both-halves';

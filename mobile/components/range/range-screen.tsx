@@ -12,7 +12,7 @@ import { SPACE } from '@/constants/scales';
 import { useRange } from '@/hooks/reactions/reaction-queries';
 import { useTabRetap } from '@/hooks/ui/use-tab-retap';
 import { useQueuedTaps } from '@/stores/reactions/reaction-queue';
-import { useUser } from '@/stores/session';
+import { useUser } from '@/stores/accounts/session';
 
 import { AllFourSides } from './all-four-sides';
 import { BothHalves } from './both-halves';

@@ -12,8 +12,8 @@ import { Text } from '@/components/ui/text';
 import { GUTTER, SPACE } from '@/constants/scales';
 import { useRecap } from '@/hooks/reactions/use-recap';
 import { useNextTopic } from '@/hooks/topics/topics';
-import { useUser } from '@/stores/session';
-import { requestSignIn } from '@/stores/sign-in-return';
+import { useUser } from '@/stores/accounts/session';
+import { requestSignIn } from '@/stores/accounts/sign-in-return';
 
 import { Breakdowns } from './breakdowns';
 import { CommonGround } from './common-ground';

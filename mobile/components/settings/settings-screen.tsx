@@ -8,8 +8,8 @@ import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { useIsOnline } from '@/hooks/ui/use-is-online';
 import { useShownSettings } from '@/hooks/settings/use-settings';
 import { useTabRetap } from '@/hooks/ui/use-tab-retap';
-import { useUser } from '@/stores/session';
-import { requestSignIn } from '@/stores/sign-in-return';
+import { useUser } from '@/stores/accounts/session';
+import { requestSignIn } from '@/stores/accounts/sign-in-return';
 
 import { AccountGroup } from './account-group';
 import { AppearanceGroup } from './appearance-group';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/ui/screen';
 import { StateCard } from '@/components/ui/state-card';
-import { useUser } from '@/stores/session';
-import { requestSignIn } from '@/stores/sign-in-return';
+import { useUser } from '@/stores/accounts/session';
+import { requestSignIn } from '@/stores/accounts/sign-in-return';
 
 const signIn = (): void => requestSignIn({ reason: 'Sign in to use the editor.' });
 

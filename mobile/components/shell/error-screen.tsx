@@ -8,7 +8,7 @@ import { themedStyles } from '@/hooks/ui/use-theme';
 import { reportCrash } from '@/lib/crash-reports';
 import { removeFirstPaint } from '@/lib/platform/first-paint';
 import { restartApp } from '@/lib/platform/platform-chrome';
-import { lastShownPath } from '@/stores/sign-in-return';
+import { lastShownPath } from '@/stores/accounts/sign-in-return';
 
 import { ThemeProvider } from './theme-provider';
 

@@ -9,9 +9,9 @@ import { deviceStorage } from '@/lib/device/device-storage';
 import { readPageData } from '@/lib/platform/first-paint';
 import { loadFonts } from '@/lib/platform/load-fonts';
 import { keepSavingQueries, restoreQueries } from '@/lib/api/query-persistence';
-import { setSessionProvider } from '@/lib/api/session-source';
-import { deviceSession } from '@/stores/session';
-import { trackCurrentPath } from '@/stores/sign-in-return';
+import { setSessionProvider } from '@/lib/api/session-provider';
+import { deviceSession } from '@/stores/accounts/session';
+import { trackCurrentPath } from '@/stores/accounts/sign-in-return';
 
 import { AppProviders } from './app-providers';
 import { BackgroundWork } from './background-work';

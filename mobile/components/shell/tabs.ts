@@ -4,7 +4,7 @@ import type { TouchableProps } from '@/components/ui/touchable';
 import type { IconSource } from '@/constants/glyphs';
 import { type TabPath, tabRetapped } from '@/hooks/ui/use-tab-retap';
 import { haptics } from '@/lib/platform/haptics';
-import { useUser } from '@/stores/session';
+import { useUser } from '@/stores/accounts/session';
 
 type TabPlace = { path: TabPath; label: string; icon: IconSource; owns: RegExp };
 

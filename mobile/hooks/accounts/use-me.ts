@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { accountApi } from '@/lib/api/client';
 import { accountKey } from '@/lib/api/query-client';
 import { revokeRetiredTokens } from '@/stores/accounts/retired-tokens';
-import { currentSession, setSession, useUser } from '@/stores/session';
+import { currentSession, setSession, useUser } from '@/stores/accounts/session';
 
 import { useIsOnline } from '@/hooks/ui/use-is-online';
 

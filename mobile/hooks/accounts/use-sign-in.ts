@@ -12,8 +12,8 @@ import { hasStatus } from '@/lib/api/api-error';
 import { haptics } from '@/lib/platform/haptics';
 import { recordEmailProof } from '@/stores/accounts/email-link';
 import { retireToken } from '@/stores/accounts/retired-tokens';
-import { currentSession, setSession } from '@/stores/session';
-import { awaitEmailLink } from '@/stores/sign-in-return';
+import { currentSession, setSession } from '@/stores/accounts/session';
+import { awaitEmailLink } from '@/stores/accounts/sign-in-return';
 
 function beginSession(session: Session, proof: { byLink: boolean }): void {
   const replaced = currentSession();

@@ -2,7 +2,7 @@ import { signedOut, signOutWarnings } from '@/lib/accounts/account-events';
 import { askToConfirm } from '@/stores/ui/confirmation';
 import { showMessage } from '@/stores/ui/messages';
 import { retireToken } from '@/stores/accounts/retired-tokens';
-import { currentSession, setSession } from '@/stores/session';
+import { currentSession, setSession } from '@/stores/accounts/session';
 
 /** Asks first, then leaves at once. If the server can't be told now, it is told on reconnecting. */
 export async function confirmSignOut(userId: string): Promise<void> {

@@ -11,7 +11,7 @@ import { accountApi } from '@/lib/api/client';
 import type { TimeRange } from '@/lib/editor/local-time';
 import { deleteTopic, type TopicKey } from '@/lib/editor/topic-writes';
 import { accountKey, queryClient } from '@/lib/api/query-client';
-import { useUser } from '@/stores/session';
+import { useUser } from '@/stores/accounts/session';
 import { forgetWork } from '@/stores/editor/unsaved-work';
 
 import { refreshTopics } from '@/hooks/topics/topics';

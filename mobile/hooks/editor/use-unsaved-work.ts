@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { accountDeleted } from '@/lib/accounts/account-events';
-import { useUser } from '@/stores/session';
+import { useUser } from '@/stores/accounts/session';
 import { forgetWorkOf, type UnsavedWork, useUnsavedWorkStore } from '@/stores/editor/unsaved-work';
 
 export function useUnsavedWork(): UnsavedWork[] {

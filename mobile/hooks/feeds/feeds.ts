@@ -9,7 +9,7 @@ import {
 
 import { accountApi } from '@/lib/api/client';
 import { accountKey, queryClient } from '@/lib/api/query-client';
-import { useUser } from '@/stores/session';
+import { useUser } from '@/stores/accounts/session';
 
 /** The server gives a new feed ten seconds to answer. */
 const ADDING_TIMEOUT_MS = 20 * SECOND_MS;

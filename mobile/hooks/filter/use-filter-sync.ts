@@ -7,7 +7,7 @@ import {
   markFilterCopied,
   useFilterStore,
 } from '@/stores/filter/filter';
-import { useUser } from '@/stores/session';
+import { useUser } from '@/stores/accounts/session';
 
 /** Signing in takes the account's filter, and a change on this device is copied to the account. */
 export function useFilterSync(): void {

@@ -5,7 +5,7 @@ import { useSettings } from '@/hooks/settings/use-settings';
 import { CAN_REMIND, scheduleReminder } from '@/lib/push/daily-reminder';
 import { showMessage } from '@/stores/ui/messages';
 import { useReminderTime } from '@/stores/notices/reminder-time';
-import { useUser } from '@/stores/session';
+import { useUser } from '@/stores/accounts/session';
 
 import { useNotificationPermission } from './use-notification-permission';
 

@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { useSettings } from '@/hooks/settings/use-settings';
 import { push } from '@/lib/push';
 import type { NoticeTarget } from '@/lib/push/push-provider';
-import { onUserChange } from '@/stores/session';
+import { onUserChange } from '@/stores/accounts/session';
 
 import { clearNotices, onNoticeTap, showNotice } from './notice-display';
 import { useReminderSchedule } from './use-daily-reminder';

@@ -11,7 +11,7 @@ import {
 } from '@/lib/reactions/tap-queue';
 import { showMessage } from '@/stores/ui/messages';
 import { deviceMoment, tapQueue } from '@/stores/reactions/reaction-queue';
-import { requestSignIn, useSignInRequest } from '@/stores/sign-in-return';
+import { requestSignIn, useSignInRequest } from '@/stores/accounts/sign-in-return';
 
 const guestTapIn = ({ taps }: QueueState): Tap | undefined =>
   taps.find((tap) => tap.owner === GUEST);

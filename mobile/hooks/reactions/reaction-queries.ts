@@ -9,7 +9,7 @@ import { accountApi } from '@/lib/api/client';
 import { KEEP_ON_DEVICE } from '@/lib/api/query-client';
 import type { Tap } from '@/lib/reactions/tap-queue';
 import { useQueuedTaps } from '@/stores/reactions/reaction-queue';
-import { useUser } from '@/stores/session';
+import { useUser } from '@/stores/accounts/session';
 
 import { cacheChoice, type OwnChoices, reactionKeys, refetch } from './reaction-cache';
 

@@ -19,7 +19,7 @@ import { type Tap, TAP_PREFIX } from '@/lib/reactions/tap-queue';
 import { type DropReason, startTapSender } from '@/lib/reactions/tap-sender';
 import { showMessage } from '@/stores/ui/messages';
 import { heldTaps, markHeld, serverClock, tapQueue } from '@/stores/reactions/reaction-queue';
-import { currentSession, onUserChange } from '@/stores/session';
+import { currentSession, onUserChange } from '@/stores/accounts/session';
 
 import { discardGuestTap, settleGuestTap } from './guest-tap';
 import { cacheResult, cacheSentElsewhere } from './reaction-cache';

@@ -20,7 +20,7 @@ import {
   useHeldTapIds,
   useQueuedTap,
 } from '@/stores/reactions/reaction-queue';
-import { currentSession, useUser } from '@/stores/session';
+import { currentSession, useUser } from '@/stores/accounts/session';
 
 import { queueGuestTap } from './guest-tap';
 import { type OwnChoices, reactionKeys, refetch } from './reaction-cache';

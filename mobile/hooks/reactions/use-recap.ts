@@ -4,7 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useCurrentQuery } from '@/hooks/ui/use-current-query';
 import type { Tap } from '@/lib/reactions/tap-queue';
 import { useQueuedTaps } from '@/stores/reactions/reaction-queue';
-import { useUser } from '@/stores/session';
+import { useUser } from '@/stores/accounts/session';
 
 import type { OwnChoices } from './reaction-cache';
 import { choicesQuery, recapQuery, withQueued } from './reaction-queries';

@@ -12,7 +12,7 @@ import { useCurrentQuery } from '@/hooks/ui/use-current-query';
 import { accountApi } from '@/lib/api/client';
 import { accountKey, KEEP_ON_DEVICE, queryClient } from '@/lib/api/query-client';
 import { writeAndVerify } from '@/lib/api/write-outcome';
-import { useUser } from '@/stores/session';
+import { useUser } from '@/stores/accounts/session';
 
 function settingsQuery(userId: string | undefined): UseQueryOptions<Settings> {
   return {

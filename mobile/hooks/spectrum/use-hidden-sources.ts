@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { choicesQuery, withQueued } from '@/hooks/reactions/reaction-queries';
 import { useQueuedTaps } from '@/stores/reactions/reaction-queue';
-import { useUser } from '@/stores/session';
+import { useUser } from '@/stores/accounts/session';
 import { useRevealedSources, useSpectrumPreferences } from '@/stores/spectrum/spectrum-preferences';
 
 export type HiddenSources = {

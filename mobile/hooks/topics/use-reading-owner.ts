@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { accountDeleted } from '@/lib/accounts/account-events';
 import { adoptGuestReadings, forgetReadingsOf } from '@/stores/topics/reading-progress';
-import { useUser } from '@/stores/session';
+import { useUser } from '@/stores/accounts/session';
 
 /** Keeps reading marks with their account, from sign-in until it is deleted. */
 export function useReadingOwner(): void {

@@ -1,8 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
-import { currentSession } from '@/stores/session';
-import { pendingReturn, rememberReturn, trackCurrentPath } from '@/stores/sign-in-return';
+import { currentSession } from '@/stores/accounts/session';
+import { pendingReturn, rememberReturn, trackCurrentPath } from '@/stores/accounts/sign-in-return';
 import { NO_ANSWER, refusal, serve, signInAs } from '@/test/server';
 
 import { accountApi, publicApi } from './client';

@@ -4,7 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 import axios, { type AxiosRequestConfig, isAxiosError, isCancel } from 'axios';
 
 import { ApiError, hasStatus } from './api-error';
-import { sessionSource } from './session-source';
+import { sessionProvider } from './session-provider';
 import { SERVER_URL } from '@/lib/platform/app-settings';
 import { createListeners } from '@/lib/listeners';
 
@@ -70,7 +70,7 @@ async function sendSignedIn<Name extends CallName>(
   name: Name,
   { userId, ...options }: Input & CallOptions = {},
 ): Promise<AnswerOf<Name>> {
-  const session = sessionSource().current();
+  const session = sessionProvider().current();
   if (!session || (userId && userId !== session.user.id)) {
     const error = { code: 'signed_out', message: 'Sign in to do this.' };
     throw new ApiError({ status: 401, data: { error }, headers: {} });
@@ -79,8 +79,8 @@ async function sendSignedIn<Name extends CallName>(
     return await send(name, options, session.token);
   } catch (error) {
     // A late refusal of an old token must not end the sign-in that replaced it.
-    if (hasStatus(error, 401) && sessionSource().current()?.token === session.token) {
-      sessionSource().end(session, error);
+    if (hasStatus(error, 401) && sessionProvider().current()?.token === session.token) {
+      sessionProvider().end(session, error);
     }
     throw error;
   }

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { deviceStorage } from '@/lib/device/device-storage';
 import { belongsToAnother, queryClient } from './query-client';
-import { sessionSource } from './session-source';
+import { sessionProvider } from './session-provider';
 
 const STORAGE_NAME = 'queries';
 const SAVE_DELAY_MS = SECOND_MS / 4;
@@ -16,7 +16,7 @@ function isAllowed(query: Query): boolean {
   return (
     query.meta?.persist === true &&
     query.state.data !== undefined &&
-    !belongsToAnother(query.queryKey, sessionSource().current()?.user.id)
+    !belongsToAnother(query.queryKey, sessionProvider().current()?.user.id)
   );
 }
 
@@ -42,7 +42,7 @@ export function saveQueries(): void {
 }
 
 function dropOtherAccounts(): void {
-  const userId = sessionSource().current()?.user.id;
+  const userId = sessionProvider().current()?.user.id;
   queryClient.removeQueries({ predicate: ({ queryKey }) => belongsToAnother(queryKey, userId) });
 }
 
@@ -72,7 +72,7 @@ export function keepSavingQueries(): () => void {
       event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
     if (changed && event.query.meta?.persist) timer ??= setTimeout(saveNow, SAVE_DELAY_MS);
   });
-  const stopWatchingUser = sessionSource().onUserChange(() => {
+  const stopWatchingUser = sessionProvider().onUserChange(() => {
     dropOtherAccounts();
     saveNow();
   });

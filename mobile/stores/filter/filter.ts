@@ -1,7 +1,7 @@
 import { canonicalFilter, type Category, type Settings } from '@opinion-spectrum/contract';
 
 import { createDeviceStore } from '@/stores/device-store';
-import { currentSession } from '@/stores/session';
+import { currentSession } from '@/stores/accounts/session';
 
 type FilterState = {
   /** Empty means "All". */

@@ -7,7 +7,7 @@ import { createTapQueue, type Tap } from '@/lib/reactions/tap-queue';
 import type { Moment } from '@/lib/reactions/tap-time';
 
 import { createDeviceStore } from '@/stores/device-store';
-import { useUser } from '@/stores/session';
+import { useUser } from '@/stores/accounts/session';
 
 const LAUNCH = Math.random().toString(36).slice(2);
 

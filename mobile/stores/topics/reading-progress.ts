@@ -2,7 +2,7 @@ import { type Position, POSITIONS } from '@opinion-spectrum/contract';
 import { useShallow } from 'zustand/react/shallow';
 
 import { createDeviceStore } from '@/stores/device-store';
-import { currentSession, useUser } from '@/stores/session';
+import { currentSession, useUser } from '@/stores/accounts/session';
 
 /** Without a `userId`, it is a guest's. */
 type Reading = { topicId: string; opinionIds: string[]; userId?: string };

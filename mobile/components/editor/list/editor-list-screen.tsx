@@ -11,7 +11,7 @@ import { SPACE } from '@/constants/scales';
 import { useCalendar, useEditorTopics } from '@/hooks/editor/editor-topics';
 import { useUnsavedWork } from '@/hooks/editor/use-unsaved-work';
 import { localDay, type TimeRange } from '@/lib/editor/local-time';
-import { useUser } from '@/stores/session';
+import { useUser } from '@/stores/accounts/session';
 
 import { TopicRow } from './topic-row';
 

@@ -12,7 +12,7 @@ import {
   changedLinkPrompt,
   conflictPrompt,
   removalPrompt,
-} from '@/components/editor/form/questions';
+} from '@/components/editor/sheets/prompts';
 import type { Ask } from '@/components/editor/sheets/use-prompt';
 
 /** `topic` is the newest saved version known, which may have gone live since the form opened. */

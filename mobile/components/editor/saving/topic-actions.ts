@@ -8,7 +8,7 @@ import { withdrawTopic } from '@/lib/editor/topic-writes';
 import { askToConfirm } from '@/stores/ui/confirmation';
 import type { OpenDraft } from '@/stores/editor/open-draft';
 
-import { publishPrompt, noLongerDraftPrompt } from '@/components/editor/form/questions';
+import { publishPrompt, noLongerDraftPrompt } from '@/components/editor/sheets/prompts';
 import { checkedValues, type Editing, latestTopic, mergeWith, checkAndSave } from './save-steps';
 
 /** Null when there is nothing to tell: the editor backed out, or the form's status line says it. */

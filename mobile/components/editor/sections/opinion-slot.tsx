@@ -11,7 +11,7 @@ import type { DraftValues } from '@/lib/editor/draft-values';
 import { LINK_KEYBOARD } from '@/components/ui/link-keyboard';
 import { DraftTextField } from '@/components/editor/fields/draft-text-field';
 import { PositionField } from '@/components/editor/fields/position-field';
-import { replaceArticlePrompt } from '@/components/editor/form/questions';
+import { replaceArticlePrompt } from '@/components/editor/sheets/prompts';
 import { RemoveButton } from '@/components/editor/fields/remove-button';
 import { SuggestionsSheet } from '@/components/editor/sheets/suggestions-sheet';
 import { sheetGap, usePrompt } from '@/components/editor/sheets/use-prompt';

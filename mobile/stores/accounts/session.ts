@@ -1,10 +1,10 @@
 import type { Session, User } from '@opinion-spectrum/contract';
 
 import { accountDeleted } from '@/lib/accounts/account-events';
-import type { SessionProvider } from '@/lib/api/session-source';
+import type { SessionProvider } from '@/lib/api/session-provider';
 import { secretStorage } from '@/lib/device/secret-storage';
 
-import { createDeviceStore } from './device-store';
+import { createDeviceStore } from '@/stores/device-store';
 import { requestSignIn } from './sign-in-return';
 
 export const useSessionStore = createDeviceStore<{ session: Session | null }>(

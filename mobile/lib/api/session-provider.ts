@@ -16,7 +16,7 @@ export function setSessionProvider(given: SessionProvider): void {
   provider = given;
 }
 
-export function sessionSource(): SessionProvider {
+export function sessionProvider(): SessionProvider {
   if (!provider) throw new Error('Call setSessionProvider() as the app starts.');
   return provider;
 }

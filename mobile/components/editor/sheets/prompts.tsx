@@ -8,7 +8,7 @@ import type { SlotValues } from '@/lib/editor/draft-values';
 import { dateTimeLabel } from '@/lib/editor/local-time';
 import type { Conflict, Side } from '@/lib/editor/merge-drafts';
 
-import type { Prompt } from '@/components/editor/sheets/use-prompt';
+import type { Prompt } from './use-prompt';
 
 export function conflictPrompt({ path, mine, theirs }: Conflict): Prompt<Side> {
   const textOf = (value: unknown): string =>

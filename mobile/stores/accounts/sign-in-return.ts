@@ -4,7 +4,7 @@ import { type Href, router } from 'expo-router';
 import { signInCancelled } from '@/lib/accounts/account-events';
 import { isSignInPath, safeReturnPath } from '@/lib/accounts/in-app-path';
 
-import { createDeviceStore } from './device-store';
+import { createDeviceStore } from '@/stores/device-store';
 
 type SignInRequest = {
   /** Where Sign-in leads back to: by default, where the reader is now. */
