@@ -23,7 +23,6 @@ export type ButtonProps = {
   busy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 const LARGEST_LABEL_SCALE = 1.5;
@@ -45,7 +44,6 @@ export function Button(props: ButtonProps): ReactNode {
       aria-label={props.spokenLabel ?? label}
       onPress={() => !busy && props.onPress()}
       disabled={disabled}
-      testID={props.testID}
       style={[
         styles.button,
         kind === 'primary' && { backgroundColor: fill },

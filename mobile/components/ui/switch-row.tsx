@@ -14,13 +14,12 @@ type SwitchRowProps = {
   value: boolean;
   onChange: (value: boolean) => void;
   hint?: string;
-  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 /** The whole row takes a tap. The keyboard and screen readers meet only the switch. */
 export function SwitchRow(props: SwitchRowProps): ReactNode {
-  const { label, value, hint, disabled } = props;
+  const { label, value, hint } = props;
   const { colors } = useTheme();
 
   function flip(): void {
@@ -34,7 +33,6 @@ export function SwitchRow(props: SwitchRowProps): ReactNode {
         aria-hidden
         accessible={false}
         tabIndex={-1}
-        disabled={disabled}
         onPress={flip}
         style={StyleSheet.absoluteFill}
       />
@@ -51,7 +49,6 @@ export function SwitchRow(props: SwitchRowProps): ReactNode {
         accessibilityLabel={label}
         accessible
         value={value}
-        disabled={disabled}
         onValueChange={flip}
         style={styles.switch}
         {...switchLook(colors, value)}
