@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Chip as PaperChip } from 'react-native-paper';
 
 import type { IconSource } from '@/constants/glyphs';
-import { RADIUS, SIZE, SPACE } from '@/constants/scales';
+import { BORDER, RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { TYPE } from '@/constants/type';
 import { themedStyles, useTheme } from '@/hooks/ui/use-theme';
 
@@ -50,14 +50,14 @@ export function RadioChip({ label, onPress, selected }: Required<ChipProps>): Re
 // Paper's touch target is as tall as the label and its margins, and browsers ignore `hitSlop`.
 const LABEL_MARGIN = (SIZE.target - TYPE.hintStrong.lineHeight) / 2;
 
-const useStyles = themedStyles(({ accent, accentSoft }) => ({
+const useStyles = themedStyles(({ accent, accentSoft, cardBorder }) => ({
   chip: {
     maxWidth: '100%',
     borderRadius: RADIUS.chip,
     borderWidth: 0,
     backgroundColor: accentSoft,
   },
-  radio: { paddingHorizontal: SPACE.lg },
+  radio: { paddingHorizontal: SPACE.lg, borderWidth: BORDER.thin, borderColor: cardBorder },
   selected: { backgroundColor: accent },
   label: { ...TYPE.hintStrong, ...WRAPPING_LABEL, marginVertical: LABEL_MARGIN },
 }));
