@@ -1,16 +1,21 @@
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { getConfig } = require('expo/config');
 
-const { slimResolver } = require('./browser/slim-resolver');
+const { addCompileHint } = require('./browser/compile-hint');
+const { checkSlimming, slimResolver } = require('./browser/slim-resolver');
 
 // Expo's defaults, plus a debug id in each bundle that ties a crash report to its source map.
-const config = getSentryExpoConfig(__dirname, { injectReleaseForWeb: false });
+const config = getSentryExpoConfig(__dirname, {
+  injectReleaseForWeb: false,
+  unstable_beforeAssetSerializationPlugins: [addCompileHint],
+});
 const { apiUrl, sentryDsn } = getConfig(__dirname).exp.extra;
 
 // The settings are compiled in, so code that was cached with other values must not be reused.
 config.cacheVersion = [apiUrl, sentryDsn].join();
 
 config.resolver.resolveRequest = slimResolver;
+config.serializer.experimentalSerializerHook = checkSlimming;
 
 config.transformer.getTransformOptions = async (_entries, { platform, dev }) => {
   // Every release passes here, whether Xcode, Gradle or `expo export` bundles it.
