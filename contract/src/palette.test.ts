@@ -23,13 +23,23 @@ const pairs = (marks: Colour[], grounds: Colour[]) =>
 
 const GROUNDS: Colour[] = ['canvas', 'card', 'raised', 'accentSoft'];
 const POSITION_COLOURS: Colour[] = ['position1', 'position2', 'position3', 'position4'];
+const CHOICE_COLOURS: Colour[] = [
+  'strongSupport',
+  'supportSome',
+  'notFullPicture',
+  'disagree',
+  'strongOppose',
+];
 
 const TEXT = [
   ...pairs(['ink', 'muted', 'accent', 'warning', ...POSITION_COLOURS], GROUNDS),
   ...pairs(['ink', 'warning'], ['warningSoft']),
-  ...pairs(['onAccent'], ['accent', 'warning', ...POSITION_COLOURS]),
+  ...pairs(['onAccent'], ['accent', 'warning', ...POSITION_COLOURS, ...CHOICE_COLOURS]),
 ];
-const GRAPHICS = pairs(['outline', 'trackLeft', 'trackMiddle', 'trackRight'], GROUNDS);
+const GRAPHICS = pairs(
+  ['outline', 'trackLeft', 'trackMiddle', 'trackRight', ...CHOICE_COLOURS],
+  GROUNDS,
+);
 
 test('contrast is measured as WCAG defines it', () => {
   expect(contrast('#000000', '#FFFFFF')).toBeCloseTo(21);

@@ -26,6 +26,12 @@ const light = {
   trackLeft: '#2563EB',
   trackMiddle: '#9333EA',
   trackRight: '#DC2626',
+  /** Reactions in charts run from violet to amber, because blue and red mean left and right. */
+  strongSupport: '#53149B',
+  supportSome: '#8D4BDE',
+  notFullPicture: '#736E7D',
+  disagree: '#A96400',
+  strongOppose: '#6E4000',
 };
 
 const dark: Palette = {
@@ -51,6 +57,11 @@ const dark: Palette = {
   trackLeft: '#60A5FA',
   trackMiddle: '#B95CFF',
   trackRight: '#F87171',
+  strongSupport: '#DAB0FF',
+  supportSome: '#A776EC',
+  notFullPicture: '#9994A5',
+  disagree: '#D19632',
+  strongOppose: '#F8CE78',
 };
 
 export const PALETTES = { light, dark } as const;
