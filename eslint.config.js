@@ -22,7 +22,7 @@ const SERVER_LAYERS = [
   ['routes', 'jobs'],
   ['http'],
   ['auth'],
-  ['mail', 'ingest', 'pages'],
+  ['mail', 'ingest', 'pages', 'pictures'],
   ['storage'],
   ['lib'],
 ];

@@ -20,9 +20,9 @@ await buildIfStale({
       format: 'esm',
       target: 'node20',
       legalComments: 'linked',
-      // The first two load files beside their own, and the rate limiter imports Drizzle, which
+      // The first three load files beside their own, and the rate limiter imports Drizzle, which
       // needs pg, by a computed name.
-      external: ['@electric-sql/pglite', 'fs-native-extensions', 'drizzle-orm', 'pg'],
+      external: ['@electric-sql/pglite', 'fs-native-extensions', 'sharp', 'drizzle-orm', 'pg'],
       // Bundled CommonJS packages still ask for Node's modules with require().
       banner: {
         js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",

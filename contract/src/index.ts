@@ -7,6 +7,7 @@ export * from './limits';
 export * from './page-data';
 export * from './palette';
 export * from './phone-app';
+export * from './pictures';
 export * from './positions';
 export * from './shown-opinion';
 export * from './wording';

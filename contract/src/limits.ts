@@ -9,6 +9,8 @@ export const LONGEST = {
   byline: 200,
   correction: 300,
   endLabel: 24,
+  pictureAlt: 300,
+  pictureCredit: 120,
   link: 2048,
   email: 254,
   password: 128,
@@ -27,6 +29,9 @@ export const TOPIC_PAGE = { usual: 10, most: 50 } as const;
 export const SUGGESTION_PAGE = { usual: 20, most: 200 } as const;
 
 export const LARGEST_BODY_BYTES = 256 * 1024;
+export const LARGEST_PICTURE = { megabytes: 10, megapixels: 40 } as const;
+export const LARGEST_PICTURE_BYTES = LARGEST_PICTURE.megabytes * 1024 * 1024;
+export const UNUSED_PICTURE_DAYS = 30;
 export const DAYS_UNTIL_ARCHIVED = 30;
 export const CODE_DIGITS = 6;
 /** How long a sign-in link and its code last, and how long after their use a password may be set. */

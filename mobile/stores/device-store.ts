@@ -13,6 +13,8 @@ export function createDeviceStore<State extends object>(
   name: string,
   initial: State,
   storage: KeyValueStorage = deviceStorage,
+  /** Fills in what an earlier release did not save. */
+  complete: (saved: State) => State = (saved) => saved,
 ): DeviceStore<State> {
   let lastSeen: string | null = null;
   const store = create<State>()(
@@ -23,7 +25,7 @@ export function createDeviceStore<State extends object>(
         getItem: () => (lastSeen = storage.getItem(name)),
         setItem: (_name, value) => storage.setItem(name, (lastSeen = value)),
       })),
-      merge: (saved) => ({ ...initial, ...(saved as Partial<State>) }),
+      merge: (saved) => complete({ ...initial, ...(saved as Partial<State>) }),
     }),
   );
 

@@ -17,6 +17,7 @@ export function dailyTopic(number: number, changes: Partial<Topic> = {}): Topic 
     rightLabel: null,
     correction: null,
     correctedAt: null,
+    picture: null,
     facts: [1, 2, 3].map((nth) => ({
       id: `${number}.${nth}`,
       text: `Fact ${nth}.`,

@@ -6,7 +6,9 @@ import { Refusal } from '../lib/refusal';
 
 function limitBodyTo(maxSize: number): MiddlewareHandler {
   function refuse(): never {
-    throw new Refusal(413, 'too_large', `A request may hold at most ${maxSize / 1024} kB.`);
+    const kB = maxSize / 1024;
+    const most = kB < 1024 ? `${kB} kB` : `${kB / 1024} MB`;
+    throw new Refusal(413, 'too_large', `A request may hold at most ${most}.`);
   }
   const countStreamedBody = bodyLimit({ maxSize, onError: refuse });
 

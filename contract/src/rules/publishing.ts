@@ -10,6 +10,9 @@ function* headerProblems(draft: CleanDraft): Generator<Problem> {
   if (!draft.title) yield ['title', 'Add a title.'];
   if (!draft.category) yield ['category', 'Choose a category.'];
   if (!draft.summary) yield ['summary', 'Add a summary.'];
+  if (draft.picture && !draft.picture.alt) {
+    yield ['picture.alt', 'Describe the picture for readers who cannot see it.'];
+  }
   if (Boolean(draft.leftLabel) !== Boolean(draft.rightLabel)) {
     yield [draft.leftLabel ? 'rightLabel' : 'leftLabel', 'Name both ends, or neither.'];
   }

@@ -37,6 +37,12 @@ function listOf<Item extends z.ZodType>(
   return orElse(list.max(most, `A draft holds at most ${most} of these.`), [] as never[]);
 }
 
+const draftPictureSchema = z.object({
+  fileId: idSchema,
+  alt: orElse(trimmedText(LONGEST.pictureAlt), ''),
+  credit: orElse(trimmedText(LONGEST.pictureCredit), ''),
+});
+
 const draftFactSchema = z.object({
   text: orElse(trimmedText(LONGEST.fact), ''),
   sourceUrl: orElse(linkSchema, null),
@@ -58,6 +64,8 @@ export const draftSchema = z.object({
   title: orElse(trimmedText(LONGEST.title), ''),
   category: orElse(categorySchema, null),
   summary: orElse(trimmedText(LONGEST.summary), ''),
+  /** Null removes the picture. An edit that leaves it out keeps it. */
+  picture: draftPictureSchema.nullish(),
   publishAt: orElse(givenTimeSchema, null),
   leftLabel: orElse(trimmedText(LONGEST.endLabel), null),
   rightLabel: orElse(trimmedText(LONGEST.endLabel), null),

@@ -3,6 +3,7 @@ export * from './drafts';
 export * from './errors';
 export * from './fields';
 export * from './notices';
+export * from './pictures';
 export * from './reactions';
 export * from './settings';
 export * from './sources';

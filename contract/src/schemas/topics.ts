@@ -14,6 +14,7 @@ import {
   timeSchema,
   trimmedText,
 } from './fields';
+import { pictureSchema } from './pictures';
 
 export const TOPIC_STATES = ['draft', 'scheduled', 'published', 'archived'] as const;
 
@@ -41,6 +42,7 @@ export const topicSchema = z
     title: z.string(),
     category: categorySchema,
     summary: z.string(),
+    picture: pictureSchema.nullable(),
     publishAt: timeSchema,
     state: z.enum(TOPIC_STATES),
     leftLabel: z.string().nullable(),

@@ -1,4 +1,4 @@
-import { type Category, categoryLabel } from '@opinion-spectrum/contract';
+import { type Category, categoryLabel, type Picture } from '@opinion-spectrum/contract';
 
 import { type DraftValues, type FactValues, fieldsOf, type SlotValues } from './draft-values';
 import { dateTimeLabel } from './local-time';
@@ -8,6 +8,7 @@ const TOPIC_LABELS: Record<keyof DraftValues, string> = {
   title: 'Title',
   category: 'Category',
   summary: 'Summary',
+  picture: 'Picture',
   facts: 'Fact',
   opinions: 'Opinion',
   leftLabel: 'Left end',
@@ -16,7 +17,13 @@ const TOPIC_LABELS: Record<keyof DraftValues, string> = {
   publishAt: 'Date and time',
 };
 
-const PART_LABELS: Record<keyof FactValues | Exclude<keyof SlotValues, 'id'>, string> = {
+const PART_LABELS: Record<
+  keyof Picture | keyof FactValues | Exclude<keyof SlotValues, 'id'>,
+  string
+> = {
+  fileId: '',
+  alt: 'description',
+  credit: 'credit',
   text: '',
   sourceUrl: 'source link',
   url: 'link',
@@ -40,6 +47,7 @@ export function fieldLabel(path: string): string {
 export function fieldText(path: string, value: unknown): string {
   const lines = fieldsOf(value, path).map(([field, content]) => {
     if (content === null || content === undefined) return '';
+    if (field === 'picture.fileId') return 'A picture';
     if (field === 'category') return categoryLabel(content as Category);
     if (field === 'publishAt') return dateTimeLabel(content as string);
     if (field.endsWith('paywalled')) return content ? 'Behind a paywall' : 'No paywall';

@@ -9,7 +9,7 @@ export type SlotValues = AsTyped<CleanDraft['opinions'][number], 'byline'>;
 
 /** What the topic form holds, exactly as typed. It is also a `Draft` that the server accepts. */
 export type DraftValues = AsTyped<
-  Omit<CleanDraft, 'facts' | 'opinions'>,
+  Omit<Required<CleanDraft>, 'facts' | 'opinions'>,
   'leftLabel' | 'rightLabel' | 'correction'
 > & { facts: FactValues[]; opinions: SlotValues[] };
 
@@ -42,6 +42,7 @@ export function draftValues(topic: CleanDraft | null): DraftValues {
     title: topic?.title ?? '',
     category: topic?.category ?? null,
     summary: topic?.summary ?? '',
+    picture: topic?.picture ? { ...topic.picture } : null,
     publishAt: topic?.publishAt ?? null,
     leftLabel: topic?.leftLabel ?? '',
     rightLabel: topic?.rightLabel ?? '',

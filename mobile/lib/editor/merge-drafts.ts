@@ -23,11 +23,11 @@ export type Edit = {
 /** An opinion is known by its id, and a fact, whose id only numbers it, by its text. */
 const keyOf = (item: unknown): unknown => isGroup(item) && (item.id ?? item.text);
 
-/** What one side wrote about an article must not be mixed with the other side's replacement. */
-function isAnotherArticle(base: Record<string, unknown>, slot: Record<string, unknown>): boolean {
+/** What one side wrote about an article or a picture must not be mixed with the other's replacement. */
+function isReplacement(base: Record<string, unknown>, slot: Record<string, unknown>): boolean {
   const differs = (key: string): boolean =>
     Boolean(base[key]) && !hasSameContent(base[key], slot[key]);
-  return differs('url') && (differs('id') || differs('headline'));
+  return differs('fileId') || (differs('url') && (differs('id') || differs('headline')));
 }
 
 function mergeList(path: string, lists: Versions<unknown[]>, choose: Choose): unknown[] {
@@ -54,7 +54,7 @@ function mergeValue(path: string, versions: Versions<unknown>, choose: Choose): 
     return mergeList(path, { base, mine, theirs }, choose);
   }
   const areGroups = isGroup(base) && isGroup(mine) && isGroup(theirs);
-  if (areGroups && !isAnotherArticle(base, mine) && !isAnotherArticle(base, theirs)) {
+  if (areGroups && !isReplacement(base, mine) && !isReplacement(base, theirs)) {
     const entries = Object.keys(theirs).map((key) => {
       const field = { base: base[key], mine: mine[key], theirs: theirs[key] };
       return [key, mergeValue(childPath(path, key), field, choose)];

@@ -3,6 +3,7 @@ import { queryOptions, skipToken } from '@tanstack/react-query';
 
 import { deviceStorage } from '@/lib/device/device-storage';
 import { queryClient } from '@/lib/api/query-client';
+import { completeTopic } from '@/lib/topics/stored-topic';
 import { mergeTopics, isPastLoaded, passesFilter, filterTopics } from '@/lib/topics/topic-lists';
 
 import { currentFilter } from '@/stores/filter/filter';
@@ -22,7 +23,7 @@ export type SavedTopics = {
 function readFromDevice(): SavedTopics {
   try {
     const { recent, opened } = JSON.parse(deviceStorage.getItem(STORAGE_NAME) ?? '');
-    return { recent: [...recent], opened: [...opened] };
+    return { recent: recent.map(completeTopic), opened: opened.map(completeTopic) };
   } catch {
     return { recent: [], opened: [] };
   }

@@ -2,7 +2,8 @@ import { type SQL, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
 
-const ROWS_PER_LINE = 1000;
+/** A line is held in memory whole, and one picture is as large as a thousand other rows. */
+const rowsPerLine = (table: string): number => (table === 'pictures' ? 1 : 1000);
 
 /** Rows that would open an account: with the secret, a code's hash or a queued link can be read. */
 const LEFT_OUT: Record<string, SQL> = {
@@ -55,7 +56,7 @@ export async function* dumpLines(tx: Db): AsyncGenerator<string> {
     );
     for (;;) {
       const { rows } = await tx.execute<{ row: string }>(
-        sql.raw(`fetch ${ROWS_PER_LINE} from dump`),
+        sql.raw(`fetch ${rowsPerLine(name)} from dump`),
       );
       if (rows.length === 0) break;
       yield `{"table":${JSON.stringify(name)},"rows":[${rows.map(({ row }) => row).join()}]}\n`;
