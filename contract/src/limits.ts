@@ -23,7 +23,7 @@ export const FACT_COUNT = { fewest: 3, most: 8 } as const;
 export const BULLET_COUNT = 3;
 
 /** A draft may hold spare material that has to go before publishing. */
-export const DRAFT_ROOM = { facts: 20, opinions: 8, bullets: 6 } as const;
+export const DRAFT_LIMITS = { facts: 20, opinions: 8, bullets: 6 } as const;
 
 export const TOPIC_PAGE = { usual: 10, most: 50 } as const;
 export const SUGGESTION_PAGE = { usual: 20, most: 200 } as const;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { DAY_MS } from '../durations';
-import { DRAFT_ROOM, LONGEST } from '../limits';
+import { DRAFT_LIMITS, LONGEST } from '../limits';
 import {
   categorySchema,
   countSchema,
@@ -56,7 +56,7 @@ const draftOpinionSchema = z.object({
   publication: orElse(trimmedText(LONGEST.publication), ''),
   byline: orElse(trimmedText(LONGEST.byline), null),
   paywalled: orElse(z.boolean(), false),
-  bullets: listOf(trimmedText(LONGEST.bullet), DRAFT_ROOM.bullets),
+  bullets: listOf(trimmedText(LONGEST.bullet), DRAFT_LIMITS.bullets),
 } satisfies Record<keyof Opinion, z.ZodType>);
 
 /** Shape and lengths only. `publishingProblems` holds the rules for going live. */
@@ -70,8 +70,8 @@ export const draftSchema = z.object({
   leftLabel: orElse(trimmedText(LONGEST.endLabel), null),
   rightLabel: orElse(trimmedText(LONGEST.endLabel), null),
   correction: orElse(trimmedText(LONGEST.correction), null),
-  facts: listOf(draftFactSchema, DRAFT_ROOM.facts),
-  opinions: listOf(draftOpinionSchema, DRAFT_ROOM.opinions),
+  facts: listOf(draftFactSchema, DRAFT_LIMITS.facts),
+  opinions: listOf(draftOpinionSchema, DRAFT_LIMITS.opinions),
 });
 
 export const newDraftSchema = draftSchema.extend({ id: orElse(idSchema, null) });
@@ -87,7 +87,7 @@ export const draftEditSchema = draftSchema.extend({
     .nullish(),
   opinions: listOf(
     draftOpinionSchema.extend({ reactions: reactionsChoiceSchema.nullish() }),
-    DRAFT_ROOM.opinions,
+    DRAFT_LIMITS.opinions,
   ),
   /** For opinions that give no answer of their own, and those that the edit drops. */
   reactions: reactionsChoiceSchema.nullish(),
