@@ -16,7 +16,8 @@ import {
 import { expect, test } from '../support/fixtures';
 import { appIsReady, openApp } from '../support/open-app';
 
-const chips = (page: Page) => page.getByRole('toolbar').getByRole('button');
+const expectShown = (page: Page, names: string) =>
+ expect(page.getByRole('toolbar')).toHaveAccessibleName(`Categories shown: ${names}`);
 
 /** Topics 3 and 12 are Sports, topic 5 is Culture, and the rest Politics. */
 const categoryOf = (number: number) => ({
@@ -35,12 +36,28 @@ test('check 8: with the filter set to Sports, only Sports topics are listed', as
   );
 
   await applyFilter(page, 'Sports');
-  await expect(chips(page)).toHaveText(['Filter', 'Sports']);
+  await expectShown(page, 'Sports');
   await expectTopic(page, 'Topic 3');
   await swipeToOlder(page);
   await expectTopic(page, 'Topic 12');
   await swipeToOlder(page);
   await expect(page.getByRole('heading', { name: "That's all for now" })).toBeVisible();
+});
+
+test('one tap shows a category, a second takes it away, and the chosen one stays in view', async ({ page, newsroom }) => {
+  await publishDaily(newsroom, 5, categoryOf);
+  await openApp(page);
+  await button(page, 'Sports').tap();
+  await expectTopic(page, 'Topic 3');
+  await button(page, 'Culture').tap();
+  await expectShown(page, 'Culture');
+
+  await openApp(page);
+  await expectTopic(page, 'Topic 5');
+  await expect(button(page, 'Culture')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Culture').tap();
+  await expectTopic(page, 'Topic 1');
+  await expect(button(page, 'All')).toBeInViewport({ ratio: 1 });
 });
 
 test('the sheet counts topics, takes several categories, and changes nothing until Apply', async ({
@@ -50,7 +67,7 @@ test('the sheet counts topics, takes several categories, and changes nothing unt
   await publishDaily(newsroom, 12, categoryOf);
   await openApp(page);
 
-  await button(page, 'All topics').press('Enter');
+  await button(page, 'Filter').press('Enter');
   await expect(page.getByRole('checkbox')).toHaveText([
     'All12',
     'Politics9',
@@ -65,17 +82,17 @@ test('the sheet counts topics, takes several categories, and changes nothing unt
   await expect(option(page, 'All')).not.toBeChecked();
   await expectAccessible(page);
   await page.keyboard.press('Escape');
-  await expect(button(page, 'All topics')).toBeFocused();
+  await expect(button(page, 'Filter')).toBeFocused();
   await expectTopic(page, 'Topic 1');
 
   await applyFilter(page, 'Culture', 'Sports');
-  await expect(chips(page)).toHaveText(['Filter', 'Sports', 'Culture']);
+  await expectShown(page, 'Sports, Culture');
   await pageThrough(page, ['Topic 3', 'Topic 5', 'Topic 12']);
 
   await applyFilter(page, 'Culture', 'Sports');
-  await expect(chips(page)).toHaveText(['Filter', 'All topics']);
+  await expectShown(page, 'All');
   await applyFilter(page, ...CATEGORIES.map(categoryLabel));
-  await expect(chips(page)).toHaveText(['Filter', 'All topics']);
+  await expectShown(page, 'All');
   await expectTopic(page, 'Topic 1');
 });
 

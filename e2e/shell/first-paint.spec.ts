@@ -1,12 +1,14 @@
-import { LONGEST, PALETTES, PREVIEW_IMAGE, SERVICE_WORKER_PATH } from '@opinion-spectrum/contract';
+import { LONGEST, PALETTES, PREVIEW_IMAGE, SERVICE_WORKER_PATH, WORDING } from '@opinion-spectrum/contract';
 import type { Page } from '@playwright/test';
 
 import { sampleDrafts } from '../../api/src/demo/sample-drafts';
 import { succeeded } from '../../api/test/support/client';
 import { expectAccessible } from '../support/accessibility';
+import { button } from '../support/accounts';
 import { card, expectTopic, swipeToOlder, storageKey, titleOf } from '../support/carousel';
 import { expect, test } from '../support/fixtures';
 import { appIsReady, openApp } from '../support/open-app';
+import { expectPosition } from '../support/spectrum';
 
 const BYTE_BUDGET = 700_000;
 
@@ -28,7 +30,7 @@ async function openUnstarted(page: Page, path: string) {
 
 const placesOfText = (page: Page) =>
   page.getByRole('article').evaluate((article) =>
-    [...article.querySelectorAll('h1, h2, li, [role=note]')].map((part) => {
+    [...article.querySelectorAll('h1, h2, li, [role=note], .opinions > *, [role=group] > *'), article.nextElementSibling ?? article.parentElement!.nextElementSibling!].map((part) => {
       const { x, y, width, height } = part.getBoundingClientRect();
       return [x, y, width, height].map(Math.round).join();
     }),
@@ -55,7 +57,7 @@ test.describe('before the app has loaded', () => {
       [`/topic/${topic.id}`, 390],
       [`/topic/${topic.id}`, 1280],
     ] as const) {
-      await page.setViewportSize({ width, height: 600 });
+      await page.setViewportSize({ width, height: width === 320 ? 568 : 720 });
       const startApp = await openUnstarted(page, path);
       await expect(page.getByRole('article')).toContainText('Today');
       await expect(page.getByRole('listitem')).toContainText(topic.facts.map(({ text }) => text));
@@ -64,6 +66,33 @@ test.describe('before the app has loaded', () => {
       await startApp();
       await expect.poll(() => placesOfText(page), `${path} at ${width}`).toEqual(before);
     }
+  });
+
+  test('no tap is lost: on a category, the introduction, a link, or as the app takes over', async ({ page, newsroom }) => {
+    await newsroom.publish({ title: 'A match', category: 'Sports' });
+    await newsroom.publish({ title: 'A vote', category: 'Politics' });
+
+    let startApp = await openUnstarted(page, '/');
+    await page.getByRole('link', { name: /^Leans right/i }).tap({ noWaitAfter: true });
+    await startApp();
+    await expectPosition(page, 3);
+
+    startApp = await openUnstarted(page, '/');
+    await page.getByRole('link', { name: WORDING.spectrum }).hover();
+    await page.mouse.down();
+    const started = startApp();
+    await expect(card(page)).toBeAttached();
+    await page.mouse.up();
+    await started;
+    await expectPosition(page, 1);
+
+    startApp = await openUnstarted(page, '/');
+    await button(page, WORDING.hideIntroduction).tap();
+    await button(page, 'Culture').tap();
+    await button(page, 'Sports').tap();
+    await startApp();
+    await expectTopic(page, 'A match');
+    await expect(button(page, WORDING.hideIntroduction)).toHaveCount(0);
   });
 
   test('the page is accessible, takes the saved appearance, and shows markup as text', async ({

@@ -63,7 +63,7 @@ test('a card has its labels, words, sources and correction, and then the way to 
   await openApp(page);
 
   await expect(card(page)).toHaveText(
-    /^Science \+ HealthToday.*Topic 1The council will.*Correction, \w{3} \d+It was May\.Quick Facts1One\.example\.org2Two\.3Three\..*Opinion Spectrum$/,
+    /^Science \+ HealthToday.*Topic 1The council will.*Correction, \w{3} \d+It was May\.Quick Facts1One\.example\.org2Two\.3Three\.Four opinionsLeft.*Leans left.*Leans right.*Right/,
   );
   await expectAccessible(page);
 
@@ -163,7 +163,7 @@ test('topics and opinions that were read stay marked after a restart', async ({
 }) => {
   await publishDaily(newsroom, 2);
   await openApp(page);
-  await expect(card(page)).not.toContainText(/ read/);
+  await expect(button(page, WORDING.spectrum)).toContainText(WORDING.hearAllSides);
 
   await button(page, WORDING.spectrum).tap();
   await expectPosition(page, 1);
@@ -172,10 +172,11 @@ test('topics and opinions that were read stay marked after a restart', async ({
   await expect(page.getByRole('img', { name: /: Read$/ })).toHaveCount(2);
 
   await openApp(page);
-  await expect(card(page)).toContainText('2 of 4 read');
+  await expect(button(page, WORDING.spectrum)).toContainText('2 of 4 read');
+ await expect(card(page).getByRole('link', { name: /, read$/ })).toHaveCount(2);
   await swipeToOlder(page);
   await expect(card(page)).toContainText('Topic 2');
-  await expect(card(page)).not.toContainText('of 4 read');
+  await expect(button(page, WORDING.spectrum)).not.toContainText('of 4 read');
 });
 
 test('Share gives a link that opens the facts first, until the topic is withdrawn', async ({
@@ -278,7 +279,6 @@ test.describe('on the smallest phone', () => {
           .map((text) => text.textContent),
       );
       expect(spilled).toEqual([]);
-      await button(page, WORDING.spectrum).scrollIntoViewIfNeeded();
       await expect(button(page, WORDING.spectrum)).toBeInViewport({ ratio: 1 });
       await button(page, 'Older topic').tap();
     }

@@ -1,5 +1,5 @@
 /*
- * The server's first paint, with the measures of components/topic. The build supplies each colour and
+ * The server's first paint, with the measures of components/topics. The build supplies each colour and
  * type style as a variable, and a browser test holds the two layouts together.
  */
 html {
@@ -40,18 +40,80 @@ html {
   aside {
     display: none;
     width: 252px;
-    padding: 24px 28px;
+    padding: 24px 16px;
+    .name {
+ margin-left: 12px;
+}
   }
   main {
     display: flex;
     flex-direction: column;
     width: 100%;
   }
-  &[data-screen='topics'] main::after {
+  button {
+    border: 0;
+    background: none;
+    cursor: pointer;
+  }
+  a:active,
+  button:active,
+  .tapped {
+    opacity: 0.65;
+  }
+
+  /* Icons. */
+  .tabs a::before,
+  .back::before,
+  .chips > button::before,
+  .introduction button::before,
+  .art::before,
+  .opinions a::after,
+  .pinned small::after {
     content: '';
-    flex: 0 0 60px;
+    display: block;
+    flex: none;
+    width: var(--icon, 24px);
+    height: var(--icon, 24px);
+    background: currentColor;
+    mask: var(--glyph) center / contain no-repeat;
+  }
+
+  .tabs a {
+    display: flex;
+    align-items: center;
+  }
+  main .tabs {
+    display: flex;
+    flex: 0 0 61px;
     margin-top: auto;
     border-top: 1px solid var(--hairline);
+    font: var(--chip);
+    a {
+      flex: auto;
+      flex-direction: column;
+      justify-content: center;
+      gap: 4px;
+    }
+    a::before {
+      margin: 2px 16px 0;
+    }
+    a + a {
+      color: var(--muted);
+    }
+  }
+  aside .tabs {
+    display: grid;
+    gap: 4px;
+    margin-top: 24px;
+    font: var(--button);
+    a {
+      gap: 12px;
+      padding: 14px 16px;
+    }
+    a + a {
+      color: var(--ink);
+      font: var(--label);
+    }
   }
 
   header {
@@ -87,26 +149,108 @@ html {
   header .name :last-child {
     display: none;
   }
+  header .back {
+    --glyph: var(--glyph-back);
+    position: absolute;
+    padding: 15px 14px;
+  }
   .chips {
+    --glyph: var(--glyph-filter);
+    --icon: 16px;
     display: flex;
     gap: 8px;
-    padding: 0 16px 4px;
-    b {
+    padding: 0 0 8px 16px;
+    p {
+      display: flex;
+      gap: 8px;
+      overflow-x: auto;
+      padding: 0 16px 0 8px;
+      border-left: 1px solid var(--hairline);
+      scroll-padding-left: 64px;
+      scrollbar-width: none;
+    }
+    button {
+      display: flex;
+      flex: none;
+      align-items: center;
+      gap: 8px;
       padding: 13px 16px;
       border-radius: 10px;
       background: var(--accentSoft);
       color: var(--accent);
       font: var(--hintStrong);
     }
-    :first-child {
-      padding-left: 32px;
+    > button {
+      padding-left: 8px;
+    }
+    .chosen {
+      background: var(--accent);
+      color: var(--onAccent);
+    }
+  }
+  .introduction {
+    --glyph: var(--glyph-close);
+    display: flex;
+    align-items: center;
+    padding: 2px 4px 2px 16px;
+    background: var(--accentSoft);
+    font: var(--hint);
+    p {
+      flex: 1;
+    }
+    button {
+      padding: 10px;
+      color: var(--muted);
+    }
+    span {
+      display: none;
+    }
+    &:has(.tapped) {
+      display: none;
     }
   }
 
+  .topic {
+    display: contents;
+  }
+  /* Any text may name a source, and only the app knows which ones this reader has revealed. */
+  &.argument-first .topic :is(.summary, li div, .opinions div) {
+    visibility: hidden;
+  }
   article {
     flex: 1;
     overflow-y: auto;
-    padding: 4px 16px 24px;
+    padding: 12px 16px;
+  }
+  figure {
+    position: relative;
+    display: grid;
+    place-items: end;
+    overflow: hidden;
+    min-height: var(--cover-phone);
+    margin-bottom: 4px;
+    border-radius: 16px;
+    background: var(--card);
+    color: var(--cover-ink);
+    &.art {
+      --icon: 52px;
+      place-items: center;
+      background: var(--art) center / cover;
+    }
+    img {
+      position: absolute;
+      width: 100%;
+      height: 100%;
+      object-fit: cover;
+      color: var(--muted);
+    }
+  }
+  figcaption {
+    position: relative;
+    padding: 4px 12px;
+    border-top-left-radius: 10px;
+    background: var(--credit-ground);
+    font: var(--chip);
   }
   .labels {
     display: flex;
@@ -122,8 +266,8 @@ html {
     b {
       padding: 4px 12px;
       border-radius: 10px;
-      background: var(--accent);
-      color: var(--onAccent);
+      background: var(--accentSoft);
+      color: var(--accent);
       font: var(--chip);
     }
     .sample {
@@ -197,40 +341,82 @@ html {
     }
   }
 
-  .track {
+  .opinions {
+    --glyph: var(--glyph-chevronRight);
+    --icon: 20px;
+    border: 1px solid var(--cardBorder);
+    border-radius: 16px;
+    a {
+      display: flex;
+      align-items: center;
+      gap: 12px;
+      padding: 16px;
+      color: var(--muted);
+    }
+    a + a {
+      border-top: 1px solid var(--cardBorder);
+    }
+    a::before {
+      content: '';
+      align-self: stretch;
+      width: 4px;
+      border-radius: 2px;
+      background: var(--side);
+    }
+    div {
+      display: grid;
+      flex: 1;
+      gap: 2px;
+    }
+    b {
+      color: var(--side);
+      font: var(--overline);
+      letter-spacing: var(--overline-tracking);
+      text-transform: uppercase;
+    }
+    p {
+      color: var(--ink);
+      font: var(--bodyStrong);
+    }
+  }
+  small {
+    font: var(--hint);
+  }
+  .pinned {
+    --glyph: var(--glyph-arrowRight);
+    --icon: 16px;
     display: flex;
     align-items: center;
-    justify-content: space-around;
-    height: 16px;
-    margin: 12px 0 8px;
-    border-radius: 8px;
-    background: linear-gradient(90deg, var(--trackLeft), var(--trackMiddle), var(--trackRight));
-    span {
-      width: 24px;
-      height: 24px;
-      border: 1.5px solid var(--outline);
-      border-radius: 12px;
-      background: var(--raised);
-    }
-  }
-  .ends {
-    display: flex;
-    justify-content: space-between;
-    color: var(--position1);
-    font: var(--hintStrong);
-    :last-child {
-      color: var(--position4);
-    }
-  }
-  .button {
-    display: grid;
-    place-items: center;
-    min-height: 52px;
-    margin-top: 12px;
+    gap: 8px;
+    min-height: 56px;
+    margin: 8px 16px;
+    padding: 8px 12px 8px 16px;
     border-radius: 16px;
     background: var(--accent);
     color: var(--onAccent);
     font: var(--button);
+    div {
+      flex: 1;
+    }
+    small {
+      display: flex;
+      align-items: center;
+      gap: 4px;
+    }
+    p {
+      display: flex;
+      justify-content: space-between;
+      width: 42%;
+      padding: 8px;
+      border-radius: 16px;
+      background: var(--canvas) linear-gradient(90deg, var(--trackLeft), var(--trackMiddle), var(--trackRight)) center / calc(100% - 24px) 4px no-repeat;
+    }
+    i {
+      padding: 6px;
+      border: 2px solid var(--side);
+      border-radius: 8px;
+      background: var(--canvas);
+    }
   }
   .notice {
     margin-top: 16px;
@@ -251,6 +437,19 @@ html {
       font: var(--pageTitle);
       letter-spacing: var(--pageTitle-tracking);
     }
+    figure {
+      min-height: var(--cover-roomy);
+    }
+  }
+
+  @media (height < 700px) {
+    .topic h1 {
+      font: var(--cardTitle);
+      letter-spacing: var(--cardTitle-tracking);
+    }
+    figure {
+      min-height: var(--cover-short);
+    }
   }
 
   @media (min-width: 1080px) {
@@ -264,7 +463,7 @@ html {
     }
     header .name::before,
     header .name :first-child,
-    &[data-screen] main::after {
+    main .tabs {
       display: none;
     }
   }

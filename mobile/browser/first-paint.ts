@@ -15,10 +15,33 @@ function savedState<State>(name: string): State | undefined {
 
 function applyFilter(paint: HTMLElement): void {
   const filter = savedState<{ categories?: Category[] }>('filter')?.categories ?? [];
-  const article = paint.querySelector('article');
-  if (filter.length > 0) paint.querySelector('.all')?.remove();
-  const category = article?.dataset.category as Category;
-  if (!passesFilter({ category }, filter)) article?.remove();
+  for (const chip of paint.querySelectorAll<HTMLButtonElement>('.chips p button')) {
+    const isChosen = chip.value ? filter.includes(chip.value as Category) : filter.length === 0;
+    chip.classList.toggle('chosen', isChosen);
+  }
+  paint.querySelector('.chosen')?.scrollIntoView({ block: 'nearest', inline: 'start' });
+  const card = paint.querySelector<HTMLElement>('.topic');
+  if (!passesFilter({ category: card?.dataset.category as Category }, filter)) card?.remove();
+}
+
+function applyPreferences(paint: HTMLElement): void {
+  const spectrum = savedState<{ argumentFirst: boolean; hasTurned: boolean }>('spectrum');
+  if (spectrum?.hasTurned || savedState<{ isDismissed: boolean }>('introduction')?.isDismissed) {
+    paint.querySelector('.introduction')?.remove();
+  }
+  paint.classList.toggle('argument-first', spectrum?.argumentFirst === true);
+}
+
+/** Notes taps for `removeFirstPaint`, which passes them on to the app. */
+function noteTaps(paint: HTMLElement): void {
+  for (const type of ['pointerdown', 'pointerup', 'pointercancel']) {
+    paint.addEventListener(type, () => paint.classList.toggle('pressed', type === 'pointerdown'));
+  }
+  paint.addEventListener('click', ({ target }) => {
+    const button = (target as Element).closest('button');
+    button?.closest('.chips')?.querySelector('.tapped')?.classList.remove('tapped');
+    button?.classList.add('tapped');
+  });
 }
 
 const appearance = savedState<{ appearance: string }>('appearance')?.appearance;
@@ -27,6 +50,8 @@ if (appearance) document.documentElement.dataset.appearance = appearance;
 const paint = document.getElementById(PAGE_PARTS.firstPaint);
 if (paint) {
   if (paint.dataset.screen === 'topics') applyFilter(paint);
+  applyPreferences(paint);
+  noteTaps(paint);
   for (const time of paint.querySelectorAll('time')) {
     time.textContent = (time.closest('.labels') ? dayLabel : dateLabel)(time.dateTime);
   }

@@ -1,56 +1,73 @@
-import { type Category, categoryLabel, WORDING } from '@opinion-spectrum/contract';
-import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { CATEGORIES, type Category, categoryLabel, WORDING } from '@opinion-spectrum/contract';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
-import { GUTTER, SPACE } from '@/constants/scales';
+import { BORDER, GUTTER, SPACE } from '@/constants/scales';
+import { themedStyles } from '@/hooks/ui/use-theme';
 import { haptics } from '@/lib/platform/haptics';
 import { chooseFilter, useFilter } from '@/stores/filter/filter';
 
-import { CATEGORY_GLYPHS } from './category-glyphs';
 import { FilterSheet } from './filter-sheet';
 
-/** Shows what is selected. Every chip opens the sheet. */
-export function FilterRow({ onApplied }: { onApplied: () => void }): ReactNode {
+const CHOSEN_INSET = 64;
+
+/** One tap shows one category. The first chip opens the sheet, which takes several. */
+export function FilterRow({ onApplied }: { onApplied?: () => void }): ReactNode {
+  const styles = useStyles();
   const filter = useFilter();
   const [isOpen, setOpen] = useState(false);
-  const open = (): void => setOpen(true);
+  const [offsets, setOffsets] = useState<Partial<Record<Category, number>>>({});
+  const scrollRef = useRef<ScrollView>(null);
+
+  // The first chosen chip stays in view, with the edge of the one before it.
+  const chosenOffset = (filter[0] && offsets[filter[0]]) ?? 0;
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, chosenOffset - CHOSEN_INSET), animated: false });
+  }, [chosenOffset]);
 
   function apply(categories: Category[]): void {
     haptics.tap();
     setOpen(false);
-    onApplied();
+    onApplied?.();
     chooseFilter(categories);
   }
 
+  const shown = filter.map(categoryLabel).join(', ') || WORDING.allTopics;
   return (
     <>
-      <ScrollView
-        horizontal
-        role="toolbar"
-        aria-label="Categories shown"
-        showsHorizontalScrollIndicator={false}
-        style={styles.row}
-        contentContainerStyle={styles.chips}
-      >
-        <Chip label={WORDING.filter} icon="filter" onPress={open} />
-        {filter.length === 0 && <Chip label={WORDING.allTopics} onPress={open} />}
-        {filter.map((category) => (
-          <Chip
-            key={category}
-            label={categoryLabel(category)}
-            icon={CATEGORY_GLYPHS[category]}
-            selected
-            onPress={open}
-          />
-        ))}
-      </ScrollView>
+      <View role="toolbar" aria-label={`Categories shown: ${shown}`} style={styles.row}>
+        <Chip label={WORDING.filter} icon="filter" onPress={() => setOpen(true)} />
+        <View style={styles.divider} />
+        <ScrollView
+          ref={scrollRef}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.chips}
+        >
+          <Chip label={WORDING.allTopics} selected={filter.length === 0} onPress={() => apply([])} />
+          {CATEGORIES.map((category) => (
+            <View
+              key={category}
+              onLayout={({ nativeEvent: { layout } }) => setOffsets((known) => ({ ...known, [category]: layout.x }))}
+            >
+              <Chip
+                label={categoryLabel(category)}
+                selected={filter.includes(category)}
+                onPress={() => apply(filter.includes(category) ? filter.filter((other) => other !== category) : [category])}
+              />
+            </View>
+          ))}
+        </ScrollView>
+      </View>
       {isOpen && <FilterSheet applied={filter} onApply={apply} onClose={() => setOpen(false)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flex: 1 },
-  chips: { gap: SPACE.sm, paddingHorizontal: GUTTER },
-});
+const useStyles = themedStyles((colors) => ({
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', paddingStart: GUTTER },
+  divider: { alignSelf: 'stretch', width: BORDER.thin, marginStart: SPACE.sm, backgroundColor: colors.hairline },
+  chips: { gap: SPACE.sm, paddingStart: SPACE.sm, paddingEnd: GUTTER },
+}));

@@ -3,18 +3,19 @@ import {
   canonicalFilter,
   type Category,
   categoryLabel,
+  WORDING,
 } from '@opinion-spectrum/contract';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { CATEGORY_GLYPHS } from '@/constants/category-glyphs';
 import { SPACE } from '@/constants/scales';
 import { useOverview } from '@/hooks/topics/topics';
 import { haptics } from '@/lib/platform/haptics';
 import { countInFilter } from '@/lib/topics/topic-lists';
 
-import { CATEGORY_GLYPHS } from './category-glyphs';
 import { FilterOption } from './filter-option';
 
 type FilterSheetProps = {
@@ -42,7 +43,7 @@ export function FilterSheet({ applied, onApply, onClose }: FilterSheetProps): Re
     >
       <View role="group" aria-label="Categories" style={styles.options}>
         <FilterOption
-          label="All"
+          label={WORDING.allTopics}
           icon="topics"
           count={counts && countInFilter(counts, [])}
           checked={chosen.length === 0}

@@ -1,9 +1,10 @@
 import { type Category, categoryLabel, type Topic, WORDING } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
+import { COVER_HEIGHT, SHORT_WINDOW } from '@/constants/cover';
 import { RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { useLayout } from '@/hooks/ui/use-layout';
 import { themedStyles } from '@/hooks/ui/use-theme';
@@ -11,9 +12,10 @@ import { useToday } from '@/hooks/topics/use-today';
 import { dateLabel, dayLabel } from '@/lib/ui/dates';
 
 import { QuickFacts, type ShownFact } from './quick-facts';
+import { TopicCover } from './topic-cover';
 
 export type ShownTopic = Pick<Topic, 'title' | 'summary' | 'publishAt'> &
-  Partial<Pick<Topic, 'correction' | 'correctedAt'>> & {
+  Partial<Pick<Topic, 'correction' | 'correctedAt' | 'picture'>> & {
     /** An editor's preview may have none yet. */
     category: Category | null;
     facts: readonly ShownFact[];
@@ -27,17 +29,27 @@ type TopicCardProps = {
   action?: ReactNode;
 };
 
+const TITLE_VARIANT = { short: 'cardTitle', phone: 'topicTitle', roomy: 'pageTitle' } as const;
+
+export function SectionHeading({ children }: { children: string }): ReactNode {
+  const styles = useStyles();
+  return <Text variant="cardTitle" heading={2} style={styles.heading}>{children}</Text>;
+}
+
 /** A topic's words. The server's first paint (browser/first-paint.css) has the same measures. */
 export function TopicCard({ topic, marks, action }: TopicCardProps): ReactNode {
   const styles = useStyles();
   const { isRoomy } = useLayout();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW;
+  const room = isShort ? 'short' : isRoomy ? 'roomy' : 'phone';
   const today = useToday();
   return (
     <View style={styles.card}>
-      <View style={styles.topRow}>
+<TopicCover picture={topic.picture} category={topic.category} height={COVER_HEIGHT[room]} />
+<View style={styles.topRow}>
         <View style={styles.labels}>
           {topic.category && (
-            <Tag label={categoryLabel(topic.category)} color="onAccent" ground="accent" />
+            <Tag label={categoryLabel(topic.category)} />
           )}
           <Text variant="hintStrong" color="muted">
             {dayLabel(topic.publishAt, today)}
@@ -46,7 +58,7 @@ export function TopicCard({ topic, marks, action }: TopicCardProps): ReactNode {
         </View>
         {action}
       </View>
-      <Text variant={isRoomy ? 'pageTitle' : 'topicTitle'} color="accent" heading={1}>
+      <Text variant={TITLE_VARIANT[room]} color="accent" heading={1}>
         {topic.title}
       </Text>
       {topic.summary ? <Text style={styles.summary}>{topic.summary}</Text> : null}
@@ -59,9 +71,7 @@ export function TopicCard({ topic, marks, action }: TopicCardProps): ReactNode {
           <Text variant="hint">{topic.correction}</Text>
         </View>
       ) : null}
-      <Text variant="cardTitle" heading={2} style={styles.heading}>
-        {WORDING.quickFacts}
-      </Text>
+<SectionHeading>{WORDING.quickFacts}</SectionHeading>
       <QuickFacts facts={topic.facts} />
     </View>
   );
@@ -69,7 +79,7 @@ export function TopicCard({ topic, marks, action }: TopicCardProps): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   card: { alignSelf: 'stretch' },
-  topRow: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.target },
+  topRow: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.target, marginTop: SPACE.xs },
   labels: {
     flex: 1,
     flexDirection: 'row',

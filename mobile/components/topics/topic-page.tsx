@@ -1,30 +1,43 @@
-import { type Topic, WORDING } from '@opinion-spectrum/contract';
-import { type ReactNode, useState } from 'react';
+import { SECOND_MS, type Topic, WORDING } from '@opinion-spectrum/contract';
+import { type ReactNode, useEffect, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
+import { RecapLink } from '@/components/reactions/recap-link';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { GUTTER, SPACE } from '@/constants/scales';
+import { useHiddenSources } from '@/hooks/spectrum/use-hidden-sources';
 import { refreshTopics, useOverview } from '@/hooks/topics/topics';
 import { useFirstPaintHandover } from '@/hooks/ui/use-first-paint-handover';
 import { useTabRetap } from '@/hooks/ui/use-tab-retap';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { checkConnection } from '@/lib/api/connectivity';
+import { markTopicSeen } from '@/stores/topics/reading-progress';
 
-import { ReadMark } from './read-mark';
+import { OpinionLinks } from './opinion-links';
 import { ShareButton } from './share-button';
-import { SpectrumInvitation } from './spectrum-invitation';
-import { TopicCard } from './topic-card';
+import { SpectrumButton } from './spectrum-button';
+import { SectionHeading, TopicCard } from './topic-card';
 
 const SPINNER_LIMIT_MS = 3000;
 
-/** One topic from its title to its spectrum button, in a vertical scroll. */
+/** A topic that is swiped past faster than this has not been read. */
+const READING_MS = 3 * SECOND_MS;
+
+/** One topic in a vertical scroll, above its pinned spectrum button. */
 export function TopicPage({ topic, isInFront }: { topic: Topic; isInFront: boolean }): ReactNode {
   const { colors } = useTheme();
   const isSample = useOverview()?.samples;
   const scrollRef = useFirstPaintHandover(isInFront);
   const [isRefreshing, setRefreshing] = useState(false);
   useTabRetap('/', () => scrollRef.current?.scrollTo({ y: 0 }));
+  const { hide, facts } = useHiddenSources(topic);
+
+  useEffect(() => {
+    if (!isInFront) return;
+    const timer = setTimeout(() => markTopicSeen(topic.id), READING_MS);
+    return () => clearTimeout(timer);
+  }, [isInFront, topic.id]);
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
@@ -36,6 +49,7 @@ export function TopicPage({ topic, isInFront }: { topic: Topic; isInFront: boole
   }
 
   return (
+<>
     <ScrollView
       ref={scrollRef}
       role="article"
@@ -52,27 +66,23 @@ export function TopicPage({ topic, isInFront }: { topic: Topic; isInFront: boole
         />
       }
     >
-      <TopicCard
-        topic={topic}
-        action={<ShareButton topic={topic} />}
-        marks={
-          <>
-            {isSample && <Tag label={WORDING.sample} color="warning" ground="warningSoft" />}
-            <ReadMark topic={topic} isInFront={isInFront} />
-          </>
-        }
-      />
-      <SpectrumInvitation topic={topic} />
+<TopicCard topic={{ ...topic, summary: hide(topic.summary), facts }} action={<ShareButton topic={topic} />}
+ marks={isSample && <Tag label={WORDING.sample} color="warning" ground="warningSoft" />} />
+<SectionHeading>{WORDING.fourOpinions}</SectionHeading>
+<OpinionLinks topic={topic} />
+<RecapLink topic={topic} kind="secondary" style={styles.below} />
       {isSample && (
-        <Text variant="hint" color="muted" centered style={styles.notice}>
+        <Text variant="hint" color="muted" centered style={styles.below}>
           {WORDING.samples}
         </Text>
       )}
     </ScrollView>
+<SpectrumButton topic={topic} isInFront={isInFront} />
+</>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
-  notice: { marginTop: SPACE.lg },
+  content: { paddingHorizontal: GUTTER, paddingVertical: SPACE.md },
+  below: { marginTop: SPACE.lg },
 });

@@ -5,6 +5,7 @@ import { Screen } from '@/components/ui/screen';
 import { useTopic } from '@/hooks/topics/topics';
 
 import { OfflineBanner } from '@/components/ui/offline-banner';
+import { Introduction } from './introduction';
 import { TopicGate } from './topic-gate';
 import { TopicPage } from './topic-page';
 
@@ -14,7 +15,8 @@ export function TopicScreen(): ReactNode {
   const title = useTopic(id).data?.title;
   return (
     <Screen title="Topic" windowTitle={title} backTo="/" scroll={false}>
-      <OfflineBanner />
+<Introduction />
+<OfflineBanner />
       <TopicGate id={id}>{(topic) => <TopicPage topic={topic} isInFront />}</TopicGate>
     </Screen>
   );

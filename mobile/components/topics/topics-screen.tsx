@@ -17,6 +17,7 @@ import { themedStyles } from '@/hooks/ui/use-theme';
 import { countInFilter } from '@/lib/topics/topic-lists';
 import { useFilter } from '@/stores/filter/filter';
 
+import { Introduction } from './introduction';
 import { LastCard } from './last-card';
 import { Masthead } from './masthead';
 import { NewTopicPill } from './new-topic-pill';
@@ -80,7 +81,8 @@ export function TopicsScreen(): ReactNode {
         <NoTopics list={topicList} />
       ) : (
         <>
-          <OfflineBanner />
+<Introduction />
+<OfflineBanner />
           <Pager<Page>
             key={list}
             testID="topic-pager"
@@ -112,7 +114,7 @@ export function TopicsScreen(): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   header: {
-    paddingBottom: SPACE.xs,
+    paddingBottom: SPACE.sm,
     borderBottomWidth: BORDER.thin,
     borderBottomColor: colors.hairline,
   },

@@ -1,6 +1,6 @@
 import type { Category } from '@opinion-spectrum/contract';
 
-import type { Glyph } from '@/constants/glyphs';
+import type { Glyph } from './glyphs';
 
 /** The paths are Google's Material Icons, under the Apache License 2.0. */
 export const CATEGORY_GLYPHS: Record<Category, Glyph> = {
