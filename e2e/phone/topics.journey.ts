@@ -1,10 +1,12 @@
 import { MINUTE_MS, SECOND_MS, WORDING } from '@opinion-spectrum/contract';
 
+import { readRealData, REAL_DATA_DIR } from '../../api/test/support/drafts';
 import { BUILT_FOR } from '../../scripts/phone-bundles';
 import { daysAgo, publishDaily } from '../support/carousel';
-import { expect, test } from './fixtures';
+import { expect, SCREENS, test } from './fixtures';
 import {
   applyFilter,
+  expectPosition,
   expectTopic,
   heading,
   openSpectrum,
@@ -41,6 +43,27 @@ test('swipes turn the topics, and a second tap on the tab returns to the newest'
   await tab(phone, 'Topics').tap();
   await expectTopic(phone, 'Topic 1');
 });
+
+for (const phoneScreen of Object.values(SCREENS)) {
+  test.describe(`${phoneScreen.width}×${phoneScreen.height}`, () => {
+    test.use({ phoneScreen });
+    test.skip(!REAL_DATA_DIR, 'Set REAL_DATA_DIR to a folder of real news text.');
+
+    test('real input: the longest title and the button are in view, and the list opens an opinion', async ({ phone, newsroom }) => {
+      const [draft] = readRealData('topics.json').sort((a, b) => b.title.length - a.title.length);
+      await newsroom.publish(draft);
+      await phone.launch();
+      await expectTopic(phone, draft.title);
+      for (const name of [WORDING.spectrum, 'Filter', 'Politics', 'Save topic']) {
+        await expect(phone.button(name)).toBeInViewport();
+      }
+      await phone.button(WORDING.hideIntroduction).tap();
+      await expect(phone.getByText(WORDING.tagline)).toHaveCount(0);
+      await phone.getByRole('link', { name: /^Leans right: / }).tap();
+      await expectPosition(phone, 3);
+    });
+  });
+}
 
 test('an upward drag scrolls the facts, and turns no page', async ({ phone, newsroom }) => {
   const facts = [1, 2, 3, 4, 5, 6].map((nth) => ({

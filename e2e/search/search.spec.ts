@@ -43,6 +43,7 @@ test('Back returns to the results, where the reader left them, past the first pa
   }
   await page.goto('/search');
   await searchField(page).fill('harbour');
+  await expect(page.getByText(/^\d+\+? topics$/)).toBeVisible();
   const oldest = result(page, 'Harbour plan number 1.');
   await expect(async () => {
     await page.getByRole('link').last().scrollIntoViewIfNeeded();
@@ -61,10 +62,11 @@ test('Back returns to the results, where the reader left them, past the first pa
 test('accents, operators and very long terms get a plain answer', async ({ page, newsroom }) => {
   await newsroom.publish({ title: 'What Orbán wants' });
   await page.goto('/search');
-  await expect(page.getByText('Type at least 2 characters')).toBeVisible();
+  await expect(result(page, 'What Orbán wants')).toBeVisible();
   await expectAccessible(page);
 
   await searchField(page).fill('  ORBAN ');
+  await expect(page.getByText('1 topic', { exact: true })).toBeVisible();
   await expect(result(page, 'What Orbán wants')).toBeVisible();
   await searchField(page).fill('%_"zz" & !(qq');
   await expect(page.getByText('No matching topics')).toBeVisible();

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { succeeded } from '../../api/test/support/client';
 import { expectAccessible } from '../support/accessibility';
-import { button, tab } from '../support/accounts';
+import { button, openAs, tab } from '../support/accounts';
 import { LAPTOP, SMALL_PHONE } from '../support/browser';
 import {
   card,
@@ -20,6 +20,7 @@ import {
 import { expect, test } from '../support/fixtures';
 import { swipe } from '../support/gestures';
 import { openApp } from '../support/open-app';
+import { quickReader, reactTo } from '../support/reactions';
 import { expectPosition } from '../support/spectrum';
 
 const longFacts = Array.from({ length: 8 }, (_, index) => ({
@@ -75,6 +76,25 @@ test('a card has its labels, words, sources and correction, and then the way to 
 
   await swipeToOlder(page);
   await expect(card(page)).toContainText('Yesterday');
+});
+
+test('the list opens each opinion and the recap, and the introduction stays dismissed', async ({ page, newsroom }) => {
+  const [topic] = await publishDaily(newsroom, 2);
+  const reader = await quickReader(newsroom);
+  await reactTo(reader, topic, ['disagree', 'disagree', 'disagree', 'disagree']);
+  await openAs(page, reader, '/');
+  await button(page, WORDING.hideIntroduction).tap();
+  await card(page).getByRole('link', { name: topic.opinions[2].headline }).tap();
+  await expectPosition(page, 3);
+
+  await openApp(page);
+  await expect(page.getByText(WORDING.tagline)).toHaveCount(0);
+  const recap = card(page).getByRole('link', { name: 'See the recap' });
+  await recap.tap();
+  await expect(page).toHaveURL(`/topic/${topic.id}/recap`);
+  await page.goBack();
+  await pageThrough(page, ['Topic 1', 'Topic 2']);
+  await expect(recap).toHaveCount(0);
 });
 
 test('a sideways drag turns the page, a diagonal one scrolls, and a plain card ends the row', async ({

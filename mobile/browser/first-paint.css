@@ -260,7 +260,7 @@ html {
     gap: 4px 8px;
     padding: 8px 0;
     min-height: 44px;
-    margin-right: 36px;
+    margin-right: 80px;
     color: var(--muted);
     font: var(--hintStrong);
     b {

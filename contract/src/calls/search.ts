@@ -1,4 +1,4 @@
-import { searchPageSchema, searchQuerySchema } from '../schemas';
+import { archivePageSchema, archiveQuerySchema, searchPageSchema, searchQuerySchema } from '../schemas';
 import type { Calls } from './call';
 
 export const searchCalls = {
@@ -7,5 +7,11 @@ export const searchCalls = {
     access: 'public',
     query: searchQuerySchema,
     answer: searchPageSchema,
+  },
+  'GET /archive': {
+    summary: 'Published and archived topics in brief, newest first from any time',
+    access: 'public',
+    query: archiveQuerySchema,
+    answer: archivePageSchema,
   },
 } satisfies Calls;

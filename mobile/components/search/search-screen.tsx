@@ -1,4 +1,3 @@
-import { SHORTEST } from '@opinion-spectrum/contract';
 import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, type TextInput } from 'react-native';
 
@@ -11,6 +10,7 @@ import { useIsOnline } from '@/hooks/ui/use-is-online';
 import { useSearchTerm } from '@/hooks/search/use-search';
 import { useTabRetap } from '@/hooks/ui/use-tab-retap';
 
+import { Archive } from './archive';
 import { SearchResults } from './search-results';
 
 export function SearchScreen(): ReactNode {
@@ -43,30 +43,16 @@ export function SearchScreen(): ReactNode {
         }
         style={styles.field}
       />
-      {term && isOnline ? (
-        <SearchResults key={term} term={term} />
-      ) : (
-        <ScrollView tabIndex={0} contentContainerStyle={styles.idle}>
-          {isOnline ? (
-            <StateCard
-              icon="search"
-              title="Search every debate"
-              message={`Type at least ${SHORTEST.searchTerm} characters from a title, fact, argument or publication.`}
-            />
-          ) : (
-            <StateCard
-              icon="offline"
-              title="Search needs a connection"
-              message="It will carry on by itself when you are back online."
-            />
-          )}
-        </ScrollView>
-      )}
+{!term && <Archive />}
+{term && isOnline && <SearchResults key={term} term={term} />}
+{term && !isOnline && (<ScrollView tabIndex={0} contentContainerStyle={styles.offline}>
+<StateCard icon="offline" title="Search needs a connection" message="It will carry on by itself when you are back online." />
+</ScrollView>)}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: GUTTER, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
-  idle: { padding: GUTTER, paddingTop: SPACE.xs },
+  offline: { padding: GUTTER, paddingTop: SPACE.xs },
 });

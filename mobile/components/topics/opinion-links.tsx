@@ -1,4 +1,4 @@
-import { positionLabel, spectrumPath, type Topic, WORDING } from '@opinion-spectrum/contract';
+import { positionLabel, spectrumPath, type Topic, topicPath, WORDING } from '@opinion-spectrum/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,16 +9,20 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { BORDER, RADIUS, SPACE } from '@/constants/scales';
+import { useOwnChoices } from '@/hooks/reactions/reaction-queries';
 import { useHiddenSources } from '@/hooks/spectrum/use-hidden-sources';
 import { themedStyles, useTheme } from '@/hooks/ui/use-theme';
 import { useTopicProgress } from '@/stores/topics/reading-progress';
 
-/** The four opinions from left to right. Each opens its own page of the spectrum. */
+const RECAP = 'See the recap';
+
+/** The four opinions from left to right, each a link to its page, and the recap once it is earned. */
 export function OpinionLinks({ topic }: { topic: Topic }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { read } = useTopicProgress(topic);
   const { hide, isHidden } = useHiddenSources(topic);
+  const choices = useOwnChoices();
 
   return (
     <Card role="group" aria-label={WORDING.fourOpinions} style={styles.list}>
@@ -51,12 +55,18 @@ export function OpinionLinks({ topic }: { topic: Topic }): ReactNode {
           </Touchable>
         );
       })}
+{topic.opinions.every(({ id }) => choices[id]) && (
+<Touchable role="link" label={RECAP} onPress={() => router.push(`${topicPath(topic.id)}/recap`)} style={[styles.opinion, styles.divided, styles.recap]}>
+<Icon source="range" color="accent" />
+<Text variant="button" color="accent" style={styles.words}>{RECAP}</Text>
+<Icon source="chevronRight" color="accent" />
+</Touchable>)}
     </Card>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  list: { gap: 0, padding: 0, backgroundColor: colors.canvas },
+  list: { gap: 0, padding: 0, overflow: 'hidden', backgroundColor: colors.canvas },
   opinion: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -64,6 +74,7 @@ const useStyles = themedStyles((colors) => ({
     padding: SPACE.lg,
   },
   divided: { borderTopWidth: BORDER.thin, borderTopColor: colors.cardBorder },
+  recap: { backgroundColor: colors.card },
   rule: { alignSelf: 'stretch', width: SPACE.xs, borderRadius: RADIUS.round },
   words: { flex: 1, gap: SPACE.xxs },
 }));

@@ -64,5 +64,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.accent,
   },
   words: { flex: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   well: { width: '42%', padding: SPACE.sm, borderRadius: RADIUS.round, backgroundColor: colors.canvas },
 }));

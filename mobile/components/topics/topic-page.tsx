@@ -2,7 +2,6 @@ import { SECOND_MS, type Topic, WORDING } from '@opinion-spectrum/contract';
 import { type ReactNode, useEffect, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
-import { RecapLink } from '@/components/reactions/recap-link';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { GUTTER, SPACE } from '@/constants/scales';
@@ -15,6 +14,7 @@ import { checkConnection } from '@/lib/api/connectivity';
 import { markTopicSeen } from '@/stores/topics/reading-progress';
 
 import { OpinionLinks } from './opinion-links';
+import { SaveButton } from './save-button';
 import { ShareButton } from './share-button';
 import { SpectrumButton } from './spectrum-button';
 import { SectionHeading, TopicCard } from './topic-card';
@@ -66,11 +66,10 @@ export function TopicPage({ topic, isInFront }: { topic: Topic; isInFront: boole
         />
       }
     >
-<TopicCard topic={{ ...topic, summary: hide(topic.summary), facts }} action={<ShareButton topic={topic} />}
+<TopicCard topic={{ ...topic, summary: hide(topic.summary), facts }} action={<><SaveButton topic={topic} /><ShareButton topic={topic} /></>}
  marks={isSample && <Tag label={WORDING.sample} color="warning" ground="warningSoft" />} />
 <SectionHeading>{WORDING.fourOpinions}</SectionHeading>
 <OpinionLinks topic={topic} />
-<RecapLink topic={topic} kind="secondary" style={styles.below} />
       {isSample && (
         <Text variant="hint" color="muted" centered style={styles.below}>
           {WORDING.samples}

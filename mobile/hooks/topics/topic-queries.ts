@@ -13,6 +13,7 @@ import { publicApi } from '@/lib/api/client';
 import { hasStatus } from '@/lib/api/api-error';
 import { KEEP_ON_DEVICE, queryClient } from '@/lib/api/query-client';
 import { createListeners } from '@/lib/listeners';
+import { bookmarkedTopics, updateBookmark } from '@/stores/topics/bookmarks';
 import {
   dropSaved,
   MOST_TOPICS_SAVED,
@@ -54,6 +55,7 @@ function followVersion(version: string): void {
 function forgetTopics(ids: string[]): void {
   const gone = new Set<unknown>(ids);
   dropSaved(({ id }) => gone.has(id));
+  for (const id of ids) updateBookmark(id, null);
   queryClient.removeQueries({
     queryKey: ['topics', 'one'],
     type: 'inactive',
@@ -94,6 +96,7 @@ export function topicListQuery(filter: readonly Category[]): UseQueryOptions<Loa
         fresh = withPage(fresh, await fetchPage(filter, signal, fresh.nextCursor));
       }
       saveNewest(fresh, filter);
+for (const topic of fresh.topics) updateBookmark(topic.id, topic);
       return { ...fresh, readAt };
     },
   };
@@ -132,25 +135,32 @@ export function overviewQuery(): UseQueryOptions<PageData['overview']> {
 function knownTopic(id: string): Topic | undefined {
   const lists = queryClient.getQueriesData<TopicPage>({ queryKey: LISTS });
   const { recent, opened } = savedTopics();
-  const known = [...lists.flatMap(([, list]) => list?.topics ?? []), ...recent, ...opened];
+  const known = [...lists.flatMap(([, list]) => list?.topics ?? []), ...recent, ...opened, ...bookmarkedTopics()];
   return known.find((topic) => topic.id === id);
 }
 
-/** Starts from any copy on the device. Null means that the server has no such topic. */
+/** Null means that the server has no such topic. Either answer renews a bookmark's copy. */
+export async function fetchTopic(id: string, signal: AbortSignal): Promise<Topic | null> {
+  try {
+    const topic = await publicApi('GET /topics/:id', { params: { id }, signal });
+    updateBookmark(id, topic);
+    return topic;
+  } catch (error) {
+    if (!hasStatus(error, 404)) throw error;
+    forgetTopics([id]);
+    return null;
+  }
+}
+
+/** Starts from any copy on the device. */
 export function topicQuery(id: string): UseQueryOptions<Topic | null> {
   return {
     queryKey: topicKey(id),
     initialData: () => knownTopic(id),
     queryFn: async ({ signal }) => {
-      try {
-        const topic = await publicApi('GET /topics/:id', { params: { id }, signal });
-        saveOpened(topic);
-        return topic;
-      } catch (error) {
-        if (!hasStatus(error, 404)) throw error;
-        forgetTopics([id]);
-        return null;
-      }
+const topic = await fetchTopic(id, signal);
+if (topic) saveOpened(topic);
+return topic;
     },
   };
 }

@@ -15,6 +15,13 @@ import { queryClient } from '@/lib/api/query-client';
 /** Leaves time for a shared cache and a slow answer within the minute that readers are promised. */
 export const KEPT_CURRENT = { staleTime: 0, refetchInterval: 30 * SECOND_MS };
 
+type OnScreenOptions = typeof KEPT_CURRENT & Pick<UseQueryOptions, 'meta' | 'subscribed'>;
+
+/** The rule of `useCurrentQuery`, as options for a paged query. */
+export function useOnScreenOptions(): OnScreenOptions {
+  return { ...KEPT_CURRENT, meta: { isOnScreen: true }, subscribed: useIsFocused() };
+}
+
 /**
  * `useQuery` for what a screen shows. It asks again when the screen opens or is returned to, when
  * the app comes to the front or reconnects, and twice a minute. A covered screen asks nothing.
@@ -22,8 +29,8 @@ export const KEPT_CURRENT = { staleTime: 0, refetchInterval: 30 * SECOND_MS };
 export function useCurrentQuery<Answer, Data = Answer>(
   options: UseQueryOptions<Answer, Error, Data>,
 ): UseQueryResult<Data> {
-  const meta = { ...options.meta, isOnScreen: true };
-  return useQuery({ ...KEPT_CURRENT, ...options, meta, subscribed: useIsFocused() });
+  const onScreen = useOnScreenOptions();
+  return useQuery({ ...onScreen, ...options, meta: { ...options.meta, ...onScreen.meta } });
 }
 
 function failedOnScreen({ observers, state }: Query): boolean {

@@ -59,18 +59,29 @@ export function markOpinionRead(topicId: string, opinionId: string): void {
 
 export type TopicProgress = { seen: boolean; read: Position[]; firstUnread: Position | undefined };
 
-export function useTopicProgress(topic: TopicOutline): TopicProgress {
-  const userId = useUser()?.id;
-  const own = useReadingStore(
-    useShallow(({ readings }) =>
-      readings.filter(
-        (reading) => reading.topicId === topic.id && (!reading.userId || reading.userId === userId),
-      ),
-    ),
+function readingsOf(readings: Reading[], topicId: string, userId: string | undefined): Reading[] {
+  return readings.filter(
+    (reading) => reading.topicId === topicId && (!reading.userId || reading.userId === userId),
   );
+}
+
+function progressFrom(own: Reading[], topic: TopicOutline): TopicProgress {
   const read = topic.opinions
     .filter(({ id }) => own.some(({ opinionIds }) => opinionIds.includes(id)))
     .map(({ position }) => position);
   const firstUnread = POSITIONS.find((position) => !read.includes(position));
   return { seen: own.length > 0, read, firstUnread };
+}
+
+export function useTopicProgress(topic: TopicOutline): TopicProgress {
+  const userId = useUser()?.id;
+  const own = useReadingStore(useShallow(({ readings }) => readingsOf(readings, topic.id, userId)));
+  return progressFrom(own, topic);
+}
+
+/** For choosing among many topics. */
+export function useProgressOf(): (topic: TopicOutline) => TopicProgress {
+  const userId = useUser()?.id;
+  const { readings } = useReadingStore();
+  return (topic) => progressFrom(readingsOf(readings, topic.id, userId), topic);
 }
