@@ -17,7 +17,7 @@ import { expect, test } from '../support/fixtures';
 import { appIsReady, openApp } from '../support/open-app';
 
 const expectShown = (page: Page, names: string) =>
- expect(page.getByRole('toolbar')).toHaveAccessibleName(`Categories shown: ${names}`);
+  expect(page.getByRole('toolbar')).toHaveAccessibleName(`Categories shown: ${names}`);
 
 /** Topics 3 and 12 are Sports, topic 5 is Culture, and the rest Politics. */
 const categoryOf = (number: number) => ({
@@ -44,7 +44,10 @@ test('check 8: with the filter set to Sports, only Sports topics are listed', as
   await expect(page.getByRole('heading', { name: "That's all for now" })).toBeVisible();
 });
 
-test('one tap shows a category, a second takes it away, and the chosen one stays in view', async ({ page, newsroom }) => {
+test('one tap shows a category, a second takes it away, and the chosen one stays in view', async ({
+  page,
+  newsroom,
+}) => {
   await publishDaily(newsroom, 5, categoryOf);
   await openApp(page);
   await button(page, 'Sports').tap();

@@ -20,7 +20,10 @@ test('acceptance 9: "tariffs" finds an archived topic, and a tap opens it', asyn
   await expectTopic(phone, title);
 });
 
-test('the archive reaches last year in four taps, and a saved topic opens offline', async ({ phone, newsroom }) => {
+test('the archive reaches last year in four taps, and a saved topic opens offline', async ({
+  phone,
+  newsroom,
+}) => {
   const { publishAt } = await newsroom.publish({ title: 'A year ago', publishAt: daysAgo(365) });
   await newsroom.publish({ title: 'Just in' });
   await phone.launch();

@@ -49,7 +49,10 @@ for (const phoneScreen of Object.values(SCREENS)) {
     test.use({ phoneScreen });
     test.skip(!REAL_DATA_DIR, 'Set REAL_DATA_DIR to a folder of real news text.');
 
-    test('real input: the longest title and the button are in view, and the list opens an opinion', async ({ phone, newsroom }) => {
+    test('real input: the longest title and the button are in view, and the list opens an opinion', async ({
+      phone,
+      newsroom,
+    }) => {
       const [draft] = readRealData('topics.json').sort((a, b) => b.title.length - a.title.length);
       await newsroom.publish(draft);
       await phone.launch();

@@ -4,7 +4,14 @@ import type { Page } from '@playwright/test';
 import { succeeded } from '../../api/test/support/client';
 import { expectAccessible } from '../support/accessibility';
 import { button, tab } from '../support/accounts';
-import { daysAgo, publishDaily, returnToTab, storageKey, titleOf, withdraw } from '../support/carousel';
+import {
+  daysAgo,
+  publishDaily,
+  returnToTab,
+  storageKey,
+  titleOf,
+  withdraw,
+} from '../support/carousel';
 import { expect, test } from '../support/fixtures';
 import { openApp } from '../support/open-app';
 
@@ -14,8 +21,13 @@ const radio = (page: Page, name: string) => page.getByRole('radio', { name });
 const monthOf = ({ publishAt }, month: 'short' | 'long') =>
   new Date(publishAt).toLocaleDateString('en-US', { month, year: 'numeric' });
 
-test('the list scrolls past its first page, and a debate of a year ago is four taps away', async ({ page, newsroom }) => {
-  const topics = await publishDaily(newsroom, 53, (number) => ({ publishAt: daysAgo(number * 7 - 6) }));
+test('the list scrolls past its first page, and a debate of a year ago is four taps away', async ({
+  page,
+  newsroom,
+}) => {
+  const topics = await publishDaily(newsroom, 53, (number) => ({
+    publishAt: daysAgo(number * 7 - 6),
+  }));
   await openApp(page);
   await tab(page, 'Search').tap();
   await expect(async () => {
@@ -31,8 +43,13 @@ test('the list scrolls past its first page, and a debate of a year ago is four t
   await expect(titleOf(page)).toHaveText('Topic 53');
 });
 
-test('it marks progress, narrows to unread topics and categories, and stays current', async ({ page, newsroom }) => {
-  const topics = await publishDaily(newsroom, 3, (number) => ({ category: number === 3 ? 'Sports' : 'Politics' }));
+test('it marks progress, narrows to unread topics and categories, and stays current', async ({
+  page,
+  newsroom,
+}) => {
+  const topics = await publishDaily(newsroom, 3, (number) => ({
+    category: number === 3 ? 'Sports' : 'Politics',
+  }));
   const readings = [4, 2].map((read, index) => ({
     topicId: topics[index].id,
     opinionIds: topics[index].opinions.slice(0, read).map(({ id }) => id),
@@ -57,7 +74,10 @@ test('it marks progress, narrows to unread topics and categories, and stays curr
   await expect(rows(page)).toHaveText([/Topic 2/]);
 });
 
-test('a saved topic follows edits and withdrawal, and opens offline when no other copy is left', async ({ page, newsroom }) => {
+test('a saved topic follows edits and withdrawal, and opens offline when no other copy is left', async ({
+  page,
+  newsroom,
+}) => {
   const topic = (await publishDaily(newsroom, 31)).at(-1);
   const editor = await newsroom.editor();
   await openApp(page, `/topic/${topic.id}`);

@@ -1,4 +1,10 @@
-import { LONGEST, PALETTES, PREVIEW_IMAGE, SERVICE_WORKER_PATH, WORDING } from '@opinion-spectrum/contract';
+import {
+  LONGEST,
+  PALETTES,
+  PREVIEW_IMAGE,
+  SERVICE_WORKER_PATH,
+  WORDING,
+} from '@opinion-spectrum/contract';
 import type { Page } from '@playwright/test';
 
 import { sampleDrafts } from '../../api/src/demo/sample-drafts';
@@ -30,7 +36,10 @@ async function openUnstarted(page: Page, path: string) {
 
 const placesOfText = (page: Page) =>
   page.getByRole('article').evaluate((article) =>
-    [...article.querySelectorAll('h1, h2, li, [role=note], .opinions > *, [role=group] > *'), article.nextElementSibling ?? article.parentElement!.nextElementSibling!].map((part) => {
+    [
+      ...article.querySelectorAll('h1, h2, li, [role=note], .opinions > *, [role=group] > *'),
+      article.nextElementSibling ?? article.parentElement!.nextElementSibling!,
+    ].map((part) => {
       const { x, y, width, height } = part.getBoundingClientRect();
       return [x, y, width, height].map(Math.round).join();
     }),
@@ -68,7 +77,10 @@ test.describe('before the app has loaded', () => {
     }
   });
 
-  test('no tap is lost: on a category, the introduction, a link, or as the app takes over', async ({ page, newsroom }) => {
+  test('no tap is lost: on a category, the introduction, a link, or as the app takes over', async ({
+    page,
+    newsroom,
+  }) => {
     await newsroom.publish({ title: 'A match', category: 'Sports' });
     await newsroom.publish({ title: 'A vote', category: 'Politics' });
 

@@ -19,7 +19,10 @@ import { expectPosition, topCard } from '../support/spectrum';
 
 test.skip(!REAL_DATA_DIR, 'Set REAL_DATA_DIR to a folder of real news text.');
 
-test('real input: the longest titles, the categories and the button are in view without scrolling', async ({ page, newsroom }) => {
+test('real input: the longest titles, the categories and the button are in view without scrolling', async ({
+  page,
+  newsroom,
+}) => {
   const drafts = readRealData('topics.json').sort((a, b) => b.title.length - a.title.length);
   const topics = await publishDaily(newsroom, 5, (number) => drafts[number - 1]);
   for (const { viewport } of [SMALL_PHONE, PHONE, LAPTOP]) {
@@ -28,7 +31,14 @@ test('real input: the longest titles, the categories and the button are in view 
     for (const { title } of topics) {
       await expectTopic(page, title);
       await expect(titleOf(page)).toBeInViewport({ ratio: 1 });
-      for (const name of [WORDING.spectrum, WORDING.hideIntroduction, 'Filter', 'All', 'Politics', 'Save topic']) {
+      for (const name of [
+        WORDING.spectrum,
+        WORDING.hideIntroduction,
+        'Filter',
+        'All',
+        'Politics',
+        'Save topic',
+      ]) {
         await expect(button(page, name)).toBeInViewport({ ratio: 1 });
       }
       await page.keyboard.press('ArrowRight');

@@ -78,7 +78,10 @@ test('a card has its labels, words, sources and correction, and then the way to 
   await expect(card(page)).toContainText('Yesterday');
 });
 
-test('the list opens each opinion and the recap, and the introduction stays dismissed', async ({ page, newsroom }) => {
+test('the list opens each opinion and the recap, and the introduction stays dismissed', async ({
+  page,
+  newsroom,
+}) => {
   const [topic] = await publishDaily(newsroom, 2);
   const reader = await quickReader(newsroom);
   await reactTo(reader, topic, ['disagree', 'disagree', 'disagree', 'disagree']);
@@ -193,7 +196,7 @@ test('topics and opinions that were read stay marked after a restart', async ({
 
   await openApp(page);
   await expect(button(page, WORDING.spectrum)).toContainText('2 of 4 read');
- await expect(card(page).getByRole('link', { name: /, read$/ })).toHaveCount(2);
+  await expect(card(page).getByRole('link', { name: /, read$/ })).toHaveCount(2);
   await swipeToOlder(page);
   await expect(card(page)).toContainText('Topic 2');
   await expect(button(page, WORDING.spectrum)).not.toContainText('of 4 read');

@@ -42,8 +42,8 @@ html {
     width: 252px;
     padding: 24px 16px;
     .name {
- margin-left: 12px;
-}
+      margin-left: 12px;
+    }
   }
   main {
     display: flex;
@@ -409,7 +409,9 @@ html {
       width: 42%;
       padding: 8px;
       border-radius: 16px;
-      background: var(--canvas) linear-gradient(90deg, var(--trackLeft), var(--trackMiddle), var(--trackRight)) center / calc(100% - 24px) 4px no-repeat;
+      background: var(--canvas)
+        linear-gradient(90deg, var(--trackLeft), var(--trackMiddle), var(--trackRight)) center /
+        calc(100% - 24px) 4px no-repeat;
     }
     i {
       padding: 6px;

@@ -45,7 +45,17 @@ function typeVariables(): string {
   return variables.join('');
 }
 
-const PAINTED_GLYPHS = ['topics', 'search', 'range', 'settings', 'filter', 'close', 'back', 'arrowRight', 'chevronRight'] as const;
+const PAINTED_GLYPHS = [
+  'topics',
+  'search',
+  'range',
+  'settings',
+  'filter',
+  'close',
+  'back',
+  'arrowRight',
+  'chevronRight',
+] as const;
 
 function glyphVariables(): string {
   const glyphs = [
@@ -53,7 +63,9 @@ function glyphVariables(): string {
     ...Object.entries(CATEGORY_GLYPHS),
   ];
   return glyphs
-    .map(([name, { path }]) => `--glyph-${name}:${cssImage(svgOf(24, 24, [`<path d="${path}"/>`]))};`)
+    .map(
+      ([name, { path }]) => `--glyph-${name}:${cssImage(svgOf(24, 24, [`<path d="${path}"/>`]))};`,
+    )
     .join('');
 }
 
@@ -61,7 +73,8 @@ function coverVariables(): string {
   const { width, height, ground, ink, creditGround } = COVER_ART;
   const art = CATEGORIES.map((category) => {
     const waves = coverWaves(category).map(
-      ({ cx, cy, r, fill, opacity }) => `<circle cx="${cx}" cy="${cy}" r="${r}" fill="${fill}" opacity="${opacity}"/>`,
+      ({ cx, cy, r, fill, opacity }) =>
+        `<circle cx="${cx}" cy="${cy}" r="${r}" fill="${fill}" opacity="${opacity}"/>`,
     );
     return `--art-${category}:${ground} ${cssImage(svgOf(width, height, waves))};`;
   });

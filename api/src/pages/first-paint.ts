@@ -17,19 +17,30 @@ import { type Markup, summaryAndFactsHtml, timeHtml } from './topic-html';
 
 function coverHtml({ picture, category }: Topic): Markup {
   if (!picture) {
-    return html`<figure class="art" style="--art: var(--art-${category}); --glyph: var(--glyph-${category})"></figure>`;
+    return html`<figure
+      class="art"
+      style="--art: var(--art-${category}); --glyph: var(--glyph-${category})"
+    ></figure>`;
   }
   const sources = (['small', 'large'] as const).map(
     (size) => `${picturePath(picture, size)} ${PICTURE_SIZES[size].width}w`,
   );
   return html`<figure>
-    <img srcset="${sources.join()}" sizes="(min-width: 700px) 608px, calc(100vw - 32px)" alt="${picture.alt}" fetchpriority="low" />
+    <img
+      srcset="${sources.join()}"
+      sizes="(min-width: 700px) 608px, calc(100vw - 32px)"
+      alt="${picture.alt}"
+      fetchpriority="low"
+    />
     ${picture.credit && html`<figcaption dir="auto">${picture.credit}</figcaption>`}
   </figure>`;
 }
 
 function opinionLinkHtml(topic: Topic, { position, headline, publication }: Opinion): Markup {
-  return html`<a href="${spectrumPath(topic.id, position)}" style="--side: var(--position${position})">
+  return html`<a
+    href="${spectrumPath(topic.id, position)}"
+    style="--side: var(--position${position})"
+  >
     <div>
       <b dir="auto">${positionLabel(position, topic)}</b>
       <p dir="auto">${headline}</p>
@@ -49,12 +60,16 @@ function cardHtml(topic: Topic, isSample: boolean): Markup {
       <h1 dir="auto">${topic.title}</h1>
       ${summaryAndFactsHtml(topic)}
       <h2>${WORDING.fourOpinions}</h2>
-      <div class="opinions">${topic.opinions.map((opinion) => opinionLinkHtml(topic, opinion))}</div>
+      <div class="opinions">
+        ${topic.opinions.map((opinion) => opinionLinkHtml(topic, opinion))}
+      </div>
       ${isSample && html`<p class="notice">${WORDING.samples}</p>`}
     </article>
     <a class="pinned" href="${spectrumPath(topic.id)}" aria-label="${WORDING.spectrum}">
       <div><b>${WORDING.spectrum}</b><small>${WORDING.hearAllSides}</small></div>
-      <p>${POSITIONS.map((position) => html`<i style="--side: var(--position${position})"></i>`)}</p>
+      <p>
+        ${POSITIONS.map((position) => html`<i style="--side: var(--position${position})"></i>`)}
+      </p>
     </a>
   </section>`;
 }
@@ -75,7 +90,10 @@ const HEADERS = {
       </p>
     </div>
   </header>`,
-  topic: html`<header><a class="back" href="/" aria-label="Back"></a><p class="title">Topic</p></header>`,
+  topic: html`<header>
+    <a class="back" href="/" aria-label="Back"></a>
+    <p class="title">Topic</p>
+  </header>`,
 };
 
 const INTRODUCTION = html`<div class="introduction">
@@ -93,7 +111,12 @@ const TABS = html`<nav class="tabs">
 /** A topic as plain HTML, usable before any script has loaded. The app lays the same card under it. */
 export function firstPaint(screen: keyof typeof HEADERS, topic: Topic, isSample: boolean): Markup {
   return html`<div id="${PAGE_PARTS.firstPaint}" data-screen="${screen}">
-    <aside><p class="name">${WORDING.spectrum}</p>${TABS}</aside>
-    <main>${HEADERS[screen]}${INTRODUCTION}${cardHtml(topic, isSample)}${screen === 'topics' && TABS}</main>
+    <aside>
+      <p class="name">${WORDING.spectrum}</p>
+      ${TABS}
+    </aside>
+    <main>
+      ${HEADERS[screen]}${INTRODUCTION}${cardHtml(topic, isSample)}${screen === 'topics' && TABS}
+    </main>
   </div>`;
 }

@@ -9,9 +9,11 @@ import { readArchive } from '../storage/search/archive';
 export function searchRoutes({ liveTopics, storage }: Services): Handlers<typeof searchCalls> {
   return {
     'GET /topics/search': ({ query }) => liveTopics.search.find(query.q, query.cursor),
-'GET /archive': async ({ c, query }) => {
- const body = await liveTopics.remember(`archive ${JSON.stringify(query)}`, async () => readyJson(await readArchive(storage.db, query)));
- return answerReady(c, body);
-},
+    'GET /archive': async ({ c, query }) => {
+      const body = await liveTopics.remember(`archive ${JSON.stringify(query)}`, async () =>
+        readyJson(await readArchive(storage.db, query)),
+      );
+      return answerReady(c, body);
+    },
   };
 }

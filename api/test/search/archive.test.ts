@@ -10,13 +10,18 @@ test('the archive lists live topics in brief, strictly before a time, by categor
   const march = await newsroom.publish({ publishAt: '2020-03-01T00:00:00Z', category: 'Sports' });
   const february: string[] = [];
   while (february.length < 52) {
-    february.push((await newsroom.publish({ publishAt: '2020-02-29T23:59:59.999Z', category: 'Culture' })).id);
+    february.push(
+      (await newsroom.publish({ publishAt: '2020-02-29T23:59:59.999Z', category: 'Culture' })).id,
+    );
   }
   const editor = await newsroom.editor();
   await succeeded(editor.post(`/editor/topics/${february.pop()}/withdraw`));
 
   const { id, title, category, publishAt } = march;
-  const opinions = march.opinions.map((opinion) => ({ id: opinion.id, position: opinion.position }));
+  const opinions = march.opinions.map((opinion) => ({
+    id: opinion.id,
+    position: opinion.position,
+  }));
   expect(await archive('categories=Sports')).toEqual({
     topics: [{ id, title, category, publishAt, opinions }],
     nextCursor: null,
@@ -25,7 +30,9 @@ test('the archive lists live topics in brief, strictly before a time, by categor
   const before = 'before=2020-02-29T19:00:00-05:00';
   const first = await archive(before);
   const second = await archive(`${before}&cursor=${first.nextCursor}`);
-  expect([...first.topics, ...second.topics].map((topic) => topic.id)).toEqual(february.sort().reverse());
+  expect([...first.topics, ...second.topics].map((topic) => topic.id)).toEqual(
+    february.sort().reverse(),
+  );
   expect(second.nextCursor).toBeNull();
 });
 

@@ -1,4 +1,9 @@
-import { archivePageSchema, archiveQuerySchema, searchPageSchema, searchQuerySchema } from '../schemas';
+import {
+  archivePageSchema,
+  archiveQuerySchema,
+  searchPageSchema,
+  searchQuerySchema,
+} from '../schemas';
 import type { Calls } from './call';
 
 export const searchCalls = {

@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './archive';
 export * from './drafts';
 export * from './errors';
 export * from './fields';

@@ -46,16 +46,28 @@ export function FilterRow({ onApplied }: { onApplied?: () => void }): ReactNode 
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.chips}
         >
-          <Chip label={WORDING.allTopics} selected={filter.length === 0} onPress={() => apply([])} />
+          <Chip
+            label={WORDING.allTopics}
+            selected={filter.length === 0}
+            onPress={() => apply([])}
+          />
           {CATEGORIES.map((category) => (
             <View
               key={category}
-              onLayout={({ nativeEvent: { layout } }) => setOffsets((known) => ({ ...known, [category]: layout.x }))}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsets((known) => ({ ...known, [category]: layout.x }))
+              }
             >
               <Chip
                 label={categoryLabel(category)}
                 selected={filter.includes(category)}
-                onPress={() => apply(filter.includes(category) ? filter.filter((other) => other !== category) : [category])}
+                onPress={() =>
+                  apply(
+                    filter.includes(category)
+                      ? filter.filter((other) => other !== category)
+                      : [category],
+                  )
+                }
               />
             </View>
           ))}
@@ -67,7 +79,18 @@ export function FilterRow({ onApplied }: { onApplied?: () => void }): ReactNode 
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', paddingStart: GUTTER },
-  divider: { alignSelf: 'stretch', width: BORDER.thin, marginStart: SPACE.sm, backgroundColor: colors.hairline },
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: GUTTER,
+  },
+  divider: {
+    alignSelf: 'stretch',
+    width: BORDER.thin,
+    marginStart: SPACE.sm,
+    backgroundColor: colors.hairline,
+  },
   chips: { gap: SPACE.sm, paddingStart: SPACE.sm, paddingEnd: GUTTER },
 }));

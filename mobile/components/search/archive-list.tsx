@@ -19,14 +19,20 @@ type ArchiveListProps = { topics: ArchiveEntry[]; ending: ReactNode; onEndReache
 
 const TRACK_WIDTH = 82;
 
-const monthOf = (topic?: ArchiveEntry): string | undefined => topic && monthLabel(new Date(topic.publishAt));
+const monthOf = (topic?: ArchiveEntry): string | undefined =>
+  topic && monthLabel(new Date(topic.publishAt));
 
 function ArchiveRow({ topic }: { topic: ArchiveEntry }): ReactNode {
   const styles = useStyles();
   const progress = useTopicProgress(topic);
   const isSaved = useBookmarks(({ copies }) => topic.id in copies);
   const category = categoryLabel(topic.category);
-  const spoken = [topic.title, category, dayLabel(topic.publishAt, useToday()), progressLabel(progress) ?? 'unread'];
+  const spoken = [
+    topic.title,
+    category,
+    dayLabel(topic.publishAt, useToday()),
+    progressLabel(progress) ?? 'unread',
+  ];
   return (
     <Touchable
       role="link"

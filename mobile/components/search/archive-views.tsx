@@ -18,33 +18,71 @@ type Scope = { filter: Category[]; before: string | undefined };
 const SCREENFUL = 12;
 
 function inScope(topics: ArchiveEntry[], { filter, before }: Scope): ArchiveEntry[] {
-  return topics.filter((topic) => passesFilter(topic, filter) && (!before || topic.publishAt < before));
+  return topics.filter(
+    (topic) => passesFilter(topic, filter) && (!before || topic.publishAt < before),
+  );
 }
 
 const EMPTY = {
-  all: { icon: 'topics', title: 'No topics here', message: 'Every debate will be listed here, by month.' },
-  unread: { icon: 'checkCircle', title: 'Nothing unread here', message: 'A new debate arrives every day.' },
-  saved: { icon: BOOKMARK_GLYPHS.outline, title: 'Nothing saved here', message: 'Tap the bookmark on a topic to keep it for offline reading.' },
+  all: {
+    icon: 'topics',
+    title: 'No topics here',
+    message: 'Every debate will be listed here, by month.',
+  },
+  unread: {
+    icon: 'checkCircle',
+    title: 'Nothing unread here',
+    message: 'A new debate arrives every day.',
+  },
+  saved: {
+    icon: BOOKMARK_GLYPHS.outline,
+    title: 'Nothing saved here',
+    message: 'Tap the bookmark on a topic to keep it for offline reading.',
+  },
 } as const;
 
 function EmptyCard({ view, filter, before }: Scope & { view: keyof typeof EMPTY }): ReactNode {
   if (filter.length > 0) {
     const action = { label: 'Show all categories', onPress: () => chooseFilter([]) };
-    return <StateCard {...EMPTY[view]} message="Your filter hides the other categories." action={action} />;
+    return (
+      <StateCard
+        {...EMPTY[view]}
+        message="Your filter hides the other categories."
+        action={action}
+      />
+    );
   }
   return <StateCard {...EMPTY[view]} {...(before && { message: 'Try a later month.' })} />;
 }
 
 export function SavedTopics(scope: Scope): ReactNode {
   const topics = inScope(useBookmarkedTopics(), scope);
-  return <ArchiveList topics={topics} ending={topics.length === 0 && <EmptyCard view="saved" {...scope} />} />;
+  return (
+    <ArchiveList
+      topics={topics}
+      ending={topics.length === 0 && <EmptyCard view="saved" {...scope} />}
+    />
+  );
 }
 
-export function PublishedTopics({ onlyUnread, ...scope }: Scope & { onlyUnread: boolean }): ReactNode {
+export function PublishedTopics({
+  onlyUnread,
+  ...scope
+}: Scope & { onlyUnread: boolean }): ReactNode {
   const isOnline = useIsOnline();
   const onDevice = useDeviceTopics();
   const progressOf = useProgressOf();
-  const { data = [], error, isPending, isFetching, isFetchingNextPage, isFetchNextPageError, hasNextPage, fetchNextPage, refetch } = useArchive(scope.filter, scope.before);
+  const {
+    data = [],
+    error,
+    isPending,
+    isFetching,
+    isFetchingNextPage,
+    isFetchNextPageError,
+    hasNextPage,
+    fetchNextPage,
+    refetch,
+  } = useArchive(scope.filter, scope.before);
   const known = isOnline ? data : inScope(onDevice, scope);
   const topics = onlyUnread ? known.filter((topic) => progressOf(topic).firstUnread) : known;
 
@@ -62,10 +100,15 @@ export function PublishedTopics({ onlyUnread, ...scope }: Scope & { onlyUnread: 
         const retry = isFetchNextPageError ? loadMore : () => void refetch();
         return <FailedCard title="The archive didn't load" error={error} onRetry={retry} />;
       }
-      if (hasNextPage) return <Button label="Show more" kind="quiet" busy={isFetchingNextPage} onPress={loadMore} />;
+      if (hasNextPage)
+        return (
+          <Button label="Show more" kind="quiet" busy={isFetchingNextPage} onPress={loadMore} />
+        );
     }
     return topics.length === 0 && <EmptyCard view={onlyUnread ? 'unread' : 'all'} {...scope} />;
   }
 
-  return <ArchiveList topics={topics} ending={ending()} onEndReached={canLoad ? loadMore : undefined} />;
+  return (
+    <ArchiveList topics={topics} ending={ending()} onEndReached={canLoad ? loadMore : undefined} />
+  );
 }

@@ -48,7 +48,12 @@ export function Archive(): ReactNode {
               onPress={() => setView(name)}
               style={[styles.view, name === view && styles.currentView]}
             >
-              <Text variant="label" color={name === view ? 'accent' : 'muted'} maxFontSizeMultiplier={LARGEST_LABEL_SCALE} centered>
+              <Text
+                variant="label"
+                color={name === view ? 'accent' : 'muted'}
+                maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+                centered
+              >
                 {name}
               </Text>
             </Touchable>
@@ -88,7 +93,11 @@ const useStyles = themedStyles((colors) => ({
     borderBottomColor: colors.hairline,
   },
   views: { flexDirection: 'row' },
-  view: { paddingHorizontal: SPACE.md, borderBottomWidth: BORDER.thick, borderBottomColor: colors.canvas },
+  view: {
+    paddingHorizontal: SPACE.md,
+    borderBottomWidth: BORDER.thick,
+    borderBottomColor: colors.canvas,
+  },
   currentView: { borderBottomColor: colors.accent },
   month: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 }));

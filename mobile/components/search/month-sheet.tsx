@@ -31,14 +31,32 @@ export function MonthSheet({ chosen, onPick, onClose }: MonthSheetProps): ReactN
           const label = shortMonthLabel(month);
           return (
             <View key={age} style={styles.cell}>
-              <RadioChip label={label} selected={label === shortMonthLabel(chosen ?? today)} onPress={() => onPick(age === 0 ? undefined : month)} />
+              <RadioChip
+                label={label}
+                selected={label === shortMonthLabel(chosen ?? today)}
+                onPress={() => onPick(age === 0 ? undefined : month)}
+              />
             </View>
           );
         })}
       </View>
       <View style={styles.row}>
-        <Button label="Later" kind="quiet" compact icon="chevronLeft" disabled={page === 0} onPress={() => setPage(page - 1)} />
-        <Button label="Earlier" kind="quiet" compact icon="chevronRight" iconAfter onPress={() => setPage(page + 1)} />
+        <Button
+          label="Later"
+          kind="quiet"
+          compact
+          icon="chevronLeft"
+          disabled={page === 0}
+          onPress={() => setPage(page - 1)}
+        />
+        <Button
+          label="Earlier"
+          kind="quiet"
+          compact
+          icon="chevronRight"
+          iconAfter
+          onPress={() => setPage(page + 1)}
+        />
       </View>
     </Sheet>
   );

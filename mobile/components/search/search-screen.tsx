@@ -43,11 +43,17 @@ export function SearchScreen(): ReactNode {
         }
         style={styles.field}
       />
-{!term && <Archive />}
-{term && isOnline && <SearchResults key={term} term={term} />}
-{term && !isOnline && (<ScrollView tabIndex={0} contentContainerStyle={styles.offline}>
-<StateCard icon="offline" title="Search needs a connection" message="It will carry on by itself when you are back online." />
-</ScrollView>)}
+      {!term && <Archive />}
+      {term && isOnline && <SearchResults key={term} term={term} />}
+      {term && !isOnline && (
+        <ScrollView tabIndex={0} contentContainerStyle={styles.offline}>
+          <StateCard
+            icon="offline"
+            title="Search needs a connection"
+            message="It will carry on by itself when you are back online."
+          />
+        </ScrollView>
+      )}
     </Screen>
   );
 }

@@ -4,5 +4,7 @@ import { Image, StyleSheet } from 'react-native';
 export type CoverImageProps = { src: string; alt: string; onError: () => void };
 
 export function CoverImage(props: CoverImageProps): ReactNode {
-  return <Image {...props} role="img" accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />;
+  return (
+    <Image {...props} role="img" accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />
+  );
 }

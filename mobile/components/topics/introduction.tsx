@@ -22,7 +22,12 @@ export function Introduction(): ReactNode {
       <Text variant="hint" maxFontSizeMultiplier={LARGEST_TEXT_SCALE} style={styles.words}>
         {WORDING.tagline}
       </Text>
-      <IconButton icon="close" label={WORDING.hideIntroduction} color="muted" onPress={dismissIntroduction} />
+      <IconButton
+        icon="close"
+        label={WORDING.hideIntroduction}
+        color="muted"
+        onPress={dismissIntroduction}
+      />
     </View>
   );
 }

@@ -1,4 +1,10 @@
-import { positionLabel, spectrumPath, type Topic, topicPath, WORDING } from '@opinion-spectrum/contract';
+import {
+  positionLabel,
+  spectrumPath,
+  type Topic,
+  topicPath,
+  WORDING,
+} from '@opinion-spectrum/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -51,16 +57,27 @@ export function OpinionLinks({ topic }: { topic: Topic }): ReactNode {
                 {source}
               </Text>
             </View>
-            <Icon source={isRead ? 'checkCircle' : 'chevronRight'} color={isRead ? color : 'muted'} />
+            <Icon
+              source={isRead ? 'checkCircle' : 'chevronRight'}
+              color={isRead ? color : 'muted'}
+            />
           </Touchable>
         );
       })}
-{topic.opinions.every(({ id }) => choices[id]) && (
-<Touchable role="link" label={RECAP} onPress={() => router.push(`${topicPath(topic.id)}/recap`)} style={[styles.opinion, styles.divided, styles.recap]}>
-<Icon source="range" color="accent" />
-<Text variant="button" color="accent" style={styles.words}>{RECAP}</Text>
-<Icon source="chevronRight" color="accent" />
-</Touchable>)}
+      {topic.opinions.every(({ id }) => choices[id]) && (
+        <Touchable
+          role="link"
+          label={RECAP}
+          onPress={() => router.push(`${topicPath(topic.id)}/recap`)}
+          style={[styles.opinion, styles.divided, styles.recap]}
+        >
+          <Icon source="range" color="accent" />
+          <Text variant="button" color="accent" style={styles.words}>
+            {RECAP}
+          </Text>
+          <Icon source="chevronRight" color="accent" />
+        </Touchable>
+      )}
     </Card>
   );
 }

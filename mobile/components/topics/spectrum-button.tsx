@@ -1,4 +1,4 @@
-import { POSITIONS, spectrumPath, type Topic, WORDING } from '@opinion-spectrum/contract';
+import { spectrumPath, type Topic, WORDING } from '@opinion-spectrum/contract';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -16,7 +16,13 @@ import { progressLabel, ProgressTrack } from './progress-track';
 const LARGEST_LABEL_SCALE = 1.3;
 
 /** Pinned below a topic: the way to its spectrum, with the reader's progress along it. */
-export function SpectrumButton({ topic, isInFront }: { topic: Topic; isInFront: boolean }): ReactNode {
+export function SpectrumButton({
+  topic,
+  isInFront,
+}: {
+  topic: Topic;
+  isInFront: boolean;
+}): ReactNode {
   const styles = useStyles();
   const progress = useTopicProgress(topic);
   // "Facts read" waits for the reader's next visit, since they may still be reading.
@@ -30,7 +36,12 @@ export function SpectrumButton({ topic, isInFront }: { topic: Topic; isInFront: 
   }
 
   return (
-    <Touchable label={WORDING.spectrum} accessibilityHint={status} onPress={open} style={styles.button}>
+    <Touchable
+      label={WORDING.spectrum}
+      accessibilityHint={status}
+      onPress={open}
+      style={styles.button}
+    >
       <View style={styles.words}>
         <Text variant="button" color="onAccent" maxFontSizeMultiplier={LARGEST_LABEL_SCALE}>
           {WORDING.spectrum}
@@ -65,5 +76,10 @@ const useStyles = themedStyles((colors) => ({
   },
   words: { flex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  well: { width: '42%', padding: SPACE.sm, borderRadius: RADIUS.round, backgroundColor: colors.canvas },
+  well: {
+    width: '42%',
+    padding: SPACE.sm,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.canvas,
+  },
 }));

@@ -33,7 +33,11 @@ const TITLE_VARIANT = { short: 'cardTitle', phone: 'topicTitle', roomy: 'pageTit
 
 export function SectionHeading({ children }: { children: string }): ReactNode {
   const styles = useStyles();
-  return <Text variant="cardTitle" heading={2} style={styles.heading}>{children}</Text>;
+  return (
+    <Text variant="cardTitle" heading={2} style={styles.heading}>
+      {children}
+    </Text>
+  );
 }
 
 /** A topic's words. The server's first paint (browser/first-paint.css) has the same measures. */
@@ -45,12 +49,10 @@ export function TopicCard({ topic, marks, action }: TopicCardProps): ReactNode {
   const today = useToday();
   return (
     <View style={styles.card}>
-<TopicCover picture={topic.picture} category={topic.category} height={COVER_HEIGHT[room]} />
-<View style={styles.topRow}>
+      <TopicCover picture={topic.picture} category={topic.category} height={COVER_HEIGHT[room]} />
+      <View style={styles.topRow}>
         <View style={styles.labels}>
-          {topic.category && (
-            <Tag label={categoryLabel(topic.category)} />
-          )}
+          {topic.category && <Tag label={categoryLabel(topic.category)} />}
           <Text variant="hintStrong" color="muted">
             {dayLabel(topic.publishAt, today)}
           </Text>
@@ -71,7 +73,7 @@ export function TopicCard({ topic, marks, action }: TopicCardProps): ReactNode {
           <Text variant="hint">{topic.correction}</Text>
         </View>
       ) : null}
-<SectionHeading>{WORDING.quickFacts}</SectionHeading>
+      <SectionHeading>{WORDING.quickFacts}</SectionHeading>
       <QuickFacts facts={topic.facts} />
     </View>
   );
@@ -79,7 +81,12 @@ export function TopicCard({ topic, marks, action }: TopicCardProps): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   card: { alignSelf: 'stretch' },
-  topRow: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.target, marginTop: SPACE.xs },
+  topRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZE.target,
+    marginTop: SPACE.xs,
+  },
   labels: {
     flex: 1,
     flexDirection: 'row',

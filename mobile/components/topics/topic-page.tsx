@@ -49,35 +49,43 @@ export function TopicPage({ topic, isInFront }: { topic: Topic; isInFront: boole
   }
 
   return (
-<>
-    <ScrollView
-      ref={scrollRef}
-      role="article"
-      tabIndex={0}
-      directionalLockEnabled
-      contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refresh}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.raised}
+    <>
+      <ScrollView
+        ref={scrollRef}
+        role="article"
+        tabIndex={0}
+        directionalLockEnabled
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refresh}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.raised}
+          />
+        }
+      >
+        <TopicCard
+          topic={{ ...topic, summary: hide(topic.summary), facts }}
+          action={
+            <>
+              <SaveButton topic={topic} />
+              <ShareButton topic={topic} />
+            </>
+          }
+          marks={isSample && <Tag label={WORDING.sample} color="warning" ground="warningSoft" />}
         />
-      }
-    >
-<TopicCard topic={{ ...topic, summary: hide(topic.summary), facts }} action={<><SaveButton topic={topic} /><ShareButton topic={topic} /></>}
- marks={isSample && <Tag label={WORDING.sample} color="warning" ground="warningSoft" />} />
-<SectionHeading>{WORDING.fourOpinions}</SectionHeading>
-<OpinionLinks topic={topic} />
-      {isSample && (
-        <Text variant="hint" color="muted" centered style={styles.below}>
-          {WORDING.samples}
-        </Text>
-      )}
-    </ScrollView>
-<SpectrumButton topic={topic} isInFront={isInFront} />
-</>
+        <SectionHeading>{WORDING.fourOpinions}</SectionHeading>
+        <OpinionLinks topic={topic} />
+        {isSample && (
+          <Text variant="hint" color="muted" centered style={styles.below}>
+            {WORDING.samples}
+          </Text>
+        )}
+      </ScrollView>
+      <SpectrumButton topic={topic} isInFront={isInFront} />
+    </>
   );
 }
 

@@ -15,8 +15,8 @@ export function TopicScreen(): ReactNode {
   const title = useTopic(id).data?.title;
   return (
     <Screen title="Topic" windowTitle={title} backTo="/" scroll={false}>
-<Introduction />
-<OfflineBanner />
+      <Introduction />
+      <OfflineBanner />
       <TopicGate id={id}>{(topic) => <TopicPage topic={topic} isInFront />}</TopicGate>
     </Screen>
   );

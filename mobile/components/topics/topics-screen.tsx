@@ -81,8 +81,8 @@ export function TopicsScreen(): ReactNode {
         <NoTopics list={topicList} />
       ) : (
         <>
-<Introduction />
-<OfflineBanner />
+          <Introduction />
+          <OfflineBanner />
           <Pager<Page>
             key={list}
             testID="topic-pager"

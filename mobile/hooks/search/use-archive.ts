@@ -10,7 +10,10 @@ import { bookmarkedTopics, useBookmarks } from '@/stores/topics/bookmarks';
 import { savedTopicsQuery } from '@/stores/topics/saved-topics';
 
 /** Every topic published before that time, newest first. */
-export function useArchive(filter: readonly Category[], before: string | undefined): UseInfiniteQueryResult<ArchiveEntry[]> {
+export function useArchive(
+  filter: readonly Category[],
+  before: string | undefined,
+): UseInfiniteQueryResult<ArchiveEntry[]> {
   const categories = filter.join() || undefined;
   return useInfiniteQuery({
     ...useOnScreenOptions(),

@@ -96,7 +96,7 @@ export function topicListQuery(filter: readonly Category[]): UseQueryOptions<Loa
         fresh = withPage(fresh, await fetchPage(filter, signal, fresh.nextCursor));
       }
       saveNewest(fresh, filter);
-for (const topic of fresh.topics) updateBookmark(topic.id, topic);
+      for (const topic of fresh.topics) updateBookmark(topic.id, topic);
       return { ...fresh, readAt };
     },
   };
@@ -135,7 +135,12 @@ export function overviewQuery(): UseQueryOptions<PageData['overview']> {
 function knownTopic(id: string): Topic | undefined {
   const lists = queryClient.getQueriesData<TopicPage>({ queryKey: LISTS });
   const { recent, opened } = savedTopics();
-  const known = [...lists.flatMap(([, list]) => list?.topics ?? []), ...recent, ...opened, ...bookmarkedTopics()];
+  const known = [
+    ...lists.flatMap(([, list]) => list?.topics ?? []),
+    ...recent,
+    ...opened,
+    ...bookmarkedTopics(),
+  ];
   return known.find((topic) => topic.id === id);
 }
 
@@ -158,9 +163,9 @@ export function topicQuery(id: string): UseQueryOptions<Topic | null> {
     queryKey: topicKey(id),
     initialData: () => knownTopic(id),
     queryFn: async ({ signal }) => {
-const topic = await fetchTopic(id, signal);
-if (topic) saveOpened(topic);
-return topic;
+      const topic = await fetchTopic(id, signal);
+      if (topic) saveOpened(topic);
+      return topic;
     },
   };
 }

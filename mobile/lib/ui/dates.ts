@@ -9,7 +9,10 @@ export function daysSince(time: string, now = new Date()): number {
   return dayNumber(now) - dayNumber(new Date(time));
 }
 
-const MONTH_NAMES = 'January February March April May June July August September October November December'.split(' ');
+const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
 const MONTHS = MONTH_NAMES.map((name) => name.slice(0, 3));
 
 export function monthLabel(date: Date): string {

@@ -7,7 +7,10 @@ import { MOST_TOPICS_SAVED } from './saved-topics';
 export const MOST_BOOKMARKS = 100;
 
 /** What the reader marked with Save, by id. A withdrawn topic keeps its mark and loses its copy. */
-export const useBookmarks = createDeviceStore<{ copies: Record<string, Topic | null> }>('bookmarks', { copies: {} });
+export const useBookmarks = createDeviceStore<{ copies: Record<string, Topic | null> }>(
+  'bookmarks',
+  { copies: {} },
+);
 
 export function bookmarkedTopics({ copies } = useBookmarks.getState()): Topic[] {
   return Object.values(copies).filter((copy) => copy !== null);
@@ -16,7 +19,8 @@ export function bookmarkedTopics({ copies } = useBookmarks.getState()): Topic[] 
 /** False when there is no room. Nothing that the reader saved makes way for it. */
 export function addBookmark(topic: Topic): boolean {
   const all = [...bookmarkedTopics(), topic];
-  const fits = all.length <= MOST_BOOKMARKS && JSON.stringify(all).length <= MOST_TOPICS_SAVED.characters;
+  const fits =
+    all.length <= MOST_BOOKMARKS && JSON.stringify(all).length <= MOST_TOPICS_SAVED.characters;
   if (fits) useBookmarks.setState(({ copies }) => ({ copies: { ...copies, [topic.id]: topic } }));
   return fits;
 }
