@@ -13,9 +13,9 @@ import {
   releaseFeed,
   type FeedRow,
 } from '../storage/feeds/feeds';
+import { stemsIn } from '../storage/search/words';
 import type { Storage } from '../storage/storage';
 import { FeedProblem } from './feed-problem';
-import { termsOf } from './terms';
 import { feedAddress } from './web-address';
 
 export type FeedService = {
@@ -81,7 +81,7 @@ export function createFeedService(config: Config, storage: Storage): FeedService
     refresh: async (stopping) => {
       await Promise.all(Array.from({ length: FEEDS_AT_ONCE }, () => refreshInTurn(stopping)));
     },
-    suggest: (words, limit) => rankArticles(storage, words ? termsOf(words) : null, limit),
+    suggest: (words, limit) => rankArticles(storage, words ? stemsIn(words) : null, limit),
     close: async () => closing.abort(),
   };
 }

@@ -3,10 +3,10 @@ import { linkIdentity } from '@opinion-spectrum/contract/rules';
 
 import type { ListedArticle } from '../storage/feeds/articles';
 import type { Listing } from '../storage/feeds/feeds';
+import { stemsIn } from '../storage/search/words';
 import { download, type Download, type DownloadOptions } from './download';
 import { type Entry, readChannel } from './formats';
 import { oneLine } from './plain-text';
-import { termsOf } from './terms';
 
 const LONGEST_SNIPPET = 400;
 
@@ -35,7 +35,7 @@ function articleOf(entry: Entry, publication: string): ListedArticle | null {
     publication: oneLine(entry.origin ?? '', LONGEST.publication) || publication,
     byline: oneLine([...new Set(entry.authors)].join(', '), LONGEST.byline) || null,
     publishedAt: dateOf(entry.date),
-    terms: termsOf(`${headline} ${oneLine(entry.snippet, LONGEST_SNIPPET)}`),
+    terms: stemsIn(`${headline} ${oneLine(entry.snippet, LONGEST_SNIPPET)}`),
   };
 }
 

@@ -20,17 +20,26 @@ test('an archived topic about tariffs is found, and opens', async () => {
   expect((await newsroom.guest.get(`/topics/${id}`)).status).toBe(200);
 });
 
-test('search covers summary, facts, headlines, bullets and publications', async () => {
+test('search covers summary, facts, headlines, bullets, publications and bylines', async () => {
   const draft = validDraft({ summary: 'An aardvark.' });
   draft.facts[3].text = 'A bison.';
   const { id } = await newsroom.publish(
     withSlot(draft, 2, {
       headline: 'A caribou',
       publication: 'The Dingo',
+      byline: 'Ferret Desk',
       bullets: ['One.', 'Two.', 'An egret.'],
     }),
   );
-  for (const term of ['aardvark', 'bison', 'caribou', 'dingo', 'egret', 'egret aardvark']) {
+  for (const term of [
+    'aardvark',
+    'bison',
+    'caribou',
+    'dingo',
+    'egret',
+    'ferret',
+    'egret aardvark',
+  ]) {
     expect(await found(term), term).toEqual([id]);
   }
   expect(await found('aardvark tariffs')).toEqual([]);

@@ -3,6 +3,7 @@ import { TOPIC_STATES } from '@opinion-spectrum/contract/schemas';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  customType,
   index,
   integer,
   pgEnum,
@@ -27,6 +28,11 @@ export const IS_LIVE = sql.raw(`"topics"."state" in ${LIVE_STATES}`);
 /** Only its author sees a draft that was never scheduled or live. */
 export const IS_PRIVATE = sql`(not ("topics"."was_scheduled" or "topics"."was_live"))`;
 
+/** A live topic whose words search has yet to store. */
+export const AWAITS_INDEXING = sql.raw(`state in ${LIVE_STATES} and indexed_revision <> revision`);
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
 export const topics = pgTable(
   'topics',
   {
@@ -50,6 +56,9 @@ export const topics = pgTable(
     withdrawnAt: moment('withdrawn_at'),
     createdAt: moment('created_at').notNull(),
     updatedAt: moment('updated_at').notNull(),
+    searchWords: tsvector('search_words'),
+    /** The revision that `searchWords` was made from. */
+    indexedRevision: integer('indexed_revision').notNull().default(0),
   },
   (table) => [
     index().on(table.publishAt, table.id),
@@ -59,7 +68,17 @@ export const topics = pgTable(
     index()
       .on(table.withdrawnAt)
       .where(sql`withdrawn_at is not null`),
+    index().on(table.id).where(AWAITS_INDEXING),
+    // With fastupdate, each search would scan every word added since the last vacuum.
+    index().using('gin', table.searchWords).with({ fastupdate: false }),
   ],
+);
+
+/** The words of published topics, by the patterns that find them despite one wrong letter. */
+export const spellings = pgTable(
+  'spellings',
+  { word: text('word').primaryKey(), patterns: text('patterns').array().notNull() },
+  (table) => [index().using('gin', table.patterns).with({ fastupdate: false })],
 );
 
 export const facts = pgTable(

@@ -1,4 +1,4 @@
-import pluralize from 'pluralize';
+import { stemmer } from 'stemmer';
 
 /** Letters that Unicode does not split into a base and an accent. */
 const PLAIN_LETTERS: Record<string, string> = {
@@ -16,10 +16,11 @@ const UNSPLIT_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g
 
 /** Emoji, and scripts that are written without spaces, count as one word for each character. */
 const LONE = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{Extended_Pictographic}]`;
-const RUN = String.raw`(?:(?!${LONE})[\p{L}\p{N}])+`;
+/** Runs and compounds are bounded, since the database refuses a word of over 2 kB. */
+const RUN = String.raw`(?:(?:(?!${LONE})\p{L}){1,40}|(?:(?!${LONE})\p{N}){1,40})`;
+const JOINER = String.raw`(?:['&,.‐–-]|(?<=\d) (?=\d{3}\b))`;
 const WORD = new RegExp(`${RUN}|${LONE}`, 'gu');
-const COMPOUND = new RegExp(`${RUN}(?:['&,.‐-]${RUN})*|${LONE}`, 'gu');
-const JOINER = /['&,.‐-]/;
+const COMPOUND = new RegExp(`${RUN}(?:${JOINER}?${RUN}){0,7}|${LONE}`, 'gu');
 
 /** Drops what people type in more than one way: case, accents, the dots of "U.S." and "'s". */
 function fold(text: string): string {
@@ -33,35 +34,22 @@ function fold(text: string): string {
     .replace(/(?<=[a-z\d.])'s\b/g, '');
 }
 
+/** Words that are joined in writing, as in "e-mail", "H-1B" or "1,000". Most have one part. */
+export type Compound = { parts: string[]; endsText: boolean };
+
+export function compoundsIn(text: string): Compound[] {
+  return Array.from(fold(text).matchAll(COMPOUND), ({ 0: compound, index, input }) => ({
+    parts: compound.match(WORD) ?? [],
+    endsText: index + compound.length === input.length,
+  }));
+}
+
 /** The words that find a text. "E-mail" is found by "e", "mail" and "email". */
 export function wordsIn(text: string): string[] {
-  const words: string[] = [];
-  for (const token of fold(text).match(COMPOUND) ?? []) {
-    if (!JOINER.test(token)) words.push(token);
-    else {
-      const parts = token.split(JOINER);
-      words.push(...parts, parts.join(''));
-    }
-  }
-  return words;
+  return compoundsIn(text).flatMap(({ parts }) =>
+    parts.length > 1 ? [...parts, parts.join('')] : parts,
+  );
 }
 
-/** One word of a search: any of its `forms` matches, as does any word that begins with `start`. */
-export type Term = { forms: string[]; start?: string };
-
-/** A stemmer would go too far, and confuse "use" with "US" or "university" with "universe". */
-function singularAndPlural(word: string): string[] {
-  if (word.length < 3) return [word];
-  const singular = pluralize.singular(word);
-  return [...new Set([word, singular, pluralize.plural(singular), `${singular}s`])];
-}
-
-/** The last word may be unfinished, unless punctuation closes it. */
-export function termsOf(query: string): Term[] {
-  const folded = fold(query);
-  const words = folded.match(WORD) ?? [];
-  return words.map((word, index) => {
-    const isOpen = index === words.length - 1 && folded.endsWith(word);
-    return { forms: singularAndPlural(word), start: isOpen ? word : undefined };
-  });
-}
+/** The same words without their endings, for ranking articles. */
+export const stemsIn = (text: string): string[] => wordsIn(text).map((word) => stemmer(word));
