@@ -10,6 +10,7 @@ import { appLinkRoutes } from './routes/app-links';
 import { apiRoutes } from './routes/api';
 import { type App, serveCalls } from './http/endpoint';
 import { openApiRoute } from './routes/openapi';
+import { pictureFileRoute } from './routes/pictures';
 import { rssRoute } from './routes/rss';
 import { unsubscribeRoutes } from './routes/unsubscribe';
 import { webRoutes } from './routes/web';
@@ -31,6 +32,7 @@ export function createApp(services: Services, inFront?: MiddlewareHandler): App 
   app.all('/api/*', refuseUnknownRoute);
 
   appLinkRoutes(app, services);
+  pictureFileRoute(app, services);
   rssRoute(app, services);
   unsubscribeRoutes(app, services);
   webRoutes(app, services);

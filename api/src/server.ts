@@ -7,6 +7,7 @@ import type { MiddlewareHandler } from 'hono';
 import { createApp } from './app';
 import { accountJobs } from './jobs/account-jobs';
 import { feedJobs } from './jobs/feed-jobs';
+import { pictureJobs } from './jobs/picture-jobs';
 import { type Scheduler, startJobs } from './jobs/scheduler';
 import { topicJobs } from './jobs/topic-jobs';
 import { upkeepJobs } from './jobs/upkeep-jobs';
@@ -58,7 +59,10 @@ export async function startServer(
   }
 
   const upkeep = config.databaseUrl || inMemory ? [] : upkeepJobs;
-  const jobs = startJobs([...topicJobs, ...accountJobs, ...feedJobs, ...upkeep], services);
+  const jobs = startJobs(
+    [...topicJobs, ...accountJobs, ...feedJobs, ...pictureJobs, ...upkeep],
+    services,
+  );
   return {
     services,
     jobs,

@@ -7,6 +7,7 @@ import { editorRoutes } from './editor';
 import { feedRoutes } from './feeds';
 import { healthRoutes } from './health';
 import { noticeRoutes } from './notices';
+import { pictureRoutes } from './pictures';
 import { reactionRoutes } from './reactions';
 import { searchRoutes } from './search';
 import { settingsRoutes } from './settings';
@@ -23,6 +24,7 @@ export function apiRoutes(services: Services): Handlers<typeof CALLS> {
     ...topicRoutes(services),
     ...reactionRoutes(services),
     ...editorRoutes(services),
+    ...pictureRoutes(services),
     ...feedRoutes(services),
   };
 }

@@ -6,6 +6,7 @@ import { editorCalls } from './editor';
 import { feedCalls } from './feeds';
 import { healthCalls } from './health';
 import { noticeCalls } from './notices';
+import { pictureCalls } from './pictures';
 import { reactionCalls } from './reactions';
 import { searchCalls } from './search';
 import { settingsCalls } from './settings';
@@ -18,6 +19,7 @@ export {
   feedCalls,
   healthCalls,
   noticeCalls,
+  pictureCalls,
   reactionCalls,
   searchCalls,
   settingsCalls,
@@ -30,6 +32,7 @@ export const CALLS = {
   ...feedCalls,
   ...healthCalls,
   ...noticeCalls,
+  ...pictureCalls,
   ...reactionCalls,
   ...searchCalls,
   ...settingsCalls,

@@ -9,6 +9,7 @@ import { invalid, notSignedIn, Refusal } from '../../lib/refusal';
 import type { Db } from '../database/driver';
 import { lockEditorTopic, readEditorTopic, type TopicAccess } from './editor-topics';
 import { retireReplacedArticles } from './replaced-articles';
+import { markPicturesUsed } from '../pictures/pictures';
 import { users } from '../schema/accounts';
 import { topics } from '../schema/topics';
 import type { Storage } from '../storage';
@@ -22,18 +23,23 @@ export function requirePublishable(draft: CleanDraft): void {
   if (problems) throw invalid(problems);
 }
 
-type Header = Omit<CleanDraft, 'facts' | 'opinions' | 'publishAt'> & { publishAt?: Date | null };
+type Header = Omit<Required<CleanDraft>, 'facts' | 'opinions' | 'publishAt'> & {
+  publishAt?: Date | null;
+};
 
 /** Once a topic is scheduled or has been live, an edit no longer sets its date. */
-function headerOf(draft: CleanDraft, withDate: boolean): Header {
+function headerOf(draft: CleanDraft, stored: EditorTopic): Header {
   const { title, category, summary, leftLabel, rightLabel, correction, publishAt } = draft;
-  const header = { title, category, summary, leftLabel, rightLabel, correction };
-  return withDate ? { ...header, publishAt: publishAt ? new Date(publishAt) : null } : header;
+  const { picture = stored.picture } = draft;
+  const header = { title, category, summary, picture, leftLabel, rightLabel, correction };
+  return isUnpublishedDraft(stored)
+    ? { ...header, publishAt: publishAt ? new Date(publishAt) : null }
+    : header;
 }
 
 function changesNothing(stored: EditorTopic, draft: CleanDraft): boolean {
   const contentOf = (topic: Omit<CleanDraftEdit, 'revision'>): unknown => [
-    headerOf(topic, isUnpublishedDraft(stored)),
+    headerOf(topic, stored),
     topic.facts.map(({ text, sourceUrl }) => [text, sourceUrl]),
     topic.opinions.map(({ id, reactions, ...opinion }) => opinion),
   ];
@@ -48,11 +54,13 @@ async function overwrite(
 ): Promise<void> {
   const slots = await identifySlots(tx, stored, edit.opinions);
   await replaceParts(tx, stored, edit, await retireReplacedArticles(tx, stored, slots, edit));
+  const header = headerOf(edit, stored);
+  await markPicturesUsed(tx, { before: stored.picture, after: header.picture }, now);
   const noteChanged = edit.correction !== stored.correction;
   await tx
     .update(topics)
     .set({
-      ...headerOf(edit, isUnpublishedDraft(stored)),
+      ...header,
       ...(noteChanged && { correctedAt: edit.correction ? now : null }),
       revision: edit.revision,
       updatedAt: now,

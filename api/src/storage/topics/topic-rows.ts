@@ -23,7 +23,7 @@ const COLUMNS = {
   title: topics.title,
   category: topics.category,
   summary: topics.summary,
-  picture: sql<null>`null`,
+  picture: topics.picture,
   publishAt: topics.publishAt,
   state: topics.state,
   leftLabel: topics.leftLabel,
