@@ -1,4 +1,4 @@
-import { CATEGORIES, type Position } from '@opinion-spectrum/contract';
+import { CATEGORIES, type Picture, type Position } from '@opinion-spectrum/contract';
 import { TOPIC_STATES } from '@opinion-spectrum/contract/schemas';
 import { sql } from 'drizzle-orm';
 import {
@@ -6,6 +6,7 @@ import {
   customType,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   smallint,
@@ -47,6 +48,7 @@ export const topics = pgTable(
     title: text('title').notNull(),
     category: categoryType('category'),
     summary: text('summary').notNull(),
+    picture: jsonb('picture').$type<Picture>(),
     leftLabel: text('left_label'),
     rightLabel: text('right_label'),
     correction: text('correction'),
@@ -64,6 +66,7 @@ export const topics = pgTable(
     index().on(table.publishAt, table.id),
     index().on(table.category, table.publishAt, table.id),
     index().on(table.state, table.publishAt),
+    index('topics_picture_index').on(sql`(picture ->> 'fileId')`),
     index().on(table.authorId, table.createdAt, table.id),
     index()
       .on(table.withdrawnAt)
