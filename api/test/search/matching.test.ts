@@ -107,6 +107,7 @@ test.each([
   ['US vote', 'Use your vote'],
   ['AI', 'He said'],
   ['university', 'The universe'],
+  ['won vote', 'They won’t vote'],
   ['terrifs', 'Tariffs'],
   ['10001', '10002 jobs'],
   ['the and', 'Tariffs'],

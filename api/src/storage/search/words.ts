@@ -22,6 +22,9 @@ const JOINER = String.raw`(?:['&,.‐–-]|(?<=\d) (?=\d{3}\b))`;
 const WORD = new RegExp(`${RUN}|${LONE}`, 'gu');
 const COMPOUND = new RegExp(`${RUN}(?:${JOINER}?${RUN}){0,7}|${LONE}`, 'gu');
 
+/** A contraction is one word: "won't" does not hold "won". */
+const CONTRACTION_MARK = /(?<=[a-z])'(?=(?:t|d|m|re|ve|ll)\b)/g;
+
 /** Drops what people type in more than one way: case, accents, the dots of "U.S." and "'s". */
 function fold(text: string): string {
   return text
@@ -31,7 +34,8 @@ function fold(text: string): string {
     .replace(/[\p{M}\p{Cf}]/gu, '')
     .replace(UNSPLIT_LETTER, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/\b[a-z](?:\.[a-z])+\b/g, (initials) => initials.replaceAll('.', ''))
-    .replace(/(?<=[a-z\d.])'s\b/g, '');
+    .replace(/(?<=[a-z\d.])'s\b/g, '')
+    .replace(CONTRACTION_MARK, '');
 }
 
 /** Words that are joined in writing, as in "e-mail", "H-1B" or "1,000". Most have one part. */
