@@ -18,15 +18,24 @@ export const SIZE = {
   tabBar: 60,
   textArea: 96,
   track: 16,
+  chart: 64,
   marker: { width: 14, height: 28 },
   handle: { width: 40, height: 4 },
   toggle: { width: 46, height: 26 },
   dialog: 480,
   column: 640,
   sidebar: 252,
+  rail: 316,
 } as const;
 
-/** Window widths from which sheets become dialogs, and the tab bar a sidebar. */
-export const BREAKPOINT = { roomy: 700, wide: 1080 } as const;
+/** Window sizes at which the layout changes. `useLayout` says how. */
+export const BREAKPOINT = {
+  largeText: 280,
+  roomy: 700,
+  wide: 1080,
+  rail: 1240,
+  sideways: 500,
+  short: 700,
+} as const;
 
 export const OPACITY = { pressed: 0.65, disabled: 0.45 } as const;

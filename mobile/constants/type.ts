@@ -14,6 +14,7 @@ export const TYPE = {
   hint: { ...FONT.regular, fontSize: 13, lineHeight: 18 },
   hintStrong: { ...FONT.semibold, fontSize: 13, lineHeight: 18 },
   chip: { ...FONT.semibold, fontSize: 12, lineHeight: 16 },
+  caption: { ...FONT.semibold, fontSize: 11, lineHeight: 13, letterSpacing: -0.2 },
   overline: {
     ...FONT.heavy,
     fontSize: 12,
@@ -22,5 +23,8 @@ export const TYPE = {
     textTransform: 'uppercase',
   },
 } satisfies Record<string, TextStyle>;
+
+/** A pinned header's text stops growing here, so that what is read keeps most of the screen. */
+export const LARGEST_HEADER_SCALE = 1.3;
 
 export type TypeVariant = keyof typeof TYPE;

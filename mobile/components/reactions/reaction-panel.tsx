@@ -1,32 +1,57 @@
 import { type Choice, CHOICES, type Opinion, type Topic } from '@opinion-spectrum/contract';
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/text';
-import { SPACE } from '@/constants/scales';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { GUTTER, SPACE } from '@/constants/scales';
 import { type Reaction, useReaction } from '@/hooks/reactions/use-reaction';
+import { useLayout } from '@/hooks/ui/use-layout';
 import { haptics } from '@/lib/platform/haptics';
 
-import { ChoiceRow } from './choice-row';
+import { ChoiceButton } from './choice-button';
 import { ReactionStatus } from './reaction-status';
-import { shareOf, TOO_FEW, WAITING } from './tally-words';
+import { shareOf } from './tally-words';
 
-type ReactionPanelProps = {
-  topic: Pick<Topic, 'id' | 'title'>;
-  opinion: Opinion;
-  /** True for the opinion in front, whose breakdown is kept fresh. */
-  active: boolean;
-};
+const TITLE = 'Your reaction';
 
-/** Goes in the chosen row, which is in view even when a small phone has scrolled the heading away. */
-function noteOn({ stage, tally }: Reaction): string | undefined {
-  if (stage === 'waiting' || stage === 'withdrawn') return WAITING;
-  return tally && !tally.counts ? TOO_FEW : undefined;
+type ReactionPanelProps = { topic: Pick<Topic, 'id' | 'title'>; opinion: Opinion };
+
+/** Showing only some choices would tilt the tally, so at large text one button opens all five. */
+export function ReactionPanel({ topic, opinion }: ReactionPanelProps): ReactNode {
+  const reaction = useReaction(topic, opinion, true);
+  const { hasLargeText } = useLayout();
+  const [isOpen, setOpen] = useState(false);
+  // A guest's tap leads to Sign-in, which the sheet would cover.
+  const isFocused = useIsFocused();
+
+  if (!hasLargeText) {
+    return (
+      <View style={styles.pinned}>
+        <Choices key={opinion.id} reaction={reaction} isRow />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.pinned}>
+      <Button
+        label={reaction.choice ? 'Reacted' : 'React'}
+        icon={reaction.choice && 'check'}
+        compact
+        onPress={() => setOpen(true)}
+      />
+      <Sheet visible={isOpen && isFocused} title={TITLE} onClose={() => setOpen(false)}>
+        <Choices reaction={reaction} isRow={false} />
+      </Sheet>
+    </View>
+  );
 }
 
-export function ReactionPanel({ topic, opinion, active }: ReactionPanelProps): ReactNode {
-  const reaction = useReaction(topic, opinion, active);
-  const { choose } = reaction;
+function Choices({ reaction, isRow }: { reaction: Reaction; isRow: boolean }): ReactNode {
+  const { choose, tally } = reaction;
+  const percentOf = (choice: Choice): number | null => (tally ? shareOf(tally, choice) : null);
+  const largest = Math.max(...CHOICES.map((choice) => percentOf(choice) ?? 0));
 
   function onChoose(choice: Choice): void {
     haptics.commit();
@@ -34,28 +59,28 @@ export function ReactionPanel({ topic, opinion, active }: ReactionPanelProps): R
   }
 
   return (
-    <View role="group" aria-label="Your reaction" style={styles.panel}>
-      <View style={styles.heading}>
-        <Text variant="section" heading={3}>
-          {reaction.tally?.counts ? 'How readers reacted' : 'Your reaction'}
-        </Text>
-        <ReactionStatus reaction={reaction} isLive={active} />
+    <View role="group" aria-label={TITLE} style={[styles.choices, !isRow && styles.statusLast]}>
+      <ReactionStatus reaction={reaction} />
+      <View style={isRow ? styles.row : styles.list}>
+        {CHOICES.map((choice) => (
+          <ChoiceButton
+            key={choice}
+            choice={choice}
+            isChosen={choice === reaction.choice}
+            percent={percentOf(choice)}
+            largest={largest}
+            onChoose={onChoose}
+          />
+        ))}
       </View>
-      {CHOICES.map((choice) => (
-        <ChoiceRow
-          key={choice}
-          choice={choice}
-          isChosen={choice === reaction.choice}
-          percent={reaction.tally ? shareOf(reaction.tally, choice) : null}
-          note={choice === reaction.choice ? noteOn(reaction) : undefined}
-          onChoose={onChoose}
-        />
-      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACE.xs },
-  heading: { gap: SPACE.xxs, marginBottom: SPACE.xs },
+  pinned: { paddingHorizontal: GUTTER - SPACE.xs, paddingBottom: SPACE.sm },
+  choices: { gap: SPACE.sm },
+  statusLast: { flexDirection: 'column-reverse' },
+  row: { flexDirection: 'row' },
+  list: { gap: SPACE.xs },
 });

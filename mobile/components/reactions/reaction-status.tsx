@@ -8,15 +8,15 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
 import type { Reaction, UncountedStage } from '@/hooks/reactions/use-reaction';
 
-import { countLabel, describeTally } from './tally-words';
+import { countLabel, describeTally, TOO_FEW, WAITING } from './tally-words';
 
 const STAGE_WORDS: Record<UncountedStage, string> = {
   unchosen: 'Pick one to see how others reacted.',
   checking: 'Looking for your reaction…',
   unknown: "Your earlier reactions didn't load.",
   sending: 'Sending…',
-  waiting: 'Not confirmed yet. The app keeps trying.',
-  withdrawn: 'This debate was withdrawn. Your reaction waits seven days in case it returns.',
+  waiting: `${WAITING}. The app keeps trying.`,
+  withdrawn: `${WAITING}. This debate was withdrawn. Your reaction waits seven days in case it returns.`,
   loading: 'Saved. Counting the others…',
   unavailable: "Saved. The breakdown can't be loaded now.",
 };
@@ -24,17 +24,18 @@ const STAGE_WORDS: Record<UncountedStage, string> = {
 function wordsFor({ stage, choice, tally }: Reaction): { shown: string; spoken: string } {
   if (stage !== 'counted') return { shown: STAGE_WORDS[stage], spoken: STAGE_WORDS[stage] };
   const whose = tally.total === 1 ? 'yours' : 'including yours';
-  const shown = `${countLabel(tally.total, 'reaction')}, ${whose}`;
-  return { shown, spoken: describeTally(tally, choice) };
+  const total = `${countLabel(tally.total, 'reaction')}, ${whose}`;
+  return {
+    shown: tally.counts ? total : `${total}. ${TOO_FEW}.`,
+    spoken: describeTally(tally, choice),
+  };
 }
 
-type ReactionStatusProps = { reaction: Reaction; isLive: boolean };
-
 /** One line on where the reaction stands. A screen reader gets the whole breakdown from it. */
-export function ReactionStatus({ reaction, isLive }: ReactionStatusProps): ReactNode {
+export function ReactionStatus({ reaction }: { reaction: Reaction }): ReactNode {
   const { shown, spoken } = wordsFor(reaction);
   const isWaiting = reaction.stage === 'waiting' || reaction.stage === 'withdrawn';
-  const isNews = isLive && (isWaiting || reaction.stage === 'counted');
+  const isNews = isWaiting || reaction.stage === 'counted';
 
   return (
     <LiveRegion role="status" message={isNews ? spoken : ''} style={styles.line}>
@@ -44,7 +45,11 @@ export function ReactionStatus({ reaction, isLive }: ReactionStatusProps): React
         {...(reaction.stage === 'counted' && { role: 'img', 'aria-label': spoken })}
         style={styles.words}
       >
-        <Text variant={isWaiting ? 'hintStrong' : 'hint'} color={isWaiting ? 'warning' : 'muted'}>
+        <Text
+          variant={isWaiting ? 'hintStrong' : 'hint'}
+          color={isWaiting ? 'warning' : 'muted'}
+          centered
+        >
           {shown}
         </Text>
       </View>
@@ -54,6 +59,6 @@ export function ReactionStatus({ reaction, isLive }: ReactionStatusProps): React
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  words: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
+  words: { flexShrink: 1 },
 });

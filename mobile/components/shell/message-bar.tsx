@@ -12,7 +12,7 @@ const SHOWN_MS = { plain: 5 * SECOND_MS, withAction: 10 * SECOND_MS, hurried: 2 
 
 export function MessageBar(): ReactNode {
   const [message, next] = useMessageStore((state) => state.waiting);
-  const { isWide } = useLayout();
+  const { isWide, hasRail } = useLayout();
   if (!message) return null;
   const plainMs = next ? SHOWN_MS.hurried : SHOWN_MS.plain;
   return (
@@ -29,7 +29,11 @@ export function MessageBar(): ReactNode {
         duration={message.action ? SHOWN_MS.withAction : plainMs}
         onDismiss={() => dismissMessage(message.id)}
         elevation={0}
-        wrapperStyle={[styles.wrapper, isWide && styles.besideSidebar]}
+        wrapperStyle={[
+          styles.wrapper,
+          isWide && styles.besideSidebar,
+          hasRail && styles.besideRail,
+        ]}
         style={styles.bar}
       >
         {message.text}
@@ -41,6 +45,7 @@ export function MessageBar(): ReactNode {
 const styles = StyleSheet.create({
   wrapper: { bottom: SIZE.tabBar + SPACE.md, maxWidth: SIZE.dialog, alignSelf: 'center' },
   besideSidebar: { bottom: SPACE.xl, transform: [{ translateX: SIZE.sidebar / 2 }] },
+  besideRail: { transform: [{ translateX: (SIZE.sidebar - SIZE.rail) / 2 }] },
   // A message must not swallow a tap meant for what lies under it; its action still takes one.
   plain: { pointerEvents: 'none' },
   withAction: { pointerEvents: 'box-none' },

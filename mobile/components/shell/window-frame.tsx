@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Rail } from '@/components/ui/rail';
 import { BORDER } from '@/constants/scales';
 import { useLayout } from '@/hooks/ui/use-layout';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { Sidebar } from './sidebar';
 
-/** Holds every screen in one column, centred together with the sidebar in a wide window. */
+/** Holds every screen in one column, centred together with the sidebar and rail in a wide window. */
 export function WindowFrame({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const { isRoomy, isWide, columnWidth } = useLayout();
+  const { isRoomy, isWide, hasRail, columnWidth } = useLayout();
   return (
     <View style={styles.window}>
       {isWide && <Sidebar />}
@@ -19,6 +20,7 @@ export function WindowFrame({ children }: { children: ReactNode }): ReactNode {
         {children}
       </View>
       {isRoomy && <View style={styles.rule} />}
+      {hasRail && <Rail />}
     </View>
   );
 }

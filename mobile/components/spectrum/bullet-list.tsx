@@ -26,7 +26,7 @@ export function BulletList({ bullets, color, variant = 'body' }: BulletListProps
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACE.sm },
+  list: { gap: SPACE.md },
   item: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
   dot: { flexShrink: 0, transform: [{ scale: 1.4 }] },
   words: { flex: 1 },

@@ -1,10 +1,4 @@
-import {
-  type Ends,
-  type NoFields,
-  type Opinion,
-  POSITIONS,
-  shownOpinion,
-} from '@opinion-spectrum/contract';
+import { type Ends, type NoFields, type Opinion, shownOpinion } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -13,10 +7,9 @@ import { ExternalLink } from '@/components/ui/external-link';
 import { Icon } from '@/components/ui/icon';
 import { LiveRegion } from '@/components/ui/live-region';
 import { Tag } from '@/components/ui/tag';
-import { Text } from '@/components/ui/text';
+import { Text, type TextProps } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/scales';
-import { withoutSource } from '@/lib/spectrum/hide-source';
 
 import { BulletList } from './bullet-list';
 import { PositionTag } from '@/components/positions/position-tag';
@@ -25,7 +18,8 @@ import { positionColor } from '@/components/positions/gradient-track';
 type OpinionCardProps = {
   opinion: Omit<Opinion, 'id'>;
   ends: Ends;
-  /** While this is given, the card holds nothing about its source, and offers to reveal it. */
+  headlineLook?: Pick<TextProps, 'variant' | 'heading'>;
+  /** While this is given, the card leaves out its credits, and offers to reveal them. */
   onReveal?: () => void;
   style?: StyleProp<ViewStyle>;
   /** Follows the argument, inside the card. */
@@ -33,28 +27,22 @@ type OpinionCardProps = {
 };
 
 export function OpinionCard(props: OpinionCardProps): ReactNode {
-  const { opinion, ends, onReveal } = props;
+  const { opinion, ends, headlineLook, onReveal } = props;
   const { position, headline, credits, paywallMark, bullets, link, ...rest } =
     shownOpinion(opinion);
   rest satisfies NoFields;
-  const shown = (text: string): string => (onReveal ? withoutSource(text, opinion) : text);
   return (
     <Card style={props.style}>
-      <View style={[styles.row, styles.spread]}>
+      <View style={[styles.row, styles.byline]}>
         <PositionTag position={position} ends={ends} />
-        <Text variant="hintStrong" color="muted">
-          {position} of {POSITIONS.length}
-        </Text>
-      </View>
-      <View style={styles.heading}>
-        <Text variant="cardTitle" heading={3}>
-          {shown(headline)}
-        </Text>
-        <LiveRegion message={onReveal ? '' : opinion.publication}>
+        <LiveRegion message={onReveal ? '' : opinion.publication} style={styles.credits}>
           {onReveal ? <HiddenSource onReveal={onReveal} /> : <Source credits={credits} />}
         </LiveRegion>
       </View>
-      <BulletList bullets={bullets.map(shown)} color={positionColor(position)} />
+      <Text variant="cardTitle" heading={3} {...headlineLook}>
+        {headline}
+      </Text>
+      <BulletList bullets={bullets} color={positionColor(position)} />
       <View style={[styles.row, styles.link]}>
         <ExternalLink {...link} />
         {paywallMark !== null && !onReveal && (
@@ -69,7 +57,7 @@ export function OpinionCard(props: OpinionCardProps): ReactNode {
 function Source({ credits: [publication, ...others] }: { credits: string[] }): ReactNode {
   return (
     <View style={[styles.row, styles.source]}>
-      <Text variant="label">{publication}</Text>
+      <Text variant="hintStrong">{publication}</Text>
       {others.length > 0 ? (
         <Text variant="hint" color="muted">
           {others.join(' · ')}
@@ -82,8 +70,8 @@ function Source({ credits: [publication, ...others] }: { credits: string[] }): R
 function HiddenSource({ onReveal }: { onReveal: () => void }): ReactNode {
   return (
     <Touchable label="Reveal source" onPress={onReveal} style={styles.reveal}>
-      <Icon source="hide" color="accent" />
-      <Text variant="label" color="accent">
+      <Icon source="hide" size="sm" color="accent" />
+      <Text variant="hintStrong" color="accent">
         Reveal source
       </Text>
     </Touchable>
@@ -92,8 +80,8 @@ function HiddenSource({ onReveal }: { onReveal: () => void }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
-  spread: { justifyContent: 'space-between' },
-  heading: { gap: SPACE.xs },
+  byline: { rowGap: SPACE.xs },
+  credits: { maxWidth: '100%' },
   source: { alignItems: 'baseline', columnGap: SPACE.sm },
   // The link's thumb-sized target already holds the space around it.
   link: { marginVertical: -SPACE.sm },
@@ -101,7 +89,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'flex-start',
-    gap: SPACE.sm,
-    marginVertical: -SPACE.sm,
+    gap: SPACE.xs,
+    marginVertical: -SPACE.md,
   },
 });

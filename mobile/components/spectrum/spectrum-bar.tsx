@@ -1,44 +1,44 @@
 import { endLabels, type Ends } from '@opinion-spectrum/contract';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { GUTTER, OPACITY, RADIUS, SPACE } from '@/constants/scales';
+import { GUTTER, OPACITY, SPACE } from '@/constants/scales';
+import { LARGEST_HEADER_SCALE } from '@/constants/type';
 import { useLayout } from '@/hooks/ui/use-layout';
-import { themedStyles } from '@/hooks/ui/use-theme';
 import { LAST_STOP, nearestStop } from '@/lib/spectrum/stops';
 
-import { PLACEMENT_TITLE, PlacementSheet } from './placement-sheet';
 import { type SliderProps, SpectrumSlider } from './spectrum-slider';
 
-/** The slider, with its end labels and the link that explains placement. */
+/** The slider and its two ends: below it, or beside it where height is scarce. */
 export function SpectrumBar(props: Omit<SliderProps, 'width'>): ReactNode {
   const { stop, ends, onChange } = props;
-  const styles = useStyles();
-  const width = useLayout().columnWidth - 2 * GUTTER;
-  const [isExplaining, setExplaining] = useState(false);
+  const { columnWidth, isShort, isSideways, hasLargeText } = useLayout();
   const step = (by: number) => () => onChange(nearestStop(stop + by));
-  // Named ends need the room that the link's words would take.
-  const hasNamedEnds = Boolean(ends.leftLabel);
+  const left = <EndButton side="left" ends={ends} isReached={stop === 0} onPress={step(-1)} />;
+  const right = (
+    <EndButton side="right" ends={ends} isReached={stop === LAST_STOP} onPress={step(1)} />
+  );
 
-  return (
-    <View>
-      <SpectrumSlider {...props} width={width} />
-      <View style={styles.row}>
-        <EndButton side="left" ends={ends} isReached={stop === 0} onPress={step(-1)} />
-        <Touchable label={PLACEMENT_TITLE} onPress={() => setExplaining(true)} style={styles.why}>
-          <Icon source="info" size={hasNamedEnds ? 'md' : 'sm'} color="muted" />
-          {!hasNamedEnds && (
-            <Text variant="chip" color="muted">
-              {PLACEMENT_TITLE}
-            </Text>
-          )}
-        </Touchable>
-        <EndButton side="right" ends={ends} isReached={stop === LAST_STOP} onPress={step(1)} />
+  if (isSideways || (isShort && !hasLargeText && !ends.leftLabel)) {
+    const width = isSideways ? columnWidth / 2 : columnWidth;
+    return (
+      <View style={[styles.row, { width }]}>
+        {left}
+        <SpectrumSlider {...props} width={width * (ends.leftLabel ? 0.4 : 0.54)} />
+        {right}
       </View>
-      <PlacementSheet visible={isExplaining} ends={ends} onClose={() => setExplaining(false)} />
+    );
+  }
+  return (
+    <View style={styles.stacked}>
+      <SpectrumSlider {...props} width={columnWidth - 2 * GUTTER} />
+      <View style={[styles.row, styles.below]}>
+        {left}
+        {right}
+      </View>
     </View>
   );
 }
@@ -57,7 +57,6 @@ const SIDES = {
 
 /** An end's name is also the arrow towards it. There it dims, but keeps the keyboard's focus. */
 function EndButton({ side, ends, isReached, onPress }: EndButtonProps): ReactNode {
-  const styles = useStyles();
   const { icon, color, direction } = SIDES[side];
   const name = endLabels(ends)[side];
   return (
@@ -66,20 +65,27 @@ function EndButton({ side, ends, isReached, onPress }: EndButtonProps): ReactNod
       onPress={onPress}
       style={[styles.end, { flexDirection: direction }]}
     >
-      <View style={[styles.disc, isReached && styles.reached]}>
-        <Icon source={icon} color={color} />
+      <View style={isReached && styles.reached}>
+        <Icon source={icon} size="sm" color={color} />
       </View>
-      <Text variant="hintStrong" color={color} style={{ textAlign: side }}>
+      <Text
+        variant="hintStrong"
+        color={color}
+        numberOfLines={2}
+        maxFontSizeMultiplier={LARGEST_HEADER_SCALE}
+        style={{ textAlign: side }}
+      >
         {name}
       </Text>
     </Touchable>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', marginTop: -SPACE.xs },
-  end: { flex: 1, alignItems: 'center', justifyContent: 'flex-start', gap: SPACE.xs },
-  disc: { padding: SPACE.xxs, borderRadius: RADIUS.round, backgroundColor: colors.card },
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.md },
+  stacked: { alignItems: 'center' },
+  // The slider's target and the ends' overlap where neither draws anything.
+  below: { alignSelf: 'stretch', marginTop: -SPACE.md },
+  end: { flex: 1, alignItems: 'center', justifyContent: 'flex-start' },
   reached: { opacity: OPACITY.disabled },
-  why: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '56%' },
-}));
+});

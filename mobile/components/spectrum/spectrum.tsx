@@ -1,11 +1,13 @@
 import { type Opinion, POSITIONS, type Topic } from '@opinion-spectrum/contract';
 import { type ReactNode, useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { ReactionPanel } from '@/components/reactions/reaction-panel';
 import { RecapLink } from '@/components/reactions/recap-link';
 import { Pager } from '@/components/ui/pager';
 import { GUTTER, SPACE } from '@/constants/scales';
 import { useOwnChoices } from '@/hooks/reactions/reaction-queries';
+import { useLayout } from '@/hooks/ui/use-layout';
 import { usePagerMotion } from '@/hooks/ui/use-pager-motion';
 import { useSpectrumPosition } from '@/hooks/spectrum/use-spectrum-position';
 import { haptics } from '@/lib/platform/haptics';
@@ -15,10 +17,11 @@ import { recordFirstSwipe, useSpectrumPreferences } from '@/stores/spectrum/spec
 
 import { NextTopicOffer } from './next-topic-offer';
 import { OpinionPage } from './opinion-page';
+import { RefreshBanner } from './refresh-banner';
 import { SpectrumBar } from './spectrum-bar';
+import { SpectrumHeader } from './spectrum-header';
 import type { StopState } from './stop-mark';
 import { type Bump, SwipeHint } from './swipe-hint';
-import { TopicHeading } from './topic-heading';
 
 /** By position, so that the reader stays put even when an editor moves or replaces an opinion. */
 const keyOf = (opinion: Opinion): string => String(opinion.position);
@@ -31,8 +34,10 @@ export function Spectrum({ topic }: { topic: Topic }): ReactNode {
   const choices = useOwnChoices();
   const hasTurned = useSpectrumPreferences((preferences) => preferences.hasTurned);
   const [bump, setBump] = useState<Bump | null>(null);
+  const { isSideways, hasLargeText } = useLayout();
 
-  const opinionId = topic.opinions[stop]?.id;
+  const shown = topic.opinions[stop];
+  const opinionId = shown?.id;
   useEffect(() => {
     if (opinionId) markOpinionRead(topic.id, opinionId);
   }, [topic.id, opinionId]);
@@ -56,12 +61,22 @@ export function Spectrum({ topic }: { topic: Topic }): ReactNode {
     setBump({ at: position });
   }
 
+  if (!shown) return null;
+  const bar = (
+    <SpectrumBar stop={stop} states={states} ends={topic} motion={motion} onChange={turnTo} />
+  );
+  const pinsOnward = !isSideways && !hasLargeText;
+  const onward = hasReadAll && (
+    <View style={[styles.onward, pinsOnward && styles.pinned]}>
+      <NextTopicOffer topic={topic} />
+      <RecapLink topic={topic} compact style={styles.recap} />
+    </View>
+  );
+
   return (
     <View style={styles.fill}>
-      <ScrollView style={styles.top} contentContainerStyle={styles.topContent} bounces={false}>
-        <TopicHeading topic={topic} />
-        <SpectrumBar stop={stop} states={states} ends={topic} motion={motion} onChange={turnTo} />
-      </ScrollView>
+      <SpectrumHeader topic={topic} opinion={shown} bar={bar} />
+      <RefreshBanner topic={topic} opinion={shown} />
       <View style={styles.fill}>
         <Pager
           testID="opinion-deck"
@@ -73,13 +88,9 @@ export function Spectrum({ topic }: { topic: Topic }): ReactNode {
           onIndexChange={turnTo}
           onPastEnd={onPastEnd}
           renderItem={(opinion, { active }) => (
-            <OpinionPage
-              key={opinion.id}
-              topic={topic}
-              opinion={opinion}
-              active={active}
-              hasReacted={stateOf(opinion) === 'reacted'}
-            />
+            <OpinionPage key={opinion.id} topic={topic} opinion={opinion} active={active}>
+              {!pinsOnward && onward}
+            </OpinionPage>
           )}
         />
         <SwipeHint
@@ -90,12 +101,8 @@ export function Spectrum({ topic }: { topic: Topic }): ReactNode {
           onBumpOver={() => setBump(null)}
         />
       </View>
-      {hasReadAll && (
-        <View style={styles.onward}>
-          <NextTopicOffer topic={topic} />
-          <RecapLink topic={topic} compact style={styles.recap} />
-        </View>
-      )}
+      {pinsOnward && onward}
+      <ReactionPanel topic={topic} opinion={shown} />
     </View>
   );
 }
@@ -106,11 +113,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    paddingHorizontal: GUTTER,
-    paddingBottom: SPACE.sm,
   },
+  pinned: { paddingHorizontal: GUTTER, paddingBottom: SPACE.sm },
   recap: { maxWidth: '64%' },
-  // With large text this part scrolls, so that the opinion always keeps its share of the screen.
-  top: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
-  topContent: { paddingHorizontal: GUTTER, paddingTop: SPACE.md, paddingBottom: SPACE.xxs },
 });

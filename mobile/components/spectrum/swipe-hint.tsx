@@ -5,6 +5,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { GUTTER, RADIUS, SPACE } from '@/constants/scales';
+import { LARGEST_HEADER_SCALE } from '@/constants/type';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
 /** One swipe against an end. Each is a new object, which starts the hint's time afresh. */
@@ -44,11 +45,16 @@ export function SwipeHint(props: SwipeHintProps): ReactNode {
     <View role="status" style={[styles.place, !isNewcomer && styles.floating]}>
       {(bump || isNewcomer) && (
         <View style={styles.pill}>
-          {side === 'left' && <Icon source="arrowLeft" color="canvas" />}
-          <Text variant="hintStrong" color="canvas" centered>
+          {side === 'left' && <Icon source="arrowLeft" size="sm" color="canvas" />}
+          <Text
+            variant="hintStrong"
+            color="canvas"
+            centered
+            maxFontSizeMultiplier={LARGEST_HEADER_SCALE}
+          >
             {bump ? atEnd : advice}
           </Text>
-          {side === 'right' && <Icon source="arrowRight" color="canvas" />}
+          {side === 'right' && <Icon source="arrowRight" size="sm" color="canvas" />}
         </View>
       )}
     </View>
@@ -56,7 +62,7 @@ export function SwipeHint(props: SwipeHintProps): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  place: { paddingHorizontal: GUTTER, paddingBottom: SPACE.md, pointerEvents: 'none' },
+  place: { paddingHorizontal: GUTTER, paddingBottom: SPACE.sm, pointerEvents: 'none' },
   floating: { position: 'absolute', bottom: SPACE.md, width: '100%' },
   pill: {
     flexDirection: 'row',
@@ -64,8 +70,8 @@ const useStyles = themedStyles((colors) => ({
     alignSelf: 'center',
     maxWidth: '100%',
     gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.ink,
   },

@@ -1,4 +1,11 @@
-import { type Ends, type Position, positionLabel, POSITIONS } from '@opinion-spectrum/contract';
+import {
+  type Ends,
+  type OpinionSource,
+  type Position,
+  positionLabel,
+  POSITIONS,
+  withoutSources,
+} from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,7 +17,6 @@ import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
 import { BORDER, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/ui/use-theme';
-import { withoutSource } from '@/lib/spectrum/hide-source';
 
 import { StepButton } from './step-button';
 
@@ -25,6 +31,8 @@ export type Slot = {
 type ArgumentCardProps = {
   letter: string;
   slot: Slot;
+  /** All four, since one argument may name another's source. */
+  sources: OpinionSource[];
   position: Position;
   ends: Ends;
   isRevealed: boolean;
@@ -37,7 +45,7 @@ export function ArgumentCard(props: ArgumentCardProps): ReactNode {
   const styles = useStyles();
   const bullets = slot.bullets
     .filter((bullet) => bullet.trim())
-    .map((bullet) => (isRevealed ? bullet : withoutSource(bullet, slot)));
+    .map((bullet) => (isRevealed ? bullet : withoutSources(bullet, props.sources)));
   const name = `Argument ${props.letter}`;
 
   return (

@@ -66,6 +66,7 @@ export function OpenBoard({ slots, ends, onPlace, onClose }: OpenBoardProps): Re
                 key={letter}
                 letter={letter}
                 slot={slot}
+                sources={slots}
                 position={positionOf(letter)}
                 ends={ends}
                 isRevealed={isRevealed}

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/ui/use-theme';
@@ -12,13 +11,9 @@ import { EndLabels } from '@/components/positions/end-labels';
 import { GradientTrack } from '@/components/positions/gradient-track';
 import { STOP_WORDS, StopMark, type StopState } from './stop-mark';
 
-export const PLACEMENT_TITLE = 'How we place opinions';
-
 const STATES = Object.keys(STOP_WORDS) as StopState[];
 
-type PlacementSheetProps = { visible: boolean; ends: Ends; onClose: () => void };
-
-export function PlacementSheet({ visible, ends, onClose }: PlacementSheetProps): ReactNode {
+export function PlacementGuide({ ends }: { ends: Ends }): ReactNode {
   const styles = useStyles();
   const { left, right } = endLabels(ends);
   const points = {
@@ -32,7 +27,7 @@ export function PlacementSheet({ visible, ends, onClose }: PlacementSheetProps):
   };
 
   return (
-    <Sheet visible={visible} title={PLACEMENT_TITLE} onClose={onClose}>
+    <>
       {Object.entries(points).map(([heading, words]) => (
         <View key={heading} style={styles.point}>
           <Text variant="section" heading={3}>
@@ -57,7 +52,7 @@ export function PlacementSheet({ visible, ends, onClose }: PlacementSheetProps):
           ))}
         </View>
       </Card>
-    </Sheet>
+    </>
   );
 }
 
