@@ -28,6 +28,7 @@ import {
   spectrumOf,
   turnTo,
 } from './support/reactions';
+import { flipArgumentFirst } from './support/spectrum';
 
 const LEFT: Choice[] = ['strong_support', 'support_some', 'disagree', 'strong_oppose'];
 const RIGHT: Choice[] = ['strong_oppose', 'support_some', 'strong_support', 'strong_support'];
@@ -93,7 +94,7 @@ async function fillDevice(page: Page, editor, topic) {
 
   await page.goto(spectrumOf(topic));
   await expectChosen(page, LEFT[0]);
-  await page.getByRole('switch', { name: 'Argument first' }).tap();
+  await flipArgumentFirst(page);
   await turnTo(page, 2);
   await page.context().setOffline(true);
   await expect(page.getByText("You're offline").last()).toBeVisible();

@@ -11,7 +11,7 @@ import { LAUNCH_OPTIONS, PHONE } from './support/browser';
 import { press } from './support/gestures';
 import { appIsReady } from './support/open-app';
 import { choose, panel, turnTo } from './support/reactions';
-import { topCard } from './support/spectrum';
+import { flipArgumentFirst } from './support/spectrum';
 
 const FOLDER = fileURLToPath(new URL('../docs/pictures/', import.meta.url));
 const CHOICES_MADE = ['not_full_picture', 'support_some', 'support_some', 'disagree'] as const;
@@ -44,16 +44,15 @@ async function readToday(page: Page, newsroom: Newsroom) {
   await finger.lift();
 
   await turnTo(page, 3);
-  await page.getByRole('switch').tap();
+  await flipArgumentFirst(page);
   const blind = await still(page);
-  await page.getByRole('switch').tap();
+  await flipArgumentFirst(page);
 
   for (const position of [1, 3, 4, 2]) {
     await turnTo(page, position);
     await choose(page, CHOICES_MADE[position - 1]!);
   }
-  await panel(page).getByText('How readers reacted').waitFor();
-  await topCard(page).evaluate((card) => (card.scrollTop = card.scrollHeight));
+  await panel(page).getByText('including yours').waitFor();
   await page.emulateMedia({ colorScheme: 'dark' });
   const breakdown = await still(page);
 

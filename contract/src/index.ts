@@ -3,6 +3,7 @@ export * from './addresses';
 export * from './categories';
 export * from './choices';
 export * from './durations';
+export * from './hide-sources';
 export * from './limits';
 export * from './page-data';
 export * from './palette';

@@ -28,5 +28,3 @@ export function shownOpinion(opinion: Omit<Opinion, 'id'>): ShownOpinion {
     link: { label: WORDING.readOriginal, url },
   };
 }
-
-export * from './hide-sources';

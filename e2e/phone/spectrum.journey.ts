@@ -74,7 +74,7 @@ test("Android's Back leaves the spectrum, and iOS's back swipe is off there", as
   await expectTopic(phone, title);
 });
 
-test('the original opens in the system browser, and its source hides on request', async ({
+test('the original opens in the system browser, the opinion is shared, and its source hides on request', async ({
   phone,
   newsroom,
 }) => {
@@ -83,7 +83,12 @@ test('the original opens in the system browser, and its source hides on request'
   await phone.getByRole('link', { name: /^Read original/ }).tap();
   expect(phone.callsTo('ExpoWebBrowser.openBrowserAsync')[0]![0]).toBe(topic.opinions[0].url);
 
+  await phone.button('More').tap();
   await toggle(phone, 'Argument first').tap();
+  await phone.button('Share this opinion').tap();
+  await expect(phone.button('Close')).toHaveCount(0);
+  const shares = phone.device.nativeCalls.filter(({ name }) => /share/i.test(name));
+  expect(JSON.stringify(shares)).toContain(newsroom.url + spectrumOf(topic));
   expect(phone.app.tree.window.text).not.toMatch(/Publication|Desk/);
   await phone.button('Reveal source').tap();
   await expect(phone.getByText('Publication 1')).toBeVisible();

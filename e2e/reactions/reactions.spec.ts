@@ -27,19 +27,18 @@ import {
 import { expectPosition, openSpectrum } from '../support/spectrum';
 
 async function expectOnlyReaction(page: Page) {
-  await expect(reactionStatus(page)).toHaveText('1 reaction, yours');
-  await expect(panel(page)).toContainText('Too few reactions yet');
+  await expect(reactionStatus(page)).toHaveText('1 reaction, yours. Too few reactions yet.');
 }
 
-const bars = (page: Page) => panel(page).getByTestId('share-bar');
+const bars = (page: Page) => panel(page).getByTestId('choice-bar');
 
+/** Each bar's share of the five bars' heights together. */
 const barShares = (page: Page) =>
-  bars(page).evaluateAll((rects: SVGRectElement[]) =>
-    rects.map((rect) => {
-      const whole = rect.ownerSVGElement!.getBoundingClientRect().width;
-      return Math.round((rect.getBoundingClientRect().width / whole) * 100);
-    }),
-  );
+  bars(page).evaluateAll((drawn) => {
+    const heights = drawn.map((bar) => bar.getBoundingClientRect().height);
+    const whole = heights.reduce((sum, height) => sum + height, 0);
+    return heights.map((height) => Math.round((height / whole) * 100));
+  });
 
 test('check 5: a reaction reveals the breakdown, with the vote counted', async ({
   page,
@@ -60,7 +59,9 @@ test('check 5: a reaction reveals the breakdown, with the vote counted', async (
     "You chose Doesn't paint the full picture. 5 reactions: Strongly support 40%, Support some of it 0%, Doesn't paint the full picture 40%, Disagree 20%, Strongly oppose 0%.",
   );
   await expect.poll(() => barShares(page)).toEqual([40, 0, 40, 20, 0]);
-  const fills = await bars(page).evaluateAll((rects) => rects.map((r) => r.getAttribute('fill')));
+  const fills = await bars(page)
+    .locator('rect')
+    .evaluateAll((rects) => rects.map((r) => r.getAttribute('fill')));
   expect(fills.map((fill) => fill === fills[2])).toEqual([false, false, true, false, false]);
   expect(await savedChoices(reader)).toEqual({ 1: 'not_full_picture' });
   await expectAccessible(page);
@@ -140,7 +141,7 @@ test("turning back shows another device's change, with the figures that count it
   await expectChosen(page, 'strong_oppose');
 });
 
-test('choices that fail to load on a new device offer a retry, even after a tap', async ({
+test('choices that fail to load on a new device offer one retry, even after a tap', async ({
   page,
   newsroom,
 }) => {
@@ -152,6 +153,7 @@ test('choices that fail to load on a new device offer a retry, even after a tap'
   await expectOnlyReaction(page);
   await turnTo(page, 1);
   await expect(reactionStatus(page)).toContainText("Your earlier reactions didn't load.");
+  await expect(page.getByRole('button', { name: /Retry|Try again/ })).toHaveCount(1);
 
   await page.unrouteAll();
   await panel(page).getByRole('button', { name: 'Try again' }).tap();
@@ -184,20 +186,19 @@ test.describe('on the smallest phone, with reduced motion', () => {
   test('the result appears in view, without growing bars', async ({ page, newsroom }) => {
     await openAfterFourOthers(page, newsroom);
     await page.evaluate(() => {
-      const widths = ((window as any).barWidths = new Set());
+      const heights = ((window as any).barHeights = new Set());
       new MutationObserver(() =>
         document
-          .querySelectorAll('[data-testid=share-bar]')
-          .forEach((bar) => widths.add(bar.getAttribute('width'))),
+          .querySelectorAll('[data-testid=choice-bar]')
+          .forEach((bar) => heights.add(bar.clientHeight)),
       ).observe(document.body, { subtree: true, childList: true, attributes: true });
     });
-    await choiceButton(page, 'strong_oppose').scrollIntoViewIfNeeded();
     await choose(page, 'disagree');
     await expectShares(page, [40, 0, 20, 40, 0]);
 
     for (const choice of CHOICES) await expect(choiceButton(page, choice)).toBeInViewport();
-    const widths = await page.evaluate(() => [...(window as any).barWidths].sort());
-    expect(widths).toEqual(['0%', '20%', '40%']);
+    const heights = await page.evaluate(() => [...(window as any).barHeights].sort());
+    expect(heights).toEqual([0, 12, 24]);
   });
 });
 

@@ -33,7 +33,10 @@ for (const copy of frozenCopies()) {
 
     await button(page, 'Opinion Spectrum').tap();
     await expectPosition(page, 3);
+    await button(page, 'More').tap();
     await expect(page.getByRole('switch', { name: 'Argument first' })).toBeChecked();
+    await button(page, 'Close').tap();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
     await turnTo(page, 1);
     await expectChosen(page, 'strong_support');
     await turnTo(page, 2);

@@ -4,13 +4,19 @@ import { button, openAs } from '../support/accounts';
 import { LAPTOP, SMALL_PHONE } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { swipe } from '../support/gestures';
-import { expectPosition, openSpectrum, sliderOf, topCard } from '../support/spectrum';
+import {
+  expectPosition,
+  flipArgumentFirst,
+  openSpectrum,
+  sliderOf,
+  topCard,
+} from '../support/spectrum';
 
 function opinionsWith(changes) {
   return { opinions: validDraft().opinions.map((opinion) => ({ ...opinion, ...changes })) };
 }
 
-test('an opinion shows its parts, with the facts and the method one tap away', async ({
+test('an opinion shows its parts, with the facts one tap away, and the method and Share under More', async ({
   page,
   context,
   newsroom,
@@ -35,6 +41,7 @@ test('an opinion shows its parts, with the facts and the method one tap away', a
     ['Quick Facts', 'This is the fourth fact.'],
     ['How we place opinions', 'By the argument, not the outlet'],
   ] as const) {
+    if (sheet !== 'Quick Facts') await button(page, 'More').tap();
     await button(page, sheet).tap();
     await expect(page.getByRole('dialog', { name: sheet }).getByText(words)).toBeVisible();
     await expectAccessible(page);
@@ -43,6 +50,12 @@ test('an opinion shows its parts, with the facts and the method one tap away', a
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }
   await expectPosition(page, 2);
+
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(page, 'More').tap();
+  await button(page, 'Share this opinion').tap();
+  await expect(page.getByText('Link copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(page.url());
 });
 
 test('it opens at the first unread opinion, marks the stops, then offers the next topic', async ({
@@ -112,27 +125,48 @@ test('Argument first hides each source until the reader reacts or reveals it', a
   page,
   newsroom,
 }) => {
-  const source = { publication: 'The Harbour Post', byline: 'Transit Desk', paywalled: true };
+  const { opinions, facts } = validDraft();
+  Object.assign(opinions[0], {
+    publication: 'The Harbour Post',
+    byline: 'Transit Desk',
+    headline: 'Fares | Harbour Post',
+    paywalled: true,
+  });
+  Object.assign(opinions[1], { publication: 'Quay Review', url: 'https://quay.example/fares' });
+  opinions[0].bullets[0] = 'It answers a piece in Quay Review.';
+  Object.assign(facts[0], {
+    text: 'A Quay Review poll found a tie.',
+    sourceUrl: 'https://quay.example/poll',
+  });
   await openSpectrum(page, newsroom, {
-    draft: opinionsWith({ ...source, headline: 'Fares | Harbour Post' }),
+    draft: { opinions, facts },
     reader: await newsroom.reader(),
   });
-  const argumentFirst = page.getByRole('switch', { name: 'Argument first' });
-  await expect(argumentFirst).not.toBeChecked();
+  await expect(topCard(page)).toContainText('Transit Desk');
 
-  await argumentFirst.tap();
+  await flipArgumentFirst(page);
   await page.reload();
   await expect(button(page, 'Reveal source')).toBeVisible();
-  expect(await page.locator('#root').innerHTML()).not.toMatch(/Harbour|Transit|example|Paywall/);
+  expect(await page.locator('#root').innerHTML()).not.toMatch(
+    /Harbour|Transit|Quay|example|Paywall/,
+  );
   await expectAccessible(page);
+  await button(page, 'Quick Facts').tap();
+  await expect(page.getByRole('dialog')).toContainText('A [source] poll');
+  await expect(page.getByRole('dialog')).not.toContainText(/quay/i);
+  await button(page, 'Close').tap();
 
   await button(page, 'Reveal source').tap();
   await expect(topCard(page)).toContainText('Transit Desk');
-  await button(page, 'Further right').tap();
-  await expectPosition(page, 2);
+  await expect(topCard(page)).toContainText('It answers a piece in [source].');
+  await flipArgumentFirst(page);
+  await flipArgumentFirst(page);
   await expect(topCard(page)).not.toContainText('Harbour');
   await button(page, 'Strongly support').tap();
   await expect(topCard(page)).toContainText('The Harbour Post');
+  await button(page, 'Further right').tap();
+  await expectPosition(page, 2);
+  await expect(topCard(page)).not.toContainText('Quay');
 });
 
 test.describe('with a keyboard', () => {
@@ -239,12 +273,7 @@ test.describe('on the smallest phone', () => {
       .poll(() => topCard(page).evaluate((card) => card.clientHeight))
       .toBeGreaterThan(100);
 
-    for (const name of [
-      'Quick Facts',
-      'Further right',
-      'How we place opinions',
-      'Strongly oppose',
-    ]) {
+    for (const name of ['Quick Facts', 'Further right', 'More', 'Strongly oppose']) {
       const control = page.getByRole('button', { name });
       await control.scrollIntoViewIfNeeded();
       await expect(control).toBeInViewport();

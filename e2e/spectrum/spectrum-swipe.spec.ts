@@ -1,3 +1,4 @@
+import { validDraft } from '../../api/test/support/drafts';
 import { LAPTOP } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { press, swipe } from '../support/gestures';
@@ -116,11 +117,12 @@ for (const by of ['touch', 'mouse'] as const) {
     test('a drag that starts on a reaction never reacts', async ({ page, newsroom }) => {
       const reader = await newsroom.reader();
       await openSpectrum(page, newsroom, { reader });
-      const disagree = () => topCard(page).getByRole('button', { name: 'Disagree' });
+      const disagree = () => page.getByRole('button', { name: 'Disagree' });
 
-      await swipe(page, { by, from: disagree(), dx: 40, ms: 900 });
-      await expectPosition(page, 1);
+      await swipe(page, { by, from: disagree(), dx: 70, ms: 900 });
       await swipe(page, { by, from: disagree(), dx: 100, ms: 80 });
+      await expectPosition(page, 1);
+      await swipe(page, { by, dx: 100, ms: 80 });
       await expectPosition(page, 2);
       await swipe(page, { by, from: disagree(), ms: 16 });
 
@@ -162,8 +164,9 @@ test('it does not loop, and a swipe against an end points the other way', async 
 
 test('a diagonal drag scrolls the opinion and turns nothing', async ({ page, newsroom }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await openSpectrum(page, newsroom);
-  await swipe(page, { from: { x: 100, y: 480 }, dx: 70, dy: -160 });
+  const opinions = validDraft().opinions.map((one) => ({ ...one, headline: 'Long '.repeat(50) }));
+  await openSpectrum(page, newsroom, { draft: { opinions } });
+  await swipe(page, { from: { x: 100, y: 360 }, dx: 70, dy: -160 });
   await expect.poll(() => topCard(page).evaluate((card) => card.scrollTop)).toBeGreaterThan(60);
   await expectPosition(page, 1);
 });

@@ -30,10 +30,10 @@ export async function choose(page: Page, choice: Choice) {
   await expectChosen(page, choice);
 }
 
-/** The five rows show these percentages, in order. */
+/** The five choices show these percentages, in order. */
 export const expectShares = (page: Page, shares: number[]) =>
   expect(panel(page).getByRole('button')).toHaveText(
-    CHOICES.map((choice, row) => `${CHOICE_LABELS[choice]} ${shares[row]}%`),
+    CHOICES.map((choice, index) => `${shares[index]}%${CHOICE_LABELS[choice]}`),
   );
 
 /** Reacts through the API to a topic's opinions in order, passing over any null. */

@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Person } from '../../api/test/support/client';
+import { readRealData, REAL_DATA_DIR, validDraft } from '../../api/test/support/drafts';
 import type { Newsroom } from '../../api/test/support/newsroom';
-import { openAs } from './accounts';
+import { button, openAs } from './accounts';
 
 export const sliderOf = (page: Page) => page.getByRole('slider');
 
@@ -38,4 +39,20 @@ export async function openSpectrum(page: Page, newsroom: Newsroom, opening: Open
   await (reader ? openAs(page, reader, path) : page.goto(path));
   await expectPosition(page, position);
   return topic;
+}
+
+export async function flipArgumentFirst(page: Page) {
+  await button(page, 'More').click();
+  await page.getByRole('switch', { name: 'Argument first' }).click();
+  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+/** The real topics with the longest first headline and the longest title; without any, a made-up one. */
+export function hardestDrafts() {
+  if (!REAL_DATA_DIR) return [validDraft()];
+  const drafts = readRealData('topics.json');
+  return [(draft) => draft.opinions[0].headline, (draft) => draft.title].map((textOf) =>
+    drafts.reduce((one, other) => (textOf(other).length > textOf(one).length ? other : one)),
+  );
 }

@@ -11,7 +11,7 @@ export const SCREENS = {
   small: { width: 320, height: 568, insets: { top: 20, bottom: 16, left: 0, right: 0 } },
   regular: { width: 390, height: 844, insets: { top: 47, bottom: 34, left: 0, right: 0 } },
 };
-export type Screen = typeof SCREENS.regular;
+export type Screen = typeof SCREENS.regular & { fontScale?: number };
 
 export type DeviceOptions = { platform: Platform; screen: Screen; serverUrl: string; now: Date };
 

@@ -95,9 +95,11 @@ for (const [style, gutter] of Object.entries({
 /** No font is drawn, so every character is taken to be this share of the font size wide. */
 const CHARACTER_WIDTH = 0.52;
 
-function wrapText({ props, text, isTextInput }: View, room: number) {
+function wrapText({ props, text, isTextInput }: View, room: number, fontScale = 1) {
+  const scale = Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
   const fontSize = props.fontSize ?? 14;
-  const widthOf = (characters: number) => Math.ceil(characters * fontSize * CHARACTER_WIDTH);
+  const widthOf = (characters: number) =>
+    Math.ceil(characters * fontSize * scale * CHARACTER_WIDTH);
   const lines: number[] = [];
   for (const paragraph of String(isTextInput ? (props.text ?? '') : text).split('\n')) {
     let used = 0;
@@ -113,7 +115,7 @@ function wrapText({ props, text, isTextInput }: View, room: number) {
   const mostLines = isTextInput && !props.multiline ? 1 : props.numberOfLines || Infinity;
   return {
     width: lines.length > 1 && room < Infinity ? room : Math.min(room, widthOf(Math.max(...lines))),
-    height: Math.min(mostLines, lines.length) * (props.lineHeight ?? fontSize * 1.2),
+    height: Math.min(mostLines, lines.length) * (props.lineHeight ?? fontSize * 1.2) * scale,
     isCutOff: lines.length > mostLines,
   };
 }
@@ -128,7 +130,7 @@ const OWN_SIZES: Record<string, Size> = {
   RNDateTimePicker: { width: 220, height: 35 },
 };
 
-function nodeFor(view: View, screen: Size): Node {
+function nodeFor(view: View, screen: Size & { fontScale?: number }): Node {
   const node = Yoga.Node.create(config);
   const styles = { ...view.props, ...((view.isModal || !view.parent) && screen) };
   for (const [style, value] of Object.entries(styles)) {
@@ -138,7 +140,7 @@ function nodeFor(view: View, screen: Size): Node {
   if (ownSize) node.setMeasureFunc(() => ownSize);
   else if (view.name === 'Text' || view.isTextInput) {
     node.setMeasureFunc((room, mode) =>
-      wrapText(view, mode === MeasureMode.Undefined ? Infinity : room),
+      wrapText(view, mode === MeasureMode.Undefined ? Infinity : room, screen.fontScale),
     );
   } else if (!view.name.startsWith('RNSVG')) {
     view.children.forEach((child, at) => node.insertChild(nodeFor(child, screen), at));

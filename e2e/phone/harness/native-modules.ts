@@ -65,7 +65,7 @@ const androidDialog = (app: App, action: string): Bag => ({
 export function nativeModules(app: App): Record<string, Bag | null> {
   const { clock, screen, platform, fail } = app.device;
   const { insets, ...size } = screen;
-  const window = { ...size, scale: 3, fontScale: 1 };
+  const window = { scale: 3, fontScale: 1, ...size };
   const answersNo = (done: Callback) => done(false);
   const linking = {
     getInitialURL: async () => app.launchUrl,

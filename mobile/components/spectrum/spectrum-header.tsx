@@ -42,7 +42,7 @@ export function SpectrumHeader({ topic, opinion, bar }: SpectrumHeaderProps): Re
   const facts = <TopicFacts topic={topic} />;
 
   return (
-    <View testID="spectrum-header">
+    <View>
       <View style={styles.row}>
         <IconButton icon="back" label="Back" onPress={() => goBack(topicPath(topic.id))} />
         <View style={styles.title}>{!isZoomed && title}</View>
