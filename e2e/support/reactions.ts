@@ -33,7 +33,7 @@ export async function choose(page: Page, choice: Choice) {
 /** The five choices show these percentages, in order. */
 export const expectShares = (page: Page, shares: number[]) =>
   expect(panel(page).getByRole('button')).toHaveText(
-    CHOICES.map((choice, index) => `${shares[index]}%${CHOICE_LABELS[choice]}`),
+    CHOICES.map((choice, index) => `${CHOICE_LABELS[choice]} ${shares[index]}%`),
   );
 
 /** Reacts through the API to a topic's opinions in order, passing over any null. */

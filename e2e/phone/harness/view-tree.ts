@@ -158,8 +158,8 @@ export class ViewTree {
     if (!this.isStale) return;
     this.isStale = false;
     this.mount(this.root, this.committed);
-    const { width, height } = this.device.screen;
-    layOut(this.root, { width, height });
+    const { width, height, fontScale } = this.device.screen;
+    layOut(this.root, { width, height, fontScale });
   }
 
   private mount(parent: View, nodes: ShadowNode[]): void {

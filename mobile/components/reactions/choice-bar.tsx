@@ -40,7 +40,7 @@ export function ChoiceBar({ percent, largest, isChosen, height }: ChoiceBarProps
       <View style={styles.figure}>
         {isChosen && <Icon source="check" size="sm" color="accent" />}
         <Text variant="hintStrong" color={isChosen ? 'accent' : 'ink'} style={styles.whole}>
-          {percent}%
+          {` ${percent}%`}
         </Text>
       </View>
       <Animated.View aria-hidden testID="choice-bar" style={[styles.bar, grown]}>

@@ -41,6 +41,14 @@ export function ChoiceButton(props: ChoiceButtonProps): ReactNode {
       onPress={() => onChoose(choice)}
       style={[isBeside ? styles.beside : styles.stacked, !hasLargeText && styles.fill]}
     >
+      <Text
+        variant={isShort && !hasLargeText ? 'caption' : 'chip'}
+        color={isChosen ? 'accent' : 'ink'}
+        centered={!isBeside}
+        style={isBeside ? styles.fill : isRoomy && styles.spaced}
+      >
+        {label}
+      </Text>
       <View style={isBeside ? styles.figureBeside : styles.figureAbove}>
         {percent === null ? (
           <View style={[styles.tile, isChosen && styles.chosenTile, { height }]}>
@@ -54,22 +62,14 @@ export function ChoiceButton(props: ChoiceButtonProps): ReactNode {
           <ChoiceBar percent={percent} largest={largest} isChosen={isChosen} height={height} />
         )}
       </View>
-      <Text
-        variant={isShort && !hasLargeText ? 'caption' : 'chip'}
-        color={isChosen ? 'accent' : 'ink'}
-        centered={!isBeside}
-        style={isBeside ? styles.fill : isRoomy && styles.spaced}
-      >
-        {label}
-      </Text>
     </Touchable>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
-  stacked: { justifyContent: 'flex-start', gap: SPACE.xs },
-  beside: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  stacked: { flexDirection: 'column-reverse', justifyContent: 'flex-end', gap: SPACE.xs },
+  beside: { flexDirection: 'row-reverse', alignItems: 'center', gap: SPACE.xs },
   figureBeside: { width: '40%' },
   figureAbove: { marginHorizontal: SPACE.xs },
   spaced: { paddingHorizontal: SPACE.sm },
