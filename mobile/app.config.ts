@@ -25,6 +25,15 @@ const PLUGINS: NonNullable<ExpoConfig['plugins']> = [
     { icon: './assets/images/notification-icon.png', color: PALETTES.light.accent },
   ],
   ['expo-secure-store', { faceIDPermission: false }],
+  // The app asks for neither permission. The App Store wants both texts because the library could.
+  [
+    'expo-image-picker',
+    {
+      photosPermission: 'Editors can choose a picture for a topic.',
+      cameraPermission: 'Editors can add a picture to a topic.',
+      microphonePermission: false,
+    },
+  ],
   '@react-native-community/datetimepicker',
 ];
 

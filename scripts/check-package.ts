@@ -53,6 +53,8 @@ async function checkInstall(name: string, source: string): Promise<void> {
     execFileSync(command, ['--help'], { encoding: 'utf8' }),
     /serve[^]*backup[^]*restore/,
   );
+  // The server loads sharp's native code only at the first upload.
+  execFileSync(process.execPath, ['--eval', "require('sharp')"], { cwd: folder });
   await checkServing(command, folder);
 }
 

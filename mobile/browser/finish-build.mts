@@ -62,7 +62,8 @@ function policyFor(inlineScript: string): string {
     `script-src 'self' 'sha256-${hash('sha256', inlineScript, 'base64')}'`,
     // React Native for Web writes its style sheets as it runs.
     "style-src 'self' 'unsafe-inline'",
-    "img-src 'self' data:",
+    // The picture picker measures the chosen file through a blob address.
+    "img-src 'self' data: blob:",
     "font-src 'self'",
     ["connect-src 'self'", ...origins].join(' '),
     "base-uri 'none'",
@@ -77,6 +78,7 @@ function finishPage(inlineScript: string): void {
     read('global.css'),
     themeVariables(),
     readFileSync('browser/first-paint.css', 'utf8'),
+    readFileSync('browser/opinion-page.css', 'utf8'),
   ];
   const css = transformSync(sheets.join('\n'), {
     loader: 'css',

@@ -32,10 +32,11 @@ test.each(readdirSync(FROZEN_DIR))('a phone keeps all that release %s saved', as
   );
   expect(
     require('@/stores/editor/unsaved-work').useUnsavedWorkStore.getState().works,
-  ).toMatchObject([{ values: { title: 'Half a thought' } }]);
-  expect(require('@/stores/topics/saved-topics').savedTopics().recent[0].title).toBe(
-    topics.debated.title,
-  );
+  ).toMatchObject([{ values: { title: 'Half a thought', picture: null } }]);
+  expect(require('@/stores/topics/saved-topics').savedTopics().recent[0]).toMatchObject({
+    title: topics.debated.title,
+    picture: null,
+  });
 
   const { tapQueue } = require('@/stores/reactions/reaction-queue');
   tapQueue.reload();

@@ -11,6 +11,8 @@ const UNUSED_PERMISSIONS = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
   // expo-network, to read the device's address
   'android.permission.ACCESS_WIFI_STATE',
+  // expo-image-picker, to take a photo
+  'android.permission.CAMERA',
   // expo-secure-store
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',

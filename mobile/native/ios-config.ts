@@ -10,6 +10,7 @@ const ACCOUNT_DATA = [
   'SensitiveInfo',
   'ProductInteraction',
   'OtherUserContent',
+  'PhotosorVideos',
 ];
 
 /** Apple's codes for why React Native and Expo's modules call these APIs, from their own manifests. */

@@ -38,7 +38,10 @@ export function checkIosProject(appFolder: string): void {
   const permissions = Object.keys(info).filter((key) =>
     /UsageDescription|BackgroundModes/.test(key),
   );
-  assert.deepEqual(permissions, []);
+  assert.deepEqual(permissions.sort(), [
+    'NSCameraUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
 
   assert.deepEqual(readPlist(`${TARGET}.entitlements`), {
     'com.apple.developer.associated-domains': [`applinks:${HOST}`, `webcredentials:${HOST}`],
@@ -48,9 +51,14 @@ export function checkIosProject(appFolder: string): void {
   assert.equal(privacy.NSPrivacyTracking, false);
   assert.deepEqual(
     column(privacy.NSPrivacyCollectedDataTypes, 'NSPrivacyCollectedDataType'),
-    ['EmailAddress', 'OtherUserContent', 'ProductInteraction', 'SensitiveInfo', 'UserID'].map(
-      (kind) => `NSPrivacyCollectedDataType${kind}`,
-    ),
+    [
+      'EmailAddress',
+      'OtherUserContent',
+      'PhotosorVideos',
+      'ProductInteraction',
+      'SensitiveInfo',
+      'UserID',
+    ].map((kind) => `NSPrivacyCollectedDataType${kind}`),
   );
   assert.deepEqual(
     column(privacy.NSPrivacyAccessedAPITypes, 'NSPrivacyAccessedAPIType'),

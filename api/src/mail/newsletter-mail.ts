@@ -1,8 +1,15 @@
-import { categoryLabel, PALETTES, spectrumPath, type Topic } from '@opinion-spectrum/contract';
+import {
+  categoryLabel,
+  PALETTES,
+  type Picture,
+  picturePath,
+  spectrumPath,
+  type Topic,
+} from '@opinion-spectrum/contract';
 import { html } from 'hono/html';
 import { compile } from 'html-to-text';
 
-import { spectrumHtml, summaryAndFactsHtml } from '../pages/topic-html';
+import { type Markup, spectrumHtml, summaryAndFactsHtml } from '../pages/topic-html';
 import { button, layOut } from './layout';
 import type { MailMessage } from './mailer';
 
@@ -13,10 +20,24 @@ const toPlainText = compile({
   wordwrap: false,
   selectors: [
     { selector: 'a', options: { linkBrackets: false } },
+    { selector: '.picture', format: 'skip' },
     { selector: 'h2', options: { uppercase: false } },
     { selector: 'h3', format: 'block' },
   ],
 });
+
+/** The address is the same for every reader, so it does not say whose mail was opened. */
+function pictureHtml(picture: Picture, publicUrl: string): Markup {
+  return html`<div class="picture" style="color:${PALETTES.light.muted};font-size:13px">
+    <img
+      src="${publicUrl}${picturePath(picture, 'preview')}"
+      alt="${picture.alt}"
+      width="600"
+      style="display:block;max-width:100%;height:auto;border-radius:16px"
+    />
+    ${picture.credit}
+  </div>`;
+}
 
 export async function newsletterMail(
   topic: Topic,
@@ -25,8 +46,8 @@ export async function newsletterMail(
 ): Promise<MailMessage> {
   const { accent, muted } = PALETTES.light;
   const body = html`<p style="color:${muted}">${categoryLabel(topic.category)}</p>
-    ${summaryAndFactsHtml(topic)} ${spectrumHtml(topic)}
-    ${button(INVITATION, publicUrl + spectrumPath(topic.id))}`;
+    ${topic.picture && pictureHtml(topic.picture, publicUrl)} ${summaryAndFactsHtml(topic)}
+    ${spectrumHtml(topic)} ${button(INVITATION, publicUrl + spectrumPath(topic.id))}`;
   const footnote = html`${REASON}
     <a href="${unsubscribeUrl}" style="color:${accent}">Unsubscribe</a>`;
   return {

@@ -5,6 +5,7 @@ import {
   APP_SHELL_PATH,
   isAppAddress,
   type PageData,
+  POSITIONS,
   SERVICE_WORKER_PATH,
 } from '@opinion-spectrum/contract';
 import { idSchema } from '@opinion-spectrum/contract/schemas';
@@ -86,9 +87,13 @@ export function webRoutes(app: App, { config, liveTopics, storage, samples }: Se
   ] as const) {
     app.get(path, async (c) => {
       const { data: id } = idSchema.safeParse(c.req.param('id'));
-      const page = await liveTopics.remember(`web ${path} ${id}`, async () => {
+      const named = screen === 'spectrum' && c.req.query('position');
+      const position = POSITIONS.find((candidate) => String(candidate) === named);
+      const page = await liveTopics.remember(`web ${path} ${id} ${position}`, async () => {
         const topic = id && (await liveTopics.topic(id));
-        return topic ? pageOf({ screen, data: { topic, overview: await overview() } }) : null;
+        return topic
+          ? pageOf({ screen, position, data: { topic, overview: await overview() } })
+          : null;
       });
       return page ? send(c, page) : sendNotFound(c);
     });
@@ -99,7 +104,8 @@ export function webRoutes(app: App, { config, liveTopics, storage, samples }: Se
   app.get('*', async (c, next) => {
     const { path } = c.req;
     if (FILE.test(path) && !isAppAddress(path)) return next();
-    if (/^\/topic\/[\w/-]+\/$/.test(path)) return c.redirect(path.slice(0, -1), 308);
+    if (/^\/topic\/[\w/-]+\/$/.test(path))
+      return c.redirect(path.slice(0, -1) + new URL(c.req.url).search, 308);
     return isAppAddress(path) && !path.startsWith('/topic') ? send(c, barePage) : sendNotFound(c);
   });
 }

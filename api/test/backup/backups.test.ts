@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-import { DAY_MS } from '@opinion-spectrum/contract';
+import { DAY_MS, picturePath } from '@opinion-spectrum/contract';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
@@ -14,6 +14,7 @@ import { PASSWORD, succeeded } from '../support/client';
 import { reactAcross, readersOf } from '../support/crowd';
 import { freshData, scratchFolder } from '../support/fresh-data';
 import { openNewsroom } from '../support/newsroom';
+import { uploadedPicture } from '../support/pictures';
 import { miscounts } from '../support/recount';
 import { sharedNewsroom } from '../support/shared-newsroom';
 
@@ -24,7 +25,13 @@ const source = await sharedNewsroom({ DATABASE_URL: '', AUTH_SECRET: '' });
 const folder = scratchFolder();
 afterAll(() => rmSync(folder, { recursive: true }));
 
-const topic = await source.publish({ title: 'Orbán, “quotes”, back\\slash, \u2028 and 🗳️' });
+const picture = await uploadedPicture(source);
+const pictureAt = async ({ url }) =>
+  Buffer.from(await (await fetch(url + picturePath(picture, 'large'))).arrayBuffer());
+const topic = await source.publish({
+  picture,
+  title: 'Orbán, “quotes”, back\\slash, \u2028 and 🗳️',
+});
 const readers = await readersOf(source, 5);
 await Promise.all(
   readers.map((reader) => reactAcross(reader, topic, Array(4).fill('support_some'))),
@@ -53,6 +60,8 @@ async function expectWhole(target) {
         await succeeded(readers[0].get(path)),
       );
     }
+    expect(await pictureAt(copy)).toEqual(await pictureAt(source));
+    expect((await pictureAt(copy)).includes('WEBP')).toBe(true);
     expect(await miscounts(copy.services.storage.db)).toEqual([]);
     await succeeded(
       copy.guest.post('/auth/sign-in', { email: withPassword.user.email, password: PASSWORD }),

@@ -56,7 +56,7 @@ type Senders = {
     input: ParamsOf<Name> &
       Sent<AllCalls[Name], 'query'> &
       Sent<AllCalls[Name], 'body'> &
-      (AllCalls[Name] extends { file: object } ? { file: Blob } : unknown),
+      (AllCalls[Name] extends { file: object } ? { file: ArrayBuffer } : unknown),
   ) => void;
 };
 

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import type { App } from './app';
 import type { Answer } from './network';
 import type { Bag, Callback } from './runtime';
@@ -18,9 +20,10 @@ export class ExpoEmitter {
   }
 }
 
-function expoFetch({ device }: App): Bag {
+function expoFetch(app: App): Bag {
   class NativeResponse extends ExpoEmitter {
     answer!: Answer;
+    file?: Buffer;
 
     get status() {
       return this.answer.status;
@@ -28,6 +31,10 @@ function expoFetch({ device }: App): Bag {
 
     get _rawHeaders() {
       return Object.entries(this.answer.headers);
+    }
+
+    async arrayBuffer() {
+      return new app.runtime.Uint8Array(this.file ?? Buffer.from(this.answer.body)).buffer;
     }
 
     async text() {
@@ -39,10 +46,15 @@ function expoFetch({ device }: App): Bag {
     constructor(private readonly response: NativeResponse) {}
 
     async start(url: string, { method, headers }: Bag, bytes: Uint8Array | null) {
+      if (url.startsWith('file:')) {
+        this.response.file = readFileSync(new URL(url));
+        this.response.answer = { status: 200, headers: {}, body: '' };
+        return;
+      }
       const body = bytes ? Buffer.from(bytes).toString() : undefined;
       const call = { method, url, headers: Object.fromEntries(headers), body };
       const answer = await new Promise<Answer | undefined>((resolve) =>
-        device.network.send(call, resolve),
+        app.device.network.send(call, resolve),
       );
       if (!answer) throw new Error('No connection');
       this.response.answer = answer;

@@ -6,7 +6,13 @@ export type Answer = { status: number; headers: Record<string, string>; body: st
 type Handler = (
   send: () => Promise<Response>,
 ) => Promise<Response | undefined> | Response | undefined;
-type Call = { method: string; url: string; headers: Record<string, string>; body?: string };
+type Call = {
+  method: string;
+  url: string;
+  headers: Record<string, string>;
+  body?: string;
+  bytes?: Buffer<ArrayBuffer>;
+};
 
 /** Takes the app's calls to the test's server. Patterns match lines like `GET /api/v1/topics`. */
 export class Network {
@@ -48,7 +54,10 @@ export class Network {
       if (!this.isOnline) return undefined;
       const handler: Handler = matchIn(this.routes) ?? ((send) => send().catch(() => undefined));
       const response = await handler(() =>
-        fetch(call.url.replace(BUILT_FOR, this.serverUrl), call),
+        fetch(call.url.replace(BUILT_FOR, this.serverUrl), {
+          ...call,
+          body: call.bytes ?? call.body,
+        }),
       );
       if (!response) return undefined;
       return {

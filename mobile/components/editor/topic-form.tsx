@@ -9,9 +9,11 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/scales';
 import { useEditorTopic } from '@/hooks/editor/editor-topics';
+import { usePictureUpload } from '@/hooks/pictures/use-picture-upload';
 import type { DraftValues } from '@/lib/editor/draft-values';
 import { stageOf } from '@/lib/editor/topic-stage';
 import type { OpenDraft } from '@/stores/editor/open-draft';
+import { showMessage } from '@/stores/ui/messages';
 
 import { StageTag } from './list/stage-tag';
 import { CategoryField } from './fields/category-field';
@@ -19,6 +21,7 @@ import { DraftTextField } from './fields/draft-text-field';
 import { FactsSection } from './sections/facts-section';
 import { FieldAnchors } from './fields/field-anchors';
 import { OpinionsSection } from './sections/opinions-section';
+import { PictureSection } from './sections/picture-section';
 import { PlacementSection } from './sections/placement-section';
 import { PreviewSheet } from './sheets/preview-sheet';
 import { PublishingSection } from './sections/publishing-section';
@@ -37,8 +40,17 @@ export function TopicForm({ draft }: { draft: OpenDraft }): ReactNode {
   const stage = stageOf(topic);
   const { ask, sheet } = usePrompt();
   const pending = useTopicActions({ form, draft, topic, ask });
+  const upload = usePictureUpload(draft.topicId, (fileId) => {
+    const picture = { fileId, alt: '', credit: '' };
+    form.setValue('picture', picture);
+    // The editor may have left the form without waiting.
+    draft.change({ ...draft.values, picture });
+  });
+  const run = upload.isUploading
+    ? () => showMessage('Wait for the picture to finish uploading.')
+    : pending.run;
   // No spinner shows while a prompt waits for the editor.
-  const actions = sheet ? { ...pending, running: null } : pending;
+  const actions = { ...pending, run, running: sheet ? null : pending.running };
   const [isPreviewing, setPreviewing] = useState(false);
 
   const [anchors] = useState(() => new Map<string, View>());
@@ -80,6 +92,7 @@ export function TopicForm({ draft }: { draft: OpenDraft }): ReactNode {
                 multiline
               />
             </View>
+            <PictureSection upload={upload} onRemove={() => form.setValue('picture', null)} />
             <FactsSection />
             <OpinionsSection />
             <PlacementSection />

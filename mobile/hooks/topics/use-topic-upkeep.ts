@@ -10,7 +10,7 @@ import { topicListQuery, overviewQuery } from './topic-queries';
 import { useReadingOwner } from './use-reading-owner';
 import { useFilterSync } from '@/hooks/filter/use-filter-sync';
 
-const TAKES_OVER_FIRST_PAINT = /^\/(topic\/[^/]+)?$/;
+const TAKES_OVER_FIRST_PAINT = /^\/(topic\/[^/]+(\/spectrum)?)?$/;
 
 /** Keeps the topics, the filter and the app itself saved and current, whichever screen is open. */
 export function useTopicUpkeep(): void {

@@ -13,7 +13,12 @@ type CallOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout'> & {
   userId?: string;
 };
 
-type Input = { params?: Record<string, string>; query?: unknown; body?: unknown; file?: Blob };
+type Input = {
+  params?: Record<string, string>;
+  query?: unknown;
+  body?: unknown;
+  file?: ArrayBuffer;
+};
 type FailedCall = { call: { method: string; url: string }; error: ApiError };
 
 /** The options may be left out only where the call needs no input. */

@@ -125,3 +125,14 @@ test('a bullet joins a mended link, but never a replaced article unasked', () =>
     asked: ['Opinion 2'],
   });
 });
+
+test("a picture's words merge, but are never put under another picture", () => {
+  const base = { ...START, picture: { fileId: 'harbour', alt: 'A harbour', credit: '' } };
+  const mine = changed(base, { 'picture.credit': 'Picture desk' });
+  expect(merge(base, mine, changed(base, { 'picture.alt': 'Boats' }))).toEqual({
+    values: changed(mine, { 'picture.alt': 'Boats' }),
+    asked: [],
+  });
+  const theirs = changed(base, { 'picture.fileId': 'field', 'picture.alt': 'A field' });
+  expect(merge(base, mine, theirs, 'theirs')).toEqual({ values: theirs, asked: ['Picture'] });
+});

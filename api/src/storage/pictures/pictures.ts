@@ -60,7 +60,9 @@ export async function markPicturesUsed(
     .where(inArray(pictures.id, ids))
     .returning({ id: pictures.id });
   if (after && !found.some(({ id }) => id === after.fileId)) {
-    throw invalid({ 'picture.fileId': 'The server does not have this picture. Choose it again.' });
+    throw invalid({
+      'picture.fileId': 'The server does not have this picture. Remove it and add it again.',
+    });
   }
 }
 

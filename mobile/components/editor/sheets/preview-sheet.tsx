@@ -27,6 +27,7 @@ export function PreviewSheet({ topic, onClose }: PreviewSheetProps): ReactNode {
     title: values.title.trim() || 'Untitled topic',
     category: values.category,
     summary: values.summary.trim(),
+    picture: values.picture,
     publishAt: values.publishAt ?? now,
     correction,
     correctedAt: correction === topic?.correction ? topic.correctedAt : now,
