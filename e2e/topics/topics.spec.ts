@@ -29,6 +29,7 @@ const longFacts = Array.from({ length: 8 }, (_, index) => ({
     LONGEST.fact,
   ),
 }));
+const pinnedBar = (page: Page) => button(page, WORDING.spectrum).locator('..');
 const scrollOf = (page: Page) => card(page).evaluate((element) => element.scrollTop);
 
 /** As a phone's largest text setting does: the type grows, and nothing else. */
@@ -186,7 +187,7 @@ test('topics and opinions that were read stay marked after a restart', async ({
 }) => {
   await publishDaily(newsroom, 2);
   await openApp(page);
-  await expect(button(page, WORDING.spectrum)).toContainText(WORDING.hearAllSides);
+  await expect(pinnedBar(page)).toContainText(WORDING.hearAllSides);
 
   await button(page, WORDING.spectrum).tap();
   await expectPosition(page, 1);
@@ -195,11 +196,11 @@ test('topics and opinions that were read stay marked after a restart', async ({
   await expect(page.getByRole('img', { name: /: Read$/ })).toHaveCount(2);
 
   await openApp(page);
-  await expect(button(page, WORDING.spectrum)).toContainText('2 of 4 read');
+  await expect(pinnedBar(page)).toContainText('2 of 4 read');
   await expect(card(page).getByRole('link', { name: /, read$/ })).toHaveCount(2);
   await swipeToOlder(page);
   await expect(card(page)).toContainText('Topic 2');
-  await expect(button(page, WORDING.spectrum)).not.toContainText('of 4 read');
+  await expect(pinnedBar(page)).not.toContainText('of 4 read');
 });
 
 test('Share gives a link that opens the facts first, until the topic is withdrawn', async ({

@@ -65,7 +65,7 @@ function cardHtml(topic: Topic, isSample: boolean): Markup {
       </div>
       ${isSample && html`<p class="notice">${WORDING.samples}</p>`}
     </article>
-    <a class="pinned" href="${spectrumPath(topic.id)}" aria-label="${WORDING.spectrum}">
+    <a class="pinned" href="${spectrumPath(topic.id)}">
       <div><b>${WORDING.spectrum}</b><small>${WORDING.hearAllSides}</small></div>
       <p>
         ${POSITIONS.map((position) => html`<i style="--side: var(--position${position})"></i>`)}

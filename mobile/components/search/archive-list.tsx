@@ -9,9 +9,8 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { BORDER, GUTTER, RADIUS, SIZE, SPACE } from '@/constants/scales';
-import { useToday } from '@/hooks/topics/use-today';
 import { themedStyles } from '@/hooks/ui/use-theme';
-import { dayLabel, monthLabel } from '@/lib/ui/dates';
+import { dateLabel, monthLabel } from '@/lib/ui/dates';
 import { useBookmarks } from '@/stores/topics/bookmarks';
 import { useTopicProgress } from '@/stores/topics/reading-progress';
 
@@ -27,12 +26,10 @@ function ArchiveRow({ topic }: { topic: ArchiveEntry }): ReactNode {
   const progress = useTopicProgress(topic);
   const isSaved = useBookmarks(({ copies }) => topic.id in copies);
   const category = categoryLabel(topic.category);
-  const spoken = [
-    topic.title,
-    category,
-    dayLabel(topic.publishAt, useToday()),
-    progressLabel(progress) ?? 'unread',
-  ];
+  const date = new Date(topic.publishAt);
+  // The month's heading gives the year.
+  const day = dateLabel(topic.publishAt, date);
+  const spoken = [day, topic.title, category, progressLabel(progress) ?? 'unread'];
   return (
     <Touchable
       role="link"
@@ -42,7 +39,7 @@ function ArchiveRow({ topic }: { topic: ArchiveEntry }): ReactNode {
     >
       <View style={styles.day}>
         <Text variant="section" color="accent">
-          {new Date(topic.publishAt).getDate()}
+          {date.getDate()}
         </Text>
       </View>
       <View style={styles.words}>

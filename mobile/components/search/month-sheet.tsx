@@ -17,6 +17,7 @@ type MonthSheetProps = {
 
 /** The past year touches thirteen months. Fifteen fill rows of three. */
 const MONTHS_SHOWN = 15;
+const NARROWEST_MONTH = 100;
 
 /** Mount it to open it. */
 export function MonthSheet({ chosen, onPick, onClose }: MonthSheetProps): ReactNode {
@@ -64,5 +65,5 @@ export function MonthSheet({ chosen, onPick, onClose }: MonthSheetProps): ReactN
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.sm },
-  cell: { flexGrow: 1, minWidth: '30%' },
+  cell: { flexGrow: 1, flexBasis: '30%', minWidth: NARROWEST_MONTH },
 });

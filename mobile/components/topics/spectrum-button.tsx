@@ -36,14 +36,16 @@ export function SpectrumButton({
   }
 
   return (
-    <Touchable
-      label={WORDING.spectrum}
-      accessibilityHint={status}
-      onPress={open}
-      style={styles.button}
-    >
+    <View style={styles.frame}>
+      {/* The button lies under the words, so that the progress is read as text and its name stays short. */}
+      <Touchable label={WORDING.spectrum} onPress={open} style={styles.button} />
       <View style={styles.words}>
-        <Text variant="button" color="onAccent" maxFontSizeMultiplier={LARGEST_LABEL_SCALE}>
+        <Text
+          aria-hidden
+          variant="button"
+          color="onAccent"
+          maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+        >
           {WORDING.spectrum}
         </Text>
         <View style={styles.status}>
@@ -56,12 +58,12 @@ export function SpectrumButton({
       <View style={styles.well}>
         <ProgressTrack read={progress.read} />
       </View>
-    </Touchable>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  button: {
+  frame: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
@@ -71,13 +73,18 @@ const useStyles = themedStyles((colors) => ({
     paddingStart: SPACE.lg,
     paddingEnd: SPACE.md,
     paddingVertical: SPACE.sm,
+  },
+  button: {
+    position: 'absolute',
+    inset: 0,
     borderRadius: RADIUS.card,
     backgroundColor: colors.accent,
   },
-  words: { flex: 1 },
+  words: { flex: 1, pointerEvents: 'none' },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   well: {
     width: '42%',
+    pointerEvents: 'none',
     padding: SPACE.sm,
     borderRadius: RADIUS.round,
     backgroundColor: colors.canvas,
