@@ -3,7 +3,9 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
 import { BORDER, GUTTER, SPACE } from '@/constants/scales';
+import { useLayout } from '@/hooks/ui/use-layout';
 import { themedStyles } from '@/hooks/ui/use-theme';
 import { haptics } from '@/lib/platform/haptics';
 import { chooseFilter, useFilter } from '@/stores/filter/filter';
@@ -18,6 +20,8 @@ export function FilterRow({ onApplied }: { onApplied?: () => void }): ReactNode 
   const filter = useFilter();
   const [isOpen, setOpen] = useState(false);
   const [offsets, setOffsets] = useState<Partial<Record<Category, number>>>({});
+  const [isScrolled, setScrolled] = useState(false);
+  const { isRoomy } = useLayout();
   const scrollRef = useRef<ScrollView>(null);
 
   // The first chosen chip stays in view, with the edge of the one before it.
@@ -42,6 +46,7 @@ export function FilterRow({ onApplied }: { onApplied?: () => void }): ReactNode 
         <ScrollView
           ref={scrollRef}
           horizontal
+          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.x > 0)}
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.chips}
@@ -72,6 +77,17 @@ export function FilterRow({ onApplied }: { onApplied?: () => void }): ReactNode 
             </View>
           ))}
         </ScrollView>
+        {/* A mouse cannot drag the row. */}
+        {isRoomy && (
+          <IconButton
+            icon={isScrolled ? 'chevronLeft' : 'chevronRight'}
+            label="Other categories"
+            color="muted"
+            onPress={() =>
+              isScrolled ? scrollRef.current?.scrollTo({ x: 0 }) : scrollRef.current?.scrollToEnd()
+            }
+          />
+        )}
       </View>
       {isOpen && <FilterSheet applied={filter} onApply={apply} onClose={() => setOpen(false)} />}
     </>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { GUTTER, SPACE } from '@/constants/scales';
+import { useLayout } from '@/hooks/ui/use-layout';
 import { themedStyles } from '@/hooks/ui/use-theme';
 import { useSpectrumPreferences } from '@/stores/spectrum/spectrum-preferences';
 import { dismissIntroduction, useIntroduction } from '@/stores/topics/introduction';
@@ -16,7 +17,8 @@ export function Introduction(): ReactNode {
   const styles = useStyles();
   const { isDismissed } = useIntroduction();
   const hasTurned = useSpectrumPreferences((preferences) => preferences.hasTurned);
-  if (isDismissed || hasTurned) return null;
+  const { isSideways } = useLayout();
+  if (isDismissed || hasTurned || isSideways) return null;
   return (
     <View style={styles.line}>
       <Text variant="hint" maxFontSizeMultiplier={LARGEST_TEXT_SCALE} style={styles.words}>
