@@ -13,6 +13,10 @@ export function spectrumPath(topicId: string, position?: Position): `/topic/${st
   return `${topicPath(topicId)}/spectrum${position ? `?position=${position}` : ''}`;
 }
 
+export function reviewPath(topicId: string): `/editor/review/${string}` {
+  return `/editor/review/${topicId}`;
+}
+
 /** A link's site as a reader knows it, such as "example.org". Empty for a half-typed link. */
 export function siteOf(link: string): string {
   try {

@@ -26,6 +26,7 @@ export const BULLET_COUNT = 3;
 export const DRAFT_LIMITS = { facts: 20, opinions: 8, bullets: 6 } as const;
 
 export const TOPIC_PAGE = { usual: 10, most: 50 } as const;
+export const HISTORY_SHOWN = 200;
 export const SUGGESTION_PAGE = { usual: 20, most: 200 } as const;
 
 export const LARGEST_BODY_BYTES = 256 * 1024;

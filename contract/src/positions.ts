@@ -17,3 +17,17 @@ export function positionLabel(position: Position, ends: Ends = {}): string {
   if (position === 1 || position === 4) return end;
   return `Leans ${ends.leftLabel && ends.rightLabel ? end : end.toLowerCase()}`;
 }
+
+const CLAIMS = {
+  agreed: 'Placed blind by two editors, who agreed',
+  settled: 'Placed blind by two editors, who differed and settled it',
+} as const;
+
+/** What readers are told about a second placement, or null if there is nothing true to tell. */
+export function placementClaim({
+  placement,
+}: {
+  placement: keyof typeof CLAIMS | null;
+}): string | null {
+  return placement && CLAIMS[placement];
+}

@@ -143,8 +143,9 @@ test('a live topic is corrected with a note, never into an invalid state, and wi
   await expect(page.getByText('Write this fact, or remove it.')).toBeInViewport();
 
   await field(page, 'Fact 2').fill('The vote is in March.');
-  await field(page, 'Correction note (optional)').fill('We gave the wrong month.');
   await button(page, 'Save changes').click();
+  await field(page, 'Correction note').fill('We gave the wrong month.');
+  await button(page, 'Save with this note').click();
   await expectSaved(page);
   expect((await asReaders()).body).toMatchObject({
     correction: 'We gave the wrong month.',
@@ -175,6 +176,7 @@ test('moving or rewording an opinion keeps its reactions, and replacing it asks 
   await position(page, 2, 1).click();
   await field(page, 'Opinion 1 headline').fill('Reworded');
   await button(page, 'Save changes').click();
+  await button(page, 'It was only a typo').click();
   await expectSaved(page);
   expect(await reactions()).toMatchObject([{ position: 2 }]);
 
@@ -188,6 +190,7 @@ test('moving or rewording an opinion keeps its reactions, and replacing it asks 
   await button(page, 'Save changes').click();
   await confirmIn(page, 'Is opinion 1 the same article?', 'Same article: keep reactions');
   await confirmIn(page, 'Is opinion 3 the same article?', 'New article: the bullets fit');
+  await button(page, 'It was only a typo').click();
   await expectSaved(page);
   expect(await reactions()).toMatchObject([{ opinionId: topic.opinions[0].id }]);
 });

@@ -15,6 +15,8 @@ export function dailyTopic(number: number, changes: Partial<Topic> = {}): Topic 
     state: 'published',
     leftLabel: null,
     rightLabel: null,
+    placement: null,
+    corrections: [],
     correction: null,
     correctedAt: null,
     picture: null,

@@ -5,6 +5,7 @@ import { codeMail, linkMail } from '../mail/account-mail';
 import type { MailMessage } from '../mail/mailer';
 import { newsletterMail } from '../mail/newsletter-mail';
 import { SENDERS } from '../mail/relay';
+import { reviewMail } from '../mail/review-mail';
 import type { Services } from '../services';
 import {
   claimMail,
@@ -26,6 +27,7 @@ async function messageFor(services: Services, mail: QueuedMail): Promise<MailMes
   const { accounts, config, liveTopics, storage } = services;
   if (mail.kind === 'link') return linkMail(accounts.keys.decrypt(mail.content));
   if (mail.kind === 'code') return codeMail(accounts.keys.decrypt(mail.content));
+  if (mail.kind === 'review') return reviewMail(mail.content, config.publicUrl);
 
   // The cache may not have heard yet that another instance published the topic.
   const topic =
@@ -94,4 +96,4 @@ function sendersOf(kind: MailKind): Job[] {
   }));
 }
 
-export const mailJobs = [...sendersOf('link'), ...sendersOf('code'), ...sendersOf('newsletter')];
+export const mailJobs = (Object.keys(SENDERS) as MailKind[]).flatMap(sendersOf);

@@ -7,6 +7,7 @@ export const LIFETIME_MS = {
   passwordChance: LINK_MINUTES * MINUTE_MS,
   code: 60 * MINUTE_MS,
   newsletter: 7 * DAY_MS,
+  reviewMail: DAY_MS,
   notice: 7 * DAY_MS,
   savedMail: 7 * DAY_MS,
 } as const;

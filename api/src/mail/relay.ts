@@ -5,7 +5,7 @@ import ipaddr from 'ipaddr.js';
 import type SMTPPool from 'nodemailer/lib/smtp-pool';
 
 /** How many messages of each kind an instance may have in flight. */
-export const SENDERS = { link: 3, code: 1, newsletter: 4 } as const;
+export const SENDERS = { link: 3, code: 1, review: 1, newsletter: 4 } as const;
 
 function isLoopback(host: string): boolean {
   return (
@@ -29,7 +29,7 @@ export function relayOptions(smtpUrl: string): SMTPPool.Options & { pool: true }
     tls: { rejectUnauthorized: true },
     pool: true,
     // One for each sender, so that a sign-in link never waits for a newsletter's connection.
-    maxConnections: SENDERS.link + SENDERS.code + SENDERS.newsletter,
+    maxConnections: Object.values<number>(SENDERS).reduce((sum, senders) => sum + senders),
     // The outbox does the retrying.
     maxRequeues: 0,
     connectionTimeout: 10 * SECOND_MS,

@@ -5,6 +5,7 @@ import {
   PAGE_PARTS,
   PICTURE_SIZES,
   picturePath,
+  placementClaim,
   positionLabel,
   POSITIONS,
   spectrumPath,
@@ -63,6 +64,7 @@ function cardHtml(topic: Topic, isSample: boolean): Markup {
       <div class="opinions">
         ${topic.opinions.map((opinion) => opinionLinkHtml(topic, opinion))}
       </div>
+      ${topic.placement && html`<p class="notice">${placementClaim(topic)}</p>`}
       ${isSample && html`<p class="notice">${WORDING.samples}</p>`}
     </article>
     <a class="pinned" href="${spectrumPath(topic.id)}">

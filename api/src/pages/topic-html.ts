@@ -21,11 +21,10 @@ export function timeHtml(time: string): Markup {
   return html`<time datetime="${time}">${time.slice(0, 10)}</time>`;
 }
 
-function correctionHtml({ correction, correctedAt }: Topic): Markup | null {
-  if (!correction) return null;
+function correctionHtml({ text, at }: Topic['corrections'][number]): Markup {
   return html`<div role="note">
-    <b>${WORDING.correction}${correctedAt && html`, ${timeHtml(correctedAt)}`}</b>
-    <p dir="auto">${correction}</p>
+    <b>${WORDING.correction}, ${timeHtml(at)}</b>
+    <p dir="auto">${text}</p>
   </div>`;
 }
 
@@ -39,10 +38,10 @@ function factHtml({ text, sourceUrl, ...rest }: Omit<Fact, 'id'>): Markup {
   </li>`;
 }
 
-/** The summary, any correction and the Quick Facts, for the server's page, RSS and the newsletter. */
+/** The summary, any corrections and the Quick Facts, for the server's page, RSS and the newsletter. */
 export function summaryAndFactsHtml(topic: Topic): Markup {
   return html`${topic.summary && html`<p class="summary" dir="auto">${topic.summary}</p>`}
-    ${correctionHtml(topic)}
+    ${topic.corrections.map(correctionHtml)}
     <h2>${WORDING.quickFacts}</h2>
     <ol>
       ${topic.facts.map(factHtml)}

@@ -39,6 +39,14 @@ test("today's sample has charts and common ground, and another has none", async 
   expect((await recapAfterOpposingAll(divided)).commonGround).toBeNull();
 });
 
+test('the samples show both claims, corrections and a waiting review', async () => {
+  const topics = await allTopics();
+  expect(topics.slice(0, 3).map(({ placement }) => placement)).toEqual(['agreed', 'settled', null]);
+  expect(topics.flatMap(({ corrections }) => corrections)).toHaveLength(2);
+  const { reviews } = await succeeded((await newsroom.editor()).get('/editor/reviews'));
+  expect(reviews).toMatchObject([{ topicId: sampleTopicId('free-buses') }]);
+});
+
 test('a later run dates the samples back from its own day, and keeps what visitors did', async () => {
   const editor = await newsroom.editor();
   await succeeded(editor.post(`/editor/topics/${sampleTopicId('museums')}/withdraw`));

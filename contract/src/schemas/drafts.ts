@@ -79,11 +79,19 @@ export const newDraftSchema = draftSchema.extend({ id: orElse(idSchema, null) })
 /** Whether a changed link is the same article, which keeps its id and reactions, or a new one. */
 const reactionsChoiceSchema = z.enum(['keep', 'discard']);
 
+/** How a second placement stands. It has lapsed once an article, bullet or position has changed since. */
+export const REVIEW_STATUSES = ['waiting', 'agreed', 'differed', 'settled', 'lapsed'] as const;
+const reviewStatusSchema = z.enum(REVIEW_STATUSES).nullable();
+
 export const draftEditSchema = draftSchema.extend({
   revision: z.int32('Send the revision that this edit is based on.'),
-  /** The state and date that the edit is based on, which can change without the revision. */
+  /** What else the edit is based on, since these can change without the revision. */
   expected: z
-    .object({ state: topicSchema.shape.state, publishAt: timeSchema.nullable() })
+    .object({
+      state: topicSchema.shape.state,
+      publishAt: timeSchema.nullable(),
+      review: reviewStatusSchema.optional(),
+    })
     .nullish(),
   opinions: listOf(
     draftOpinionSchema.extend({ reactions: reactionsChoiceSchema.nullish() }),
@@ -110,6 +118,7 @@ export const editorTopicSchema = topicSchema
     revision: countSchema,
     /** A draft with this set is a withdrawn topic. */
     wasLive: z.boolean(),
+    review: reviewStatusSchema,
   })
   .meta({ id: 'EditorTopic' });
 

@@ -6,6 +6,7 @@ export * from './fields';
 export * from './notices';
 export * from './pictures';
 export * from './reactions';
+export * from './reviews';
 export * from './settings';
 export * from './sources';
 export * from './topics';

@@ -47,6 +47,10 @@ export const topicSchema = z
     state: z.enum(TOPIC_STATES),
     leftLabel: z.string().nullable(),
     rightLabel: z.string().nullable(),
+    /** The result of a second placement, for as long as it holds for these opinions. */
+    placement: z.enum(['agreed', 'settled']).nullable(),
+    /** Oldest first. `correction` and `correctedAt` repeat the newest. */
+    corrections: z.array(z.object({ text: z.string(), at: timeSchema })),
     correction: z.string().nullable(),
     correctedAt: timeSchema.nullable(),
     updatedAt: timeSchema,

@@ -1,5 +1,6 @@
+import { reviewPath } from '@opinion-spectrum/contract';
 import { randomUUID } from 'expo-crypto';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { Screen } from '@/components/ui/screen';
@@ -45,6 +46,8 @@ function TopicOpener({ editorId, topicId, isNew }: OpenerProps): ReactNode {
   }, [draft, isNew, topicId]);
 
   if (draft) return <TopicForm draft={draft} />;
+  const isBlind = hasStatus(stored.error, 403) && stored.error.code === 'review_waiting';
+  if (isBlind && stored.isFetchedAfterMount) return <Redirect href={reviewPath(topicId)} />;
   return (
     <Screen title="Edit topic" backTo="/editor">
       {hasStatus(stored.error, 404, 422) ? (

@@ -25,6 +25,7 @@ import { PictureSection } from './sections/picture-section';
 import { PlacementSection } from './sections/placement-section';
 import { PreviewSheet } from './sheets/preview-sheet';
 import { PublishingSection } from './sections/publishing-section';
+import { ReviewCard } from './review/review-card';
 import { SaveBar } from './save-bar';
 import { usePrompt } from './sheets/use-prompt';
 import { useTopicActions } from './saving/use-topic-actions';
@@ -95,7 +96,9 @@ export function TopicForm({ draft }: { draft: OpenDraft }): ReactNode {
             <PictureSection upload={upload} onRemove={() => form.setValue('picture', null)} />
             <FactsSection />
             <OpinionsSection />
-            <PlacementSection />
+            <PlacementSection>
+              <ReviewCard topic={topic} actions={actions} />
+            </PlacementSection>
             <PublishingSection
               topicId={draft.topicId}
               topic={topic}

@@ -1,21 +1,21 @@
 import { type Category, categoryLabel, type Topic, WORDING } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { COVER_HEIGHT, SHORT_WINDOW } from '@/constants/cover';
-import { RADIUS, SIZE, SPACE } from '@/constants/scales';
+import { SIZE, SPACE } from '@/constants/scales';
 import { useLayout } from '@/hooks/ui/use-layout';
-import { themedStyles } from '@/hooks/ui/use-theme';
 import { useToday } from '@/hooks/topics/use-today';
-import { dateLabel, dayLabel } from '@/lib/ui/dates';
+import { dayLabel } from '@/lib/ui/dates';
 
+import { Corrections } from './corrections';
 import { QuickFacts, type ShownFact } from './quick-facts';
 import { TopicCover } from './topic-cover';
 
-export type ShownTopic = Pick<Topic, 'title' | 'summary' | 'publishAt'> &
-  Partial<Pick<Topic, 'correction' | 'correctedAt' | 'picture'>> & {
+export type ShownTopic = Pick<Topic, 'title' | 'summary' | 'publishAt' | 'corrections'> &
+  Partial<Pick<Topic, 'picture'>> & {
     /** An editor's preview may have none yet. */
     category: Category | null;
     facts: readonly ShownFact[];
@@ -32,7 +32,6 @@ type TopicCardProps = {
 const TITLE_VARIANT = { short: 'cardTitle', phone: 'topicTitle', roomy: 'pageTitle' } as const;
 
 export function SectionHeading({ children }: { children: string }): ReactNode {
-  const styles = useStyles();
   return (
     <Text variant="cardTitle" heading={2} style={styles.heading}>
       {children}
@@ -42,7 +41,6 @@ export function SectionHeading({ children }: { children: string }): ReactNode {
 
 /** A topic's words. The server's first paint (browser/first-paint.css) has the same measures. */
 export function TopicCard({ topic, marks, action }: TopicCardProps): ReactNode {
-  const styles = useStyles();
   const { isRoomy } = useLayout();
   const isShort = useWindowDimensions().height < SHORT_WINDOW;
   const room = isShort ? 'short' : isRoomy ? 'roomy' : 'phone';
@@ -64,22 +62,14 @@ export function TopicCard({ topic, marks, action }: TopicCardProps): ReactNode {
         {topic.title}
       </Text>
       {topic.summary ? <Text style={styles.summary}>{topic.summary}</Text> : null}
-      {topic.correction ? (
-        <View role="note" style={styles.correction}>
-          <Text variant="hintStrong" color="warning">
-            {WORDING.correction}
-            {topic.correctedAt && `, ${dateLabel(topic.correctedAt, today)}`}
-          </Text>
-          <Text variant="hint">{topic.correction}</Text>
-        </View>
-      ) : null}
+      <Corrections corrections={topic.corrections} style={styles.corrections} />
       <SectionHeading>{WORDING.quickFacts}</SectionHeading>
       <QuickFacts facts={topic.facts} />
     </View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { alignSelf: 'stretch' },
   topRow: {
     flexDirection: 'row',
@@ -97,12 +87,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: SPACE.sm,
   },
   summary: { marginTop: SPACE.sm },
-  correction: {
-    gap: SPACE.xxs,
-    marginTop: SPACE.md,
-    padding: SPACE.md,
-    borderRadius: RADIUS.tile,
-    backgroundColor: colors.warningSoft,
-  },
+  corrections: { marginTop: SPACE.md },
   heading: { marginTop: SPACE.xl, marginBottom: SPACE.sm },
-}));
+});

@@ -1,4 +1,4 @@
-import type { Calendar, EditorTopic } from '@opinion-spectrum/contract';
+import type { Calendar, EditorTopic, TopicChange } from '@opinion-spectrum/contract';
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -21,7 +21,7 @@ type EditorQuery = { queryKey: readonly unknown[]; enabled: boolean } & typeof A
 /** Colleagues and the clock change these at any time, and a failure must show instead of waiting. */
 const ALWAYS_ASK = { staleTime: 0, networkMode: 'always', refetchOnReconnect: true } as const;
 
-function useEditorQuery(isWanted: boolean, ...key: unknown[]): EditorQuery {
+export function useEditorQuery(isWanted: boolean, ...key: unknown[]): EditorQuery {
   const user = useUser();
   const isFocused = useIsFocused();
   const enabled = isWanted && isFocused && user !== null;
@@ -43,6 +43,15 @@ export function useEditorTopic(id: string, isWanted: boolean): UseQueryResult<Ed
   return useQuery({
     ...useEditorQuery(isWanted, 'topic', id),
     queryFn: ({ signal }) => accountApi('GET /editor/topics/:id', { params: { id }, signal }),
+  });
+}
+
+export function useTopicHistory(id: string): UseQueryResult<TopicChange[]> {
+  return useQuery({
+    ...useEditorQuery(true, 'history', id),
+    queryFn: ({ signal }) =>
+      accountApi('GET /editor/topics/:id/history', { params: { id }, signal }),
+    select: ({ changes }) => changes,
   });
 }
 

@@ -13,10 +13,13 @@ export type HiddenSources = {
   hide: (text: string) => string;
   /** The Quick Facts without those names, and without links to those sources' sites. */
   facts: Topic['facts'];
+  corrections: Topic['corrections'];
 };
 
 /** Argument first, for every screen: a source is hidden until the reader reacts or reveals it. */
-export function useHiddenSources(topic: Pick<Topic, 'opinions' | 'facts'>): HiddenSources {
+export function useHiddenSources(
+  topic: Pick<Topic, 'opinions' | 'facts' | 'corrections'>,
+): HiddenSources {
   const argumentFirst = useSpectrumPreferences((preferences) => preferences.argumentFirst);
   const revealed = useRevealedSources((state) => state.opinionIds);
   // Cards come and go with each swipe, and must not each ask for the choices again.
@@ -31,6 +34,7 @@ export function useHiddenSources(topic: Pick<Topic, 'opinions' | 'facts'>): Hidd
   return {
     isHidden: (opinion) => hidden.some(({ id }) => id === opinion.id),
     hide,
+    corrections: topic.corrections.map((note) => ({ ...note, text: hide(note.text) })),
     facts: topic.facts.map((fact) => ({
       ...fact,
       text: hide(fact.text),

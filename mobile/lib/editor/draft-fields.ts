@@ -43,6 +43,15 @@ export function fieldLabel(path: string): string {
   return words.join(' ').trim();
 }
 
+const REMOVALS: Record<string, string> = { facts: 'Fewer facts', opinions: 'Fewer opinions' };
+
+/** "Title, Opinion 2 bullets" for the paths that `changedFields` gives. */
+export function changeLabels(paths: string[]): string {
+  return paths
+    .map((path) => REMOVALS[path] ?? fieldLabel(path).replace(/bullet$/, 'bullets'))
+    .join(', ');
+}
+
 /** A field's value in words. A whole fact or opinion has a line for each of its fields. */
 export function fieldText(path: string, value: unknown): string {
   const lines = fieldsOf(value, path).map(([field, content]) => {

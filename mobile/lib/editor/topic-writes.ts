@@ -1,4 +1,9 @@
-import type { DraftEdit, EditorTopic, ReactionsChoice } from '@opinion-spectrum/contract';
+import type {
+  DraftEdit,
+  EditorTopic,
+  ReactionsChoice,
+  ReviewProgress,
+} from '@opinion-spectrum/contract';
 
 import { accountApi } from '@/lib/api/client';
 import { writeAndVerify } from '@/lib/api/write-outcome';
@@ -46,7 +51,7 @@ async function sendEdit(key: TopicKey, edit: Edit, options: SaveOptions): Promis
     opinions: values.opinions.map((slot, index) => ({ ...slot, reactions: relinked?.[index] })),
     reactions,
     revision: base.revision,
-    expected: { state: base.state, publishAt: base.publishAt },
+    expected: { state: base.state, publishAt: base.publishAt, review: base.review },
   };
   if (!step) return accountApi('PUT /editor/topics/:id', { params, body, userId });
   if (step.action === 'publish') {
@@ -79,6 +84,15 @@ export function withdrawTopic(key: TopicKey): Promise<EditorTopic> {
     () => accountApi('POST /editor/topics/:id/withdraw', optionsFor(key)),
     () => fetchTopic(key).then((topic) => (topic?.state === 'draft' ? topic : undefined)),
   );
+}
+
+export function fetchReviewProgress(key: TopicKey): Promise<ReviewProgress> {
+  return accountApi('GET /editor/topics/:id/review', optionsFor(key));
+}
+
+/** Asks for a second placement, or settles a difference. Either may safely be repeated. */
+export function advanceReview(key: TopicKey, step: 'review' | 'settle'): Promise<EditorTopic> {
+  return accountApi(`POST /editor/topics/:id/${step}`, optionsFor(key));
 }
 
 export async function deleteTopic(key: TopicKey): Promise<void> {

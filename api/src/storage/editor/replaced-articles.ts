@@ -14,6 +14,23 @@ export type ReactionsChoices = {
   opinions: { url: string; reactions?: ReactionsChoice | null }[];
 };
 
+type ReplacedArticle = { id: string; index: number; choice?: ReactionsChoice | null };
+
+/** The stored opinions that an edit drops, whose `index` is -1, or gives another article. */
+export function replacedArticles(
+  stored: EditorTopic,
+  slots: IdentifiedSlot[],
+  choices: ReactionsChoices,
+): ReplacedArticle[] {
+  return stored.opinions.flatMap(({ id, url }) => {
+    const index = slots.findIndex((slot) => slot.id === id);
+    const slot = slots[index];
+    const choice = choices.opinions[index]?.reactions ?? choices.reactions;
+    const isSameArticle = slot && (slot.url === tidyLink(url) || choice === 'keep');
+    return isSameArticle ? [] : [{ id, index, choice }];
+  });
+}
+
 /**
  * An opinion's id names one article. Once readers may have seen it, another link gets another id,
  * so that a tap on the old article cannot count for the new one. Only "keep" prevents that, and
@@ -25,13 +42,7 @@ export async function retireReplacedArticles(
   slots: IdentifiedSlot[],
   choices: ReactionsChoices,
 ): Promise<IdentifiedSlot[]> {
-  const retired = stored.opinions.flatMap(({ id, url }) => {
-    const index = slots.findIndex((slot) => slot.id === id);
-    const slot = slots[index];
-    const choice = choices.opinions[index]?.reactions ?? choices.reactions;
-    const isSameArticle = slot && (slot.url === tidyLink(url) || choice === 'keep');
-    return isSameArticle ? [] : [{ id, index, choice }];
-  });
+  const retired = replacedArticles(stored, slots, choices);
   if (!stored.wasLive || retired.length === 0) return slots;
 
   const retiredIds = retired.map(({ id }) => id);

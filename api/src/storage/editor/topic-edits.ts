@@ -8,7 +8,9 @@ import { and, eq } from 'drizzle-orm';
 import { invalid, notSignedIn, Refusal } from '../../lib/refusal';
 import type { Db } from '../database/driver';
 import { lockEditorTopic, readEditorTopic, type TopicAccess } from './editor-topics';
+import { recordChange } from './history';
 import { retireReplacedArticles } from './replaced-articles';
+import { reviewAfterEdit } from './review-status';
 import { markPicturesUsed } from '../pictures/pictures';
 import { users } from '../schema/accounts';
 import { topics } from '../schema/topics';
@@ -23,18 +25,23 @@ export function requirePublishable(draft: CleanDraft): void {
   if (problems) throw invalid(problems);
 }
 
-type Header = Omit<Required<CleanDraft>, 'facts' | 'opinions' | 'publishAt'> & {
+type Header = Omit<Required<CleanDraft>, 'facts' | 'opinions' | 'correction' | 'publishAt'> & {
   publishAt?: Date | null;
 };
 
 /** Once a topic is scheduled or has been live, an edit no longer sets its date. */
 function headerOf(draft: CleanDraft, stored: EditorTopic): Header {
-  const { title, category, summary, leftLabel, rightLabel, correction, publishAt } = draft;
+  const { title, category, summary, leftLabel, rightLabel, publishAt } = draft;
   const { picture = stored.picture } = draft;
-  const header = { title, category, summary, picture, leftLabel, rightLabel, correction };
+  const header = { title, category, summary, picture, leftLabel, rightLabel };
   return isUnpublishedDraft(stored)
     ? { ...header, publishAt: publishAt ? new Date(publishAt) : null }
     : header;
+}
+
+/** Sending the newest note again, or none, adds nothing. */
+function addedNote(stored: EditorTopic, { correction }: CleanDraft): string | null {
+  return correction === stored.correction ? null : correction;
 }
 
 function changesNothing(stored: EditorTopic, draft: CleanDraft): boolean {
@@ -43,25 +50,27 @@ function changesNothing(stored: EditorTopic, draft: CleanDraft): boolean {
     topic.facts.map(({ text, sourceUrl }) => [text, sourceUrl]),
     topic.opinions.map(({ id, reactions, ...opinion }) => opinion),
   ];
-  return isDeepStrictEqual(contentOf(stored), contentOf(draft));
+  return !addedNote(stored, draft) && isDeepStrictEqual(contentOf(stored), contentOf(draft));
 }
 
 async function overwrite(
   tx: Db,
   stored: EditorTopic,
   edit: CleanDraftEdit,
-  now: Date,
+  { access, now }: { access: TopicAccess; now: Date },
 ): Promise<void> {
   const slots = await identifySlots(tx, stored, edit.opinions);
   await replaceParts(tx, stored, edit, await retireReplacedArticles(tx, stored, slots, edit));
   const header = headerOf(edit, stored);
   await markPicturesUsed(tx, { before: stored.picture, after: header.picture }, now);
-  const noteChanged = edit.correction !== stored.correction;
+  const note = addedNote(stored, edit);
+  const review = await reviewAfterEdit(tx, access, stored, { ...edit, slots });
   await tx
     .update(topics)
     .set({
       ...header,
-      ...(noteChanged && { correctedAt: edit.correction ? now : null }),
+      ...(note && { corrections: [...stored.corrections, { text: note, at: now.toISOString() }] }),
+      review,
       revision: edit.revision,
       updatedAt: now,
     })
@@ -105,14 +114,16 @@ export function createDraft(
     const stored = await lockEditorTopic(tx, access);
     if (stored.revision > 1 || !isUnpublishedDraft(stored) || changesNothing(stored, draft))
       return stored;
-    await overwrite(tx, stored, { ...draft, revision: 1 }, now);
+    await overwrite(tx, stored, { ...draft, revision: 1 }, { access, now });
     return readEditorTopic(tx, access);
   });
 }
 
 function isBasedOn(stored: EditorTopic, { revision, expected }: CleanDraftEdit): boolean {
-  const { state, publishAt } = expected ?? stored;
-  return revision === stored.revision && state === stored.state && publishAt === stored.publishAt;
+  const { state, publishAt, review = stored.review } = expected ?? stored;
+  const isAsExpected =
+    state === stored.state && publishAt === stored.publishAt && review === stored.review;
+  return revision === stored.revision && isAsExpected;
 }
 
 /** Locks the topic and stores the edit, within a transaction that may go on to change its state. */
@@ -130,8 +141,8 @@ export async function applyEdit(
     throw new Refusal(409, 'stale_revision', 'This topic has changed since you opened it.');
   }
   if (stored.state !== 'draft') requirePublishable(edit);
-  await overwrite(tx, stored, { ...edit, revision: stored.revision + 1 }, now);
-  return readEditorTopic(tx, access);
+  await overwrite(tx, stored, { ...edit, revision: stored.revision + 1 }, { access, now });
+  return recordChange(tx, access, stored);
 }
 
 export function editTopic(

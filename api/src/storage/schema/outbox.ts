@@ -3,7 +3,7 @@ import { index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core
 import { moment } from './columns';
 import { settings } from './settings';
 
-export const mailKindType = pgEnum('mail_kind', ['link', 'code', 'newsletter']);
+export const mailKindType = pgEnum('mail_kind', ['link', 'code', 'newsletter', 'review']);
 
 /** Mail that no relay has accepted yet. */
 export const outbox = pgTable(
@@ -12,9 +12,9 @@ export const outbox = pgTable(
     id: uuid('id').primaryKey().defaultRandom(),
     kind: mailKindType('kind').notNull(),
     recipient: text('recipient').notNull(),
-    /** The encrypted link or code, or the id of a newsletter's topic. */
+    /** The encrypted link or code, the id of a newsletter's topic, or a review's topic as JSON. */
     content: text('content').notNull(),
-    /** Null for a link, which may go to an address with no account. */
+    /** Null for a link or a review, which may go to an address with no account. */
     userId: uuid('user_id').references(() => settings.userId, { onDelete: 'cascade' }),
     attempts: integer('attempts').notNull().default(0),
     /** When to try next. While a sender holds the message, the end of its lease. Null while paused. */

@@ -1,5 +1,5 @@
-import { CATEGORIES, type Picture, type Position } from '@opinion-spectrum/contract';
-import { TOPIC_STATES } from '@opinion-spectrum/contract/schemas';
+import { CATEGORIES, type Picture, type Position, type Topic } from '@opinion-spectrum/contract';
+import { REVIEW_STATUSES, TOPIC_STATES } from '@opinion-spectrum/contract/schemas';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -19,6 +19,7 @@ import { moment } from './columns';
 
 export const categoryType = pgEnum('category', CATEGORIES);
 export const topicStateType = pgEnum('topic_state', TOPIC_STATES);
+export const reviewStatusType = pgEnum('review_status', REVIEW_STATUSES);
 
 /** The states that readers can see, as an SQL list. */
 export const LIVE_STATES = "('published', 'archived')";
@@ -26,8 +27,8 @@ export const LIVE_STATES = "('published', 'archived')";
 /** Readers see these topics and no others. */
 export const IS_LIVE = sql.raw(`"topics"."state" in ${LIVE_STATES}`);
 
-/** Only its author sees a draft that was never scheduled or live. */
-export const IS_PRIVATE = sql`(not ("topics"."was_scheduled" or "topics"."was_live"))`;
+/** Only its author sees a draft that was never scheduled, live or sent for a second placement. */
+export const IS_PRIVATE = sql`(not ("topics"."was_scheduled" or "topics"."was_live" or "topics"."review" is not null))`;
 
 /** A live topic whose words search has yet to store. */
 export const AWAITS_INDEXING = sql.raw(`state in ${LIVE_STATES} and indexed_revision <> revision`);
@@ -51,8 +52,8 @@ export const topics = pgTable(
     picture: jsonb('picture').$type<Picture>(),
     leftLabel: text('left_label'),
     rightLabel: text('right_label'),
-    correction: text('correction'),
-    correctedAt: moment('corrected_at'),
+    review: reviewStatusType('review'),
+    corrections: jsonb('corrections').$type<Topic['corrections']>().notNull().default([]),
     publishAt: moment('publish_at'),
     /** Set from a withdrawal until the topic is live again. */
     withdrawnAt: moment('withdrawn_at'),
@@ -71,6 +72,9 @@ export const topics = pgTable(
     index()
       .on(table.withdrawnAt)
       .where(sql`withdrawn_at is not null`),
+    index()
+      .on(table.review)
+      .where(sql`review = 'waiting'`),
     index().on(table.id).where(AWAITS_INDEXING),
     // With fastupdate, each search would scan every word added since the last vacuum.
     index().using('gin', table.searchWords).with({ fastupdate: false }),

@@ -28,8 +28,8 @@ const COLUMNS = {
   state: topics.state,
   leftLabel: topics.leftLabel,
   rightLabel: topics.rightLabel,
-  correction: topics.correction,
-  correctedAt: topics.correctedAt,
+  corrections: topics.corrections,
+  review: topics.review,
   updatedAt: topics.updatedAt,
   revision: topics.revision,
   wasLive: topics.wasLive,
@@ -44,20 +44,26 @@ const COLUMNS = {
   )`,
 };
 
-type TopicRow = Omit<EditorTopic, 'publishAt' | 'correctedAt' | 'updatedAt'> &
-  Pick<typeof topics.$inferSelect, 'publishAt' | 'correctedAt' | 'updatedAt' | 'createdAt'>;
+type TopicRow = Omit<
+  EditorTopic,
+  'publishAt' | 'placement' | 'correction' | 'correctedAt' | 'updatedAt'
+> &
+  Pick<typeof topics.$inferSelect, 'publishAt' | 'updatedAt' | 'createdAt'>;
 
 function toEditorTopic({ createdAt, ...row }: TopicRow): EditorTopic {
+  const newestNote = row.corrections.at(-1);
   return {
     ...row,
     publishAt: row.publishAt?.toISOString() ?? null,
-    correctedAt: row.correctedAt?.toISOString() ?? null,
+    placement: row.review === 'agreed' || row.review === 'settled' ? row.review : null,
+    correction: newestNote?.text ?? null,
+    correctedAt: newestNote?.at ?? null,
     updatedAt: row.updatedAt.toISOString(),
   };
 }
 
-/** Only for a live topic, which the publishing rules keep complete. */
-export function toReaderTopic({ revision, wasLive, ...topic }: EditorTopic): Topic {
+/** Only for a topic that meets the publishing rules, as every live one does. */
+export function toReaderTopic({ revision, wasLive, review, ...topic }: EditorTopic): Topic {
   const live = topic as Topic;
   return { ...live, opinions: live.opinions.toSorted((a, b) => a.position - b.position) };
 }

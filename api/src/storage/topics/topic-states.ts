@@ -8,7 +8,9 @@ import {
 import { and, eq, lte, or, sql } from 'drizzle-orm';
 
 import { invalid, Refusal } from '../../lib/refusal';
-import { lockEditorTopic, readEditorTopic, type TopicAccess } from '../editor/editor-topics';
+import { lockEditorTopic, type TopicAccess } from '../editor/editor-topics';
+import { recordChange } from '../editor/history';
+import { reviewAfterChoice } from '../editor/review-status';
 import { topics } from '../schema/topics';
 import type { Storage } from '../storage';
 import { applyEdit, requirePublishable } from '../editor/topic-edits';
@@ -19,28 +21,38 @@ const isLive = ({ state }: EditorTopic): boolean => state === 'published' || sta
 
 const archiveLine = (now: Date): Date => new Date(now.getTime() - DAYS_UNTIL_ARCHIVED * DAY_MS);
 
-function goLive(publishAt: Date, now: Date): Change {
+/** Once its sources are public, a topic no longer waits for a second placement. */
+function goLive({ review }: Pick<EditorTopic, 'review'>, publishAt: Date, now: Date): Change {
   const state = publishAt <= archiveLine(now) ? 'archived' : 'published';
-  return { state, publishAt, wasLive: true, withdrawnAt: null };
+  return {
+    state,
+    publishAt,
+    wasLive: true,
+    withdrawnAt: null,
+    review: review === 'waiting' ? null : review,
+  };
 }
+
+/** `review` is the status that the topic has if this editor chooses its order as it stands. */
+type Decide = (stored: EditorTopic, now: Date, review: EditorTopic['review']) => Change | null;
 
 /** Stores the edit, if any, and the change, or neither. Only an edit raises the revision. */
 function changeState(
   storage: Storage,
   access: TopicAccess,
   edit: CleanDraftEdit | null | undefined,
-  decide: (stored: EditorTopic, now: Date) => Change | null,
+  decide: Decide,
 ): Promise<EditorTopic> {
   return storage.write(async (tx, signal) => {
     const now = storage.clock();
     const stored = await (edit ? applyEdit(tx, access, edit, now) : lockEditorTopic(tx, access));
-    const change = decide(stored, now);
+    const change = decide(stored, now, await reviewAfterChoice(tx, access, stored.review));
     if (!change && !edit) return stored;
     await tx
       .update(topics)
       .set({ ...change, updatedAt: now })
       .where(eq(topics.id, stored.id));
-    const changed = await readEditorTopic(tx, access);
+    const changed = await recordChange(tx, access, stored);
     if (changed.wasLive) signal('topic', stored.id);
     return changed;
   });
@@ -53,12 +65,12 @@ export function publishTopic(
   backdate?: Date | null,
   edit?: CleanDraftEdit | null,
 ): Promise<EditorTopic> {
-  return changeState(storage, access, edit, (stored, now) => {
+  return changeState(storage, access, edit, (stored, now, review) => {
     if (isLive(stored) && !backdate) return null;
     requirePublishable(stored);
     const formerDate = stored.wasLive && stored.publishAt ? new Date(stored.publishAt) : null;
     const pastDate = [backdate, formerDate].find((date) => date && date <= now);
-    return goLive(pastDate ?? now, now);
+    return goLive({ review }, pastDate ?? now, now);
   });
 }
 
@@ -78,10 +90,10 @@ export function scheduleTopic(
   publishAt: Date,
   edit?: CleanDraftEdit | null,
 ): Promise<EditorTopic> {
-  return changeState(storage, access, edit, (stored, now) => {
+  return changeState(storage, access, edit, (stored, now, review) => {
     const change = newDate(stored, 'scheduled', publishAt, now);
     requirePublishable(stored);
-    return { ...change, wasScheduled: true };
+    return { ...change, wasScheduled: true, review };
   });
 }
 
@@ -97,6 +109,21 @@ export function redateTopic(
   );
 }
 
+/** Scheduling, publishing or moving an opinion also settles a difference, if its author does it. */
+export function settlePlacement(storage: Storage, access: TopicAccess): Promise<EditorTopic> {
+  return changeState(storage, access, null, (stored, _now, review) => {
+    if (review === 'differed') {
+      throw new Refusal(403, 'not_author', 'Only its author can settle the difference.');
+    }
+    if (review !== 'settled') {
+      const message = 'There is no difference to settle over these articles and bullets.';
+      throw new Refusal(409, 'nothing_to_settle', message);
+    }
+    requirePublishable(stored);
+    return { review };
+  });
+}
+
 /** The topic keeps its author, and stays open to the team. */
 export function withdrawTopic(storage: Storage, access: TopicAccess): Promise<EditorTopic> {
   return changeState(storage, access, null, (stored, now) => {
@@ -110,7 +137,11 @@ export function advanceTopics(storage: Storage): Promise<void> {
   return storage.write(async (tx, signal) => {
     const now = storage.clock();
     const due = await tx
-      .select({ id: topics.id, publishAt: sql`${topics.publishAt}`.mapWith(topics.publishAt) })
+      .select({
+        id: topics.id,
+        review: topics.review,
+        publishAt: sql`${topics.publishAt}`.mapWith(topics.publishAt),
+      })
       .from(topics)
       .where(
         or(
@@ -120,8 +151,11 @@ export function advanceTopics(storage: Storage): Promise<void> {
       )
       .orderBy(topics.id)
       .for('update');
-    for (const { id, publishAt } of due) {
-      await tx.update(topics).set(goLive(publishAt, now)).where(eq(topics.id, id));
+    for (const { id, review, publishAt } of due) {
+      await tx
+        .update(topics)
+        .set(goLive({ review }, publishAt, now))
+        .where(eq(topics.id, id));
       signal('topic', id);
     }
   });

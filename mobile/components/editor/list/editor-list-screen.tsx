@@ -2,6 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { WaitingReviews } from '@/components/editor/review/waiting-reviews';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
@@ -34,6 +35,7 @@ export function EditorListScreen(): ReactNode {
       }
     >
       {isFocused && <TomorrowNotice />}
+      <WaitingReviews />
       <Button label="New topic" icon="add" onPress={() => router.push('/editor/new')} />
       <SwitchRow
         label="Team"

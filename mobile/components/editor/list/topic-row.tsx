@@ -63,6 +63,11 @@ export function TopicRow(props: TopicRowProps): ReactNode {
       <View style={styles.header}>
         <View style={styles.tags}>
           <StageTag stage={stage} />
+          {topic?.review === 'waiting' && <Tag label="Awaiting placement" icon="hide" />}
+          {topic?.review === 'differed' && (
+            <Tag label="Orders differ" color="warning" ground="warningSoft" />
+          )}
+          {topic?.placement && <Tag label="Placed by two" icon="check" />}
           {work && (
             <Tag
               label={topic ? 'Unsaved changes' : 'Only on this device'}

@@ -1,11 +1,4 @@
-import {
-  type Ends,
-  type OpinionSource,
-  type Position,
-  positionLabel,
-  POSITIONS,
-  withoutSources,
-} from '@opinion-spectrum/contract';
+import { type Ends, type Position, positionLabel, POSITIONS } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -28,24 +21,22 @@ export type Slot = {
   url: string;
 };
 
+/** An argument has no `source` until it is revealed. */
+export type Argument = { bullets: string[]; source?: Slot };
+
 type ArgumentCardProps = {
   letter: string;
-  slot: Slot;
-  /** All four, since one argument may name another's source. */
-  sources: OpinionSource[];
+  argument: Argument;
   position: Position;
   ends: Ends;
-  isRevealed: boolean;
   onStep: (step: number) => void;
 };
 
 /** Cards keep their place in the list as they are moved, so nothing jumps under the finger. */
 export function ArgumentCard(props: ArgumentCardProps): ReactNode {
-  const { slot, position, isRevealed, onStep } = props;
+  const { position, onStep } = props;
+  const { bullets, source } = props.argument;
   const styles = useStyles();
-  const bullets = slot.bullets
-    .filter((bullet) => bullet.trim())
-    .map((bullet) => (isRevealed ? bullet : withoutSources(bullet, props.sources)));
   const name = `Argument ${props.letter}`;
 
   return (
@@ -60,7 +51,7 @@ export function ArgumentCard(props: ArgumentCardProps): ReactNode {
           </Text>
           <PositionTag position={position} ends={props.ends} />
         </LiveRegion>
-        {!isRevealed &&
+        {!source &&
           ([-1, 1] as const).map((step) => (
             <StepButton
               key={step}
@@ -72,12 +63,14 @@ export function ArgumentCard(props: ArgumentCardProps): ReactNode {
           ))}
       </View>
       <BulletList bullets={bullets} color={positionColor(position)} />
-      {isRevealed && (
+      {source && (
         <View style={styles.source}>
-          <Text variant="bodyStrong">{slot.headline}</Text>
-          <Text variant="label">{[slot.publication, slot.byline].filter(Boolean).join(' · ')}</Text>
+          <Text variant="bodyStrong">{source.headline}</Text>
+          <Text variant="label">
+            {[source.publication, source.byline].filter(Boolean).join(' · ')}
+          </Text>
           <Text variant="hint" color="muted">
-            {slot.url}
+            {source.url}
           </Text>
         </View>
       )}

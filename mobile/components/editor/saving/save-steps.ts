@@ -4,10 +4,11 @@ import { cacheSavedTopic } from '@/hooks/editor/editor-topics';
 import { errorMessage, hasStatus } from '@/lib/api/api-error';
 import { draftProblems } from '@/lib/editor/draft-problems';
 import type { DraftValues } from '@/lib/editor/draft-values';
-import { fetchTopic, type SaveOptions } from '@/lib/editor/topic-writes';
+import { fetchReviewProgress, fetchTopic, type SaveOptions } from '@/lib/editor/topic-writes';
 import type { OpenDraft } from '@/stores/editor/open-draft';
 
 import type { DraftForm } from './form-errors';
+import { askForCorrection, askWhichOrder, isReordered } from './save-questions';
 import {
   changedLinkPrompt,
   conflictPrompt,
@@ -28,10 +29,12 @@ export class NotSent extends Error {
   }
 }
 
+function stopUnsent(error: unknown): never {
+  throw new NotSent(errorMessage(error));
+}
+
 export function latestTopic({ draft }: Editing): Promise<EditorTopic | null> {
-  return fetchTopic(draft).catch((error: unknown) => {
-    throw new NotSent(errorMessage(error));
-  });
+  return fetchTopic(draft).catch(stopUnsent);
 }
 
 /** Brings the saved version's changes into the form. False if the editor backed out. */
@@ -43,11 +46,19 @@ export async function mergeWith(
   return draft.mergeWith(topic, (conflict) => ask(conflictPrompt(conflict)));
 }
 
-export type Requirements = { complete: boolean; date?: boolean };
+export type Requirements = {
+  complete: boolean;
+  date?: boolean;
+  /** The save would settle any difference over the placement. */
+  settlement?: boolean;
+  /** The editor wants to write a correction note, whatever has changed. */
+  note?: boolean;
+};
 
 export async function checkedValues({ draft }: Editing, needs: Requirements): Promise<DraftValues> {
   const { values } = draft;
-  const problems = await draftProblems(values, needs.complete);
+  // A correction note is checked in its own sheet.
+  const problems = await draftProblems({ ...values, correction: '' }, needs.complete);
   if (needs.date && !values.publishAt) problems.publishAt = 'Choose a date and time.';
   if (Object.keys(problems).length > 0) throw new NotSent('The draft breaks a rule.', problems);
   return values;
@@ -68,6 +79,14 @@ async function askAboutLinks({
   return relinked;
 }
 
+/** The author sees both orders before any save that settles a difference. False if they backed out. */
+async function askAboutDifference(editing: Editing, needs: Requirements): Promise<boolean> {
+  const { draft } = editing;
+  if (draft.base?.review !== 'differed' || !(needs.settlement || isReordered(editing))) return true;
+  const { role, comparison } = await fetchReviewProgress(draft).catch(stopUnsent);
+  return role !== 'author' || !comparison || askWhichOrder(editing, comparison);
+}
+
 /** Checks the form, asks what must be asked, and saves. Null if the editor backed out. */
 export async function checkAndSave(
   editing: Editing,
@@ -76,10 +95,13 @@ export async function checkAndSave(
 ): Promise<EditorTopic | null> {
   const { draft, ask } = editing;
   await checkedValues(editing, needs);
+  if (!(await askAboutDifference(editing, needs))) return null;
   const relinked = await askAboutLinks(editing);
   if (!relinked) return null;
   // Checked again, since an answer may have cleared bullets.
-  const values = await checkedValues(editing, needs);
+  await checkedValues(editing, needs);
+  if (!(await askForCorrection(editing, needs.note))) return null;
+  const { values } = draft;
   const saved = await draft.save(values, { step, relinked }).catch(async (error: unknown) => {
     if (!hasStatus(error, 409) || error.code !== 'has_reactions') throw error;
     const reactions = await ask(removalPrompt());

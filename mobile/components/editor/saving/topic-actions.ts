@@ -4,12 +4,19 @@ import { cacheSavedTopic } from '@/hooks/editor/editor-topics';
 import { hasStatus } from '@/lib/api/api-error';
 import { dateTimeLabel } from '@/lib/editor/local-time';
 import { isCommitted, isLive, type Stage, stageOf } from '@/lib/editor/topic-stage';
-import { withdrawTopic } from '@/lib/editor/topic-writes';
+import { advanceReview, withdrawTopic } from '@/lib/editor/topic-writes';
 import { askToConfirm } from '@/stores/ui/confirmation';
 import type { OpenDraft } from '@/stores/editor/open-draft';
 
 import { publishPrompt, noLongerDraftPrompt } from '@/components/editor/sheets/prompts';
-import { checkedValues, type Editing, latestTopic, mergeWith, checkAndSave } from './save-steps';
+import {
+  checkedValues,
+  type Editing,
+  latestTopic,
+  mergeWith,
+  checkAndSave,
+  type Requirements,
+} from './save-steps';
 
 /** Null when there is nothing to tell: the editor backed out, or the form's status line says it. */
 type Outcome = { message: string; closesForm?: boolean } | null;
@@ -31,7 +38,11 @@ function stageNews(before: Stage, now: Stage): Outcome {
 
 const scheduledFor = (publishAt: string): string => `Scheduled for ${dateTimeLabel(publishAt)}.`;
 
-async function save(editing: Editing): Promise<Outcome> {
+/** Saves the form and leaves the topic in its state. Null if the editor backed out. */
+async function saveInPlace(
+  editing: Editing,
+  extraNeeds: Partial<Requirements> = {},
+): Promise<{ news: Outcome } | null> {
   const { draft, ask } = editing;
   const before = stageOf(draft.base);
   const topic = await latestTopic(editing);
@@ -42,15 +53,38 @@ async function save(editing: Editing): Promise<Outcome> {
   const stage = stageOf(topic);
   const { publishAt } = draft.values;
   const isMoved = stage !== 'draft' && publishAt !== topic?.publishAt;
-  const needs = { complete: isCommitted(stage), date: isMoved };
+  const needs = { complete: isCommitted(stage), date: isMoved, ...extraNeeds };
   const saved = await checkAndSave(
     editing,
     needs,
     isMoved && publishAt ? { action: 'date', publishAt } : undefined,
   );
   if (!saved) return null;
-  if (stage === 'scheduled' && isMoved && publishAt) return { message: scheduledFor(publishAt) };
-  return stageNews(before, stage);
+  if (stage === 'scheduled' && isMoved && publishAt)
+    return { news: { message: scheduledFor(publishAt) } };
+  return { news: stageNews(before, stage) };
+}
+
+async function save(editing: Editing): Promise<Outcome> {
+  return (await saveInPlace(editing))?.news ?? null;
+}
+
+async function addCorrection(editing: Editing): Promise<Outcome> {
+  return (await saveInPlace(editing, { note: true }))?.news ?? null;
+}
+
+async function askForReview(editing: Editing): Promise<Outcome> {
+  const { draft } = editing;
+  if (!(await saveInPlace(editing, { complete: true }))) return null;
+  cacheSavedTopic(draft.editorId, await advanceReview(draft, 'review'));
+  return { message: 'Sent for a second placement.' };
+}
+
+async function settle(editing: Editing): Promise<Outcome> {
+  const { draft } = editing;
+  if (!(await saveInPlace(editing, { complete: true, settlement: true }))) return null;
+  cacheSavedTopic(draft.editorId, await advanceReview(draft, 'settle'));
+  return { message: 'Settled.' };
 }
 
 async function schedule(editing: Editing): Promise<Outcome> {
@@ -58,7 +92,7 @@ async function schedule(editing: Editing): Promise<Outcome> {
   const { publishAt } = editing.draft.values;
   const saved = await checkAndSave(
     editing,
-    { complete: true, date: true },
+    { complete: true, date: true, settlement: true },
     publishAt ? { action: 'schedule', publishAt } : undefined,
   );
   return saved && publishAt ? { message: scheduledFor(publishAt), closesForm: true } : null;
@@ -71,7 +105,12 @@ async function publish(editing: Editing): Promise<Outcome> {
   const pastDate = publishAt && new Date(publishAt) < new Date() ? publishAt : null;
   const answer = await editing.ask(publishPrompt(topic?.wasLive ?? false, pastDate));
   const saved =
-    answer && (await checkAndSave(editing, { complete: true }, { action: 'publish', ...answer }));
+    answer &&
+    (await checkAndSave(
+      editing,
+      { complete: true, settlement: true },
+      { action: 'publish', ...answer },
+    ));
   return saved && { message: 'Published.', closesForm: true };
 }
 
@@ -103,7 +142,16 @@ async function discard({ draft, topic }: Editing): Promise<Outcome> {
   return null;
 }
 
-const TOPIC_ACTIONS = { save, schedule, publish, withdraw, discard };
+const TOPIC_ACTIONS = {
+  save,
+  addCorrection,
+  askForReview,
+  settle,
+  schedule,
+  publish,
+  withdraw,
+  discard,
+};
 
 export type TopicAction = keyof typeof TOPIC_ACTIONS;
 

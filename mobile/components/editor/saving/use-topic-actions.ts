@@ -19,6 +19,9 @@ export type TopicActions = {
 
 const DONE: Record<TopicAction, string> = {
   save: 'saved',
+  addCorrection: 'saved',
+  askForReview: 'sent',
+  settle: 'settled',
   schedule: 'scheduled',
   publish: 'published',
   withdraw: 'withdrawn',

@@ -9,7 +9,7 @@ import { DraftTextField } from '@/components/editor/fields/draft-text-field';
 import { FormSection } from './form-section';
 import { useEnds } from '@/components/editor/fields/position-field';
 
-export function PlacementSection(): ReactNode {
+export function PlacementSection({ children }: { children: ReactNode }): ReactNode {
   return (
     <FormSection
       title="Placement"
@@ -18,6 +18,7 @@ export function PlacementSection(): ReactNode {
       <DraftTextField name="leftLabel" label="Left end (optional)" longest={LONGEST.endLabel} />
       <DraftTextField name="rightLabel" label="Right end (optional)" longest={LONGEST.endLabel} />
       <Board />
+      {children}
     </FormSection>
   );
 }

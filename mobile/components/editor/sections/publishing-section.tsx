@@ -1,13 +1,14 @@
-import { type EditorTopic, LONGEST } from '@opinion-spectrum/contract';
+import type { EditorTopic } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 
+import { TopicHistory } from '@/components/editor/corrections/topic-history';
+import { Corrections } from '@/components/topics/corrections';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { dateTimeLabel } from '@/lib/editor/local-time';
 import { isCommitted, isLive, type Stage, stageOf } from '@/lib/editor/topic-stage';
 
 import { DateField } from '@/components/editor/fields/date-field';
-import { DraftTextField } from '@/components/editor/fields/draft-text-field';
 import { FormSection } from './form-section';
 import type { TopicAction } from '@/components/editor/saving/topic-actions';
 import type { TopicActions } from '@/components/editor/saving/use-topic-actions';
@@ -37,14 +38,9 @@ export function PublishingSection(props: PublishingSectionProps): ReactNode {
 
   return (
     <FormSection title="Publishing" hint={HINTS[stage]}>
-      {(topic?.wasLive || Boolean(topic?.correction)) && (
-        <DraftTextField
-          name="correction"
-          label="Correction note (optional)"
-          hint="Say what was wrong. Readers see it on the topic, with its date."
-          longest={LONGEST.correction}
-          multiline
-        />
+      {topic && <Corrections corrections={topic.corrections} />}
+      {topic?.wasLive && (
+        <Button label="Add a correction" kind="secondary" {...doing('addCorrection')} />
       )}
       {isLive(stage) && topic?.publishAt ? (
         <Text>Live since {dateTimeLabel(topic.publishAt)}</Text>
@@ -59,6 +55,7 @@ export function PublishingSection(props: PublishingSectionProps): ReactNode {
       {isUnsaved && topic && (
         <Button label="Discard changes" kind="quiet" destructive {...doing('discard')} />
       )}
+      {topic && <TopicHistory topicId={topicId} />}
     </FormSection>
   );
 }

@@ -21,7 +21,8 @@ export function PreviewSheet({ topic, onClose }: PreviewSheetProps): ReactNode {
   const values = useFormContext<DraftValues>().getValues();
   const ends = useEnds();
   const [now] = useState(() => new Date().toISOString());
-  const correction = values.correction.trim();
+  const text = values.correction.trim();
+  const unsavedNotes = text && text !== topic?.correction ? [{ text, at: now }] : [];
 
   const shownTopic = {
     title: values.title.trim() || 'Untitled topic',
@@ -29,8 +30,7 @@ export function PreviewSheet({ topic, onClose }: PreviewSheetProps): ReactNode {
     summary: values.summary.trim(),
     picture: values.picture,
     publishAt: values.publishAt ?? now,
-    correction,
-    correctedAt: correction === topic?.correction ? topic.correctedAt : now,
+    corrections: [...(topic?.corrections ?? []), ...unsavedNotes],
     facts: values.facts.map(({ text, sourceUrl }) => {
       return { text: text.trim(), sourceUrl: usableLink(sourceUrl) };
     }),

@@ -6,7 +6,8 @@ import { FormSheet } from './form-sheet';
 
 export type Prompt<Answer> = {
   title: string;
-  body: ReactNode;
+  /** A body with controls of its own is a function, which gets the way to answer. */
+  body: ReactNode | ((answer: (answer: Answer) => void) => ReactNode);
   choices: (Pick<ButtonProps, 'label' | 'kind' | 'destructive'> & { answer: Answer })[];
 };
 
@@ -37,8 +38,8 @@ export function usePrompt(): { ask: Ask; sheet: ReactNode } {
         <Button key={button.label} {...button} onPress={() => close(answer)} />
       ));
       setSheet(
-        <FormSheet title={title} onClose={() => close(null)} footer={buttons}>
-          {body}
+        <FormSheet title={title} onClose={() => close(null)} footer={buttons.length > 0 && buttons}>
+          {typeof body === 'function' ? body(close) : body}
         </FormSheet>,
       );
     });
