@@ -14,6 +14,8 @@ const ORDINARY_WORDS = new Set(
   voice wall week west white will wired world young`.split(/\s+/),
 );
 
+const ORDINARY_PHRASE = /^(foreign (affairs|policy)|new york(er)?|south african)$/i;
+
 const CREDIT_BEFORE =
   /(\b(according to|told|tells|writes|says|argues|(piece|article|column|essay|op-ed|editorial|writing|writes) (in|for|by)|mrs?\.?|ms\.?|dr\.?|professor|columnist|author)|\|) $/i;
 const CREDIT_AFTER =
@@ -27,10 +29,11 @@ type Mention = { before: string; article: string; words: string; after: string }
 const isCapitalised = (word: string): boolean => word.charAt(0) !== word.charAt(0).toLowerCase();
 
 function namesSource(name: SourceName, { before, article, words, after }: Mention): boolean {
+  const isOrdinary = ORDINARY_WORDS.has(words.toLowerCase()) || ORDINARY_PHRASE.test(words);
   const parts = words.split(/\s+/);
-  if (parts.length > 1) return words === name.text || parts.filter(isCapitalised).length > 1;
-
-  const isOrdinary = ORDINARY_WORDS.has(words.toLowerCase());
+  if (parts.length > 1 && !isOrdinary) {
+    return words === name.text || parts.filter(isCapitalised).length > 1;
+  }
   if (!isCapitalised(words)) return name.kind === 'whole' && words === name.text && !isOrdinary;
 
   const previous = /(\S+) $/.exec(before)?.[1] ?? '';
@@ -49,7 +52,8 @@ function namesSource(name: SourceName, { before, article, words, after }: Mentio
   if (isCredited) return true;
   if (!isOrdinary) return name.kind === 'whole' || !(followsName || /^ vs?\.? /.test(after));
   const startsSentence = /(^|[.!?:]\s)[\s"“‘'(]*$/.test(before);
-  return !(startsSentence || followsName || leadsName || isTitleCase(before) || article === 'the ');
+  if (startsSentence || isTitleCase(before)) return false;
+  return article ? isCapitalised(article) : !(followsName || leadsName);
 }
 
 /** In a headline such as "Congress Is Out of Time", every long word has a capital. */

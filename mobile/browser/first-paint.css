@@ -454,6 +454,10 @@ html {
     }
   }
 
+  /* The place of the app's right rail. */
+  @media (min-width: 1240px) {
+    padding-right: 316px;
+  }
   @media (min-width: 1080px) {
     aside,
     header .name :last-child {

@@ -170,6 +170,10 @@
     }
   }
 
+  /* The place of the app's sidebar. */
+  @media (min-width: 1080px) {
+    padding-left: 252px;
+  }
   @media (min-width: 700px) and (min-height: 600px) {
     h1 {
       font: var(--section);

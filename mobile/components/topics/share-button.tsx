@@ -4,18 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACE } from '@/constants/scales';
-import { SERVER_URL } from '@/lib/platform/app-settings';
-import { shareLink } from '@/lib/platform/share-link';
-import { showMessage } from '@/stores/ui/messages';
+import { sharePage } from '@/hooks/ui/share-page';
 
 export function ShareButton({ topic }: { topic: Topic }): ReactNode {
-  function share(): void {
-    const url = SERVER_URL + topicPath(topic.id);
-    shareLink(topic.title, url).then(
-      (way) => way === 'copied' && showMessage('Link copied'),
-      () => showMessage(`Couldn't share it. The link is ${url}`),
-    );
-  }
+  const share = (): void => void sharePage(topic.title, topicPath(topic.id));
   return <IconButton icon="share" label="Share" onPress={share} style={styles.flush} />;
 }
 
