@@ -39,7 +39,7 @@ test('the fourth reaction opens the recap, with the common ground', async ({ pag
   await expect(ground).toContainText('Headline 2');
   await expect(ground).toContainText('100%of 5 readers leaning left');
   await expect(ground).toContainText('80%of 5 readers leaning right');
-  await expect(page.getByRole('img', { name: /^Left\. You chose/ })).toHaveAccessibleName(
+  await expect(page.getByRole('img', { name: /^Leans left\. You chose/ })).toHaveAccessibleName(
     /Leans left\. You chose Support some of it\. 10 reactions: Strongly support 0%, Support some of it 90%,/,
   );
   await expectAccessible(page);
@@ -87,7 +87,10 @@ test('a guest signs in to an honest recap, which then also opens offline', async
   await enterPassword(page, reader.user.email);
 
   await expect(page.getByRole('heading', { name: 'No common ground yet' })).toBeVisible();
-  await expect(page.getByText('Too few reactions yet: Umpires, Leans Umpires,')).toBeVisible();
+  await expect(page.getByText('chart appears at 5, so look again tomorrow')).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Leans Umpires/ })).toHaveAccessibleName(
+    'Leans Umpires. You chose Support some of it. 1 of the 5 reactions needed for a chart.',
+  );
   await expect(page.getByText('%')).toHaveCount(0);
   await expectAccessible(page);
 
@@ -120,8 +123,11 @@ test('Your range shows a guest an example, and a reader their own reading', asyn
 
   const headline = page.getByTestId('all-four-sides');
   await expect(headline).toHaveText(/^2debates taken in from all four sidesOut of 3 you/);
-  await expect(page.getByRole('img', { name: /^Left:/ })).toHaveAccessibleName(
-    /^Left: Strongly support 0, Support some of it 0, Doesn't paint the full picture 0, Disagree 0, Strongly oppose 2\./,
+  await expect(page.getByRole('img', { name: /^Left\./ })).toHaveAccessibleName(
+    "Left. 2 reactions: Strongly support 0%, Support some of it 0%, Doesn't paint the full picture 0%, Disagree 0%, Strongly oppose 100%.",
+  );
+  await expect(page.getByRole('img', { name: /^Your weeks/ })).toHaveAccessibleName(
+    /newest first\. Week of \w+ \d+: 3 debates, 2 from all four sides\./,
   );
   await expect(page.getByRole('link', { name: 'Today: Crossed over' })).toBeVisible();
   await expectAccessible(page);

@@ -34,6 +34,6 @@ export function reactionRoutes({ storage }: Services): Handlers<typeof reactionC
       readRecap({ id: params.id, userId: caller.id }),
     'GET /me/reactions': ({ caller, query }) =>
       readOwnReactions(storage.db, caller.id, query.cursor),
-    'GET /me/range': ({ caller }) => readRange(storage.db, caller.id),
+    'GET /me/range': ({ caller }) => readRange(storage.db, caller.id, storage.clock()),
   };
 }

@@ -23,6 +23,7 @@ test("a new reader's range is empty, whatever others did", async () => {
     debatesCompleted: 0,
     bothHalves: null,
     skipped: [],
+    recent: [],
   });
   expect(givenAt(range)).toEqual([{}, {}, {}, {}]);
 });
@@ -70,4 +71,22 @@ test('the range names the latest debate with support in both halves, while it is
     debatesStarted: 1,
     bothHalves: { topicId: second.id },
   });
+});
+
+test('the range dates the debates of the last nine weeks by their earliest reaction', async () => {
+  const [reader] = await readersOf(newsroom, 1);
+  const [tooOld, old, lately] = [64, 62, 2].map((days) =>
+    new Date(Date.now() - days * DAY_MS).toISOString(),
+  );
+  for (const times of [[lately], [tooOld], [lately, old, lately, lately]]) {
+    const { opinions } = await newsroom.publish({ publishAt: tooOld });
+    for (const [index, chosenAt] of times.entries())
+      await succeeded(
+        reader.put(`/opinions/${opinions[index].id}/reaction`, { choice: 'disagree', chosenAt }),
+      );
+  }
+  expect((await rangeOf(reader)).recent).toEqual([
+    { at: old, completed: true },
+    { at: lately, completed: false },
+  ]);
 });

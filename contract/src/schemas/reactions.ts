@@ -62,6 +62,8 @@ export const rangeSchema = z.object({
   /** Debates with at least one reaction from this reader, and those with all four. */
   debatesStarted: countSchema,
   debatesCompleted: countSchema,
+  /** The debates of the last nine weeks, each dated by the reader's earliest reaction, oldest first. */
+  recent: z.array(z.object({ at: timeSchema, completed: z.boolean() })),
   /** Leaves out topics with named ends. */
   positions: z.array(z.object({ position: positionSchema, counts: choiceCountsSchema })),
   /** The latest time the reader supported arguments from both halves of one debate. */

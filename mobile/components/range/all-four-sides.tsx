@@ -4,13 +4,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { formatCount } from '@/components/reactions/tally-words';
-import { positionColor } from '@/components/positions/gradient-track';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
 import { useTheme } from '@/hooks/ui/use-theme';
 
-const RING = { size: 104, radius: 46, stroke: 10, gap: 16 };
+import { Timeline } from './timeline';
+
+const RING = { size: 88, radius: 40, stroke: 8, gap: 14 };
 const CENTRE = RING.size / 2;
 const QUARTER = (Math.PI * RING.radius) / 2;
 
@@ -29,7 +30,7 @@ function Ring({ count }: { count: number }): ReactNode {
               cy={CENTRE}
               r={RING.radius}
               fill="none"
-              stroke={colors[count > 0 ? positionColor(position) : 'cardBorder']}
+              stroke={colors[count > 0 ? 'accent' : 'cardBorder']}
               strokeWidth={RING.stroke}
               strokeLinecap="round"
               strokeDasharray={[QUARTER - RING.gap, 3 * QUARTER + RING.gap]}
@@ -38,7 +39,7 @@ function Ring({ count }: { count: number }): ReactNode {
           ))}
         </Svg>
       </View>
-      <Text variant={count < 1000 ? 'pageTitle' : 'cardTitle'}>{count}</Text>
+      <Text variant={count < 100 ? 'pageTitle' : 'cardTitle'}>{count}</Text>
     </View>
   );
 }
@@ -46,22 +47,26 @@ function Ring({ count }: { count: number }): ReactNode {
 export function AllFourSides({ range }: { range: ReaderRange }): ReactNode {
   const { debatesCompleted, debatesStarted } = range;
   return (
-    <Card accessible testID="all-four-sides" style={styles.card}>
-      <Ring count={debatesCompleted} />
-      <View style={styles.words}>
-        <Text variant="cardTitle">
-          {`${debatesCompleted === 1 ? 'debate' : 'debates'} taken in from all four sides`}
-        </Text>
-        <Text variant="hint" color="muted">
-          {`Out of ${formatCount(debatesStarted)} you began.`}
-        </Text>
+    <Card>
+      <View accessible testID="all-four-sides" style={styles.total}>
+        <Ring count={debatesCompleted} />
+        <View style={styles.words}>
+          <Text variant="cardTitle">
+            {`${debatesCompleted === 1 ? 'debate' : 'debates'} taken in from all four sides`}
+          </Text>
+          <Text variant="hint" color="muted">
+            {`Out of ${formatCount(debatesStarted)} you began.`}
+          </Text>
+        </View>
       </View>
+      {/* A range that release 0.1.0 saved on the device has no dates. */}
+      {range.recent && <Timeline debates={range.recent} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.lg },
+  total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.lg },
   ring: { alignItems: 'center', justifyContent: 'center' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: RING.size, minWidth: 'auto', gap: SPACE.xs },
 });

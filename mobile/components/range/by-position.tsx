@@ -1,75 +1,60 @@
-import {
-  type Choice,
-  CHOICE_LABELS,
-  CHOICES,
-  type Position,
-  positionLabel,
-  POSITIONS,
-  type ReaderRange,
-} from '@opinion-spectrum/contract';
+import { positionLabel, type ReaderRange } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { CardHeading } from '@/components/reactions/card-heading';
-import { CellText, SpectrumGrid } from '@/components/reactions/spectrum-grid';
 import { positionColor } from '@/components/positions/gradient-track';
-import { Card } from '@/components/ui/card';
-import { RADIUS, SPACE } from '@/constants/scales';
-import { themedStyles, useTheme } from '@/hooks/ui/use-theme';
+import { SupportBar, SupportLegend } from '@/components/reactions/support-bar';
+import { countLabel } from '@/components/reactions/tally-words';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/scales';
+import { countOf } from '@/lib/reactions/choice-counts';
 
-/** The narrowest that still holds its figure, as a share of the column. */
-const NARROWEST_PERCENT = 30;
-
-type CountProps = { position: Position; count: number; most: number };
-
-function Count({ position, count, most }: CountProps): ReactNode {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const percent = NARROWEST_PERCENT + ((100 - NARROWEST_PERCENT) * count) / most;
-  const filled = {
-    minWidth: `${percent}%`,
-    backgroundColor: colors[positionColor(position)],
-  } as const;
+function PositionBar({ position, counts }: ReaderRange['positions'][number]): ReactNode {
+  const name = positionLabel(position);
+  const total = countOf(counts);
   return (
-    <View style={styles.cell}>
-      <View style={[styles.pill, count > 0 && filled]}>
-        <CellText color={count > 0 ? 'canvas' : 'muted'}>{count}</CellText>
+    <View style={styles.group}>
+      <View aria-hidden style={styles.line}>
+        <Text variant="overline" color={positionColor(position)}>
+          {name}
+        </Text>
+        <Text variant="hint" color="muted">
+          {total > 0 ? countLabel(total, 'reaction') : 'Fills in when you react here'}
+        </Text>
       </View>
+      <SupportBar name={name} counts={counts} />
     </View>
   );
 }
 
-/** How often the reader gave each reaction at each position: counts, and no verdict on them. */
+/** The reader's reactions at each position, with no verdict on them. */
 export function ByPosition({ range }: { range: ReaderRange }): ReactNode {
-  const countAt = (position: Position, choice: Choice): number =>
-    range.positions.find((entry) => entry.position === position)?.counts[choice] ?? 0;
-  const totalAt = (position: Position): number =>
-    CHOICES.reduce((sum, choice) => sum + countAt(position, choice), 0);
-  const most = Math.max(1, ...range.positions.flatMap(({ counts }) => Object.values(counts)));
-  const description = POSITIONS.map((position) => {
-    const counts = CHOICES.map((choice) => `${CHOICE_LABELS[choice]} ${countAt(position, choice)}`);
-    return `${positionLabel(position)}: ${counts.join(', ')}.`;
-  }).join(' ');
-
   return (
-    <Card>
-      <CardHeading
-        icon="spectrum"
-        title="How you reacted"
-        hint="At each position, in left–right debates."
-      />
-      <SpectrumGrid
-        description={description}
-        renderCell={(position, choice) => (
-          <Count position={position} count={countAt(position, choice)} most={most} />
-        )}
-        totalOf={totalAt}
-      />
-    </Card>
+    <View style={styles.section}>
+      <View style={styles.group}>
+        <Text variant="cardTitle" heading={2}>
+          How you reacted
+        </Text>
+        <Text variant="hint" color="muted">
+          From support to opposition, in left–right debates.
+        </Text>
+      </View>
+      {range.positions.map((entry) => (
+        <PositionBar key={entry.position} {...entry} />
+      ))}
+      <SupportLegend />
+    </View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  cell: { alignItems: 'center', borderRadius: RADIUS.round, backgroundColor: colors.raised },
-  pill: { padding: SPACE.xs, borderRadius: RADIUS.round },
-}));
+const styles = StyleSheet.create({
+  section: { gap: SPACE.md, marginVertical: SPACE.xs },
+  group: { gap: SPACE.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
+});

@@ -11,6 +11,8 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useToday } from '@/hooks/topics/use-today';
+import { weekStart } from '@/lib/reactions/weeks';
 import { requestSignIn } from '@/stores/accounts/sign-in-return';
 
 import { AllFourSides } from './all-four-sides';
@@ -25,6 +27,18 @@ const EXAMPLE_COUNTS = {
   4: [1, 3, 4, 3, 2],
 };
 
+/** How many weeks ago each of the example's debates was. */
+const EXAMPLE_WEEKS = { completed: [7, 6, 5, 5, 3, 3, 2, 1, 1, 1, 0, 0], begun: [6, 2] };
+
+function exampleDebates(today: Date): ReaderRange['recent'] {
+  return Object.entries(EXAMPLE_WEEKS).flatMap(([state, weeks]) =>
+    weeks.map((ago) => ({
+      at: weekStart(today, ago).toISOString(),
+      completed: state === 'completed',
+    })),
+  );
+}
+
 const EXAMPLE: ReaderRange = {
   debatesStarted: 14,
   debatesCompleted: 12,
@@ -32,11 +46,13 @@ const EXAMPLE: ReaderRange = {
     const counts = CHOICES.map((choice, row) => [choice, EXAMPLE_COUNTS[position][row]]);
     return { position, counts: Object.fromEntries(counts) as ChoiceCounts };
   }),
+  recent: [],
   bothHalves: null,
   skipped: [],
 };
 
 export function GuestRange(): ReactNode {
+  const recent = exampleDebates(useToday());
   return (
     <>
       <Card>
@@ -50,7 +66,7 @@ export function GuestRange(): ReactNode {
         />
       </Card>
       <Banner message="An example, with made-up figures." />
-      <AllFourSides range={EXAMPLE} />
+      <AllFourSides range={{ ...EXAMPLE, recent }} />
       <ByPosition range={EXAMPLE} />
       <BothHalves latest={null} />
       <Card>

@@ -1,91 +1,138 @@
 import {
   type Choice,
-  type Position,
+  CHOICE_LABELS,
+  FEWEST_REACTIONS_SHOWN,
   positionLabel,
   type Recap,
+  spectrumPath,
   type Topic,
 } from '@opinion-spectrum/contract';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CardHeading } from '@/components/reactions/card-heading';
-import { ShareBar } from '@/components/reactions/share-bar';
-import { CellText, SpectrumGrid } from '@/components/reactions/spectrum-grid';
-import { describeTally, shareOf, TOO_FEW } from '@/components/reactions/tally-words';
-import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { positionColor } from '@/components/positions/gradient-track';
+import { SupportBar, SupportLegend } from '@/components/reactions/support-bar';
+import { countLabel, TOO_FEW } from '@/components/reactions/tally-words';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { BORDER, RADIUS, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/ui/use-theme';
+import { supportOf } from '@/lib/reactions/choice-counts';
 
-function Share({ percent, isOwn }: { percent: number | null; isOwn: boolean }): ReactNode {
+const LOOK_AGAIN = `${TOO_FEW}. An opinion's chart appears at ${FEWEST_REACTIONS_SHOWN}, so look again tomorrow.`;
+
+/** Stands in for the bar while the server withholds the counts: one pip for each reaction needed. */
+function Awaited({ name, total, own }: { name: string; total: number; own: Choice }): ReactNode {
   const styles = useStyles();
-  const withheld = isOwn ? 'You' : '–';
+  const progress = `${total} of the ${FEWEST_REACTIONS_SHOWN} reactions needed for a chart`;
   return (
-    <View style={[styles.cell, isOwn && styles.ownCell]}>
-      <View style={styles.figure}>
-        {isOwn && <Icon source="check" size="sm" color="onAccent" />}
-        <CellText color={isOwn ? 'onAccent' : 'ink'}>
-          {percent === null ? withheld : `${percent}%`}
-        </CellText>
+    <View
+      accessible
+      role="img"
+      aria-label={`${name}. You chose ${CHOICE_LABELS[own]}. ${progress}.`}
+      style={styles.words}
+    >
+      <View style={styles.pips}>
+        {Array.from({ length: FEWEST_REACTIONS_SHOWN }, (_, index) => (
+          <View key={index} style={[styles.pip, index < total && styles.filled]} />
+        ))}
       </View>
-      {percent !== null && (
-        <ShareBar percent={percent} color={isOwn ? 'onAccent' : 'outline'} height={SPACE.xs} />
+      <View style={styles.line}>
+        <Text variant="hintStrong">{`You: ${CHOICE_LABELS[own]}`}</Text>
+        <Text variant="hint" color="muted">{`${FEWEST_REACTIONS_SHOWN - total} more needed`}</Text>
+      </View>
+    </View>
+  );
+}
+
+function Breakdown({
+  topic,
+  entry,
+}: {
+  topic: Topic;
+  entry: Recap['opinions'][number];
+}): ReactNode {
+  const styles = useStyles();
+  const { opinionId, position, choice } = entry;
+  const { counts, total } = entry.tally;
+  const headline = topic.opinions.find(({ id }) => id === opinionId)?.headline;
+  if (!headline) return null;
+  const name = positionLabel(position, topic);
+  const reactions = countLabel(total, 'reaction');
+
+  return (
+    <View style={styles.breakdown}>
+      <Touchable
+        role="link"
+        label={`${name}. ${headline}. You: ${CHOICE_LABELS[choice]}`}
+        onPress={() => router.dismissTo(spectrumPath(topic.id, position))}
+        style={styles.words}
+      >
+        <View style={styles.line}>
+          <Text variant="overline" color={positionColor(position)}>
+            {name}
+          </Text>
+          <Text variant="hint" color="muted">
+            {counts ? `${supportOf(counts)}% support · ${reactions}` : reactions}
+          </Text>
+        </View>
+        <Text variant="label">{headline}</Text>
+      </Touchable>
+      {counts ? (
+        <SupportBar name={name} counts={counts} own={choice} />
+      ) : (
+        <Awaited name={name} total={total} own={choice} />
       )}
     </View>
   );
 }
 
-/** The four breakdowns side by side, each under its place on the spectrum. */
+/** One bar for each opinion, with the reader's choice marked. */
 export function Breakdowns({ topic, recap }: { topic: Topic; recap: Recap }): ReactNode {
-  const entryAt = (position: Position): Recap['opinions'][number] | undefined =>
-    recap.opinions.find((entry) => entry.position === position);
-  const description = recap.opinions
-    .map(
-      ({ position, tally, choice }) =>
-        `${positionLabel(position, topic)}. ${describeTally(tally, choice)}`,
-    )
-    .join(' ');
-  const withheld = recap.opinions
-    .filter(({ tally }) => !tally.counts)
-    .map(({ position }) => positionLabel(position, topic));
-
-  function renderCell(position: Position, choice: Choice): ReactNode {
-    const entry = entryAt(position);
-    if (!entry) return null;
-    return <Share percent={shareOf(entry.tally, choice)} isOwn={entry.choice === choice} />;
-  }
-
+  const styles = useStyles();
+  const charted = recap.opinions.filter(({ tally }) => tally.counts).length;
   return (
-    <Card>
-      <CardHeading icon="range" title="How readers reacted" hint="Your choices are ticked." />
-      <SpectrumGrid
-        ends={topic}
-        description={description}
-        renderCell={renderCell}
-        totalOf={(position) => entryAt(position)?.tally.total ?? 0}
-      />
-      {withheld.length > 0 && (
-        <Text variant="hint" color="muted">{`${TOO_FEW}: ${withheld.join(', ')}.`}</Text>
+    <View style={styles.section}>
+      <Text variant="cardTitle" heading={2}>
+        How readers reacted
+      </Text>
+      {charted < recap.opinions.length && (
+        <Text variant="hint" color="muted">
+          {LOOK_AGAIN}
+        </Text>
       )}
-    </Card>
+      {charted > 0 && <SupportLegend />}
+      {recap.opinions.map((entry) => (
+        <Breakdown key={entry.opinionId} topic={topic} entry={entry} />
+      ))}
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  cell: {
-    flex: 1,
-    justifyContent: 'center',
-    gap: SPACE.xxs,
-    padding: SPACE.xs + BORDER.thick,
-    borderRadius: RADIUS.chip,
-    backgroundColor: colors.raised,
+  section: { gap: SPACE.md, marginVertical: SPACE.sm },
+  breakdown: {
+    gap: SPACE.sm,
+    paddingTop: SPACE.md,
+    borderTopWidth: BORDER.thin,
+    borderTopColor: colors.hairline,
   },
-  ownCell: { backgroundColor: colors.accent },
-  figure: {
+  words: { gap: SPACE.xs },
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
   },
+  pips: { flexDirection: 'row', gap: SPACE.xs },
+  pip: {
+    flex: 1,
+    height: SPACE.sm,
+    borderRadius: RADIUS.round,
+    borderWidth: BORDER.thin,
+    borderColor: colors.outline,
+  },
+  filled: { backgroundColor: colors.outline },
 }));

@@ -3,6 +3,7 @@ import {
   endLabels,
   type Ends,
   percentage,
+  positionLabel,
   type Recap,
   type Topic,
 } from '@opinion-spectrum/contract';
@@ -12,17 +13,16 @@ import { View } from 'react-native';
 import { CardHeading, COMMON_GROUND_ICON } from '@/components/reactions/card-heading';
 import { ShareBar } from '@/components/reactions/share-bar';
 import { countLabel } from '@/components/reactions/tally-words';
-import { PositionTag } from '@/components/positions/position-tag';
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import { BORDER, RADIUS, SPACE } from '@/constants/scales';
+import { RADIUS, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/ui/use-theme';
-
-const SIDE_COLORS = { left: 'position1', right: 'position4' } as const;
 
 const NONE_AGREED = 'No opinion here has won over more than half of the readers on each side.';
 const TOO_FEW_SIDES =
-  'Too few readers on each side have reacted to all four opinions. Come back later.';
+  'Too few readers on each side have reacted to all four opinions. Look again tomorrow.';
 
 type SideSupportProps = { side: keyof Camps; camps: Camps; ends: Ends };
 
@@ -33,9 +33,12 @@ function SideSupport({ side, camps, ends }: SideSupportProps): ReactNode {
   const leaning = ends.leftLabel ? `favouring “${endLabels(ends)[side]}”` : `leaning ${side}`;
   return (
     <View accessible style={styles.side}>
-      <Text variant="topicTitle" color={SIDE_COLORS[side]}>{`${percent}%`}</Text>
-      <ShareBar percent={percent} color={SIDE_COLORS[side]} />
-      <Text variant="hint">{`of ${countLabel(readers, 'reader')}\n${leaning}`}</Text>
+      <Text variant="topicTitle" color="onAccent">{`${percent}%`}</Text>
+      <ShareBar percent={percent} color="onAccent" height={SPACE.xs} />
+      <Text
+        variant="hint"
+        color="onAccent"
+      >{`of ${countLabel(readers, 'reader')}\n${leaning}`}</Text>
     </View>
   );
 }
@@ -56,28 +59,41 @@ export function CommonGround({ topic, recap }: { topic: Topic; recap: Recap }): 
     );
   }
   return (
-    <Card testID="common-ground" style={styles.found}>
-      <View style={styles.top}>
-        <CardHeading icon={COMMON_GROUND_ICON} title="Common ground" />
-        <PositionTag position={opinion.position} ends={topic} />
-      </View>
-      <Text variant="cardTitle">{opinion.headline}</Text>
-      <Text variant="hintStrong" color="muted">
-        Supported on both sides, by
-      </Text>
-      <View style={styles.sides}>
-        <SideSupport side="left" camps={camps} ends={topic} />
-        <SideSupport side="right" camps={camps} ends={topic} />
-      </View>
+    <>
+      <Card testID="common-ground" style={styles.found}>
+        <View style={styles.top}>
+          <View style={styles.heading}>
+            <Icon source={COMMON_GROUND_ICON} color="onAccent" />
+            <Text variant="overline" color="onAccent" heading={2}>
+              Common ground
+            </Text>
+          </View>
+          <Tag label={positionLabel(opinion.position, topic)} ground="onAccent" />
+        </View>
+        <Text variant="cardTitle" color="onAccent">
+          {opinion.headline}
+        </Text>
+        <View style={styles.sides}>
+          <SideSupport side="left" camps={camps} ends={topic} />
+          <SideSupport side="right" camps={camps} ends={topic} />
+        </View>
+      </Card>
       <Text variant="hint" color="muted">
-        Sides come from how readers reacted to the other three opinions. Nobody is labelled.
+        Both sides supported this. Sides come from the other three reactions, and nobody is
+        labelled.
       </Text>
-    </Card>
+    </>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  found: { gap: SPACE.sm, borderWidth: BORDER.control, borderColor: colors.accent },
+  found: {
+    gap: SPACE.sm,
+    borderRadius: RADIUS.sheet,
+    borderColor: colors.accent,
+    backgroundColor: colors.accent,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, maxWidth: '100%' },
   top: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -85,15 +101,12 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'space-between',
     gap: SPACE.sm,
   },
-  sides: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  sides: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.lg },
   side: {
     flex: 1,
     // Large text moves the second side below the first.
     minWidth: 'auto',
     maxWidth: '100%',
     gap: SPACE.xs,
-    padding: SPACE.md,
-    borderRadius: RADIUS.tile,
-    backgroundColor: colors.raised,
   },
 }));

@@ -18,13 +18,15 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { BORDER, SPACE } from '@/constants/scales';
 import type { OwnChoices } from '@/hooks/reactions/reaction-cache';
+import { useHiddenSources } from '@/hooks/spectrum/use-hidden-sources';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
 type OpinionRowProps = { topic: Topic; opinion: Opinion; choice: Choice | undefined };
 
 function OpinionRow({ topic, opinion, choice }: OpinionRowProps): ReactNode {
   const styles = useStyles();
-  const { position, headline } = opinion;
+  const { position } = opinion;
+  const headline = useHiddenSources(topic).hide(opinion.headline);
   const place = positionLabel(position, topic);
   const reaction = choice ? `You: ${CHOICE_LABELS[choice]}` : 'No reaction yet';
   return (

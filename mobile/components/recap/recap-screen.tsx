@@ -1,23 +1,25 @@
-import { spectrumPath, type Topic, topicPath } from '@opinion-spectrum/contract';
+import { spectrumPath, type Topic, type User } from '@opinion-spectrum/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { type NativeScrollEvent, ScrollView, StyleSheet } from 'react-native';
 
 import { AnswerGate } from '@/components/reactions/answer-gate';
 import { TopicGate } from '@/components/topics/topic-gate';
-import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { StateCard } from '@/components/ui/state-card';
 import { Text } from '@/components/ui/text';
-import { GUTTER, SPACE } from '@/constants/scales';
+import { GUTTER, SIZE, SPACE } from '@/constants/scales';
 import { useRecap } from '@/hooks/reactions/use-recap';
-import { useNextTopic } from '@/hooks/topics/topics';
 import { useUser } from '@/stores/accounts/session';
 import { requestSignIn } from '@/stores/accounts/sign-in-return';
 
 import { Breakdowns } from './breakdowns';
 import { CommonGround } from './common-ground';
+import { DoneForToday } from './done-for-today';
 import { OpinionList } from './opinion-list';
+import { ReturnOffers } from './return-offers';
+
+const SCROLL_REPORT_MS = 100;
 
 const HOW_TO_UNLOCK =
   'React to all four opinions to see the whole debate, and what both sides agree on.';
@@ -33,22 +35,9 @@ function GuestRecap(): ReactNode {
   );
 }
 
-function NextTopic({ topic }: { topic: Topic }): ReactNode {
-  const next = useNextTopic(topic);
-  if (!next) return null;
-  return (
-    <Button
-      label="Next topic"
-      spokenLabel={`Next topic: ${next.title}`}
-      kind="secondary"
-      icon="arrowRight"
-      iconAfter
-      onPress={() => router.push(topicPath(next.id))}
-    />
-  );
-}
+type ReaderRecapProps = { topic: Topic; user: User; isAtEnd: boolean };
 
-function ReaderRecap({ topic }: { topic: Topic }): ReactNode {
+function ReaderRecap({ topic, user, isAtEnd }: ReaderRecapProps): ReactNode {
   const { choices, missing, queued, saved, recap } = useRecap(topic);
   const [next] = missing;
 
@@ -80,24 +69,40 @@ function ReaderRecap({ topic }: { topic: Topic }): ReactNode {
           </>
         )}
       </AnswerGate>
-      <OpinionList topic={topic} choices={choices} />
-      <NextTopic topic={topic} />
+      {!recap.data && !recap.isLoading && <OpinionList topic={topic} choices={choices} />}
+      {!recap.isLoading && (
+        <>
+          <DoneForToday topic={topic} />
+          <ReturnOffers topicId={topic.id} user={user} isInView={isAtEnd} />
+        </>
+      )}
     </>
   );
+}
+
+function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  return contentSize.height - layoutMeasurement.height - contentOffset.y < 2 * SIZE.control;
 }
 
 export function RecapScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const user = useUser();
+  const [isAtEnd, setAtEnd] = useState(false);
   return (
     <Screen title="Recap" backTo={spectrumPath(id)} scroll={false}>
       <TopicGate id={id}>
         {(topic) => (
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-            <Text variant="cardTitle" color="accent" heading={2}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            onScroll={({ nativeEvent }) => setAtEnd(isNearEnd(nativeEvent))}
+            scrollEventThrottle={SCROLL_REPORT_MS}
+            contentContainerStyle={styles.content}
+          >
+            <Text variant="section" color="accent" heading={2}>
               {topic.title}
             </Text>
-            {user ? <ReaderRecap topic={topic} /> : <GuestRecap />}
+            {user ? <ReaderRecap topic={topic} user={user} isAtEnd={isAtEnd} /> : <GuestRecap />}
           </ScrollView>
         )}
       </TopicGate>

@@ -1,5 +1,4 @@
-import { type Topic, topicPath } from '@opinion-spectrum/contract';
-import { type Href, router } from 'expo-router';
+import type { Topic } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/scales';
-import { useNextTopic } from '@/hooks/topics/topics';
+import { openCarousel, useNextTopic } from '@/hooks/topics/next-topic';
 
 /** Shown once all four are read. The next topic opens on its facts, like any other. */
 export function NextTopicOffer({ topic }: { topic: Topic }): ReactNode {
@@ -15,13 +14,12 @@ export function NextTopicOffer({ topic }: { topic: Topic }): ReactNode {
   const lead = next ? 'Next topic' : 'All four read';
   const destination = next?.title ?? 'Back to the topics';
 
-  function go(): void {
-    if (next) router.replace(topicPath(next.id) as Href);
-    else router.dismissTo('/');
-  }
-
   return (
-    <Touchable label={`${lead}: ${destination}`} onPress={go} style={styles.offer}>
+    <Touchable
+      label={`${lead}: ${destination}`}
+      onPress={() => openCarousel(next)}
+      style={styles.offer}
+    >
       <View style={styles.words}>
         <Text variant="chip" color="muted" numberOfLines={1}>
           {lead}

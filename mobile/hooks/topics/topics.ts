@@ -69,10 +69,3 @@ export function useLoadAhead(place: Dated | undefined): Error | null {
   const isNeeded = place !== undefined && cursor !== '' && ahead.length < LOAD_AHEAD;
   return useQuery({ ...olderQuery(filter, cursor), enabled: isNeeded && !isFetching }).error;
 }
-
-/** The topic that follows this one in the carousel, under the reader's filter. */
-export function useNextTopic(topic: Dated): Topic | undefined {
-  const { topics } = useTopicList();
-  useLoadAhead(topics.find(({ id }) => id === topic.id));
-  return topics.find((other) => isNewer(topic, other));
-}

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { type Dated, isNewer } from '@/lib/topics/topic-lists';
+import { requestTopic, useRequestedTopicId } from '@/stores/topics/carousel-request';
 
 type Place = {
   /** Names the list that this place is in. */
@@ -39,7 +40,15 @@ export function useReadingPlace(list: string, topics: Dated[]): ReadingPlace {
     setPlace({ list, topic, isPast: wanted >= topics.length, newestSeen });
   }
 
-  if (newest ? !place : held) goTo(0);
+  const requestedId = useRequestedTopicId();
+  const requestedIndex = topics.findIndex(({ id }) => id === requestedId);
+  const isOnRequested = !!place && requestedIndex === index;
+  useEffect(() => {
+    if (isOnRequested) requestTopic(undefined);
+  }, [isOnRequested]);
+
+  if (requestedIndex >= 0 && !isOnRequested) goTo(requestedIndex);
+  else if (newest ? !place : held) goTo(0);
   return {
     index,
     hasNew: !!place && !!newest && index > 0 && isNewer(newest, place.newestSeen),

@@ -1,6 +1,7 @@
 import {
   CHOICE_SCORES,
   CHOICES,
+  DAY_MS,
   type OwnReaction,
   type OwnReactionPage,
   POSITIONS,
@@ -16,6 +17,8 @@ import { completeCounts, type StoredCounts, TOPIC_IS_LIVE } from './tallies';
 
 const REACTIONS_PER_PAGE = 1000;
 const UNFINISHED_DEBATES_SHOWN = 10;
+/** Covers the app's eight calendar weeks in any time zone. */
+const RECENT_MS = 9 * 7 * DAY_MS;
 const SUPPORTIVE = CHOICES.filter((choice) => CHOICE_SCORES[choice] > 0);
 
 const placeSchema = z.tuple([idSchema, idSchema]);
@@ -48,7 +51,8 @@ type RangeRow = Omit<ReaderRange, 'positions' | 'skipped'> & {
   unfinished: (Omit<ReaderRange['skipped'][number], 'positions'> & { reacted: number[] })[] | null;
 };
 
-export async function readRange(db: Db, userId: string): Promise<ReaderRange> {
+export async function readRange(db: Db, userId: string, now: Date): Promise<ReaderRange> {
+  const since = new Date(now.getTime() - RECENT_MS).toISOString();
   const { rows } = await db.execute<RangeRow>(sql`
     with own as (
       select r.topic_id, o.position, r.choice, r.chosen_at, t.left_label, t.publish_at,
@@ -57,12 +61,14 @@ export async function readRange(db: Db, userId: string): Promise<ReaderRange> {
     ), debates as (
       select topic_id, publish_at, array_agg(position) as reacted, count(*) = 4 as completed,
         bool_or(supportive and position <= 2) and bool_or(supportive and position > 2) as both_halves,
-        max(chosen_at) filter (where supportive) as supported_at
+        max(chosen_at) filter (where supportive) as supported_at, min(chosen_at) as began_at
       from own group by topic_id, publish_at
     )
     select
       (select count(*)::int from debates) as "debatesStarted",
       (select count(*)::int from debates where completed) as "debatesCompleted",
+      (select coalesce(json_agg(json_build_object('at', began_at, 'completed', completed) order by began_at), '[]')
+        from debates where began_at >= ${since}) as recent,
       (select json_object_agg(position, counts) from (
         select position, json_object_agg(choice, count) as counts
         from (select position, choice, count(*) from own where left_label is null group by position, choice) cells
@@ -76,9 +82,10 @@ export async function readRange(db: Db, userId: string): Promise<ReaderRange> {
         from (select * from debates where not completed order by publish_at desc limit ${UNFINISHED_DEBATES_SHOWN}) newest
         join topics t on t.id = topic_id) as unfinished`);
 
-  const { counts, unfinished, bothHalves, ...debates } = rows[0] as RangeRow;
+  const { counts, unfinished, bothHalves, recent, ...debates } = rows[0] as RangeRow;
   return {
     ...debates,
+    recent: recent.map(({ at, completed }) => ({ at: new Date(at).toISOString(), completed })),
     positions: POSITIONS.map((position) => ({
       position,
       counts: completeCounts(counts?.[position] ?? null),

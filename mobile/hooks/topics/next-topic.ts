@@ -1,0 +1,35 @@
+import type { Topic } from '@opinion-spectrum/contract';
+import { router } from 'expo-router';
+
+import { useOwnChoices } from '@/hooks/reactions/reaction-queries';
+import { type Dated, isNewer } from '@/lib/topics/topic-lists';
+import { requestTopic } from '@/stores/topics/carousel-request';
+import { useProgressOf } from '@/stores/topics/reading-progress';
+
+import { useLoadAhead, useTopicList } from './topics';
+
+/** The others that have an opinion neither read on this device nor reacted to on any. */
+export function useUnfinished(topics: Topic[], current: Dated): Topic[] {
+  const choices = useOwnChoices();
+  const progressOf = useProgressOf();
+  return topics.filter((topic) => {
+    if (topic.id === current.id) return false;
+    const { read } = progressOf(topic);
+    return topic.opinions.some(({ id, position }) => !choices[id] && !read.includes(position));
+  });
+}
+
+/** The next older unfinished topic in the carousel, or else the newest unfinished one. */
+export function useNextTopic(topic: Dated): Topic | undefined {
+  const { topics } = useTopicList();
+  const unfinished = useUnfinished(topics, topic);
+  const older = unfinished.find((other) => isNewer(topic, other));
+  useLoadAhead(topics.find(({ id }) => id === topic.id));
+  return older ?? unfinished[0];
+}
+
+/** Goes back to the carousel, turned to this topic if one is given. */
+export function openCarousel(topic?: Dated): void {
+  requestTopic(topic?.id);
+  router.dismissTo('/');
+}
