@@ -14,6 +14,7 @@ import { checkConnection } from '@/lib/api/connectivity';
 import { markTopicSeen } from '@/stores/topics/reading-progress';
 
 import { OpinionLinks } from './opinion-links';
+import { PreviousEnding } from './previous-ending';
 import { SaveButton } from './save-button';
 import { ShareButton } from './share-button';
 import { SpectrumButton } from './spectrum-button';
@@ -84,6 +85,7 @@ export function TopicPage({ topic, isInFront }: { topic: Topic; isInFront: boole
           </Text>
         )}
       </ScrollView>
+      <PreviousEnding topic={topic} />
       <SpectrumButton topic={topic} isInFront={isInFront} />
     </>
   );
