@@ -30,7 +30,10 @@ test("yesterday's ending leads to its recap, the reminder and the next unfinishe
   await expectTopic(phone, 'Topic 4');
 });
 
-for (const [size, phoneScreen] of Object.entries(SCREENS)) {
+for (const [size, phoneScreen] of Object.entries({
+  ...SCREENS,
+  'large-text': { ...SCREENS.regular, fontScale: 2 },
+})) {
   test.describe(`on a ${size} screen`, () => {
     test.use({ phoneScreen });
     test.skip(!REAL_DATA_DIR, 'Needs REAL_DATA_DIR');

@@ -60,12 +60,13 @@ function Breakdown({
   if (!headline) return null;
   const name = positionLabel(position, topic);
   const reactions = countLabel(total, 'reaction');
+  const figures = counts ? `${supportOf(counts)}% support · ${reactions}` : reactions;
 
   return (
     <View style={styles.breakdown}>
       <Touchable
         role="link"
-        label={`${name}. ${headline}. You: ${CHOICE_LABELS[choice]}`}
+        label={`${name}. ${figures}. ${headline}`}
         onPress={() => router.dismissTo(spectrumPath(topic.id, position))}
         style={styles.words}
       >
@@ -74,7 +75,7 @@ function Breakdown({
             {name}
           </Text>
           <Text variant="hint" color="muted">
-            {counts ? `${supportOf(counts)}% support · ${reactions}` : reactions}
+            {figures}
           </Text>
         </View>
         <Text variant="label">{headline}</Text>
@@ -102,10 +103,10 @@ export function Breakdowns({ topic, recap }: { topic: Topic; recap: Recap }): Re
           {LOOK_AGAIN}
         </Text>
       )}
-      {charted > 0 && <SupportLegend />}
       {recap.opinions.map((entry) => (
         <Breakdown key={entry.opinionId} topic={topic} entry={entry} />
       ))}
+      {charted > 0 && <SupportLegend />}
     </View>
   );
 }

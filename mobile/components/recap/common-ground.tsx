@@ -20,6 +20,9 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
+/** Any larger, and a long word breaks on a small phone. */
+const LARGEST_HEADLINE_SCALE = 1.5;
+
 const NONE_AGREED = 'No opinion here has won over more than half of the readers on each side.';
 const TOO_FEW_SIDES =
   'Too few readers on each side have reacted to all four opinions. Look again tomorrow.';
@@ -70,7 +73,7 @@ export function CommonGround({ topic, recap }: { topic: Topic; recap: Recap }): 
           </View>
           <Tag label={positionLabel(opinion.position, topic)} ground="onAccent" />
         </View>
-        <Text variant="cardTitle" color="onAccent">
+        <Text variant="cardTitle" color="onAccent" maxFontSizeMultiplier={LARGEST_HEADLINE_SCALE}>
           {opinion.headline}
         </Text>
         <View style={styles.sides}>

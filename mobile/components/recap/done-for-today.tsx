@@ -41,7 +41,7 @@ export function DoneForToday({ topic }: { topic: Topic }): ReactNode {
         <Text
           color="muted"
           centered
-        >{`You heard all four sides. ${unread.length > 0 ? waiting : 'See you at the next debate.'}`}</Text>
+        >{`You heard all four sides.\n${unread.length > 0 ? waiting : 'See you at the next debate.'}`}</Text>
       </View>
       {unread.map((other) => (
         <View key={other.id} style={styles.debate}>

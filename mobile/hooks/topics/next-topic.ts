@@ -24,7 +24,9 @@ export function useNextTopic(topic: Dated): Topic | undefined {
   const { topics } = useTopicList();
   const unfinished = useUnfinished(topics, topic);
   const older = unfinished.find((other) => isNewer(topic, other));
-  useLoadAhead(topics.find(({ id }) => id === topic.id));
+  const place = topics.find(({ id }) => id === topic.id);
+  // Keeps loading while every older topic so far is finished.
+  useLoadAhead(place && !older ? topics.at(-1) : place);
   return older ?? unfinished[0];
 }
 
