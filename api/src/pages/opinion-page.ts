@@ -14,7 +14,7 @@ import {
 } from '@opinion-spectrum/contract';
 import { html } from 'hono/html';
 
-import type { Markup } from './topic-html';
+import { correctionHtml, type Markup } from './topic-html';
 
 const step = (position: Position, by: number): Position | undefined =>
   POSITIONS[POSITIONS.indexOf(position) + by];
@@ -49,6 +49,7 @@ function cardHtml(topic: Topic, opinion: Opinion, isSample: boolean): Markup {
       ${bullets.map((bullet) => html`<li><p dir="auto">${bullet}</p></li>`)}
     </ul>
     <p class="original"><a href="${link.url}" target="_blank">${link.label}</a> ${paywallMark}</p>
+    ${topic.corrections.map(correctionHtml)}
     ${isSample && html`<p class="notice">${WORDING.samples}</p>`}
   </article>`;
 }

@@ -21,7 +21,7 @@ export function timeHtml(time: string): Markup {
   return html`<time datetime="${time}">${time.slice(0, 10)}</time>`;
 }
 
-function correctionHtml({ text, at }: Topic['corrections'][number]): Markup {
+export function correctionHtml({ text, at }: Topic['corrections'][number]): Markup {
   return html`<div role="note">
     <b>${WORDING.correction}, ${timeHtml(at)}</b>
     <p dir="auto">${text}</p>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { positionColor } from '@/components/positions/gradient-track';
+import { Corrections } from '@/components/topics/corrections';
 import { BORDER, GUTTER, RADIUS, SPACE } from '@/constants/scales';
 import { useHiddenSources } from '@/hooks/spectrum/use-hidden-sources';
 import { useFirstPaintHandover } from '@/hooks/ui/use-first-paint-handover';
@@ -23,7 +24,7 @@ const SHORT_HEADLINE = 64;
 export function OpinionPage({ topic, opinion, active, children }: OpinionPageProps): ReactNode {
   const styles = useStyles();
   const { isRoomy, isShort } = useLayout();
-  const { isHidden, hide } = useHiddenSources(topic);
+  const { isHidden, hide, corrections } = useHiddenSources(topic);
   const scrollRef = useFirstPaintHandover(active);
   const isLarge = !isShort && (isRoomy || opinion.headline.length <= SHORT_HEADLINE);
 
@@ -47,6 +48,7 @@ export function OpinionPage({ topic, opinion, active, children }: OpinionPagePro
           onReveal={isHidden(opinion) ? () => revealSource(opinion.id) : undefined}
           style={[styles.unframed, isRoomy && !isShort && styles.roomy]}
         >
+          <Corrections corrections={corrections} />
           {children}
         </OpinionCard>
       </ScrollView>

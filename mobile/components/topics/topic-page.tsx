@@ -14,6 +14,7 @@ import { checkConnection } from '@/lib/api/connectivity';
 import { markTopicSeen } from '@/stores/topics/reading-progress';
 
 import { OpinionLinks } from './opinion-links';
+import { PlacementClaim } from './placement-claim';
 import { PreviousEnding } from './previous-ending';
 import { SaveButton } from './save-button';
 import { ShareButton } from './share-button';
@@ -32,7 +33,7 @@ export function TopicPage({ topic, isInFront }: { topic: Topic; isInFront: boole
   const scrollRef = useFirstPaintHandover(isInFront);
   const [isRefreshing, setRefreshing] = useState(false);
   useTabRetap('/', () => scrollRef.current?.scrollTo({ y: 0 }));
-  const { hide, facts } = useHiddenSources(topic);
+  const { hide, facts, corrections } = useHiddenSources(topic);
 
   useEffect(() => {
     if (!isInFront) return;
@@ -68,7 +69,7 @@ export function TopicPage({ topic, isInFront }: { topic: Topic; isInFront: boole
         }
       >
         <TopicCard
-          topic={{ ...topic, summary: hide(topic.summary), facts }}
+          topic={{ ...topic, summary: hide(topic.summary), facts, corrections }}
           action={
             <>
               <SaveButton topic={topic} />
@@ -79,6 +80,7 @@ export function TopicPage({ topic, isInFront }: { topic: Topic; isInFront: boole
         />
         <SectionHeading>{WORDING.fourOpinions}</SectionHeading>
         <OpinionLinks topic={topic} />
+        <PlacementClaim topic={topic} />
         {isSample && (
           <Text variant="hint" color="muted" centered style={styles.below}>
             {WORDING.samples}
