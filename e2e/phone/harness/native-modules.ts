@@ -6,7 +6,8 @@ const constants = (values: Bag) => ({ ...values, getConstants: () => values });
 function networking(app: App): Bag {
   let lastId = 0;
   function send(id: number, { method, url, headers, data }: Bag) {
-    app.device.network.send({ method, url, headers, body: data?.string }, (answer) => {
+    const bytes = data?.base64 && Buffer.from(data.base64, 'base64');
+    app.device.network.send({ method, url, headers, body: data?.string, bytes }, (answer) => {
       if (app.isClosed) return;
       if (answer) {
         app.emit('didReceiveNetworkResponse', [id, answer.status, answer.headers, url]);
