@@ -4,6 +4,7 @@ export * from './categories';
 export * from './choices';
 export * from './durations';
 export * from './hide-sources';
+export * from './flags';
 export * from './limits';
 export * from './page-data';
 export * from './palette';

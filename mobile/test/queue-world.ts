@@ -98,6 +98,7 @@ export function createWorld(fateOf: (tap: Tap) => Fate = () => 'answered') {
         put,
         onAccepted() {},
         onHeld() {},
+        onUnproven() {},
         onDropped: (tap, reason) => dropped.push(`${tap.opinionId} ${reason}`),
       });
 

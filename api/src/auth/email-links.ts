@@ -14,6 +14,7 @@ import {
   countWrongSignInCode,
   findLink,
   findSignInCode,
+  hasWorkingLink,
   insertLink,
   spendLink,
 } from '../storage/accounts/email-links';
@@ -24,6 +25,7 @@ import type { SendSignal } from '../storage/storage';
 import { checkCode, randomCode, unlockCodes } from './codes';
 import type { AuthContext } from './context';
 import { randomToken } from './keys';
+import { mailboxOf } from './limits';
 import { startSession } from './sessions';
 
 export type NewLink = { token: string; url: string; code: string; expiresAt: Date };
@@ -47,15 +49,31 @@ export async function createLink(
   return { token, url: `${config.publicUrl}/sign-in/verify?token=${token}`, code, expiresAt };
 }
 
-/** Does the same for every address, so the answer never tells who has an account. */
+/**
+ * A stranger can use up a mailbox's allowance and leave its owner no link: by asking under another
+ * spelling, or by registering the address and deleting the account. Spellings are endless, so only
+ * the plain one and those known to be in use are owed a link.
+ */
+async function isOwedLink(
+  { config, storage }: AuthContext,
+  tx: Db,
+  email: string,
+): Promise<boolean> {
+  if (await hasWorkingLink(tx, email, storage.clock())) return false;
+  if (email === mailboxOf(email) || config.editorEmails.has(email)) return true;
+  return (await findAccount(tx, email))?.proven ?? false;
+}
+
+/** Sends the same mail whether or not the address has an account. */
 export async function mailLink(
   context: AuthContext,
   { email, purpose }: LinkRequest,
   client: string,
 ): Promise<void> {
   const { storage, limits, keys } = context;
-  await limits.spend(storage.db, { action: 'linkMail', client, email });
   await writeForAddress(storage, email, async (tx, signal) => {
+    const isOwed = await isOwedLink(context, tx, email);
+    await limits.spend(tx, { action: 'linkMail', client, email, isOwed });
     const { url, code, expiresAt } = await createLink(context, tx, email, purpose);
     await queueMail(tx, signal, {
       kind: 'link',

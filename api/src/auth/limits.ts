@@ -14,11 +14,15 @@ const perQuarterHour = (most: number): Allowance => ({ most, withinMs: 15 * MINU
 /** A whole office or mobile carrier may share one client address. */
 const BY_CLIENT = perQuarterHour(100);
 
+/** Enough for everyone who signs up there to prove their address, with a second code to spare. */
+const CODES_BY_CLIENT = perQuarterHour(2 * BY_CLIENT.most);
+
+const ACCOUNTS_WITHOUT_PROOF: Allowance = { most: 10, withinMs: 30 * DAY_MS };
+
 const BY_EMAIL = {
   signUp: perQuarterHour(10),
   wrongPassword: perQuarterHour(10),
   newPassword: perQuarterHour(10),
-  // No longer than a link lasts, so whoever uses up this limit leaves its owner a working link.
   linkMail: perQuarterHour(5),
   codeMail: perQuarterHour(5),
   wrongCode: { most: 20, withinMs: DAY_MS },
@@ -32,17 +36,48 @@ const WAY_OUT: Partial<Record<Attempt['action'], string>> = {
   linkMail: 'If an email has reached you, its link still works.',
 };
 
-export type Attempt = { action: keyof typeof BY_EMAIL; client: string; email: string };
+export type Attempt = {
+  action: keyof typeof BY_EMAIL;
+  client: string;
+  email: string;
+  /** Counted as usual, but only the client address's limit can refuse it. */
+  isOwed?: boolean;
+};
+
+const SENDS_MAIL: Attempt['action'][] = ['linkMail', 'codeMail'];
+
+/** Where an address's mail arrives, whatever its `+tag`. Gmail also ignores dots, and has a second domain. */
+export function mailboxOf(email: string): string {
+  return email
+    .replace(/\+[^@]*/, '')
+    .replace(
+      /^(.*)@(gmail|googlemail)\.com$/,
+      (_, name: string) => `${name.replaceAll('.', '')}@gmail.com`,
+    );
+}
 
 /** Counted in the database, so they hold across instances and restarts. */
 export type Limits = {
-  /** Counts the attempt, or refuses it with a 429. */
-  spend: (db: Db, attempt: Attempt) => Promise<void>;
+  /** Counts the attempt, or throws a 429. That rolls `tx` back, so it uses up nobody's allowance. */
+  spend: (tx: Db, attempt: Attempt) => Promise<void>;
+  /** Counts a new password account. False once the client address has had its share of them. */
+  countNewAccount: (tx: Db, client: string) => Promise<boolean>;
   /** Takes back an attempt that proved right. Counting first stops a burst of guesses. */
   refund: (db: Db, attempt: Attempt) => Promise<void>;
   /** Resets the account's count of attempts. */
   forgive: (db: Db, attempt: Omit<Attempt, 'client'>) => Promise<void>;
 };
+
+/** Null while the count is within its allowance. */
+async function consume({ limiter, key }: Counter): Promise<RateLimiterRes | null> {
+  try {
+    await limiter.consume(key);
+    return null;
+  } catch (error) {
+    if (error instanceof RateLimiterRes) return error;
+    throw error;
+  }
+}
 
 export function createLimits(keys: Keys): Limits {
   function counter(db: Db, name: string, { most, withinMs }: Allowance): Counter {
@@ -57,24 +92,27 @@ export function createLimits(keys: Keys): Limits {
   }
 
   const emailCounter = (db: Db, { action, email }: Omit<Attempt, 'client'>): Counter =>
-    counter(db, `${action} for ${email}`, BY_EMAIL[action]);
+    counter(
+      db,
+      `${action} for ${SENDS_MAIL.includes(action) ? mailboxOf(email) : email}`,
+      BY_EMAIL[action],
+    );
 
-  const countersOf = (db: Db, attempt: Attempt): Counter[] => [
-    counter(db, `${attempt.action} from ${attempt.client}`, BY_CLIENT),
-    emailCounter(db, attempt),
-  ];
+  const clientCounter = (db: Db, { action, client }: Attempt): Counter =>
+    counter(db, `${action} from ${client}`, action === 'codeMail' ? CODES_BY_CLIENT : BY_CLIENT);
 
   return {
-    spend: async (db, attempt) => {
-      try {
-        for (const { limiter, key } of countersOf(db, attempt)) await limiter.consume(key);
-      } catch (error) {
-        if (!(error instanceof RateLimiterRes)) throw error;
-        throw tooManyRequests(error.msBeforeNext, WAY_OUT[attempt.action]);
-      }
+    spend: async (tx, attempt) => {
+      const byClient = await consume(clientCounter(tx, attempt));
+      const byEmail = await consume(emailCounter(tx, attempt));
+      const refused = byClient ?? (attempt.isOwed ? null : byEmail);
+      if (refused) throw tooManyRequests(refused.msBeforeNext, WAY_OUT[attempt.action]);
     },
+    countNewAccount: async (tx, client) =>
+      !(await consume(counter(tx, `accounts from ${client}`, ACCOUNTS_WITHOUT_PROOF))),
     refund: async (db, attempt) => {
-      for (const { limiter, key } of countersOf(db, attempt)) await limiter.reward(key);
+      for (const { limiter, key } of [clientCounter(db, attempt), emailCounter(db, attempt)])
+        await limiter.reward(key);
     },
     forgive: async (db, attempt) => {
       const { limiter, key } = emailCounter(db, attempt);

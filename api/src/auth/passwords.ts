@@ -30,12 +30,14 @@ export async function signUp(
   { email, password }: Credentials,
   client: string,
 ): Promise<Session> {
-  const { storage, limits } = context;
-  await limits.spend(storage.db, { action: 'signUp', client, email });
+  const { config, storage, limits } = context;
+  await storage.write((tx) => limits.spend(tx, { action: 'signUp', client, email }));
   const passwordHash = await hashPassword(password);
   return writeForAddress(storage, email, async (tx) => {
     if (await findAccount(tx, email)) throw addressTaken();
-    const account = await insertUser(tx, { email, proven: false }, storage.clock());
+    // Without a relay no code could reach the reader.
+    const needsProof = config.smtpUrl !== undefined && !(await limits.countNewAccount(tx, client));
+    const account = await insertUser(tx, { email, proven: false, needsProof }, storage.clock());
     await storePassword(tx, account.id, passwordHash);
     return startSession(context, tx, account, 'password');
   });
@@ -48,7 +50,7 @@ export async function signIn(
 ): Promise<Session> {
   const { storage, limits } = context;
   const attempt: Attempt = { action: 'wrongPassword', client, email };
-  await limits.spend(storage.db, attempt);
+  await storage.write((tx) => limits.spend(tx, attempt));
   const checkedHash = (await findAccount(storage.db, email))?.passwordHash;
   if (!(await verifyPassword(password, checkedHash))) throw wrongPassword();
 
@@ -76,7 +78,7 @@ export async function setPassword(
       'Sign in with a new email link or code to set a password.',
     );
   }
-  await limits.spend(storage.db, { action: 'newPassword', client, email });
+  await storage.write((tx) => limits.spend(tx, { action: 'newPassword', client, email }));
   const passwordHash = await hashPassword(password);
 
   await writeAsCaller(storage, caller, async (tx, signal) => {

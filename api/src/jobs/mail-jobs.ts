@@ -11,10 +11,11 @@ import {
   claimMail,
   LEASE_MS,
   type MailKind,
+  markRejected,
   pauseMail,
   postponeMail,
   type QueuedMail,
-  removeMail,
+  removeSentMail,
 } from '../storage/mail/outbox';
 import { readLiveTopics } from '../storage/topics/public-topics';
 import type { Job } from './scheduler';
@@ -59,9 +60,11 @@ function refusalOfMessage(error: unknown): number | undefined {
   return command === 'RCPT TO' || command === 'DATA' ? responseCode : undefined;
 }
 
+const isRejection = (refusal = 0): boolean => refusal >= 500;
+
 /** Even a 5xx is tried again, since a relay that is set up wrongly gives one to everybody. */
-function retryWait({ attempts }: QueuedMail, refusal = 0): number {
-  if (refusal >= 500) return RETRY_MS.afterRejection;
+function retryWait({ attempts }: QueuedMail, refusal?: number): number {
+  if (isRejection(refusal)) return RETRY_MS.afterRejection;
   return Math.min(RETRY_MS.first * 2 ** (attempts - 1), RETRY_MS.longest);
 }
 
@@ -77,11 +80,12 @@ async function drain(services: Services, kind: MailKind, stopping: AbortSignal):
       const refusal = refusalOfMessage(error);
       storage.log.warn({ error, kind, refusal, attempts: mail.attempts }, 'Could not send mail');
       await postponeMail(storage, mail, retryWait(mail, refusal));
+      if (isRejection(refusal)) await markRejected(storage.db, mail.id);
       if (refusal) continue;
       // The relay is unreachable, so the rest can wait for the next run.
       return;
     }
-    if (wasSent) await removeMail(storage.db, mail.id);
+    if (wasSent) await removeSentMail(storage.db, mail.id);
     else await pauseMail(storage.db, mail.id);
   }
 }

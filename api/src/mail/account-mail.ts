@@ -48,15 +48,23 @@ export async function linkMail(content: string): Promise<MailMessage> {
   };
 }
 
-export async function codeMail(code: string): Promise<MailMessage> {
-  const subject = `Confirm your ${PRODUCT_NAME} newsletter`;
-  const lead = `Enter this code in Settings to get each new debate by email. It works for ${LIFETIME_MS.code / MINUTE_MS} minutes.`;
+const NEWSLETTER_CODE = { what: 'newsletter', how: 'in Settings to get each new debate by email' };
+const ADDRESS_CODE = { what: 'email address', how: 'in the app to have your reactions counted' };
+
+/** What the outbox keeps of a code that only proves the address. A newsletter's is the bare code. */
+export const addressCodeContent = (code: string): string => `${code} address`;
+
+export async function codeMail(content: string): Promise<MailMessage> {
+  const [code = '', purpose] = content.split(' ');
+  const { what, how } = purpose ? ADDRESS_CODE : NEWSLETTER_CODE;
+  const subject = `Confirm your ${PRODUCT_NAME} ${what}`;
+  const lead = `Enter this code ${how}. It works for ${LIFETIME_MS.code / MINUTE_MS} minutes.`;
   return {
     subject,
     linkOrCode: code,
     text: `${lead}\n\n${code}\n\n${NOT_YOU}\n`,
     html: await layOut(
-      'Confirm your newsletter',
+      `Confirm your ${what}`,
       html`<p>${lead}</p>
         ${largeCode(code)}`,
       NOT_YOU,

@@ -5,7 +5,7 @@ import ipaddr from 'ipaddr.js';
 import type SMTPPool from 'nodemailer/lib/smtp-pool';
 
 /** How many messages of each kind an instance may have in flight. */
-export const SENDERS = { link: 3, code: 1, review: 1, newsletter: 4 } as const;
+export const SENDERS = { link: 3, code: 3, review: 1, newsletter: 4 } as const;
 
 function isLoopback(host: string): boolean {
   return (

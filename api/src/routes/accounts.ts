@@ -1,5 +1,6 @@
 import type { accountCalls } from '@opinion-spectrum/contract/calls';
 
+import { mailAddressCode, proveAddress } from '../auth/address-proof';
 import { mailLink, redeemCode, redeemLink } from '../auth/email-links';
 import { setPassword, signIn, signUp } from '../auth/passwords';
 import { deleteAccount, signOut } from '../auth/sessions';
@@ -24,6 +25,12 @@ export function accountRoutes({
     'GET /me': async ({ caller: { id, email, role } }) => ({ id, email, role }),
     'PUT /me/password': ({ c, caller, body }) =>
       setPassword(accounts, caller, body.password, clientAddress(c, config)),
+    'POST /me/confirm-email': async ({ c, caller, body: { code } }) => {
+      const client = clientAddress(c, config);
+      if (!code) return { confirmed: !(await mailAddressCode(accounts, caller, client)) };
+      await proveAddress(accounts, caller, code, client);
+      return { confirmed: true };
+    },
     'DELETE /me': ({ caller }) => deleteAccount(storage, caller),
   };
 }

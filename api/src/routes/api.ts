@@ -5,10 +5,12 @@ import type { Services } from '../services';
 import { accountRoutes } from './accounts';
 import { editorRoutes } from './editor';
 import { feedRoutes } from './feeds';
+import { flagRoutes } from './flags';
 import { healthRoutes } from './health';
 import { noticeRoutes } from './notices';
 import { pictureRoutes } from './pictures';
 import { reactionRoutes } from './reactions';
+import { resultRoutes } from './results';
 import { searchRoutes } from './search';
 import { settingsRoutes } from './settings';
 import { topicRoutes } from './topics';
@@ -23,6 +25,8 @@ export function apiRoutes(services: Services): Handlers<typeof CALLS> {
     ...searchRoutes(services),
     ...topicRoutes(services),
     ...reactionRoutes(services),
+    ...flagRoutes(services),
+    ...resultRoutes(services),
     ...editorRoutes(services),
     ...pictureRoutes(services),
     ...feedRoutes(services),

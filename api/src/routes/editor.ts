@@ -17,6 +17,7 @@ import {
   requestReview,
 } from '../storage/editor/reviews';
 import { createDraft, deleteDraft, editTopic } from '../storage/editor/topic-edits';
+import { withActivity } from '../storage/results/activity';
 import {
   publishTopic,
   redateTopic,
@@ -25,13 +26,16 @@ import {
   withdrawTopic,
 } from '../storage/topics/topic-states';
 
-function accessOf(call: { caller: { id: string }; params: { id: string } }): TopicAccess {
+export function accessOf(call: { caller: { id: string }; params: { id: string } }): TopicAccess {
   return { editorId: call.caller.id, topicId: call.params.id };
 }
 
 export function editorRoutes({ storage, config }: Services): Handlers<typeof editorCalls> {
   return {
-    'GET /editor/topics': ({ caller, query }) => listEditorTopics(storage.db, caller.id, query),
+    'GET /editor/topics': async ({ caller, query }) => {
+      const page = await listEditorTopics(storage.db, caller.id, query);
+      return { ...page, topics: await withActivity(storage.db, caller.id, page.topics) };
+    },
     'GET /editor/topics/:id': (call) => readEditorTopic(storage.db, accessOf(call)),
     'GET /editor/topics/:id/history': async (call) => ({
       changes: await readHistory(storage.db, accessOf(call)),

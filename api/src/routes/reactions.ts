@@ -1,8 +1,7 @@
 import type { reactionCalls } from '@opinion-spectrum/contract/calls';
-import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
+import { perMinute } from '../http/account-rate';
 import type { Handlers } from '../http/endpoint';
-import { tooManyRequests } from '../lib/refusal';
 import type { Services } from '../services';
 import { createReactionWriter } from '../storage/reactions/reaction-writer';
 import { readOwnReactions, readRange } from '../storage/reactions/reader-history';
@@ -16,15 +15,13 @@ export function reactionRoutes({ storage }: Services): Handlers<typeof reactionC
   const record = createReactionWriter(storage);
   const readTally = createTallyReader(storage.db);
   const readRecap = createRecapReader(storage.db);
-  const limiter = new RateLimiterMemory({ points: REACTIONS_PER_MINUTE, duration: 60 });
+  const countReaction = perMinute(REACTIONS_PER_MINUTE);
 
   return {
     'GET /time': async () => ({ now: storage.clock().toISOString() }),
     'PUT /opinions/:id/reaction': async ({ caller, params, body }) => {
       const now = storage.clock().getTime();
-      await limiter.consume(caller.id).catch(({ msBeforeNext }: RateLimiterRes) => {
-        throw tooManyRequests(msBeforeNext);
-      });
+      await countReaction(caller.id);
       const chosenAt = body.chosenAt ? Math.min(Date.parse(body.chosenAt), now) : now;
       return record({ userId: caller.id, opinionId: params.id, choice: body.choice, chosenAt });
     },

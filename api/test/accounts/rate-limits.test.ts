@@ -12,7 +12,7 @@ import {
   signIn,
   times,
 } from '../support/account-helpers';
-import { type Answer, PASSWORD, succeeded } from '../support/client';
+import { type Answer, EDITOR_EMAIL, PASSWORD, succeeded } from '../support/client';
 import { sharedNewsroom } from '../support/shared-newsroom';
 
 const newsroom = await sharedNewsroom();
@@ -91,6 +91,54 @@ test('a client is the same however it is written, whatever it claims before the 
   for (const other of ['2001:db8:0:2::1', 'unknown']) expect(await askForLink(other)).toBe(202);
 });
 
+const askAt = (email: string, headers = {}) => guest.post('/auth/email-link', { email }, headers);
+
+test('a mailbox gets five links and five codes, however its address is spelled', async () => {
+  const tagged = (n: number) => `stranger+${n}@example.org`;
+  expect(countOf(await times(8, (n) => askAt(tagged(n))), 202)).toBe(5);
+  const dotted = (n: number) => `${'abcdefgh'.slice(0, n + 1)}.${'bcdefghi'.slice(n)}@gmail.com`;
+  expect(countOf(await times(8, (n) => askAt(dotted(n))), 202)).toBe(5);
+
+  const codes = await times(8, async (n) => {
+    const reader = await newsroom.reader(tagged(n));
+    return n % 2 ? reader.post('/me/confirm-email') : reader.put('/settings', { newsletter: true });
+  });
+  expect([countOf(codes, 200), countOf(codes, 429)]).toEqual([5, 3]);
+});
+
+test("a mailbox's owner gets a link after a stranger has used its allowance on other tags", async () => {
+  await provenReader(newsroom, 'owner+news@example.org');
+  await times(6, (n) => askAt(`owner+${n}@example.org`));
+  for (const email of ['owner@example.org', 'owner+news@example.org']) {
+    expect(countOf(await times(3, () => askAt(email)), 202)).toBe(1);
+  }
+});
+
+test('using up the links and deleting the account leaves the future editor a way in', async () => {
+  const squatter = await newsroom.reader(EDITOR_EMAIL);
+  await times(5, () => newsroom.signInLink(EDITOR_EMAIL));
+  await succeeded(squatter.delete('/me'));
+  const again = await newsroom.reader(EDITOR_EMAIL);
+
+  expect((await newsroom.signInByLink(EDITOR_EMAIL)).user.role).toBe('editor');
+  expect((await again.get('/me')).status).toBe(401);
+});
+
+test('a hundred wrong passwords for one account do not stop a classmate', async () => {
+  const [target, classmate] = await times(2, () => newsroom.reader());
+  const attempt = ({ user }, password: string) =>
+    guest.post('/auth/sign-in', { email: user.email, password }, from('203.0.113.30'));
+  expect(countOf(await times(110, () => attempt(target, 'a guess')), 401)).toBe(10);
+  expect((await attempt(classmate, PASSWORD)).status).toBe(200);
+});
+
+test("a client that is refused uses none of an address's allowance", async () => {
+  const email = newAddress();
+  await useUp('linkMail', '203.0.113.31');
+  expect(countOf(await times(6, () => askAt(email, from('203.0.113.31'))), 429)).toBe(6);
+  expect(countOf(await times(5, () => askAt(email)), 202)).toBe(5);
+});
+
 test('a refused code mail leaves the newsletter off', async () => {
   const reader = await provenReader(newsroom);
   for (let n = 0; n < 5; n += 1) {
@@ -121,7 +169,7 @@ test('the counters name no address', async () => {
 
 test('expired counters are cleaned up', async () => {
   await askForLink('203.0.113.51');
-  await ageRateLimits(newsroom, 2 * DAY_MS);
+  await ageRateLimits(newsroom, 30 * DAY_MS);
   await newsroom.runJobs();
   expect(await rowsOf(newsroom, 'rate_limits')).toEqual([]);
 });

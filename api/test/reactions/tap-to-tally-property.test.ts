@@ -45,6 +45,7 @@ function openDevice(reader: Person, shown) {
     },
     onAccepted: (tap) => device.answered.add(headlineOfTap.get(tap.id)),
     onHeld: () => outcomesMet.add('held'),
+    onUnproven: () => outcomesMet.add('unproven'),
     onDropped(tap, reason) {
       outcomesMet.add(reason);
       device.answered.add(headlineOfTap.get(tap.id));

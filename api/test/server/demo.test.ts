@@ -9,6 +9,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { DAY_MS } from '@opinion-spectrum/contract';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { ELEVENTH_READER } from '../../src/demo/sample-readers';
 import { sampleTopicId, seed } from '../../src/demo/seed';
 import { apiClient, succeeded } from '../support/client';
 import { freePort } from '../support/free-port';
@@ -45,6 +46,22 @@ test('the samples show both claims, corrections and a waiting review', async () 
   expect(topics.flatMap(({ corrections }) => corrections)).toHaveLength(2);
   const { reviews } = await succeeded((await newsroom.editor()).get('/editor/reviews'));
   expect(reviews).toMatchObject([{ topicId: sampleTopicId('free-buses') }]);
+});
+
+test("today's sample has flags and results, and the eleventh reader must prove the address", async () => {
+  const [today] = await allTopics();
+  const editor = await newsroom.editor();
+  const { opinions, reactions } = await succeeded(editor.get(`/editor/topics/${today.id}/results`));
+  expect(opinions[1].flags.further_left).toBe(4);
+  expect(reactions.fromNewAccounts / reactions.total).toBeCloseTo(1 / 8, 1);
+
+  const reader = newsroom.withSession(
+    await succeeded(newsroom.guest.post('/auth/sign-in', ELEVENTH_READER)),
+  );
+  const { body } = await reader.put(`/opinions/${today.opinions[0].id}/reaction`, {
+    choice: 'disagree',
+  });
+  expect(body.error.code).toBe('confirm_email');
 });
 
 test('a later run dates the samples back from its own day, and keeps what visitors did', async () => {

@@ -1,4 +1,6 @@
 import {
+  addressProofSchema,
+  codeEntrySchema,
   emailLinkProofSchema,
   emailLinkRequestSchema,
   linkSessionSchema,
@@ -48,6 +50,12 @@ export const accountCalls = {
     summary: "Sets a password soon after a link sign-in, and ends the account's other sessions",
     access: 'reader',
     body: passwordChangeSchema,
+  },
+  'POST /me/confirm-email': {
+    summary: 'Mails a code unless the address is proven already, or proves it with that code',
+    access: 'reader',
+    body: codeEntrySchema.partial(),
+    answer: addressProofSchema,
   },
   'DELETE /me': {
     summary: 'Erases the account and takes its reactions out of every tally',

@@ -4,10 +4,12 @@ import type { Access, ParamsOf } from './call';
 import { accountCalls } from './accounts';
 import { editorCalls } from './editor';
 import { feedCalls } from './feeds';
+import { flagCalls } from './flags';
 import { healthCalls } from './health';
 import { noticeCalls } from './notices';
 import { pictureCalls } from './pictures';
 import { reactionCalls } from './reactions';
+import { resultCalls } from './results';
 import { searchCalls } from './search';
 import { settingsCalls } from './settings';
 import { topicCalls } from './topics';
@@ -17,10 +19,12 @@ export {
   accountCalls,
   editorCalls,
   feedCalls,
+  flagCalls,
   healthCalls,
   noticeCalls,
   pictureCalls,
   reactionCalls,
+  resultCalls,
   searchCalls,
   settingsCalls,
   topicCalls,
@@ -30,10 +34,12 @@ export const CALLS = {
   ...accountCalls,
   ...editorCalls,
   ...feedCalls,
+  ...flagCalls,
   ...healthCalls,
   ...noticeCalls,
   ...pictureCalls,
   ...reactionCalls,
+  ...resultCalls,
   ...searchCalls,
   ...settingsCalls,
   ...topicCalls,

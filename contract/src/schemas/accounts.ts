@@ -39,6 +39,8 @@ const codeSchema = z
 
 export const codeEntrySchema = z.object({ code: codeSchema });
 
+export const addressProofSchema = z.object({ confirmed: z.boolean() });
+
 const linkPurposeSchema = z.enum(['sign_in', 'new_password']);
 
 export const emailLinkRequestSchema = z.object({

@@ -14,6 +14,7 @@ import {
   timeSchema,
   trimmedText,
 } from './fields';
+import { topicActivitySchema } from './results';
 import { type Opinion, opinionSchema, topicSchema } from './topics';
 
 type OrElse<Schema extends z.ZodType, Fallback> = z.ZodPipe<
@@ -127,7 +128,7 @@ export const editorTopicsQuerySchema = cursorQuerySchema.extend({
 });
 
 export const editorTopicPageSchema = z.object({
-  topics: z.array(editorTopicSchema),
+  topics: z.array(editorTopicSchema.extend({ activity: topicActivitySchema })),
   nextCursor: nextCursorSchema,
 });
 
@@ -154,4 +155,5 @@ export type CleanDraftEdit = z.output<typeof draftEditSchema>;
 export type ReactionsChoice = z.infer<typeof reactionsChoiceSchema>;
 export type EditorTopic = z.infer<typeof editorTopicSchema>;
 export type EditorTopicPage = z.infer<typeof editorTopicPageSchema>;
+export type ListedTopic = EditorTopicPage['topics'][number];
 export type Calendar = z.infer<typeof calendarSchema>;

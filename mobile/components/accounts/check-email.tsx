@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/button';
 import { requestEmailLink } from '@/hooks/accounts/use-sign-in';
 
 import { AccountFrame } from './account-frame';
-import { CodeForm } from './code-form';
+import { CodeForm } from '@/components/ui/code-form';
 
 type CheckEmailProps = {
   request: LinkRequest;

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
 import type { Reaction, UncountedStage } from '@/hooks/reactions/use-reaction';
 
+import { AddressProofPrompt } from './address-proof-prompt';
 import { countLabel, describeTally, TOO_FEW, WAITING } from './tally-words';
 
 const STAGE_WORDS: Record<UncountedStage, string> = {
@@ -17,6 +18,7 @@ const STAGE_WORDS: Record<UncountedStage, string> = {
   sending: 'Sending…',
   waiting: `${WAITING}. The app keeps trying.`,
   withdrawn: `${WAITING}. This debate was withdrawn. Your reaction waits seven days in case it returns.`,
+  unproven: 'Counts once you confirm your email.',
   loading: 'Saved. Counting the others…',
   unavailable: "Saved. The breakdown can't be loaded now.",
 };
@@ -34,7 +36,7 @@ function wordsFor({ stage, choice, tally }: Reaction): { shown: string; spoken: 
 /** One line on where the reaction stands. A screen reader gets the whole breakdown from it. */
 export function ReactionStatus({ reaction }: { reaction: Reaction }): ReactNode {
   const { shown, spoken } = wordsFor(reaction);
-  const isWaiting = reaction.stage === 'waiting' || reaction.stage === 'withdrawn';
+  const isWaiting = ['waiting', 'withdrawn', 'unproven'].includes(reaction.stage);
   const isNews = isWaiting || reaction.stage === 'counted';
 
   return (
@@ -54,6 +56,7 @@ export function ReactionStatus({ reaction }: { reaction: Reaction }): ReactNode 
         </Text>
       </View>
       {reaction.retry && <Button label="Try again" kind="quiet" compact onPress={reaction.retry} />}
+      {reaction.unprovenTapId && <AddressProofPrompt tapId={reaction.unprovenTapId} />}
     </LiveRegion>
   );
 }

@@ -2,10 +2,9 @@ import {
   type Camps,
   endLabels,
   type Ends,
+  type Opinion,
   percentage,
   positionLabel,
-  type Recap,
-  type Topic,
 } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -46,8 +45,13 @@ function SideSupport({ side, camps, ends }: SideSupportProps): ReactNode {
   );
 }
 
+type CommonGroundProps = {
+  topic: Ends & { opinions: Pick<Opinion, 'id' | 'position' | 'headline'>[] };
+  recap: { commonGround: string | null; opinions: { opinionId: string; camps: Camps | null }[] };
+};
+
 /** The opinion that readers on both sides supported, or why there is none. */
-export function CommonGround({ topic, recap }: { topic: Topic; recap: Recap }): ReactNode {
+export function CommonGround({ topic, recap }: CommonGroundProps): ReactNode {
   const styles = useStyles();
   const opinion = topic.opinions.find(({ id }) => id === recap.commonGround);
   const camps = recap.opinions.find(({ opinionId }) => opinionId === recap.commonGround)?.camps;

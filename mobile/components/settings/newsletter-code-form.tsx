@@ -1,7 +1,7 @@
 import { CODE_DIGITS } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 
-import { CodeForm } from '@/components/accounts/code-form';
+import { CodeForm } from '@/components/ui/code-form';
 import { useConfirmNewsletter, useResendNewsletterCode } from '@/hooks/settings/use-settings';
 import { showMessage } from '@/stores/ui/messages';
 

@@ -15,9 +15,10 @@ import { sharePage } from '@/hooks/ui/share-page';
 import { themedStyles } from '@/hooks/ui/use-theme';
 import { setArgumentFirst, useSpectrumPreferences } from '@/stores/spectrum/spectrum-preferences';
 
+import { FlagForm } from './flag-form';
 import { PlacementGuide } from './placement-guide';
 
-const TITLES = { menu: 'More', placement: 'How we place opinions' };
+const TITLES = { menu: 'More', flag: 'Flag this opinion', placement: 'How we place opinions' };
 
 type MoreSheetProps = { topic: Topic; opinion: Opinion; onClose: () => void };
 
@@ -45,9 +46,11 @@ export function MoreSheet({ topic, opinion, onClose }: MoreSheetProps): ReactNod
             />
           </Card>
           <MoreRow icon="share" label="Share this opinion" onPress={share} />
+          <MoreRow icon="flag" label={TITLES.flag} onPress={() => setPage('flag')} />
           <MoreRow icon="info" label={TITLES.placement} onPress={() => setPage('placement')} />
         </>
       )}
+      {page === 'flag' && <FlagForm ends={topic} opinion={opinion} onClose={onClose} />}
       {page === 'placement' && <PlacementGuide ends={topic} />}
     </Sheet>
   );

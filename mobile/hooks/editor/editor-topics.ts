@@ -1,4 +1,4 @@
-import type { Calendar, EditorTopic, TopicChange } from '@opinion-spectrum/contract';
+import type { Calendar, EditorTopic, ListedTopic, TopicChange } from '@opinion-spectrum/contract';
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -28,7 +28,7 @@ export function useEditorQuery(isWanted: boolean, ...key: unknown[]): EditorQuer
   return { ...ALWAYS_ASK, queryKey: accountKey(user?.id, 'editor', ...key), enabled };
 }
 
-export function useEditorTopics(team: boolean): UseInfiniteQueryResult<EditorTopic[]> {
+export function useEditorTopics(team: boolean): UseInfiniteQueryResult<ListedTopic[]> {
   return useInfiniteQuery({
     ...useEditorQuery(true, 'list', team),
     queryFn: ({ pageParam: cursor, signal }) =>

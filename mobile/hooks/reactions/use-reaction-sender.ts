@@ -1,4 +1,4 @@
-import type { ReactionResult } from '@opinion-spectrum/contract';
+import { type ReactionResult, spectrumPath } from '@opinion-spectrum/contract';
 import { focusManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
@@ -6,10 +6,12 @@ import { useEffect } from 'react';
 import { refreshTopics, topicsChanged } from '@/hooks/topics/topic-queries';
 import {
   accountDeleted,
+  addressProven,
   signedOut,
   signInCancelled,
   signOutWarnings,
 } from '@/lib/accounts/account-events';
+import { isSignInPath } from '@/lib/accounts/in-app-path';
 import { accountApi } from '@/lib/api/client';
 import { queryClient } from '@/lib/api/query-client';
 import { saveQueries } from '@/lib/api/query-persistence';
@@ -17,15 +19,22 @@ import { deviceStorage } from '@/lib/device/device-storage';
 import { opinionPathOf, TAP_MESSAGES } from '@/lib/reactions/tap-messages';
 import { type Tap, TAP_PREFIX } from '@/lib/reactions/tap-queue';
 import { type DropReason, startTapSender } from '@/lib/reactions/tap-sender';
-import { showMessage } from '@/stores/ui/messages';
+import { type Message, showMessage } from '@/stores/ui/messages';
+import { useUnprovenTaps } from '@/stores/reactions/address-proof';
 import { heldTaps, markHeld, serverClock, tapQueue } from '@/stores/reactions/reaction-queue';
 import { currentSession, onUserChange } from '@/stores/accounts/session';
+import { lastShownPath } from '@/stores/accounts/sign-in-return';
 
 import { discardGuestTap, settleGuestTap } from './guest-tap';
 import { cacheResult, cacheSentElsewhere } from './reaction-cache';
 
 /** A message with a button stays long enough to be read. */
 const DISMISS = { label: 'OK', onPress: (): void => undefined };
+
+const openAction = (tap: Tap): Message['action'] => ({
+  label: 'Open',
+  onPress: () => router.navigate(opinionPathOf(tap)),
+});
 
 const signedInId = (): string | undefined => currentSession()?.user.id;
 
@@ -41,6 +50,7 @@ export function useReactionSender(): void {
         accountApi('PUT /opinions/:id/reaction', { params: { id }, body, userId }),
       onAccepted,
       onHeld,
+      onUnproven,
       onDropped,
     });
 
@@ -56,6 +66,7 @@ export function useReactionSender(): void {
       sender.stop,
       onUserChange(followAccount),
       topicsChanged.add(() => sender.retryNow(heldTaps())),
+      addressProven.add(() => sender.retryNow(tapQueue.store.getState().taps)),
       signInCancelled.add(discardGuestTap),
       signOutWarnings.add(queueWarning),
       signedOut.add(tapQueue.removeAllOf),
@@ -84,9 +95,17 @@ function onHeld(tap: Tap): void {
   void refreshTopics();
 }
 
+/** The opinion asks in place. A reader who is elsewhere, and not on their way back, gets a message. */
+function onUnproven(tap: Tap): void {
+  if (useUnprovenTaps.getState()[tap.id]) return;
+  useUnprovenTaps.setState({ [tap.id]: 'asking' });
+  const path = lastShownPath();
+  if (!path.startsWith(spectrumPath(tap.topicId)) && !isSignInPath(path))
+    showMessage(TAP_MESSAGES.unproven(tap), openAction(tap));
+}
+
 function onDropped(tap: Tap, reason: DropReason): void {
-  const open = { label: 'Open', onPress: (): void => router.navigate(opinionPathOf(tap)) };
-  showMessage(TAP_MESSAGES[reason](tap), reason === 'expired' ? DISMISS : open);
+  showMessage(TAP_MESSAGES[reason](tap), reason === 'expired' ? DISMISS : openAction(tap));
   if (reason === 'replaced') void refreshTopics();
 }
 

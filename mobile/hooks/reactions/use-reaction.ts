@@ -14,6 +14,7 @@ import { checkConnection } from '@/lib/api/connectivity';
 import { queryClient } from '@/lib/api/query-client';
 import { TAP_MESSAGES } from '@/lib/reactions/tap-messages';
 import { showMessage } from '@/stores/ui/messages';
+import { useUnprovenTaps } from '@/stores/reactions/address-proof';
 import {
   serverClock,
   tapQueue,
@@ -35,6 +36,7 @@ export type UncountedStage =
   | 'sending'
   | 'waiting'
   | 'withdrawn'
+  | 'unproven'
   // The server holds the choice, and its figures are loading, or failed to load.
   | 'loading'
   | 'unavailable';
@@ -48,6 +50,8 @@ export type Reaction = ReactionState & {
   choose: (choice: Choice) => void;
   /** Present when something failed to load. */
   retry?: () => void;
+  /** The tap, while it waits for the account to prove its address. */
+  unprovenTapId?: string;
 };
 
 type NamedTopic = Pick<Topic, 'id' | 'title'>;
@@ -60,6 +64,7 @@ export function useReaction(topic: NamedTopic, opinion: Opinion, isActive: boole
   const userId = useUser()?.id;
   const tap = useQueuedTap(opinion.id);
   const heldIds = useHeldTapIds();
+  const unproven = useUnprovenTaps();
   const isOverdue = useIsOverdue(tap?.id);
   const isOnline = useIsOnline();
   const isShown = useIsFocused() && isActive;
@@ -78,6 +83,7 @@ export function useReaction(topic: NamedTopic, opinion: Opinion, isActive: boole
   }
   const { choice } = tap;
   if (heldIds.includes(tap.id)) return { stage: 'withdrawn', choice, choose };
+  if (unproven[tap.id]) return { stage: 'unproven', choice, choose, unprovenTapId: tap.id };
   if (isOverdue || !isOnline) return { stage: 'waiting', choice, choose };
   // The last breakdown stays for this moment, so that its bars move rather than blink.
   return { stage: 'sending', choice, tally: saved.tally, choose };

@@ -11,3 +11,6 @@ export const accountDeleted = createListeners<[userId: string]>();
 
 /** The reader left Sign-in without signing in. */
 export const signInCancelled = createListeners();
+
+/** The signed-in account has proven its address, so what waited for that can be sent. */
+export const addressProven = createListeners();

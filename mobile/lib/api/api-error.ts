@@ -39,6 +39,10 @@ export function hasStatus(error: unknown, ...statuses: number[]): error is ApiEr
   return error instanceof ApiError && statuses.includes(error.status);
 }
 
+export function needsAddressProof(error: unknown): boolean {
+  return hasStatus(error, 403) && error.code === 'confirm_email';
+}
+
 /** A sentence for a person, whatever was thrown. */
 export function errorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : UNEXPLAINED;

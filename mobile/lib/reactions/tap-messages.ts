@@ -11,6 +11,8 @@ export const TAP_MESSAGES = {
   notStored: "This device can't store your reaction. Keep the app open until it is sent.",
   held: (tap: Tap): string =>
     `The editors have withdrawn ${topicNameOf(tap)}. Your reaction waits seven days in case it returns.`,
+  unproven: (tap: Tap): string =>
+    `Your reaction to ${topicNameOf(tap)} counts once you confirm your email.`,
   replaced: (tap: Tap): string =>
     `An article in ${topicNameOf(tap)} was replaced, so your reaction to it isn't counted.`,
   // An earlier try may have arrived and lost its answer, so this does not say "not saved".

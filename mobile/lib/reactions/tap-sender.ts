@@ -6,7 +6,7 @@ import {
 } from '@opinion-spectrum/contract';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
-import { ApiError, hasStatus } from '@/lib/api/api-error';
+import { ApiError, hasStatus, needsAddressProof } from '@/lib/api/api-error';
 import type { ServerClock } from './server-clock';
 import type { Tap, TapQueue } from './tap-queue';
 
@@ -22,6 +22,8 @@ export type SenderParts = {
   onAccepted: (tap: Tap, result: ReactionResult) => void;
   /** Called each time the server says that the tap's topic is withdrawn. */
   onHeld: (tap: Tap) => void;
+  /** Called each time the server says that the account must prove its address first. */
+  onUnproven: (tap: Tap) => void;
   onDropped: (tap: Tap, reason: DropReason) => void;
 };
 
@@ -92,6 +94,7 @@ export function startTapSender(parts: SenderParts): TapSender {
       const reason = dropReason(error, now.server - chosenAt);
       if (!reason) {
         if (hasStatus(error, 409)) parts.onHeld(tap);
+        if (needsAddressProof(error)) parts.onUnproven(tap);
         throw error;
       }
       parts.onDropped(tap, reason);

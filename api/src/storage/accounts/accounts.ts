@@ -3,11 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
+import { removeReaderFlags } from '../flags/flags';
 import { removeReaderReactions } from '../reactions/reaction-removal';
 import { credentials, deletedAccountTokens, sessions, users } from '../schema/accounts';
+import { flagsSeen } from '../schema/flags';
 import { settings } from '../schema/settings';
 import { IS_PRIVATE, topics } from '../schema/topics';
 import type { SendSignal, Storage } from '../storage';
+import { revokeAddressCode } from './address-codes';
 import { revokeLinks } from './email-links';
 
 export type Account = { id: string; email: string; proven: boolean; passwordHash: string | null };
@@ -48,19 +51,22 @@ export async function findAddress(db: Db, userId: string): Promise<string | null
 
 export async function insertUser(
   tx: Db,
-  { email, proven }: Pick<Account, 'email' | 'proven'>,
+  { email, proven, needsProof }: Pick<Account, 'email' | 'proven'> & { needsProof?: boolean },
   now: Date,
 ): Promise<Account> {
   const id = randomUUID();
   await tx
     .insert(users)
-    .values({ id, email, emailVerified: proven, createdAt: now, updatedAt: now });
+    .values({ id, email, emailVerified: proven, needsProof, createdAt: now, updatedAt: now });
   return { id, email, proven, passwordHash: null };
 }
 
 /** Cached sessions are outdated by this, since a proven address may be an editor's. */
 export async function markProven(tx: Db, signal: SendSignal, id: string, now: Date): Promise<void> {
-  await tx.update(users).set({ emailVerified: true, updatedAt: now }).where(eq(users.id, id));
+  await tx
+    .update(users)
+    .set({ emailVerified: true, needsProof: false, updatedAt: now })
+    .where(eq(users.id, id));
   signal('account', id);
 }
 
@@ -75,14 +81,26 @@ export async function removePassword(tx: Db, userId: string): Promise<void> {
   await tx.delete(credentials).where(eq(credentials.userId, userId));
 }
 
+/** Holds off the reader's new reactions and flags, and other changes to the counts that they are in. */
+async function lockReaderAndTopics(tx: Db, id: string): Promise<void> {
+  await tx.select({ id: users.id }).from(users).where(eq(users.id, id)).for('no key update');
+  await tx.execute(sql`
+    select id from topics where id = any(array(
+      select topic_id from reactions where user_id = ${id}
+      union select topic_id from flags join opinions o on o.id = opinion_id where user_id = ${id}
+    )) order by id for no key update`);
+}
+
 /** Leaves only the bare user row, which the team's topics still name as their author. */
 export async function eraseAccount(
   tx: Db,
   { id, email }: { id: string; email: string },
   now: Date,
 ): Promise<void> {
-  await tx.select({ id: users.id }).from(users).where(eq(users.id, id)).for('no key update');
+  await lockReaderAndTopics(tx, id);
   await removeReaderReactions(tx, id);
+  await removeReaderFlags(tx, id);
+  await tx.delete(flagsSeen).where(eq(flagsSeen.editorId, id));
   await tx.delete(topics).where(and(eq(topics.authorId, id), IS_PRIVATE));
   await tx
     .update(users)
@@ -96,6 +114,7 @@ export async function eraseAccount(
   await tx.delete(sessions).where(eq(sessions.userId, id));
   await removePassword(tx, id);
   await revokeLinks(tx, email);
+  await revokeAddressCode(tx, { id, email });
   // Last, because the jobs that write notices and newsletters wait for this row.
   await tx.delete(settings).where(eq(settings.userId, id));
 }

@@ -1,7 +1,7 @@
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
-import { signInCodes, verifications } from '../schema/accounts';
+import { addressCodes, signInCodes, verifications } from '../schema/accounts';
 import { outbox } from '../schema/outbox';
 import { newsletterCodes } from '../schema/settings';
 
@@ -30,6 +30,11 @@ export async function findLink(db: Db, tokenHash: string): Promise<StoredLink | 
   return link;
 }
 
+export async function hasWorkingLink(db: Db, email: string, now: Date): Promise<boolean> {
+  const works = and(eq(verifications.email, email), gt(verifications.expiresAt, now));
+  return (await db.$count(verifications, works)) > 0;
+}
+
 /** Deletes the link and its code. Gives nothing if they were gone already. */
 export async function spendLink(tx: Db, tokenHash: string): Promise<StoredLink | undefined> {
   const [link] = await tx
@@ -49,6 +54,7 @@ export async function revokeLinks(tx: Db, email: string): Promise<void> {
 export async function revokeAllLinksAndCodes(tx: Db): Promise<void> {
   await tx.delete(verifications);
   await tx.delete(newsletterCodes);
+  await tx.delete(addressCodes);
   await tx.delete(outbox).where(inArray(outbox.kind, ['link', 'code']));
 }
 

@@ -1,21 +1,34 @@
-import { lte, sql } from 'drizzle-orm';
+import { lte, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { LIFETIME_MS } from '../../lib/lifetimes';
 import { GROWS_WITH_READERS } from '../database/driver';
-import { deletedAccountTokens, rateLimits, sessions, verifications } from '../schema/accounts';
+import { countRemovedNewsletters } from '../mail/newsletter-counts';
+import {
+  addressCodes,
+  deletedAccountTokens,
+  rateLimits,
+  sessions,
+  verifications,
+} from '../schema/accounts';
 import { outbox } from '../schema/outbox';
 import { newsletterCodes, notices } from '../schema/settings';
 import type { Storage } from '../storage';
 
-/** Skips rows in use, so that it can never deadlock with a request. */
-async function removeUpTo(storage: Storage, column: PgColumn, moment: Date): Promise<number> {
+/** Skips rows in use, so that it can never deadlock with a request. `also` can read `removed`. */
+async function removeUpTo(
+  storage: Storage,
+  column: PgColumn,
+  moment: Date,
+  also?: SQL,
+): Promise<number> {
   const removal = sql`
     with removed as (
       delete from ${column.table} where ctid = any(array(
         select ctid from ${column.table} where ${lte(column, moment)} for update skip locked
-      )) returning 1
-    ) select count(*)::int from removed`;
+      )) returning *
+    ) ${also && sql`, also as (${also})`}
+    select count(*)::int from removed`;
   const { rows } = await storage.write(
     (tx) => tx.execute<{ count: number }>(removal),
     GROWS_WITH_READERS,
@@ -31,12 +44,18 @@ export async function removeExpired(storage: Storage): Promise<void> {
     deletedAccountTokens.expiresAt,
     verifications.expiresAt,
     newsletterCodes.expiresAt,
+    addressCodes.expiresAt,
   ];
   for (const column of deadlines) await removeUpTo(storage, column, now);
   // The rate limiter uses the system time, not the injected clock.
   await removeUpTo(storage, rateLimits.expire, new Date());
   await removeUpTo(storage, notices.createdAt, new Date(now.getTime() - LIFETIME_MS.notice));
 
-  const messages = await removeUpTo(storage, outbox.expiresAt, now);
+  const messages = await removeUpTo(
+    storage,
+    outbox.expiresAt,
+    now,
+    countRemovedNewsletters('failed'),
+  );
   if (messages > 0) log.warn({ messages }, 'Gave up on mail that no relay accepted in time');
 }

@@ -9,6 +9,7 @@ const rowsPerLine = (table: string): number => (table === 'pictures' ? 1 : 1000)
 const LEFT_OUT: Record<string, SQL> = {
   sign_in_codes: sql`true`,
   newsletter_codes: sql`true`,
+  address_codes: sql`true`,
   outbox: sql`kind in ('link', 'code')`,
 };
 

@@ -1,4 +1,4 @@
-import type { Calendar, EditorTopic, EditorTopicPage } from '@opinion-spectrum/contract';
+import type { Calendar, EditorTopic } from '@opinion-spectrum/contract';
 import { and, eq, gte, inArray, lt, ne, not, type SQL, sql } from 'drizzle-orm';
 
 import { notFound, Refusal } from '../../lib/refusal';
@@ -54,7 +54,7 @@ export async function listEditorTopics(
   db: Db,
   editorId: string,
   { team, cursor }: { team?: boolean; cursor?: string },
-): Promise<EditorTopicPage> {
+): ReturnType<typeof readTopicPage> {
   const request = { cursor, limit: EDITOR_PAGE };
   if (!team) {
     return readTopicPage(db, { ...request, where: eq(topics.authorId, editorId), by: 'createdAt' });

@@ -4,6 +4,7 @@ import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Db } from '../database/driver';
 import { outbox } from '../schema/outbox';
 import type { SendSignal, Storage } from '../storage';
+import { countRemovedNewsletters } from './newsletter-counts';
 
 /** How long a killed sender's message waits before another takes it. */
 export const LEASE_MS = 30 * SECOND_MS;
@@ -58,8 +59,14 @@ export async function pauseMail(db: Db, id: string): Promise<void> {
   await db.update(outbox).set({ dueAt: null }).where(eq(outbox.id, id));
 }
 
-export async function removeMail(db: Db, id: string): Promise<void> {
-  await db.delete(outbox).where(eq(outbox.id, id));
+export async function markRejected(db: Db, id: string): Promise<void> {
+  await db.update(outbox).set({ rejected: true }).where(eq(outbox.id, id));
+}
+
+export async function removeSentMail(db: Db, id: string): Promise<void> {
+  await db.execute(sql`
+    with removed as (delete from outbox where id = ${id} returning kind, content)
+    ${countRemovedNewsletters('sent')}`);
 }
 
 export async function removeSubscriberMail(tx: Db, userId: string): Promise<void> {

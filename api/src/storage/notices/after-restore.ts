@@ -14,6 +14,8 @@ export async function skipDueAnnouncements(tx: Db, now: Date): Promise<void> {
     .from(topics)
     .where(and(wentOut, lte(topics.publishAt, now)));
   await tx.insert(announcements).select(due).onConflictDoNothing();
+  await tx.execute(sql`update announcements set newsletters_sent = null
+    where topic_id::text in (select content from outbox where kind = 'newsletter')`);
   await tx.delete(outbox).where(eq(outbox.kind, 'newsletter'));
   await tx.update(milestones).set({ told: true }).where(eq(milestones.told, false));
 }

@@ -63,7 +63,7 @@ export async function announceNewTopics(storage: Storage): Promise<void> {
     await storage.write(async (tx, signal) => {
       const claimed = await tx
         .insert(announcements)
-        .values({ topicId })
+        .values({ topicId, newslettersSent: 0 })
         .onConflictDoNothing()
         .returning();
       if (claimed.length === 0) return;

@@ -1,9 +1,14 @@
-import { type Choice, CHOICES, POSITIONS } from '@opinion-spectrum/contract';
+import { type Choice, CHOICES, DAY_MS, POSITIONS } from '@opinion-spectrum/contract';
 import type { Crowd } from '@opinion-spectrum/contract/rules';
 import { type SQL, sql } from 'drizzle-orm';
 
+import type { TurnoutMeasure } from '../schema/reactions';
+
 /** One reader's reactions to one topic, by opinion id. */
 export type ReaderChoices = Map<string, { choice: Choice }>;
+
+/** A reaction is a new account's if it was first made within this time of the sign-up. */
+export const NEW_ACCOUNT_MS = DAY_MS;
 
 /** Null until the reader has reacted to all four opinions. */
 function patternOf(choices: ReaderChoices): string | null {
@@ -24,10 +29,10 @@ export function crowdIn(patterns: Record<string, number>, opinionIds: string[]):
   }));
 }
 
-class Deltas {
+class Deltas<Key extends string = string> {
   private readonly byId = new Map<string, Map<string, number>>();
 
-  add(id: string, key: string | null | undefined, change: number): void {
+  add(id: string, key: Key | null | undefined, change: number): void {
     if (!key) return;
     const changes = this.byId.get(id) ?? new Map<string, number>();
     this.byId.set(id, changes.set(key, (changes.get(key) ?? 0) + change));
@@ -41,7 +46,7 @@ class Deltas {
   }
 }
 
-export type CountChangeValues = { tallies: string; patterns: string };
+export type CountChangeValues = { tallies: string; patterns: string; turnout: string };
 
 const movedRows = (name: keyof CountChangeValues): SQL =>
   sql`json_to_recordset(${sql.placeholder(name)}::text::json) as moved(id uuid, key text, change int)`;
@@ -56,15 +61,20 @@ export const APPLY_COUNT_CHANGES = sql`
     insert into patterns (topic_id, pattern, readers)
     select id, key, change from ${movedRows('patterns')}
     on conflict (topic_id, pattern) do update set readers = patterns.readers + excluded.readers
+  ), moved_turnout as (
+    insert into turnout (topic_id, measure, count)
+    select id, key, change from ${movedRows('turnout')}
+    on conflict (topic_id, measure) do update set count = turnout.count + excluded.count
   )`;
 
 /**
- * Collects what changed reactions do to the tallies and patterns. Whoever applies it holds the row
- * locks of the topics concerned, which is what keeps both equal to a recount.
+ * Collects what changed reactions do to the tallies, patterns and turnout. Whoever applies it holds
+ * the row locks of the topics concerned, which is what keeps them equal to a recount.
  */
 export class CountChanges {
   private readonly tallies = new Deltas();
   private readonly patterns = new Deltas();
+  private readonly turnout = new Deltas<TurnoutMeasure>();
 
   /** Adds a choice to the reader's, in place of any earlier one for that opinion. */
   choose(
@@ -73,6 +83,7 @@ export class CountChanges {
     chosen: { opinionId: string; choice: Choice },
   ): void {
     const { opinionId, choice } = chosen;
+    if (choices.size === 0) this.turnout.add(topicId, 'readers', 1);
     this.tallies.add(opinionId, choices.get(opinionId)?.choice, -1);
     this.tallies.add(opinionId, choice, 1);
     this.patterns.add(topicId, patternOf(choices), -1);
@@ -82,9 +93,18 @@ export class CountChanges {
   remove(topicId: string, choices: ReaderChoices): void {
     for (const [opinionId, { choice }] of choices) this.tallies.add(opinionId, choice, -1);
     this.patterns.add(topicId, patternOf(choices), -1);
+    this.turnout.add(topicId, 'readers', -1);
+  }
+
+  countNewAccountReaction(topicId: string, change: 1 | -1): void {
+    this.turnout.add(topicId, 'new_account_reactions', change);
   }
 
   values(): CountChangeValues {
-    return { tallies: this.tallies.toJson(), patterns: this.patterns.toJson() };
+    return {
+      tallies: this.tallies.toJson(),
+      patterns: this.patterns.toJson(),
+      turnout: this.turnout.toJson(),
+    };
   }
 }

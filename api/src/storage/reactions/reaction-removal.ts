@@ -6,9 +6,11 @@ import {
   type ReaderChoices,
   CountChanges,
   type CountChangeValues,
+  NEW_ACCOUNT_MS,
 } from './count-changes';
+import { users } from '../schema/accounts';
 import { patterns, reactions, tallies } from '../schema/reactions';
-import { opinions, topics } from '../schema/topics';
+import { opinions } from '../schema/topics';
 import { statement } from '../database/statement';
 
 const deleteReactions = statement<CountChangeValues & { userId: string }>(
@@ -16,22 +18,24 @@ const deleteReactions = statement<CountChangeValues & { userId: string }>(
   sql`${APPLY_COUNT_CHANGES} delete from reactions where user_id = ${sql.placeholder('userId')}`,
 );
 
-/** Takes a reader out of every tally. The caller holds the user's row lock, so no new reaction can arrive. */
-export async function removeReaderReactions(tx: Db, userId: string): Promise<void> {
-  const own = eq(reactions.userId, userId);
-  await tx
-    .select({ id: topics.id })
-    .from(topics)
-    .where(inArray(topics.id, tx.select({ id: reactions.topicId }).from(reactions).where(own)))
-    .orderBy(topics.id)
-    .for('no key update');
+const IS_FROM_NEW_ACCOUNT = sql<boolean>`
+  ${reactions.createdAt} - ${users.createdAt} < ${`${NEW_ACCOUNT_MS} milliseconds`}::interval`;
 
+/** Takes a reader out of every tally. The caller holds the locks of `lockReaderAndTopics`. */
+export async function removeReaderReactions(tx: Db, userId: string): Promise<void> {
+  const rows = await tx
+    .select({ reaction: reactions, isFromNewAccount: IS_FROM_NEW_ACCOUNT })
+    .from(reactions)
+    .innerJoin(users, eq(users.id, reactions.userId))
+    .where(eq(reactions.userId, userId));
+
+  const changes = new CountChanges();
   const choicesByTopic = new Map<string, ReaderChoices>();
-  for (const reaction of await tx.select().from(reactions).where(own)) {
+  for (const { reaction, isFromNewAccount } of rows) {
     const choices: ReaderChoices = choicesByTopic.get(reaction.topicId) ?? new Map();
     choicesByTopic.set(reaction.topicId, choices.set(reaction.opinionId, reaction));
+    if (isFromNewAccount) changes.countNewAccountReaction(reaction.topicId, -1);
   }
-  const changes = new CountChanges();
   for (const [topicId, choices] of choicesByTopic) changes.remove(topicId, choices);
   await deleteReactions(tx, { ...changes.values(), userId });
 }
@@ -57,4 +61,16 @@ export async function discardReactions(
   await tx.delete(tallies).where(inArray(tallies.opinionId, opinionIds));
   // Nobody has reacted to all four any more.
   await tx.delete(patterns).where(eq(patterns.topicId, topicId));
+  await recountTurnout(tx, topicId);
+}
+
+async function recountTurnout(tx: Db, topicId: string): Promise<void> {
+  await tx.execute(sql`
+    update turnout set count = case measure when 'readers' then readers else from_new_accounts end
+    from (
+      select count(distinct user_id) as readers,
+        count(*) filter (where ${IS_FROM_NEW_ACCOUNT}) as from_new_accounts
+      from reactions join users on users.id = user_id
+      where opinion_id = any(array(select id from opinions where topic_id = ${topicId}))
+    ) counted where topic_id = ${topicId}`);
 }

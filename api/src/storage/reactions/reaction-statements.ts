@@ -12,10 +12,15 @@ export type TopicTap = Tap & { topicId: string };
 const userIds = sql`${sql.placeholder('userIds')}::uuid[]`;
 const opinionIds = sql`${sql.placeholder('opinionIds')}::uuid[]`;
 
+/** `createdAt` is in milliseconds. */
+export type LockedReader = { id: string; needsProof: boolean; createdAt: number };
+
 /** Deleting an account waits for this lock. */
-export const lockReaders = statement<{ userIds: string[] }, { id: string }>(
+export const lockReaders = statement<{ userIds: string[] }, LockedReader>(
   'lock_readers',
-  sql`select id from users where id = any(${userIds}) and not deleted order by id for share`,
+  sql`select id, needs_proof as "needsProof",
+      round(date_part('epoch', created_at) * 1000) as "createdAt"
+    from users where id = any(${userIds}) and not deleted order by id for share`,
 );
 
 /** The subquery hides the list's length, for which PostgreSQL would plan every call anew. */

@@ -1,62 +1,38 @@
-import { type ChoiceCounts, MILESTONES, type ReactionResult } from '@opinion-spectrum/contract';
+import { MILESTONES, type ReactionResult } from '@opinion-spectrum/contract';
 
 import { batched } from '../../lib/batcher';
-import { notFound, notSignedIn, Refusal } from '../../lib/refusal';
+import { Refusal } from '../../lib/refusal';
 import type { Db } from '../database/driver';
-import { CountChanges } from './count-changes';
-import {
-  lockReaders,
-  lockTopics,
-  type TopicTap,
-  readEarlierTaps,
-  readOpinions,
-  type Tap,
-  writeTaps,
-} from './reaction-statements';
+import { admitReader, lockReadersAndOpinions, type ReadersAndOpinions } from './admission';
+import { CountChanges, NEW_ACCOUNT_MS } from './count-changes';
+import { type TopicTap, readEarlierTaps, type Tap, writeTaps } from './reaction-statements';
 import { milestones } from '../schema/reactions';
 import type { Storage } from '../storage';
-import { completeCounts, shownTally, totalOf } from './tallies';
+import { shownTally, totalOf } from './tallies';
 
 type TapsByOpinion = Map<string, Tap>;
-type OpinionState = { topicId: string; live: boolean; counts: ChoiceCounts };
 
 /** What a batch may change, read under its locks. Choices are keyed by topic id, then user id. */
-type LockedRows = {
-  readers: Set<string>;
-  opinions: Map<string, OpinionState>;
+type LockedRows = ReadersAndOpinions & {
   choicesByTopic: Map<string, Map<string, TapsByOpinion>>;
 };
 
 type Outcome = {
+  now: Date;
   changes: CountChanges;
   written: Map<string, TopicTap>;
   reached: { opinionId: string; total: number }[];
 };
 
-const idsIn = (rows: { id: string }[]): Set<string> => new Set(rows.map(({ id }) => id));
-
 async function lockAndRead(tx: Db, taps: Tap[]): Promise<LockedRows> {
   const userIds = taps.map(({ userId }) => userId);
   const opinionIds = taps.map(({ opinionId }) => opinionId);
-  const tapped = { opinionIds: [...new Set(opinionIds)] };
-  // Sent together and run in order, so the reads see all that was committed before the locks.
-  const [readers, topics, opinions, earlier] = await Promise.all([
-    lockReaders(tx, { userIds }),
-    lockTopics(tx, tapped),
-    readOpinions(tx, tapped),
+  // Sent together and run in order, so the earlier taps are read under the locks.
+  const [named, earlier] = await Promise.all([
+    lockReadersAndOpinions(tx, taps),
     readEarlierTaps(tx, { opinionIds, userIds }),
   ]);
-
-  const lockedTopics = idsIn(topics);
-  const locked: LockedRows = {
-    readers: idsIn(readers),
-    opinions: new Map(),
-    choicesByTopic: new Map(),
-  };
-  for (const { id, topicId, live, counts } of opinions) {
-    if (lockedTopics.has(topicId))
-      locked.opinions.set(id, { topicId, live, counts: completeCounts(counts) });
-  }
+  const locked: LockedRows = { ...named, choicesByTopic: new Map() };
   for (const tap of earlier) choicesOf(locked, tap.userId, tap.topicId).set(tap.opinionId, tap);
   return locked;
 }
@@ -71,18 +47,18 @@ function choicesOf({ choicesByTopic }: LockedRows, userId: string, topicId: stri
 /** Applies one tap in memory, and notes in `outcome` what has to be written. */
 function applyTap(tap: Tap, locked: LockedRows, outcome: Outcome): ReactionResult | Refusal {
   const { userId, opinionId } = tap;
-  const opinion = locked.opinions.get(opinionId);
-  if (!locked.readers.has(userId)) return notSignedIn();
-  if (!opinion) return notFound('opinion');
-  if (!opinion.live) return new Refusal(409, 'withdrawn', 'This topic has been withdrawn.');
+  const admitted = admitReader(tap, locked);
+  if (admitted instanceof Refusal) return admitted;
 
-  const { topicId, counts } = opinion;
+  const { topicId, counts } = admitted.opinion;
   const choices = choicesOf(locked, userId, topicId);
   const earlier = choices.get(opinionId);
   if (earlier && earlier.chosenAt > tap.chosenAt)
     return { choice: earlier.choice, tally: shownTally(opinionId, counts) };
 
   outcome.changes.choose(topicId, choices, tap);
+  if (!earlier && outcome.now.getTime() - admitted.reader.createdAt < NEW_ACCOUNT_MS)
+    outcome.changes.countNewAccountReaction(topicId, 1);
   outcome.written.set(userId + opinionId, { ...tap, topicId });
 
   counts[tap.choice] += 1;
@@ -93,11 +69,7 @@ function applyTap(tap: Tap, locked: LockedRows, outcome: Outcome): ReactionResul
   return { choice: tap.choice, tally: shownTally(opinionId, counts) };
 }
 
-async function writeOutcome(
-  tx: Db,
-  { changes, written, reached }: Outcome,
-  now: Date,
-): Promise<void> {
+async function writeOutcome(tx: Db, { now, changes, written, reached }: Outcome): Promise<void> {
   const taps = JSON.stringify([...written.values()]);
   await writeTaps(tx, { ...changes.values(), taps, now: now.toISOString() });
   if (reached.length > 0) {
@@ -113,9 +85,14 @@ export function recordTaps(storage: Storage, taps: Tap[]): Promise<(ReactionResu
   return storage.write(
     async (tx) => {
       const locked = await lockAndRead(tx, taps);
-      const outcome: Outcome = { changes: new CountChanges(), written: new Map(), reached: [] };
+      const outcome: Outcome = {
+        now: storage.clock(),
+        changes: new CountChanges(),
+        written: new Map(),
+        reached: [],
+      };
       const results = taps.map((tap) => applyTap(tap, locked, outcome));
-      await writeOutcome(tx, outcome, storage.clock());
+      await writeOutcome(tx, outcome);
       return results;
     },
     { readsFirst: true },

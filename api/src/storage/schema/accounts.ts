@@ -8,6 +8,8 @@ export const users = pgTable('users', {
   /** Null once the account is deleted, so that the address can register again. */
   email: text('email').unique(),
   emailVerified: boolean('email_verified').notNull().default(false),
+  /** It may not react or flag until its address is proven. */
+  needsProof: boolean('needs_proof').notNull().default(false),
   deleted: boolean('deleted').notNull().default(false),
   createdAt: moment('created_at').notNull().defaultNow(),
   updatedAt: moment('updated_at').notNull().defaultNow(),
@@ -61,6 +63,16 @@ export const signInCodes = pgTable('sign_in_codes', {
     .references(() => verifications.tokenHash, { onDelete: 'cascade' }),
   hash: text('hash').notNull(),
   wrongTries: integer('wrong_tries').notNull().default(0),
+});
+
+/** The code that a signed-in reader asked for, to prove their address. */
+export const addressCodes = pgTable('address_codes', {
+  userId: uuid('user_id')
+    .primaryKey()
+    .references(() => users.id),
+  hash: text('hash').notNull(),
+  wrongTries: integer('wrong_tries').notNull().default(0),
+  expiresAt: moment('expires_at').notNull(),
 });
 
 /** Wrong codes since an address last used a link. Deleting the account must not reset the count. */

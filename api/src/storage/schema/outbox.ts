@@ -1,4 +1,4 @@
-import { index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { moment } from './columns';
 import { settings } from './settings';
@@ -17,6 +17,8 @@ export const outbox = pgTable(
     /** Null for a link or a review, which may go to an address with no account. */
     userId: uuid('user_id').references(() => settings.userId, { onDelete: 'cascade' }),
     attempts: integer('attempts').notNull().default(0),
+    /** The relay has refused it with a 5xx. */
+    rejected: boolean('rejected').notNull().default(false),
     /** When to try next. While a sender holds the message, the end of its lease. Null while paused. */
     dueAt: moment('due_at'),
     expiresAt: moment('expires_at').notNull(),

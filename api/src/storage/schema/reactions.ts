@@ -64,6 +64,21 @@ export const patterns = pgTable(
   (table) => [primaryKey({ columns: [table.topicId, table.pattern] })],
 );
 
+/** Readers with at least one reaction, and reactions made by an account under a day old. */
+export type TurnoutMeasure = 'readers' | 'new_account_reactions';
+
+export const turnout = pgTable(
+  'turnout',
+  {
+    topicId: uuid('topic_id')
+      .notNull()
+      .references(() => topics.id, { onDelete: 'cascade' }),
+    measure: text('measure').$type<TurnoutMeasure>().notNull(),
+    count: integer('count').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.topicId, table.measure] })],
+);
+
 /** A row for each total in `MILESTONES` that an opinion has reached. */
 export const milestones = pgTable(
   'milestones',

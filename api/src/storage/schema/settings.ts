@@ -52,4 +52,8 @@ export const notices = pgTable(
 /** The topics that readers have been told about. */
 export const announcements = pgTable('announcements', {
   topicId: uuid('topic_id').primaryKey(),
+  /** Null where nobody knows how many were sent. */
+  newslettersSent: integer('newsletters_sent'),
+  /** Those that expired unsent. */
+  newslettersFailed: integer('newsletters_failed').notNull().default(0),
 });

@@ -66,7 +66,8 @@ function TopicList({ editorId, team }: { editorId: string; team: boolean }): Rea
   const rows = [
     ...unlisted.map((work) => ({ topicId: work.topicId, topic: work.base, work })),
     ...topics.map((topic) => {
-      return { topicId: topic.id, topic, work: works.find((work) => work.topicId === topic.id) };
+      const work = works.find(({ topicId }) => topicId === topic.id);
+      return { topicId: topic.id, topic, work, activity: topic.activity };
     }),
   ];
 

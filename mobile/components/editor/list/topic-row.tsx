@@ -1,8 +1,9 @@
-import { categoryLabel, type EditorTopic } from '@opinion-spectrum/contract';
+import { categoryLabel, type EditorTopic, type TopicActivity } from '@opinion-spectrum/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ResultsLink } from '@/components/results/results-link';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -27,6 +28,7 @@ type TopicRowProps = {
   /** Null for a draft that exists only on this device. */
   topic: EditorTopic | null;
   work?: UnsavedWork;
+  activity?: TopicActivity;
 };
 
 async function confirmDeletion(row: TopicRowProps, title: string): Promise<void> {
@@ -49,7 +51,7 @@ async function confirmDeletion(row: TopicRowProps, title: string): Promise<void>
 }
 
 export function TopicRow(props: TopicRowProps): ReactNode {
-  const { topicId, topic, work } = props;
+  const { topicId, topic, work, activity } = props;
   const stage = stageOf(topic);
   const shown = work?.values ?? topic;
   const title = shown?.title.trim() || 'Untitled topic';
@@ -98,6 +100,9 @@ export function TopicRow(props: TopicRowProps): ReactNode {
         <Text variant="hint" color="muted">
           {details.join(' · ')}
         </Text>
+      )}
+      {topic?.wasLive && activity && (
+        <ResultsLink topicId={topicId} title={title} activity={activity} />
       )}
     </Card>
   );

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { ErrorText } from '@/components/ui/error-text';
-import { FormField } from '@/components/ui/form-field';
+import { Button } from './button';
+import { ErrorText } from './error-text';
+import { FormField } from './form-field';
 import { SPACE } from '@/constants/scales';
 import { schemaResolver, showRefusal } from '@/lib/ui/forms';
 import { showMessage } from '@/stores/ui/messages';
