@@ -28,7 +28,7 @@ const CHOICE_COLORS: Record<Choice, keyof Palette> = {
 
 const BAR_HEIGHT = 28;
 /** The width that a segment needs for its icon, and for its percentage beside that. */
-const ROOM = { icon: ICON_SIZE.sm + SPACE.xs, figure: 32 };
+const ROOM = { icon: ICON_SIZE.sm + SPACE.xs, figure: 36 };
 
 type SegmentProps = { choice: Choice; count: number; total: number; barWidth: number };
 
@@ -41,11 +41,7 @@ function Segment({ choice, count, total, barWidth }: SegmentProps): ReactNode {
     <View style={[styles.segment, { flex: count, backgroundColor: colors[CHOICE_COLORS[choice]] }]}>
       {width >= ROOM.icon && <Icon source={CHOICE_ICONS[choice]} size="sm" color="onAccent" />}
       {width >= ROOM.icon + ROOM.figure * fontScale && (
-        <Text
-          variant="chip"
-          color="onAccent"
-          numberOfLines={1}
-        >{`${percentage(count, total)}%`}</Text>
+        <Text variant="chip" color="onAccent">{`${percentage(count, total)}%`}</Text>
       )}
     </View>
   );
@@ -145,6 +141,9 @@ const useStyles = themedStyles((colors) => ({
   empty: { borderWidth: BORDER.thin, borderColor: colors.outline },
   segment: {
     flexDirection: 'row',
+    // A browser's text zoom moves the figure under the icon.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xxs,
