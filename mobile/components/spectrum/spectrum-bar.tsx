@@ -58,6 +58,7 @@ const SIDES = {
 /** An end's name is also the arrow towards it. There it dims, but keeps the keyboard's focus. */
 function EndButton({ side, ends, isReached, onPress }: EndButtonProps): ReactNode {
   const { icon, color, direction } = SIDES[side];
+  const { isSideways } = useLayout();
   const name = endLabels(ends)[side];
   return (
     <Touchable
@@ -71,7 +72,7 @@ function EndButton({ side, ends, isReached, onPress }: EndButtonProps): ReactNod
       <Text
         variant="hintStrong"
         color={color}
-        numberOfLines={2}
+        numberOfLines={isSideways ? 2 : 1}
         maxFontSizeMultiplier={LARGEST_HEADER_SCALE}
         style={{ textAlign: side }}
       >
@@ -86,6 +87,7 @@ const styles = StyleSheet.create({
   stacked: { alignItems: 'center' },
   // The slider's target and the ends' overlap where neither draws anything.
   below: { alignSelf: 'stretch', marginTop: -SPACE.md },
-  end: { flex: 1, alignItems: 'center', justifyContent: 'flex-start' },
+  // A long name takes the room that a short one leaves.
+  end: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'flex-start' },
   reached: { opacity: OPACITY.disabled },
 });
