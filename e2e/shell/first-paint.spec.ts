@@ -107,6 +107,20 @@ test.describe('before the app has loaded', () => {
     await expect(button(page, WORDING.hideIntroduction)).toHaveCount(0);
   });
 
+  test('Argument first hides the sources on the page, and then on the card', async ({ page, newsroom }) => {
+    const { opinions } = await newsroom.publish();
+    await page.addInitScript(
+      ([key, value]) => localStorage.setItem(key, value),
+      [storageKey('spectrum'), JSON.stringify({ state: { argumentFirst: true }, version: 0 })],
+    );
+    const source = page.getByText(opinions[0].publication).filter({ visible: true });
+    const startApp = await openUnstarted(page, '/');
+    await expect(source).toHaveCount(0);
+    await startApp();
+    await expect(card(page).getByRole('link', { name: 'Source hidden' })).toHaveCount(4);
+    await expect(source).toHaveCount(0);
+  });
+
   test('the page is accessible, takes the saved appearance, and shows markup as text', async ({
     page,
     newsroom,
