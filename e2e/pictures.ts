@@ -1,15 +1,16 @@
 // Draws the pictures in docs/pictures from the demo's sample debates: `npx tsx e2e/pictures.ts`.
 import { fileURLToPath } from 'node:url';
 
-import { PALETTES } from '@opinion-spectrum/contract';
+import { PALETTES, WORDING } from '@opinion-spectrum/contract';
 import { type Browser, chromium, type Page } from '@playwright/test';
 
 import { seed } from '../api/src/demo/seed';
 import { type Newsroom, openNewsroom } from '../api/test/support/newsroom';
-import { button, openAs } from './support/accounts';
+import { button, openAs, tab } from './support/accounts';
 import { LAUNCH_OPTIONS, PHONE } from './support/browser';
+import { card } from './support/carousel';
 import { press } from './support/gestures';
-import { appIsReady } from './support/open-app';
+import { appIsReady, openApp } from './support/open-app';
 import { choose, panel, turnTo } from './support/reactions';
 import { flipArgumentFirst } from './support/spectrum';
 
@@ -30,10 +31,13 @@ async function still(page: Page): Promise<Buffer> {
 async function readToday(page: Page, newsroom: Newsroom) {
   await openAs(page, await newsroom.reader(), '/');
   await appIsReady(page);
+  await button(page, WORDING.hideIntroduction).tap();
   const topic = await still(page);
   await button(page, 'Filter').tap();
   const filter = await still(page);
   await button(page, 'Close').tap();
+  await card(page).evaluate((article) => article.scroll(0, article.scrollHeight));
+  const list = await still(page);
 
   await button(page, 'Opinion Spectrum').tap();
   await page.getByRole('slider').waitFor();
@@ -62,15 +66,23 @@ async function readToday(page: Page, newsroom: Newsroom) {
     .getByRole('heading', { name: /common ground/i })
     .first()
     .waitFor();
-  return { topic, filter, opinion, swipe, blind, breakdown, recap: await still(page) };
+  const recap = await still(page);
+
+  await openApp(page);
+  await tab(page, 'Search').tap();
+  await page.getByRole('link').first().waitFor();
+  const archive = await still(page);
+  await button(page, 'Month').tap();
+  const months = await still(page);
+  return { topic, filter, list, opinion, swipe, blind, breakdown, recap, archive, months };
 }
 
 async function saveSideBySide(browser: Browser, name: string, screens: Buffer[], width: number) {
-  const { card, ink } = PALETTES.light;
+  const { card: ground, ink } = PALETTES.light;
   const page = await browser.newPage({ viewport: { width: 1600, height: 1000 } });
   await page.setContent(`
     <style>
-      main { display: flex; gap: 24px; width: max-content; padding: 24px; background: ${card} }
+      main { display: flex; gap: 24px; width: max-content; padding: 24px; background: ${ground} }
       img { width: ${width}px; border: 4px solid ${ink}; border-radius: 22px }
     </style>
     <main>
@@ -87,7 +99,8 @@ try {
   const phone = await browser.newContext({ ...PHONE, deviceScaleFactor: 2, baseURL: newsroom.url });
   const shots = await readToday(await phone.newPage(), newsroom);
   await saveSideBySide(browser, 'overview', [shots.topic, shots.breakdown, shots.recap], 390);
-  await saveSideBySide(browser, 'topics', [shots.topic, shots.filter], 240);
+  await saveSideBySide(browser, 'topics', [shots.topic, shots.list, shots.filter], 240);
+  await saveSideBySide(browser, 'archive', [shots.archive, shots.months], 240);
   await saveSideBySide(browser, 'spectrum', [shots.opinion, shots.swipe, shots.blind], 240);
   await saveSideBySide(browser, 'reactions', [shots.breakdown, shots.recap], 240);
 } finally {

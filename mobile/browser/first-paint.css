@@ -214,7 +214,7 @@ html {
     display: contents;
   }
   /* Any text may name a source, and only the app knows which ones this reader has revealed. */
-  &.argument-first .topic :is(.summary, li div, .opinions div) {
+  &.argument-first .topic :is(.summary, [role='note'], li div, .opinions div) {
     visibility: hidden;
   }
   article {
@@ -439,6 +439,9 @@ html {
       font: var(--pageTitle);
       letter-spacing: var(--pageTitle-tracking);
     }
+    .chips {
+      margin-right: 44px;
+    }
     figure {
       min-height: var(--cover-roomy);
     }
@@ -458,6 +461,14 @@ html {
   @media (min-width: 1240px) {
     padding-right: 316px;
   }
+  @media (height < 500px) and (width > 500px) {
+    figure,
+    .pinned,
+    .introduction {
+      display: none;
+    }
+  }
+
   @media (min-width: 1080px) {
     aside,
     header .name :last-child {

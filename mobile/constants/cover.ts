@@ -3,9 +3,6 @@ import { CATEGORIES, type Category } from '@opinion-spectrum/contract';
 /** The box that a topic's picture fills. Its height never depends on the picture. */
 export const COVER_HEIGHT = { short: 88, phone: 164, roomy: 232 } as const;
 
-/** In a window lower than this, the cover and the title shrink to stay on the first screen. */
-export const SHORT_WINDOW = 700;
-
 /** The drawing for a topic without a picture. It is the same in light and dark, as a picture is. */
 export const COVER_ART = {
   width: 640,

@@ -1,10 +1,10 @@
 import { type Category, categoryLabel, type Topic, WORDING } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import { COVER_HEIGHT, SHORT_WINDOW } from '@/constants/cover';
+import { COVER_HEIGHT } from '@/constants/cover';
 import { SIZE, SPACE } from '@/constants/scales';
 import { useLayout } from '@/hooks/ui/use-layout';
 import { useToday } from '@/hooks/topics/use-today';
@@ -41,13 +41,14 @@ export function SectionHeading({ children }: { children: string }): ReactNode {
 
 /** A topic's words. The server's first paint (browser/first-paint.css) has the same measures. */
 export function TopicCard({ topic, marks, action }: TopicCardProps): ReactNode {
-  const { isRoomy } = useLayout();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW;
+  const { isRoomy, isShort, isSideways } = useLayout();
   const room = isShort ? 'short' : isRoomy ? 'roomy' : 'phone';
   const today = useToday();
   return (
     <View style={styles.card}>
-      <TopicCover picture={topic.picture} category={topic.category} height={COVER_HEIGHT[room]} />
+      {!isSideways && (
+        <TopicCover picture={topic.picture} category={topic.category} height={COVER_HEIGHT[room]} />
+      )}
       <View style={styles.topRow}>
         <View style={styles.labels}>
           {topic.category && <Tag label={categoryLabel(topic.category)} />}

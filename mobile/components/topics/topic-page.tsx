@@ -1,6 +1,6 @@
 import { SECOND_MS, type Topic, WORDING } from '@opinion-spectrum/contract';
 import { type ReactNode, useEffect, useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -8,6 +8,7 @@ import { GUTTER, SPACE } from '@/constants/scales';
 import { useHiddenSources } from '@/hooks/spectrum/use-hidden-sources';
 import { refreshTopics, useOverview } from '@/hooks/topics/topics';
 import { useFirstPaintHandover } from '@/hooks/ui/use-first-paint-handover';
+import { useLayout } from '@/hooks/ui/use-layout';
 import { useTabRetap } from '@/hooks/ui/use-tab-retap';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { checkConnection } from '@/lib/api/connectivity';
@@ -29,6 +30,7 @@ const READING_MS = 3 * SECOND_MS;
 /** One topic in a vertical scroll, above its pinned spectrum button. */
 export function TopicPage({ topic, isInFront }: { topic: Topic; isInFront: boolean }): ReactNode {
   const { colors } = useTheme();
+  const { isSideways } = useLayout();
   const isSample = useOverview()?.samples;
   const scrollRef = useFirstPaintHandover(isInFront);
   const [isRefreshing, setRefreshing] = useState(false);
@@ -49,6 +51,13 @@ export function TopicPage({ topic, isInFront }: { topic: Topic; isInFront: boole
     await Promise.race([refreshTopics(), limit]);
     setRefreshing(false);
   }
+
+  const footer = (
+    <>
+      <PreviousEnding topic={topic} />
+      <SpectrumButton topic={topic} isInFront={isInFront} />
+    </>
+  );
 
   return (
     <>
@@ -86,14 +95,15 @@ export function TopicPage({ topic, isInFront }: { topic: Topic; isInFront: boole
             {WORDING.samples}
           </Text>
         )}
+        {isSideways && <View style={styles.unpinned}>{footer}</View>}
       </ScrollView>
-      <PreviousEnding topic={topic} />
-      <SpectrumButton topic={topic} isInFront={isInFront} />
+      {!isSideways && footer}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingVertical: SPACE.md },
+  unpinned: { marginHorizontal: -GUTTER, marginTop: SPACE.sm },
   below: { marginTop: SPACE.lg },
 });
