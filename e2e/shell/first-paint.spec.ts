@@ -107,7 +107,10 @@ test.describe('before the app has loaded', () => {
     await expect(button(page, WORDING.hideIntroduction)).toHaveCount(0);
   });
 
-  test('Argument first hides the sources on the page, and then on the card', async ({ page, newsroom }) => {
+  test('Argument first hides the sources on the page, and then on the card', async ({
+    page,
+    newsroom,
+  }) => {
     const { opinions } = await newsroom.publish();
     await page.addInitScript(
       ([key, value]) => localStorage.setItem(key, value),

@@ -4,7 +4,10 @@ import { card, titleOf } from '../support/carousel';
 import { expect, test } from '../support/fixtures';
 import { appIsReady, openApp } from '../support/open-app';
 
-test('a picture has its credit and alternative text, and still shows offline', async ({ page, newsroom }) => {
+test('a picture has its credit and alternative text, and still shows offline', async ({
+  page,
+  newsroom,
+}) => {
   const picture = await uploadedPicture(newsroom);
   await newsroom.publish({ picture });
   const image = card(page).getByRole('img', { name: picture.alt });
@@ -19,7 +22,10 @@ test('a picture has its credit and alternative text, and still shows offline', a
   await expect(image).toHaveJSProperty('naturalWidth', 300);
 });
 
-test('a picture that is slow, and then fails, neither delays nor moves the text', async ({ page, newsroom }) => {
+test('a picture that is slow, and then fails, neither delays nor moves the text', async ({
+  page,
+  newsroom,
+}) => {
   const picture = await uploadedPicture(newsroom);
   await newsroom.publish({ picture });
   let fail = () => {};
