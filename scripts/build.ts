@@ -1,9 +1,10 @@
 import { build } from 'esbuild';
 
+import { loadEnvFile } from '../api/src/lib/env-file';
 import { buildIfStale } from './build-if-stale';
-import { loadDotEnv, run } from './shell';
+import { run } from './shell';
 
-loadDotEnv();
+loadEnvFile();
 
 await buildIfStale({
   name: 'server',

@@ -1,9 +1,10 @@
 import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 
-import { loadDotEnv, run } from './shell';
+import { loadEnvFile } from '../api/src/lib/env-file';
+import { run } from './shell';
 
-loadDotEnv();
+loadEnvFile();
 
 const [platform, ...options] = process.argv.slice(2);
 if (platform && platform !== 'ios' && platform !== 'android') {

@@ -1,5 +1,4 @@
 import { spawnSync, type SpawnSyncOptions } from 'node:child_process';
-import { existsSync } from 'node:fs';
 
 /** Expo then needs no network, and reports nothing about its use. */
 export const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -18,9 +17,4 @@ export function succeeds(command: string, options: SpawnSyncOptions = {}): boole
 
 export function run(command: string, options?: SpawnSyncOptions): void {
   if (!succeeds(command, options)) throw new Error(`Failed: ${command}`);
-}
-
-/** The app's settings live in the same `.env` as the server's. */
-export function loadDotEnv(): void {
-  if (existsSync('.env')) process.loadEnvFile();
 }

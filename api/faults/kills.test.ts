@@ -1,14 +1,16 @@
-import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, statSync } from 'node:fs';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 
 import { API_PREFIX } from '@opinion-spectrum/contract';
 import { expect, test } from 'vitest';
 
+import { stallRelay } from '../test/support/account-helpers';
+import { succeeded } from '../test/support/client';
 import { freePort } from '../test/support/free-port';
-import { COMMAND, DATABASES, prepareSite } from './server-process';
+import { DATABASES, prepareSite, refusedWith, runCommand } from './server-process';
 import { prepareTraffic } from './traffic';
 
 test.for(DATABASES)('twenty kills lose no acknowledged write on %s', async (database) => {
@@ -46,15 +48,29 @@ test.for(DATABASES)('SIGTERM finishes a request in flight on %s', async (databas
   ]);
 });
 
+test('SIGTERM does not wait for a half-sent request or a hung relay, and the mail goes out later', async () => {
+  const site = await prepareSite('embedded');
+  const instance = await site.startInstance();
+  connect(Number(instance.env.PORT), '127.0.0.1')
+    .on('error', () => {})
+    .write(`POST ${API_PREFIX}/auth/sign-in HTTP/1.1\r\nHost: a\r\nContent-Length: 99\r\n\r\n{`);
+  const relay = stallRelay(site);
+  await succeeded(instance.guest.post('/auth/email-link', { email: 'reader@example.org' }));
+  await expect.poll(() => relay.held).toHaveLength(1);
+
+  expect(await instance.signal('SIGTERM')).toBe(0);
+  await expect.poll(instance.log).toContain('Stopping without the requests or jobs');
+
+  site.mailbox.behaviour.beforeAccepting = async () => {};
+  await instance.start();
+  await expect.poll(() => site.mailbox.messages).toHaveLength(1);
+});
+
 test('a second server on the same folder refuses to start, and the files there are private', async () => {
   const site = await prepareSite('embedded');
   const instance = await site.startInstance();
   const env = { ...instance.env, PORT: String(await freePort()) };
-  const second = spawnSync(process.execPath, [COMMAND, 'serve'], { env, encoding: 'utf8' });
-  expect(second).toMatchObject({
-    status: 1,
-    stderr: expect.stringContaining('Another server is using'),
-  });
+  expect(await runCommand(['serve'], env)).toEqual(refusedWith('Another server is using'));
 
   await instance.publish();
   await instance.signal('SIGTERM');

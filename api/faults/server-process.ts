@@ -1,7 +1,8 @@
-import { spawn } from 'node:child_process';
+import { execFile, type ExecFileOptions, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rmSync } from 'node:fs';
+import { resolve } from 'node:path';
 
 import { expect, onTestFinished } from 'vitest';
 
@@ -16,7 +17,22 @@ import { testSettings } from '../test/support/newsroom';
 import { startCluster } from '../test/support/postgres-cluster';
 import { miscounts } from '../test/support/recount';
 
-export const COMMAND = 'api/dist/bundle/main.js';
+const COMMAND = resolve('api/dist/bundle/main.js');
+
+/** Runs the shipped command to its end. */
+export function runCommand(args: string[], env: Record<string, string>, options?: ExecFileOptions) {
+  return new Promise((done) => {
+    const settings = { env, timeout: 90_000, ...options };
+    const child = execFile(process.execPath, [COMMAND, ...args], settings, (_, __, stderr) =>
+      done({ status: child.exitCode, stderr }),
+    );
+  });
+}
+
+export const refusedWith = (message: string) => ({
+  status: 1,
+  stderr: expect.stringContaining(message),
+});
 
 export const DATABASES = ['embedded', 'postgres'] as const;
 
@@ -40,6 +56,7 @@ export async function prepareSite(database: (typeof DATABASES)[number], parentFo
     const url = `http://127.0.0.1:${env.PORT}`;
     let child: ReturnType<typeof spawn>;
     let exit: Promise<unknown[]>;
+    let log = '';
 
     async function start() {
       child = spawn(process.execPath, [COMMAND, 'serve'], {
@@ -47,8 +64,9 @@ export async function prepareSite(database: (typeof DATABASES)[number], parentFo
         stdio: ['ignore', 'pipe', 'inherit'],
       });
       exit = once(child, 'exit');
-      await Promise.race([once(child.stdout!, 'data'), exit]);
-      child.stdout!.resume();
+      log = '';
+      child.stdout!.on('data', (text) => (log += text));
+      await expect.poll(() => log.includes('Serving') || child.exitCode !== null).toBe(true);
       expect(child.exitCode).toBeNull();
     }
 
@@ -60,7 +78,7 @@ export async function prepareSite(database: (typeof DATABASES)[number], parentFo
 
     onTestFinished(async () => void (await signal('SIGKILL')));
     await start();
-    return { ...peopleAt(url, mailbox), url, env, start, signal };
+    return { ...peopleAt(url, mailbox), url, env, start, signal, log: () => log };
   }
 
   /** On the embedded database, stop the server first. */

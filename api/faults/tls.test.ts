@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { appendFileSync, chmodSync, chownSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -6,17 +5,8 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { succeeded } from '../test/support/client';
 import { openMailbox } from '../test/support/mailbox';
+import { selfSignedIn } from './proxies';
 import { prepareSite } from './server-process';
-
-function selfSignedIn(folder: string) {
-  const [key, certificate] = ['server.key', 'server.crt'].map((name) => join(folder, name));
-  const request =
-    'req -x509 -newkey rsa:2048 -nodes -subj /CN=localhost -addext subjectAltName=IP:127.0.0.1,DNS:localhost';
-  execFileSync('openssl', [...request.split(' '), '-keyout', key, '-out', certificate], {
-    stdio: 'pipe',
-  });
-  return { key, certificate };
-}
 
 test('TLS to the database is verified, whatever the address asks for', async () => {
   const { cluster, settings, recount } = await prepareSite('postgres');

@@ -1,8 +1,8 @@
 #!/usr/bin/env node
-import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { version } from '../../package.json';
+import { loadEnvFile } from './lib/env-file';
 import { errorCode } from './lib/log';
 import { SetupError } from './lib/refusal';
 
@@ -28,7 +28,7 @@ async function main(): Promise<void> {
 
   // Whatever the command creates is private to its owner.
   process.umask(0o077);
-  if (existsSync('.env')) process.loadEnvFile();
+  loadEnvFile();
 
   const [command, file, extra] = positionals;
   if (command === 'serve' && !file) return (await import('./commands/serve')).serve(process.env);

@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { setTimeout } from 'node:timers/promises';
 
 import { getRequestListener } from '@hono/node-server';
+import { SECOND_MS } from '@opinion-spectrum/contract';
 import type { MiddlewareHandler } from 'hono';
 
 import { createApp } from './app';
@@ -15,8 +17,12 @@ import { type Clock, systemClock } from './lib/clock';
 import type { Config } from './lib/config';
 import { createLog, errorCode, type Log } from './lib/log';
 import { SetupError } from './lib/refusal';
+import { STOP_GRACE_MS } from './lib/shutdown';
 import { securityHeaders } from './http/security-headers';
 import { openServices, type Services } from './services';
+
+/** Longer than proxies keep an idle connection, or one would send a request just as we close it. */
+const KEEP_ALIVE_MS = 620 * SECOND_MS;
 
 export type ServerOptions = {
   clock?: Clock;
@@ -32,7 +38,7 @@ export type ServerOptions = {
 export type RunningServer = {
   services: Services;
   jobs: Scheduler;
-  /** Finishes the requests in flight, then closes the database. */
+  /** Gives the requests and jobs in flight some seconds to finish, then closes the database. */
   stop: () => Promise<void>;
 };
 
@@ -44,7 +50,7 @@ export async function startServer(
   const services = await openServices(config, { clock, log, samples, inMemory });
   const respond = getRequestListener(createApp(services, options.inFront).fetch);
   const headers = securityHeaders(config);
-  const http = createServer((request, response) => {
+  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => {
     response.setHeaders(headers);
     void respond(request, response);
   });
@@ -69,8 +75,13 @@ export async function startServer(
     stop: async () => {
       // A kept-alive connection becomes idle only once its request is answered.
       const sweep = setInterval(() => http.closeIdleConnections(), 50);
-      await Promise.all([once(http.close(), 'close'), jobs.stop()]);
+      const finished = await Promise.race([
+        Promise.all([once(http.close(), 'close'), jobs.stop()]),
+        setTimeout(STOP_GRACE_MS, false, { ref: false }),
+      ]);
+      if (!finished) log.warn('Stopping without the requests or jobs that have not finished');
       clearInterval(sweep);
+      http.closeAllConnections();
       await services.close();
     },
   };

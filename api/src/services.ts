@@ -13,6 +13,8 @@ export type Services = {
   accounts: Accounts;
   liveTopics: LiveTopics;
   feedService: FeedService;
+  /** The error of each job whose latest run failed, by the job's name. */
+  failedJobs: Map<string, unknown>;
   /** True when the data is the demo's samples. */
   samples: boolean;
   close: () => Promise<void>;
@@ -36,6 +38,7 @@ export async function openServices(
     feedService,
     accounts,
     liveTopics: await createLiveTopics(storage),
+    failedJobs: new Map(),
     samples: options.samples,
     close: async () => {
       await Promise.all([mailer.close(), feedService.close()]);

@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { parseEnv } from 'node:util';
+
+import { parse } from 'dotenv';
 
 import { APP_ID } from '../../contract/src';
 import { version } from '../package.json';
@@ -33,7 +34,7 @@ const FORMATS: Record<string, { pattern: RegExp; rule: string }> = {
 /** Xcode and Gradle do not inherit the shell that ran prebuild, so this reads the root `.env` itself. */
 export function readBuildSettings(appFolder: string): BuildSettings {
   const file = join(appFolder, '../.env');
-  const saved = existsSync(file) ? parseEnv(readFileSync(file, 'utf8')) : {};
+  const saved = existsSync(file) ? parse(readFileSync(file, 'utf8')) : {};
   const environment: Record<string, string | undefined> = { ...saved, ...process.env };
 
   function setting(name: string): string | undefined {

@@ -42,7 +42,9 @@ export function startJobs(jobs: Job[], services: Services): Scheduler {
     const wake = oneAtATime(async () => {
       try {
         if (!stopping.signal.aborted) await job.run(services, stopping.signal);
+        services.failedJobs.delete(job.name);
       } catch (error) {
+        services.failedJobs.set(job.name, error);
         services.storage.log.error({ error, job: job.name }, 'A job failed');
       }
     });

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
@@ -33,6 +36,24 @@ function cannotConnect(error: unknown): never {
   throw new SetupError(`DATABASE_URL: cannot connect: ${reason}.${advice}`);
 }
 
+/** A pooler in transaction mode accepts LISTEN and prepared statements, and then loses both. */
+async function requireOwnSessions(options: pg.ClientConfig): Promise<void> {
+  const [listener, sender] = [new pg.Client(options), new pg.Client(options)];
+  async function sendAndWait(): Promise<false> {
+    await Promise.all([listener.connect(), sender.connect()]);
+    await listener.query('listen opinion_spectrum_check');
+    await sender.query('notify opinion_spectrum_check');
+    return setTimeout(CONNECT_TIMEOUT_MS, false, { ref: false });
+  }
+  const heard = await Promise.race([once(listener, 'notification'), sendAndWait()])
+    .catch(cannotConnect)
+    .finally(() => Promise.all([listener.end(), sender.end()]));
+  if (heard) return;
+  throw new SetupError(
+    'DATABASE_URL: notifications do not arrive, as behind a pooler in transaction mode. Set pool_mode = session, or connect to PostgreSQL directly.',
+  );
+}
+
 /** Drizzle's own pooled transaction never returns the client when BEGIN fails. */
 async function transactionOn<Result>(
   pool: pg.Pool,
@@ -65,6 +86,7 @@ export async function openPostgres(
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
   };
+  await requireOwnSessions({ ...options, query_timeout: QUERY_TIMEOUT_MS });
   const stopListening = await listenForSignals(options, listener).catch(cannotConnect);
 
   const noteLoss = (error: Error): void => log.warn({ error }, 'Lost a database connection');
@@ -78,7 +100,9 @@ export async function openPostgres(
   const pool = openPool({
     pipeline: true,
     query_timeout: QUERY_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+    // PgBouncer refuses this as a start-up parameter.
+    onConnect: (client) =>
+      client.query(`set idle_in_transaction_session_timeout = ${QUERY_TIMEOUT_MS}`),
   });
   const noTimeoutPool = openPool({ max: 2, maxUses: 1 });
 
