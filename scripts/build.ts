@@ -12,7 +12,8 @@ await buildIfStale({
   output: 'api/dist',
   make: () =>
     build({
-      entryPoints: ['api/src/main.ts'],
+      entryPoints: ['api/src/main.ts', 'api/src/workers/*.ts'],
+      entryNames: '[name]',
       // As deep as api/src/lib, so that paths.ts finds the package's root from either.
       outdir: 'api/dist/bundle',
       bundle: true,
@@ -21,9 +22,16 @@ await buildIfStale({
       format: 'esm',
       target: 'node20',
       legalComments: 'linked',
-      // The first three load files beside their own, and the rate limiter imports Drizzle, which
+      // The first four load files beside their own, and the rate limiter imports Drizzle, which
       // needs pg, by a computed name.
-      external: ['@electric-sql/pglite', 'fs-native-extensions', 'sharp', 'drizzle-orm', 'pg'],
+      external: [
+        '@electric-sql/pglite',
+        'fs-native-extensions',
+        'sharp',
+        'tinypool',
+        'drizzle-orm',
+        'pg',
+      ],
       // Bundled CommonJS packages still ask for Node's modules with require().
       banner: {
         js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",

@@ -4,6 +4,7 @@ import { afterAll, afterEach, expect, test, vi } from 'vitest';
 
 import { openFeedSite } from '../../test/support/feed-site';
 import { download } from './download';
+import { textOf } from './web-file';
 
 const site = await openFeedSite();
 afterAll(site.close);
@@ -33,7 +34,7 @@ test('a listed name is read, but cannot redirect to a private address that is no
   await expect(get(`http://localhost:${site.port}/hop`, options)).rejects.toThrow('private');
   expect(site.requestsFor('/hop')).toHaveLength(1);
   expect(site.requestsFor('/inner')).toEqual([]);
-  expect((await get(`http://localhost:${site.port}/inner`, options))?.text).toBe('feed');
+  expect((await get(`http://localhost:${site.port}/inner`, options)).bytes.toString()).toBe('feed');
 });
 
 test('a proxy named in the environment is not used', async () => {
@@ -42,7 +43,7 @@ test('a proxy named in the environment is not used', async () => {
     vi.stubEnv(name, `http://127.0.0.1:${proxy.port}`);
   for (const name of ['no_proxy', 'NO_PROXY']) vi.stubEnv(name, '');
   const url = site.serve('/direct', 'feed');
-  expect((await get(url))?.text).toBe('feed');
+  expect((await get(url)).bytes.toString()).toBe('feed');
   expect(proxy.requestsFor(url)).toEqual([]);
   proxy.close();
 });
@@ -50,7 +51,7 @@ test('a proxy named in the environment is not used', async () => {
 test('five redirects are followed and a sixth is not', async () => {
   const end = site.serve('/0', 'feed');
   const starts = [1, 2, 3, 4, 5, 6].map((hop) => site.redirect(`/${hop}`, `/${hop - 1}`));
-  expect((await get(starts[4]))?.url.href).toBe(end);
+  expect((await get(starts[4])).url).toBe(end);
   await expect(get(starts[5])).rejects.toThrow('more than 5 times');
 });
 
@@ -61,7 +62,7 @@ test('a redirect must stay on the web', async () => {
 test('the size limit counts bytes after decompression', async () => {
   const zipped = (bytes: number) =>
     site.serve('/big', gzipSync(Buffer.alloc(bytes, 'a')), { 'content-encoding': 'gzip' });
-  expect((await get(zipped(5 * 2 ** 20)))?.text).toHaveLength(5 * 2 ** 20);
+  expect((await get(zipped(5 * 2 ** 20))).bytes.toString()).toHaveLength(5 * 2 ** 20);
   await expect(get(zipped(5 * 2 ** 20 + 1))).rejects.toThrow('larger than 5 MB');
 });
 
@@ -75,5 +76,5 @@ test.each([
   ['declaration', '<?xml version="1.0" encoding="ISO-8859-1"?>', {}],
 ])('the encoding comes from the %s', async (_name, declaration, headers) => {
   const url = site.serve('/latin', Buffer.from(`${declaration}<t>Café</t>`, 'latin1'), headers);
-  expect((await get(url))?.text).toContain('Café');
+  expect(textOf(await get(url))).toContain('Café');
 });

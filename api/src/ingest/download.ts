@@ -2,18 +2,30 @@ import type { Agent } from 'node:http';
 
 import { SECOND_MS } from '@opinion-spectrum/contract';
 import axios, { type AxiosResponse } from 'axios';
-import { decodeBuffer } from 'encoding-sniffer';
 import { useAgent } from 'request-filtering-agent';
 
 import { errorCode, rootCause } from '../lib/log';
-import type { Validators } from '../storage/feeds/feeds';
-import { FeedProblem } from './feed-problem';
+import { ReadProblem } from './read-problem';
 import { webAddress } from './web-address';
+import type { WebFile } from './web-file';
 
 const TIME_LIMIT_MS = 10 * SECOND_MS;
 const MOST_MEGABYTES = 5;
 const MOST_REDIRECTS = 5;
 const REDIRECTS = [301, 302, 303, 307, 308];
+
+/** Node's error codes, in an editor's words. */
+const CAUSES: [RegExp, string][] = [
+  [/ENOTFOUND|EAI_/, 'No site was found at this address. Check its spelling.'],
+  [/ECONNREFUSED/, 'The site refused the connection. Check the address, or try again later.'],
+  [/CERT|SIGNATURE|ISSUER/, "The site's security certificate is not valid."],
+  [/EPROTO|SSL/, 'The site offers no secure connection at this address.'],
+  [/ECONNRESET|EPIPE|BAD_RESPONSE/, 'The site closed the connection before it had answered.'],
+  [/^HPE_|^Z_|^ERR__/, "The site's answer was damaged."],
+];
+
+/** What a conditional request sends back. */
+export type Validators = { etag: string | null; lastModified: string | null };
 
 export type DownloadOptions = {
   privateHosts: readonly string[];
@@ -22,8 +34,8 @@ export type DownloadOptions = {
   timeLimitMs?: number;
 };
 
-/** `url` is where the redirects ended. */
-export type Download = Validators & { url: URL; text: string };
+/** `url` is where the redirects ended. An unchanged file comes without its bytes. */
+export type Download = WebFile & Validators & { isUnchanged: boolean };
 
 /** Checks the resolved IP address on connecting, so a DNS name cannot hide a private one. */
 function guardedAgent(url: URL, privateHosts: readonly string[]): Agent {
@@ -34,7 +46,7 @@ function guardedAgent(url: URL, privateHosts: readonly string[]): Agent {
     filter: (address, { range }) => {
       const isListed = privateHosts.includes(url.hostname) || privateHosts.includes(address);
       if (range === 'unicast' || isListed) return true;
-      throw new FeedProblem(
+      throw new ReadProblem(
         `${url.hostname} is on a private network. The server reads from it only if FEED_PRIVATE_HOSTS lists it.`,
       );
     },
@@ -56,56 +68,67 @@ function request(url: URL, options: DownloadOptions): Promise<AxiosResponse<Buff
     signal: options.signal,
     headers: {
       'User-Agent': 'OpinionSpectrumNews (feed reader)',
-      Accept: 'application/rss+xml, application/atom+xml, application/feed+json, */*;q=0.8',
+      Accept:
+        'application/rss+xml, application/atom+xml, application/feed+json, text/html, */*;q=0.8',
       'If-None-Match': options.validators?.etag,
       'If-Modified-Since': options.validators?.lastModified,
     },
   });
 }
 
-function downloadOf(url: URL, { data, headers }: AxiosResponse<Buffer>): Download {
-  const charset = /charset="?([\w-]+)/i.exec(String(headers['content-type']))?.[1];
+function refusalOf({ status, headers }: AxiosResponse): ReadProblem {
+  let words = 'The site is not working at the moment';
+  if (status < 500) words = 'The site does not let this server read it';
+  if (status === 404 || status === 410) words = 'The site has nothing at this address';
+  if (status === 429) words = 'The site asks to be read less often';
+  return new ReadProblem(`${words} (HTTP ${status}).`, headers['retry-after']);
+}
+
+function downloadOf(url: URL, { data, headers, status }: AxiosResponse<Buffer>): Download {
   return {
-    url,
-    text: decodeBuffer(data, { transportLayerEncodingLabel: charset, defaultEncoding: 'utf-8' }),
+    url: url.href,
+    bytes: data,
+    charset: /charset="?([\w-]+)/i.exec(String(headers['content-type']))?.[1],
+    isUnchanged: status === 304,
     etag: headers.etag ?? null,
     lastModified: headers['last-modified'] ?? null,
   };
 }
 
-async function follow(start: URL, options: DownloadOptions): Promise<Download | null> {
+async function follow(start: URL, options: DownloadOptions): Promise<Download> {
+  const isConditional = options.validators?.etag || options.validators?.lastModified;
   let url = start;
   for (let redirects = 0; redirects <= MOST_REDIRECTS; redirects += 1) {
     const response = await request(url, options);
-    if (response.status === 200) return downloadOf(url, response);
-    if (response.status === 304 && options.validators) return null;
-    if (!REDIRECTS.includes(response.status)) {
-      throw new FeedProblem(`The site answered with HTTP ${response.status} instead of a feed.`);
+    if (response.status === 200 || (response.status === 304 && isConditional)) {
+      return downloadOf(url, response);
     }
+    if (!REDIRECTS.includes(response.status)) throw refusalOf(response);
     const next = webAddress(response.headers.location, url);
-    if (!next) throw new FeedProblem('This address redirects to something that is not on the web.');
+    if (!next) throw new ReadProblem('This address redirects to something that is not on the web.');
     url = next;
   }
-  throw new FeedProblem(`This address redirects more than ${MOST_REDIRECTS} times.`);
+  throw new ReadProblem(`This address redirects more than ${MOST_REDIRECTS} times.`);
 }
 
-function explain(error: unknown): FeedProblem {
+function explain(error: unknown): ReadProblem {
   const cause = rootCause(error);
-  if (cause instanceof FeedProblem) return cause;
+  if (cause instanceof ReadProblem) return cause;
   if (cause instanceof Error && cause.message.includes('maxContentLength')) {
-    return new FeedProblem(`This feed is larger than ${MOST_MEGABYTES} MB.`);
+    return new ReadProblem(`This file is larger than ${MOST_MEGABYTES} MB.`);
   }
-  return new FeedProblem(`The site could not be read (${errorCode(error) ?? 'no answer'}).`);
+  const known = CAUSES.find(([codes]) => codes.test(errorCode(error) ?? ''));
+  return new ReadProblem(known?.[1] ?? 'The site could not be reached.');
 }
 
-/** Null when the feed has not changed since `validators`. The time limit spans all redirects. */
-export async function download(url: URL, options: DownloadOptions): Promise<Download | null> {
+/** The time limit spans all redirects. */
+export async function download(url: URL, options: DownloadOptions): Promise<Download> {
   const { timeLimitMs = TIME_LIMIT_MS } = options;
   const deadline = AbortSignal.timeout(timeLimitMs);
   try {
     return await follow(url, { ...options, signal: AbortSignal.any([options.signal, deadline]) });
   } catch (error) {
     if (!deadline.aborted) throw explain(error);
-    throw new FeedProblem(`The site took more than ${timeLimitMs / SECOND_MS} seconds to answer.`);
+    throw new ReadProblem(`The site took more than ${timeLimitMs / SECOND_MS} seconds to answer.`);
   }
 }

@@ -1,6 +1,6 @@
 import { LONGEST } from '@opinion-spectrum/contract';
 
-import { FeedProblem } from './feed-problem';
+import { ReadProblem } from './read-problem';
 
 /** The link as an absolute http or https address without credentials, or null. */
 export function webAddress(link: string | undefined, base?: URL): URL | null {
@@ -10,16 +10,17 @@ export function webAddress(link: string | undefined, base?: URL): URL | null {
   return isWeb && !url.username && !url.password && url.href.length <= LONGEST.link ? url : null;
 }
 
-/** One spelling for a feed's address, which people also paste bare or with the `feed:` scheme. */
-export function feedAddress(typed: string): URL {
-  const link = typed.replace(/^feed:(\/\/)?/, '');
+/** An address as people paste it: also bare, or with the `feed:` scheme. */
+export function typedAddress(typed: string): URL | null {
+  const link = typed.trim().replace(/^feed:(\/\/)?/i, '');
   const hasScheme = /^[a-z][a-z\d+.-]*:(?!\d)/i.test(link);
-  const url = webAddress(hasScheme ? link : `https://${link}`);
-  if (!url) {
-    throw new FeedProblem(
-      'Enter a web address such as https://example.org/feed, with no user name or password.',
-    );
-  }
-  url.hash = '';
-  return url;
+  return webAddress(hasScheme ? link : `https://${link}`);
+}
+
+export function requireAddress(typed: string): URL {
+  const url = typedAddress(typed);
+  if (url) return url;
+  throw new ReadProblem(
+    'Enter a web address such as https://example.org, with no user name or password.',
+  );
 }

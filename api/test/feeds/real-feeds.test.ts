@@ -40,18 +40,69 @@ describe.skipIf(!folder)('real feeds', async () => {
     const isFeedBurner = expected.traits.includes('feedburner-origLink');
     const link = isFeedBurner ? first.origLink : new URL(first.linkRaw ?? first.link, url).href;
     expect(articles.find((article) => article.url === link)).toMatchObject({
-      headline: first.title,
+      // An aggregator ends each title with its source's name.
+      headline: file === 'google-news.xml' ? first.title.replace(/ - [^-]+$/, '') : first.title,
       byline: first.author,
     });
     const texts = articles.flatMap(({ headline, byline }) => [headline, byline ?? '']);
     expect(texts.filter((text) => /<\/?\w+>|&#?\w+;|\uFFFD/.test(text))).toEqual([]);
   });
 
-  test('recall@10 on stories whose articles editors chose is at least 0.88', async () => {
-    const stories = jsonOf('roundups.json');
-    const items = stories.flatMap(({ articles }) =>
+  test('a lookup gets at least 58 of the 62 headlines and bylines of saved pages', async () => {
+    const letters = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+    const pages = jsonOf('pages/expected.json');
+    const wrong: string[] = [];
+    for (const { file, headlines, authors } of pages) {
+      const headers = { 'content-type': 'text/html', 'content-encoding': 'gzip' };
+      const url = site.serve(`/${file}`, bytesOf(`pages/${file}`), headers);
+      const { headline, byline } = await succeeded(editor.post('/editor/articles/lookup', { url }));
+      if (!headlines.map(letters).includes(letters(headline))) wrong.push(`${file}: ${headline}`);
+      const names = (byline ?? '').split(/, | and /).map(letters);
+      if (names.join() !== authors.map(letters).join()) wrong.push(`${file}: ${byline}`);
+    }
+    console.info(`lookup: ${2 * pages.length - wrong.length} of ${2 * pages.length}`, wrong);
+    expect(2 * pages.length - wrong.length).toBeGreaterThanOrEqual(58);
+  });
+
+  const stories = jsonOf('roundups.json');
+  const itemsOf = (some: any[]) =>
+    some.flatMap(({ articles }) =>
       articles.map(({ headline, url, snippet }) => ({ title: headline, link: url, snippet })),
     );
+
+  test('twenty stories at a time are grouped with a B-cubed F1 of at least 0.91', async () => {
+    const mean = (values: number[]) => values.reduce((a, b) => a + b) / values.length;
+    const linksOf = ({ articles }): string[] => articles.map(({ url }) => new URL(url).href);
+    /** For each article, the share of its group in `these` that is also in its group in `those`. */
+    const agreement = (these: string[][], those: string[][]) =>
+      mean(
+        these.flatMap((group) =>
+          group.map((link) => {
+            const other = those.find((links) => links.includes(link)) ?? [];
+            return group.filter((one) => other.includes(one)).length / group.length;
+          }),
+        ),
+      );
+
+    const scores: number[] = [];
+    for (let start = 0; start < stories.length; start += 20) {
+      const window = stories.slice(start, start + 20);
+      const url = site.serve('/window', rss(itemsOf(window)));
+      const { id } = await succeeded(editor.post('/editor/sources', { url }));
+      const found = (await succeeded(editor.get('/editor/stories'))).stories.map(linksOf);
+      await succeeded(editor.delete(`/editor/sources/${id}`));
+      const precision = agreement(found, window.map(linksOf));
+      const recall = agreement(window.map(linksOf), found);
+      scores.push((2 * precision * recall) / (precision + recall));
+    }
+    // The grouping's constants were chosen on the first six windows.
+    const [all, heldOut] = [mean(scores), mean(scores.slice(6))];
+    console.info(`B-cubed F1: ${all}, held out ${heldOut}, lowest ${Math.min(...scores)}`);
+    expect(Math.min(all, heldOut)).toBeGreaterThanOrEqual(0.91);
+  });
+
+  test('recall@10 on stories whose articles editors chose is at least 0.88', async () => {
+    const items = itemsOf(stories);
     await succeeded(editor.post('/editor/sources', { url: site.serve('/all', rss(items)) }));
 
     let found = 0;

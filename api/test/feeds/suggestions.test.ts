@@ -1,7 +1,7 @@
 import { DAY_MS } from '@opinion-spectrum/contract';
 import { afterAll, afterEach, expect, test } from 'vitest';
 
-import { REFRESH_EVERY_MS } from '../../src/storage/feeds/feeds';
+import { REFRESH_EVERY_MS } from '../../src/storage/feeds/refreshes';
 import { succeeded } from '../support/client';
 import { type Item, openFeedSite, rss } from '../support/feed-site';
 import { sharedNewsroom } from '../support/shared-newsroom';
@@ -33,6 +33,7 @@ test('a feed is read as it is added, and removing it removes its suggestions', a
       headline: 'Cap rents',
       publication: 'The Example Courier',
       byline: 'Opinion desk',
+      excerpt: '',
       publishedAt: '2024-01-02T09:00:00.000Z',
     },
   ]);

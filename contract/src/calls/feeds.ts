@@ -1,7 +1,13 @@
 import {
-  newFeedSchema,
+  addedFeedSchema,
+  articleDetailsSchema,
+  feedImportSchema,
   feedListSchema,
+  feedNameSchema,
   feedSchema,
+  lookupSchema,
+  newFeedSchema,
+  storiesSchema,
   suggestionsQuerySchema,
   suggestionsSchema,
 } from '../schemas';
@@ -14,16 +20,28 @@ export const feedCalls = {
     answer: feedListSchema,
   },
   'POST /editor/sources': {
-    summary: 'Read a feed now and add it',
+    summary: 'Read a feed now and add it, by its address or that of its site',
     access: 'editor',
     body: newFeedSchema,
-    answer: feedSchema,
+    answer: addedFeedSchema,
     status: 201,
   },
   'POST /editor/sources/starter': {
     summary: 'Add the starter feeds, to be read in the background',
     access: 'editor',
     answer: feedListSchema,
+  },
+  'POST /editor/sources/opml': {
+    summary: "Add an OPML file's feeds, to be read in the background",
+    access: 'editor',
+    file: { largestBytes: 1024 * 1024 },
+    answer: feedImportSchema,
+  },
+  'PUT /editor/sources/:id': {
+    summary: 'Name a feed, or with null go back to its own title',
+    access: 'editor',
+    body: feedNameSchema,
+    answer: feedSchema,
   },
   'DELETE /editor/sources/:id': {
     summary: 'Remove a feed and its suggestions',
@@ -34,5 +52,16 @@ export const feedCalls = {
     access: 'editor',
     query: suggestionsQuerySchema,
     answer: suggestionsSchema,
+  },
+  'GET /editor/stories': {
+    summary: "The last three days' articles, grouped into stories, most outlets first",
+    access: 'editor',
+    answer: storiesSchema,
+  },
+  'POST /editor/articles/lookup': {
+    summary: "An article's details, from the feeds or else from its page",
+    access: 'editor',
+    body: lookupSchema,
+    answer: articleDetailsSchema,
   },
 } satisfies Calls;

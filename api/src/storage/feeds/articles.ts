@@ -1,9 +1,10 @@
-import { type Article, DAY_MS } from '@opinion-spectrum/contract';
-import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
+import { DAY_MS } from '@opinion-spectrum/contract';
+import { and, desc, eq, inArray, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
-import { articles } from '../schema/feeds';
+import { articles, sources } from '../schema/feeds';
 import type { Storage } from '../storage';
+import type { FeedRow } from './feeds';
 
 export type ListedArticle = Omit<
   typeof articles.$inferSelect,
@@ -11,101 +12,102 @@ export type ListedArticle = Omit<
 >;
 
 const KEPT_FOR_MS = 14 * DAY_MS;
-const ROWS_PER_INSERT = 500;
-
-/** BM25's usual constants: how soon a repeated word stops counting, and how much length weighs. */
-const K1 = sql.raw('1.2');
-const B = sql.raw('0.75');
+const MOST_UNLISTED_KEPT = 2000;
+const ROWS_PER_TURN = 200;
 
 const oldestKept = (now: Date): Date => new Date(now.getTime() - KEPT_FOR_MS);
 
-/** Stores what a feed lists now. No two of `listed` may share an identity. */
-export async function storeListing(
-  tx: Db,
+/** Writes in short transactions, so that readers' writes get between them. */
+async function writeInTurns<Row>(
+  storage: Storage,
   sourceId: string,
-  listed: ListedArticle[],
-  now: Date,
+  rows: Row[],
+  write: (tx: Db, turn: Row[]) => Promise<unknown>,
 ): Promise<void> {
-  const rows = listed.map((item) => ({ ...item, sourceId, firstListedAt: now, lastListedAt: now }));
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    await tx
-      .insert(articles)
-      .values(rows.slice(start, start + ROWS_PER_INSERT))
-      .onConflictDoUpdate({
-        target: [articles.sourceId, articles.identity],
-        set: {
-          url: sql`excluded.url`,
-          headline: sql`excluded.headline`,
-          publication: sql`excluded.publication`,
-          byline: sql`excluded.byline`,
-          terms: sql`excluded.terms`,
-          publishedAt: sql`excluded.published_at`,
-          lastListedAt: now,
-        },
-      });
+  for (let start = 0; start < rows.length; start += ROWS_PER_TURN) {
+    await storage.write(async (tx, signal) => {
+      const [stillListed] = await tx
+        .select({ id: sources.id })
+        .from(sources)
+        .where(eq(sources.id, sourceId))
+        .for('update');
+      if (!stillListed) return;
+      await write(tx, rows.slice(start, start + ROWS_PER_TURN));
+      signal('articles', sourceId);
+    });
   }
 }
 
-/** The feed still lists what it listed at `readAt`. */
-export async function renewListing(
-  tx: Db,
-  sourceId: string,
-  readAt: Date,
-  now: Date,
+function upsert(tx: Db, rows: (typeof articles.$inferInsert)[]): Promise<unknown> {
+  return tx
+    .insert(articles)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [articles.sourceId, articles.identity],
+      set: {
+        url: sql`excluded.url`,
+        headline: sql`excluded.headline`,
+        publication: sql`excluded.publication`,
+        byline: sql`excluded.byline`,
+        excerpt: sql`excluded.excerpt`,
+        terms: sql`excluded.terms`,
+        digest: sql`excluded.digest`,
+        publishedAt: sql`excluded.published_at`,
+        lastListedAt: null,
+      },
+    });
+}
+
+/** Writes only what differs from the stored articles. No two of `listed` may share an identity. */
+export async function storeListing(
+  storage: Storage,
+  { id: sourceId, readAt }: FeedRow,
+  listed: ListedArticle[],
 ): Promise<void> {
-  await tx
-    .update(articles)
-    .set({ lastListedAt: now })
-    .where(and(eq(articles.sourceId, sourceId), eq(articles.lastListedAt, readAt)));
+  const now = storage.clock();
+  const inFeed = eq(articles.sourceId, sourceId);
+  const stored = await storage.db
+    .select({ identity: articles.identity, digest: articles.digest })
+    .from(articles)
+    .where(and(inFeed, isNull(articles.lastListedAt)));
+
+  const storedDigests = new Map(stored.map(({ identity, digest }) => [identity, digest]));
+  const changed = listed
+    .filter(({ identity, digest }) => storedDigests.get(identity) !== digest)
+    .map((article) => ({ ...article, sourceId, firstListedAt: now }));
+  await writeInTurns(storage, sourceId, changed, upsert);
+
+  const identities = new Set(listed.map(({ identity }) => identity));
+  const unlisted = [...storedDigests.keys()].filter((identity) => !identities.has(identity));
+  await writeInTurns(storage, sourceId, unlisted, (tx, turn) =>
+    tx
+      .update(articles)
+      .set({ lastListedAt: readAt ?? now })
+      .where(and(inFeed, inArray(articles.identity, turn))),
+  );
 }
 
-export async function dropExpiredArticles(tx: Db, sourceId: string, now: Date): Promise<void> {
-  await tx
+/** Drops what the feed stopped listing too long ago, or all if it is dead. True if any went. */
+export async function dropExpiredArticles(
+  tx: Db,
+  { id, readAt }: FeedRow,
+  now: Date,
+): Promise<boolean> {
+  const inFeed = eq(articles.sourceId, id);
+  const surplus = tx
+    .select({ identity: articles.identity })
+    .from(articles)
+    .where(and(inFeed, isNotNull(articles.lastListedAt)))
+    .orderBy(desc(articles.lastListedAt))
+    .offset(MOST_UNLISTED_KEPT);
+  const expired = or(
+    lte(articles.lastListedAt, oldestKept(now)),
+    inArray(articles.identity, surplus),
+  );
+  const isDead = readAt !== null && readAt <= oldestKept(now);
+  const dropped = await tx
     .delete(articles)
-    .where(and(eq(articles.sourceId, sourceId), lte(articles.lastListedAt, oldestKept(now))));
-}
-
-/** The BM25 score of each article in `pool` that holds any of the terms. */
-function scores(terms: string[]): SQL {
-  const wanted = sql`${sql.param(terms)}::text[]`;
-  // Materialized, or a plan made without statistics adds the whole pool up again for every hit.
-  return sql`
-    with corpus as materialized (
-      select count(*) as total, avg(cardinality(terms))::float8 as usual_words from pool
-    )
-    select identity, sum(
-      ln(1 + (total - holders + 0.5) / (holders + 0.5))
-      * uses * (${K1} + 1) / (uses + ${K1} * (1 - ${B} + ${B} * words / usual_words))
-    ) as score
-    from (
-      select identity, cardinality(terms) as words, count(*)::float8 as uses,
-        (count(*) over (partition by term))::float8 as holders
-      from pool, unnest(terms) as term
-      where terms && ${wanted} and term = any(${wanted})
-      group by identity, cardinality(terms), term
-    ) as hits, corpus
-    group by identity`;
-}
-
-/** The best matches for these terms, or the newest articles when `terms` is null. */
-export async function rankArticles(
-  { db, clock }: Storage,
-  terms: string[] | null,
-  limit: number,
-): Promise<Article[]> {
-  // Scores are rounded so that the order of a floating-point sum cannot split a tie.
-  const byScore = terms
-    ? sql`join (${scores(terms)}) as scored using (identity) order by round(score::numeric, 6) desc,`
-    : sql`order by`;
-  const { rows } = await db.execute<Article>(sql`
-    with pool as (
-      select distinct on (identity) * from articles
-      where last_listed_at > ${oldestKept(clock()).toISOString()}
-      order by identity, byline is null, last_listed_at desc
-    )
-    select url, headline, publication, byline,
-      to_char(published_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "publishedAt"
-    from pool ${byScore} least(published_at, first_listed_at) desc, identity
-    limit ${limit}`);
-  return rows;
+    .where(isDead ? inFeed : and(inFeed, expired))
+    .returning({ id: articles.sourceId });
+  return dropped.length > 0;
 }

@@ -3,7 +3,6 @@ import { REVIEW_STATUSES, TOPIC_STATES } from '@opinion-spectrum/contract/schema
 import { sql } from 'drizzle-orm';
 import {
   boolean,
-  customType,
   index,
   integer,
   jsonb,
@@ -15,7 +14,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { users } from './accounts';
-import { moment } from './columns';
+import { moment, tsvector } from './columns';
 
 export const categoryType = pgEnum('category', CATEGORIES);
 export const topicStateType = pgEnum('topic_state', TOPIC_STATES);
@@ -32,8 +31,6 @@ export const IS_PRIVATE = sql`(not ("topics"."was_scheduled" or "topics"."was_li
 
 /** A live topic whose words search has yet to store. */
 export const AWAITS_INDEXING = sql.raw(`state in ${LIVE_STATES} and indexed_revision <> revision`);
-
-const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 export const topics = pgTable(
   'topics',

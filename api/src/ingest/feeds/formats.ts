@@ -1,8 +1,8 @@
 import { type AtomFeed, type JsonFeed, parseFeed, type RdfFeed, type RssFeed } from 'feedsmith';
 
-import { FeedProblem } from './feed-problem';
-import { withoutEntities, withoutMarkup } from './plain-text';
-import { webAddress } from './web-address';
+import { ReadProblem } from '../read-problem';
+import { withoutClosedTags, withoutEntities, withoutMarkup } from '../plain-text';
+import { webAddress } from '../web-address';
 
 /** An item of any format, with its markup gone but not yet checked or cut to length. */
 export type Entry = {
@@ -27,6 +27,10 @@ function baseOf(element: { xml?: { base?: string } }, outer: URL): URL {
   return webAddress(element.xml?.base, outer) ?? outer;
 }
 
+function pageLink(links: { rel?: string; href?: string }[] = []): string | undefined {
+  return links.find(({ rel = 'alternate' }) => rel === 'alternate')?.href;
+}
+
 /** RSS 1.0's items are a subset of RSS 2.0's. */
 function rssEntry(item: RssFeed.Item<string>, base: URL): Entry {
   const permalink = item.guid?.isPermaLink === false ? undefined : item.guid?.value;
@@ -34,20 +38,21 @@ function rssEntry(item: RssFeed.Item<string>, base: URL): Entry {
     link:
       webAddress(item.feedburner?.origLink) ??
       webAddress(item.link, baseOf(item, base)) ??
+      webAddress(pageLink(item.atom?.links), baseOf(item, base)) ??
       webAddress(permalink),
-    title: withoutMarkup(item.title),
+    title: withoutClosedTags(item.title),
     snippet: withoutMarkup(item.description ?? item.content?.encoded),
     authors: (item.dc?.creators ?? names(item.authors ?? item.atom?.authors)).map((name) =>
       withoutMarkup(name),
     ),
-    date: item.pubDate ?? item.dc?.dates?.[0] ?? item.atom?.updated,
-    origin: withoutMarkup(item.source?.title),
+    date: item.pubDate ?? item.dc?.dates?.[0] ?? item.atom?.published ?? item.atom?.updated,
+    origin: withoutClosedTags(item.source?.title),
   };
 }
 
 function fromRss(feed: RssFeed.Feed<string> | RdfFeed.Feed<string>, url: URL): Channel {
   const entries = (feed.items ?? []).map((item) => rssEntry(item, baseOf(feed, url)));
-  return { title: withoutMarkup(feed.title), entries };
+  return { title: withoutClosedTags(feed.title), entries };
 }
 
 function atomText({ type = 'text', value = '' }: AtomFeed.Content = {}): string {
@@ -67,9 +72,8 @@ function inheritedAuthors(people: { name?: string }[] | undefined, link: URL | n
 
 function fromAtom(feed: AtomFeed.Feed<string>, url: URL): Channel {
   const entries = (feed.entries ?? []).map((entry) => {
-    const page = entry.links?.find(({ rel = 'alternate' }) => rel === 'alternate');
     const base = baseOf(entry, baseOf(feed, url));
-    const link = webAddress(entry.feedburner?.origLink) ?? webAddress(page?.href, base);
+    const link = webAddress(entry.feedburner?.origLink) ?? webAddress(pageLink(entry.links), base);
     const ownAuthors = entry.dc?.creators ?? names(entry.authors ?? entry.source?.authors);
     return {
       link,
@@ -98,7 +102,7 @@ function parse(text: string): ReturnType<typeof parseFeed<string>> {
   try {
     return parseFeed(text, { maxItems: MOST_ITEMS + 1 });
   } catch {
-    throw new FeedProblem(
+    throw new ReadProblem(
       "This address is not a readable RSS, Atom or JSON feed. Look for the site's RSS link.",
     );
   }
@@ -113,7 +117,7 @@ function channelOf({ format, feed }: ReturnType<typeof parse>, url: URL): Channe
 export function readChannel(text: string, url: URL): Channel {
   const channel = channelOf(parse(text), url);
   if (channel.entries.length > MOST_ITEMS) {
-    throw new FeedProblem(`This feed lists more than ${MOST_ITEMS} items.`);
+    throw new ReadProblem(`This feed lists more than ${MOST_ITEMS} items.`);
   }
   return channel;
 }
