@@ -3,7 +3,7 @@ import { type Choice, DAY_MS } from '@opinion-spectrum/contract';
 import { readRealData, REAL_DATA_DIR } from '../../api/test/support/drafts';
 import { crowdReacts, quickReader, reactTo } from '../support/reactions';
 import { expect, SCREENS, test } from './fixtures';
-import { expectTopic, launchAs, toggle } from './steps';
+import { expectTopic, launchAs, tab, toggle } from './steps';
 
 const LEFT: Choice[] = ['strong_support', 'support_some', 'disagree', 'strong_oppose'];
 const RIGHT: Choice[] = ['strong_oppose', 'support_some', 'support_some', 'strong_support'];
@@ -28,6 +28,14 @@ test("yesterday's ending leads to its recap, the reminder and the next unfinishe
 
   await phone.button('Next topic: Topic 4').tap();
   await expectTopic(phone, 'Topic 4');
+
+  // From another tab, a link on the recap also leads back to the carousel.
+  await tab(phone, 'Search').tap();
+  await phone.getByRole('link', { name: /Topic 3/ }).tap();
+  await phone.getByText('See the recap').first().tap();
+  await phone.getByRole('link', { name: 'Today: Topic 1' }).tap();
+  await expectTopic(phone, 'Topic 1');
+  await expect(phone.getByText('How yesterday ended')).toHaveCount(0);
 });
 
 for (const [size, phoneScreen] of Object.entries({

@@ -1,6 +1,6 @@
 import { POSITIONS, type ReaderRange } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { formatCount } from '@/components/reactions/tally-words';
@@ -11,14 +11,14 @@ import { useTheme } from '@/hooks/ui/use-theme';
 
 import { Timeline } from './timeline';
 
-const RING = { size: 88, radius: 40, stroke: 8, gap: 14 };
+const RING = { size: 88, radius: 40, stroke: 8, gap: 14, largestTextScale: 1.3 };
 const CENTRE = RING.size / 2;
 const QUARTER = (Math.PI * RING.radius) / 2;
 
 /** A ring of four arcs, one for each position, around the count. */
 function Ring({ count }: { count: number }): ReactNode {
   const { colors } = useTheme();
-  const size = RING.size * Math.max(1, useWindowDimensions().fontScale);
+  const { size } = RING;
   return (
     <View style={[styles.ring, { width: size, height: size }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -39,7 +39,12 @@ function Ring({ count }: { count: number }): ReactNode {
           ))}
         </Svg>
       </View>
-      <Text variant={count < 100 ? 'pageTitle' : 'cardTitle'}>{count}</Text>
+      <Text
+        variant={count < 100 ? 'pageTitle' : 'cardTitle'}
+        maxFontSizeMultiplier={RING.largestTextScale}
+      >
+        {count}
+      </Text>
     </View>
   );
 }

@@ -37,6 +37,6 @@ export function usePreviousEnding(topic: Topic): { previous: Topic; ending: stri
   });
 
   // Figures saved while the debate was still running are not its ending.
-  if (!isDue || !recap.data || recap.dataUpdatedAt < Date.parse(topic.publishAt)) return undefined;
+  if (!isDue || !recap.isSuccess || !recap.isFetchedAfterMount) return undefined;
   return { previous, ending: describeEnding(previous, recap.data) };
 }
