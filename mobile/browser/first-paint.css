@@ -214,7 +214,7 @@ html {
     display: contents;
   }
   /* Any text may name a source, and only the app knows which ones this reader has revealed. */
-  &.argument-first .topic :is(.summary, [role='note'], li div, .opinions div) {
+  &.argument-first .topic :is(.summary, [role='note'] p, [role='note'], li div, .opinions div) {
     visibility: hidden;
   }
   article {

@@ -36,6 +36,8 @@ test.each(readdirSync(FROZEN_DIR))('a phone keeps all that release %s saved', as
   expect(require('@/stores/topics/saved-topics').savedTopics().recent[0]).toMatchObject({
     title: topics.debated.title,
     picture: null,
+    placement: null,
+    corrections: [{ text: topics.debated.correction, at: topics.debated.correctedAt }],
   });
 
   const { tapQueue } = require('@/stores/reactions/reaction-queue');

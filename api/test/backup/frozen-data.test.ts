@@ -36,6 +36,8 @@ describe.for(copies)('data of release $release', (copy) => {
       const answer = await succeeded(newsroom.withSession(sessions[who]).get(path));
       expect(answer, path).toMatchObject(body);
     }
+    const { id, correction: text, correctedAt: at } = topics.debated;
+    expect((await succeeded(reader.get(`/topics/${id}`))).corrections).toEqual([{ text, at }]);
     await succeeded(signIn(newsroom, reader.user.email));
 
     const code = codeIn(await newsroom.mailbox.next(undecided.user.email));
