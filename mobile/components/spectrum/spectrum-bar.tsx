@@ -58,7 +58,6 @@ const SIDES = {
 /** An end's name is also the arrow towards it. There it dims, but keeps the keyboard's focus. */
 function EndButton({ side, ends, isReached, onPress }: EndButtonProps): ReactNode {
   const { icon, color, direction } = SIDES[side];
-  const { isSideways } = useLayout();
   const name = endLabels(ends)[side];
   return (
     <Touchable
@@ -72,9 +71,8 @@ function EndButton({ side, ends, isReached, onPress }: EndButtonProps): ReactNod
       <Text
         variant="hintStrong"
         color={color}
-        numberOfLines={isSideways ? 2 : 1}
+        numberOfLines={2}
         maxFontSizeMultiplier={LARGEST_HEADER_SCALE}
-        style={{ textAlign: side }}
       >
         {name}
       </Text>
