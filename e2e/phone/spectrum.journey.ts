@@ -79,6 +79,9 @@ test('the original opens in the system browser, the opinion is shared, and its s
   newsroom,
 }) => {
   const topic = await newsroom.publish();
+  phone.device.standIns.ActionSheetManager = {
+    showShareActionSheetWithOptions: (_options, _onError, onDone) => onDone(true),
+  };
   await phone.launch(spectrumOf(topic));
   await phone.getByRole('link', { name: /^Read original/ }).tap();
   expect(phone.callsTo('ExpoWebBrowser.openBrowserAsync')[0]![0]).toBe(topic.opinions[0].url);
