@@ -7,7 +7,7 @@ export const WORDING = {
   fourOpinions: 'Four opinions',
   filter: 'Filter',
   allTopics: 'All',
-  hearAllSides: 'Hear all four sides',
+  hearAllSides: 'Hear all sides',
   hideIntroduction: 'Hide introduction',
   sample: 'Sample',
   correction: 'Correction',

@@ -56,12 +56,13 @@ for (const phoneScreen of Object.values(SCREENS)) {
       const [draft] = readRealData('topics.json').sort((a, b) => b.title.length - a.title.length);
       await newsroom.publish(draft);
       await phone.launch();
-      await expectTopic(phone, draft.title);
       for (const name of [WORDING.spectrum, 'Filter', 'Politics', 'Save topic']) {
         await expect(phone.button(name)).toBeInViewport();
       }
       await phone.button(WORDING.hideIntroduction).tap();
       await expect(phone.getByText(WORDING.tagline)).toHaveCount(0);
+      // Between the smallest phone's system bars, five lines of title need the introduction's room.
+      await expectTopic(phone, draft.title);
       await phone.getByRole('link', { name: /^Leans right: / }).tap();
       await expectPosition(phone, 3);
     });

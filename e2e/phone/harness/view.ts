@@ -35,7 +35,8 @@ export class View {
 
   get scrollAxis(): keyof Point | undefined {
     if (!this.name.endsWith('ScrollView')) return undefined;
-    return this.props.horizontal || this.name.includes('Horizontal') ? 'x' : 'y';
+    // iOS is not sent `horizontal`. On both platforms it makes the scroller a row.
+    return this.props.flexDirection === 'row' ? 'x' : 'y';
   }
 
   /** This view and those around it in its window, innermost first. */
