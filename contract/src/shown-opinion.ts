@@ -5,6 +5,9 @@ import { WORDING } from './wording';
 /** `rest satisfies NoFields`, after a destructuring, fails to compile while a field is left out. */
 export type NoFields = Record<string, never>;
 
+/** A longer headline in large type would push the argument off a phone's screen. */
+export const SHORT_HEADLINE = 64;
+
 /** What readers see of an opinion, on the card, in RSS and in the newsletter. */
 export type ShownOpinion = {
   position: Position;

@@ -18,10 +18,13 @@ test("an opinion's link is readable before the app has loaded, which then takes 
   await expect(page.getByRole('listitem')).toHaveText(opinions[2].bullets);
   await expect(page.getByText(opinions[2].publication)).toBeVisible();
   await expectAccessible(page);
+  const lastLine = page.getByText(opinions[2].bullets[2]);
+  const { y } = (await lastLine.boundingBox())!;
 
   await startApp();
   await expect(page.locator('#first-paint')).toHaveCount(0);
   await expect(headline).toBeInViewport();
+  await expect.poll(async () => (await lastLine.boundingBox())?.y).toBeCloseTo(y, 0);
 });
 
 test('with Argument first on, the page shows nothing that could name a source', async ({

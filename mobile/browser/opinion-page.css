@@ -13,19 +13,9 @@
     padding: 0 48px 0 4px;
     border: 0;
   }
-  .up {
-    display: grid;
-    place-items: center;
-    flex: 0 0 44px;
-    height: 44px;
-    &::before {
-      content: '';
-      width: 9px;
-      height: 9px;
-      border: solid var(--ink);
-      border-width: 0 0 2px 2px;
-      rotate: 45deg;
-    }
+  header .back {
+    position: static;
+    padding: 10px;
   }
   h1 {
     display: -webkit-box;
@@ -67,18 +57,20 @@
     position: relative;
     display: flex;
     grid-column: span 2;
+    justify-content: space-between;
+    margin: 0 -6px;
     height: 44px;
     &::before {
       content: '';
       position: absolute;
-      inset: 14px 0;
+      inset: 14px 6px;
       border-radius: 8px;
       background: linear-gradient(90deg, var(--trackLeft), var(--trackMiddle), var(--trackRight));
     }
     a {
       position: relative;
       display: grid;
-      flex: 1;
+      width: 44px;
       place-items: center;
     }
     a::before {
@@ -174,7 +166,13 @@
   @media (min-width: 1080px) {
     padding-left: 252px;
   }
-  @media (min-width: 700px) and (min-height: 600px) {
+  @media (min-height: 700px) {
+    article .short {
+      font: var(--topicTitle);
+      letter-spacing: var(--topicTitle-tracking);
+    }
+  }
+  @media (min-width: 700px) and (min-height: 700px) {
     h1 {
       font: var(--section);
       letter-spacing: var(--section-tracking);

@@ -110,13 +110,15 @@ const TABS = html`<nav class="tabs">
   <a href="/settings" style="--glyph: var(--glyph-settings)">Settings</a>
 </nav>`;
 
+export const SIDEBAR = html`<aside>
+  <p class="name">${WORDING.spectrum}</p>
+  ${TABS}
+</aside>`;
+
 /** A topic as plain HTML, usable before any script has loaded. The app lays the same card under it. */
 export function firstPaint(screen: keyof typeof HEADERS, topic: Topic, isSample: boolean): Markup {
   return html`<div id="${PAGE_PARTS.firstPaint}" data-screen="${screen}">
-    <aside>
-      <p class="name">${WORDING.spectrum}</p>
-      ${TABS}
-    </aside>
+    ${SIDEBAR}
     <main>
       ${HEADERS[screen]}${INTRODUCTION}${cardHtml(topic, isSample)}${screen === 'topics' && TABS}
     </main>

@@ -6,6 +6,7 @@ import {
   type Position,
   positionLabel,
   POSITIONS,
+  SHORT_HEADLINE,
   shownOpinion,
   spectrumPath,
   type Topic,
@@ -14,6 +15,7 @@ import {
 } from '@opinion-spectrum/contract';
 import { html } from 'hono/html';
 
+import { SIDEBAR } from './first-paint';
 import { correctionHtml, type Markup } from './topic-html';
 
 const step = (position: Position, by: number): Position | undefined =>
@@ -44,7 +46,7 @@ function cardHtml(topic: Topic, opinion: Opinion, isSample: boolean): Markup {
       <b dir="auto">${positionLabel(position, topic)}</b>
       ${credits.map((credit) => html`<span dir="auto">${credit}</span> `)}
     </p>
-    <h2 dir="auto">${headline}</h2>
+    <h2 dir="auto" class="${headline.length <= SHORT_HEADLINE ? 'short' : ''}">${headline}</h2>
     <ul>
       ${bullets.map((bullet) => html`<li><p dir="auto">${bullet}</p></li>`)}
     </ul>
@@ -64,9 +66,10 @@ function onwardHtml(topic: Topic, current: Position): Markup {
 /** An opinion as plain HTML. Reacting needs the app, so a link onward holds the reactions' place. */
 export function opinionPage(topic: Topic, opinion: Opinion, isSample: boolean): Markup {
   return html`<div id="${PAGE_PARTS.firstPaint}" data-screen="spectrum">
+    ${SIDEBAR}
     <main>
       <header>
-        <a class="up" href="${topicPath(topic.id)}" aria-label="Back"></a>
+        <a class="back" href="${topicPath(topic.id)}" aria-label="Back"></a>
         <h1 dir="auto">${topic.title}</h1>
         <a class="facts" href="${topicPath(topic.id)}" aria-label="${WORDING.quickFacts}">Facts</a>
       </header>

@@ -1,4 +1,9 @@
-import { type Opinion, positionLabel, type Topic } from '@opinion-spectrum/contract';
+import {
+  type Opinion,
+  positionLabel,
+  SHORT_HEADLINE,
+  type Topic,
+} from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -17,8 +22,6 @@ import { OpinionCard } from './opinion-card';
 type OpinionPageProps = { topic: Topic; opinion: Opinion; active: boolean; children?: ReactNode };
 
 const TINT = { height: 180, opacity: 0.16 };
-/** A longer headline in large type would push the argument off a phone's screen. */
-const SHORT_HEADLINE = 64;
 
 /** One card of the deck. Its frame stays whole while the argument scrolls inside it. */
 export function OpinionPage({ topic, opinion, active, children }: OpinionPageProps): ReactNode {
