@@ -13,25 +13,20 @@ import { expectAccessible } from '../support/accessibility';
 import { button } from '../support/accounts';
 import { card, expectTopic, swipeToOlder, storageKey, titleOf } from '../support/carousel';
 import { expect, test } from '../support/fixtures';
-import { appIsReady, openApp } from '../support/open-app';
+import { holdApp } from '../support/hold-app';
+import { openApp } from '../support/open-app';
 import { expectPosition } from '../support/spectrum';
 
 const BYTE_BUDGET = 700_000;
 
-/** Opens an address with the app's code held back. Call the result to let the app start. */
+/** Holds the app back, and waits for the server's page to be drawn in its own font. */
 async function openUnstarted(page: Page, path: string) {
-  let release = () => {};
-  const held = new Promise<void>((resolve) => (release = resolve));
-  await page.route('**/entry-*.js', (route) => held.then(() => route.continue()), { times: 1 });
-  await page.goto(path, { waitUntil: 'commit' });
+  const startApp = await holdApp(page, path);
   await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
   await page.evaluate(() =>
     Promise.all([400, 600, 800].map((weight) => document.fonts.load(`${weight} 1em Inter`))),
   );
-  return async () => {
-    release();
-    await appIsReady(page);
-  };
+  return startApp;
 }
 
 const placesOfText = (page: Page) =>

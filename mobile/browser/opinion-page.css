@@ -162,10 +162,6 @@
     }
   }
 
-  /* The place of the app's sidebar. */
-  @media (min-width: 1080px) {
-    padding-left: 252px;
-  }
   @media (min-height: 700px) {
     article .short {
       font: var(--topicTitle);
