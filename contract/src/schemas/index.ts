@@ -11,4 +11,5 @@ export * from './results';
 export * from './reviews';
 export * from './settings';
 export * from './sources';
+export * from './status';
 export * from './topics';

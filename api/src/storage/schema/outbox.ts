@@ -19,6 +19,11 @@ export const outbox = pgTable(
     attempts: integer('attempts').notNull().default(0),
     /** The relay has refused it with a 5xx. */
     rejected: boolean('rejected').notNull().default(false),
+    /** How many times in a row the relay has said that there is no such mailbox. */
+    bounces: integer('bounces').notNull().default(0),
+    /** Why the latest try failed, without addresses. */
+    failure: text('failure'),
+    failedAt: moment('failed_at'),
     /** When to try next. While a sender holds the message, the end of its lease. Null while paused. */
     dueAt: moment('due_at'),
     expiresAt: moment('expires_at').notNull(),

@@ -52,6 +52,8 @@ export const notices = pgTable(
 /** The topics that readers have been told about. */
 export const announcements = pgTable('announcements', {
   topicId: uuid('topic_id').primaryKey(),
+  /** Readers are told in the order of their ids, and this is where to go on. Null once all are. */
+  nextUserId: uuid('next_user_id'),
   /** Null where nobody knows how many were sent. */
   newslettersSent: integer('newsletters_sent'),
   /** Those that expired unsent. */
