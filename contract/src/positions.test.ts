@@ -11,8 +11,8 @@ test('positions read from left to right', () => {
 test('named ends lend their words, spelled as the editor spelled them', () => {
   expect(words({ leftLabel: 'Keep VAR', rightLabel: 'Drop VAR' })).toEqual([
     'Keep VAR',
-    'Leans Keep VAR',
-    'Leans Drop VAR',
+    'Leans: Keep VAR',
+    'Leans: Drop VAR',
     'Drop VAR',
   ]);
 });

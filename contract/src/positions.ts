@@ -15,7 +15,8 @@ export function positionLabel(position: Position, ends: Ends = {}): string {
   const { left, right } = endLabels(ends);
   const end = position <= 2 ? left : right;
   if (position === 1 || position === 4) return end;
-  return `Leans ${ends.leftLabel && ends.rightLabel ? end : end.toLowerCase()}`;
+  // An end's name may be any phrase, such as "Keep the rule".
+  return ends.leftLabel && ends.rightLabel ? `Leans: ${end}` : `Leans ${end.toLowerCase()}`;
 }
 
 const CLAIMS = {

@@ -110,7 +110,7 @@ test("the preview shows unsaved words in the reader's cards, and optional fields
   await button(page, 'Preview').click();
   const preview = page.getByRole('dialog', { name: 'Preview' });
   await expect(preview).toContainText('A <b>newer</b> summary.');
-  await expect(preview).toContainText('Leans Scrap it');
+  await expect(preview).toContainText('Leans: Scrap it');
   await expect(preview.getByRole('heading', { level: 3 })).toHaveText(
     [4, 2, 3, 1].map((number) => `Headline ${number}`),
   );

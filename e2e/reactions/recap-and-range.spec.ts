@@ -88,8 +88,8 @@ test('a guest signs in to an honest recap, which then also opens offline', async
 
   await expect(page.getByRole('heading', { name: 'No common ground yet' })).toBeVisible();
   await expect(page.getByText('chart appears at 5, so look again tomorrow')).toBeVisible();
-  await expect(page.getByRole('img', { name: /^Leans Umpires/ })).toHaveAccessibleName(
-    'Leans Umpires. You chose Support some of it. 1 of the 5 reactions needed for a chart.',
+  await expect(page.getByRole('img', { name: /^Leans: Umpires/ })).toHaveAccessibleName(
+    'Leans: Umpires. You chose Support some of it. 1 of the 5 reactions needed for a chart.',
   );
   await expect(page.getByText('%')).toHaveCount(0);
   await expectAccessible(page);

@@ -181,11 +181,11 @@ test.describe('with a keyboard', () => {
     await expect(page.getByText('Swipe right for another view')).toBeVisible();
 
     await page.keyboard.press('ArrowRight');
-    await expect(slider).toHaveAttribute('aria-valuetext', 'Leans Players');
+    await expect(slider).toHaveAttribute('aria-valuetext', 'Leans: Players');
     for (const [key, words] of [
-      ['ArrowRight', 'Leans Owners'],
+      ['ArrowRight', 'Leans: Owners'],
       ['End', 'Owners'],
-      ['ArrowLeft', 'Leans Owners'],
+      ['ArrowLeft', 'Leans: Owners'],
       ['Home', 'Players'],
     ] as const) {
       await slider.press(key);

@@ -81,7 +81,7 @@ function EndButton({ side, ends, isReached, onPress }: EndButtonProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.md },
   stacked: { alignItems: 'center' },
   // The slider's target and the ends' overlap where neither draws anything.
   below: { alignSelf: 'stretch', marginTop: -SPACE.md },
