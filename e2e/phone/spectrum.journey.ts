@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@opinion-spectrum/contract';
 
 import { succeeded } from '../../api/test/support/client';
+import { BUILT_FOR } from '../../scripts/phone-bundles';
 import { spectrumOf } from '../support/reactions';
 import { expect, test } from './fixtures';
 import {
@@ -91,7 +92,7 @@ test('the original opens in the system browser, the opinion is shared, and its s
   await phone.button('Share this opinion').tap();
   await expect(phone.button('Close')).toHaveCount(0);
   const shares = phone.device.nativeCalls.filter(({ name }) => /share/i.test(name));
-  expect(JSON.stringify(shares)).toContain(newsroom.url + spectrumOf(topic));
+  expect(JSON.stringify(shares)).toContain(BUILT_FOR + spectrumOf(topic));
   expect(phone.app.tree.window.text).not.toMatch(/Publication|Desk/);
   await phone.button('Reveal source').tap();
   await expect(phone.getByText('Publication 1')).toBeVisible();
