@@ -42,7 +42,7 @@ export function draftValues(topic: CleanDraft | null): DraftValues {
     title: topic?.title ?? '',
     category: topic?.category ?? null,
     summary: topic?.summary ?? '',
-    picture: topic?.picture ? { ...topic.picture } : null,
+    picture: topic?.picture ?? null,
     publishAt: topic?.publishAt ?? null,
     leftLabel: topic?.leftLabel ?? '',
     rightLabel: topic?.rightLabel ?? '',
