@@ -35,6 +35,7 @@ function unusableControls(phone: Phone): string[] {
   );
   const problems = controls.flatMap((view) => {
     const unreachable = whyUnreachable(phone, view);
+    if (view.path.some(({ scrollAxis }) => scrollAxis === 'x')) tree.scrollIntoView(view);
     const { x, width } = view.box;
     return [
       unreachable,
