@@ -78,8 +78,7 @@ test('an upward drag scrolls the facts, and turns no page', async ({ phone, news
   await expectTopic(phone, 'Topic 1');
   await expect(phone.getByText('Fact 6')).not.toBeInViewport();
 
-  await phone.swipe({ dx: -40, dy: -400 });
-  await phone.swipe({ dx: -40, dy: -400 });
+  for (const dy of [-400, -400, -200]) await phone.swipe({ dx: -40, dy });
   await expect(phone.getByText('Fact 6')).toBeInViewport();
   await expect(heading(phone, 'Topic 1')).toBeVisible();
 });
