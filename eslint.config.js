@@ -20,7 +20,7 @@ const COMPONENT_LAYERS = [
 ];
 const SERVER_LAYERS = [
   ['routes', 'jobs'],
-  ['http'],
+  ['http', 'status'],
   ['auth'],
   ['mail', 'ingest', 'pages', 'pictures'],
   ['storage'],

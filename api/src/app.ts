@@ -1,4 +1,5 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
+import { API_PREFIX } from '@opinion-spectrum/contract';
 import { CALLS } from '@opinion-spectrum/contract/calls';
 import type { MiddlewareHandler } from 'hono';
 
@@ -25,6 +26,7 @@ export function createApp(services: Services, inFront?: MiddlewareHandler): App 
   app.onError(answerErrors(services.storage.log));
   app.use(logRequests(services.storage.log));
   if (inFront) app.use(inFront);
+  app.use(`${API_PREFIX}/auth/*`, services.proxyCheck.watch);
 
   serveCalls(app, services.accounts, CALLS, apiRoutes(services));
   app.use(limitBody);

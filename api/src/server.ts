@@ -9,8 +9,11 @@ import type { MiddlewareHandler } from 'hono';
 import { createApp } from './app';
 import { accountJobs } from './jobs/account-jobs';
 import { feedJobs } from './jobs/feed-jobs';
+import { mailJobs } from './jobs/mail-jobs';
+import { noticeJobs } from './jobs/notice-jobs';
 import { pictureJobs } from './jobs/picture-jobs';
 import { type Scheduler, startJobs } from './jobs/scheduler';
+import { statusJobs } from './jobs/status-jobs';
 import { topicJobs } from './jobs/topic-jobs';
 import { upkeepJobs } from './jobs/upkeep-jobs';
 import { type Clock, systemClock } from './lib/clock';
@@ -66,7 +69,16 @@ export async function startServer(
 
   const upkeep = config.databaseUrl || inMemory ? [] : upkeepJobs;
   const jobs = startJobs(
-    [...topicJobs, ...accountJobs, ...feedJobs, ...pictureJobs, ...upkeep],
+    [
+      ...topicJobs,
+      ...noticeJobs,
+      ...mailJobs(services),
+      ...accountJobs,
+      ...feedJobs,
+      ...pictureJobs,
+      ...upkeep,
+      ...statusJobs,
+    ],
     services,
   );
   return {

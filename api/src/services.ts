@@ -1,4 +1,5 @@
 import { type Accounts, createAccounts } from './auth/accounts';
+import { createProxyCheck, type ProxyCheck } from './http/proxy-check';
 import { createFeedService, type FeedService } from './ingest/feed-service';
 import type { Config } from './lib/config';
 import { createMailer, type Mailer } from './mail/mailer';
@@ -13,6 +14,7 @@ export type Services = {
   accounts: Accounts;
   liveTopics: LiveTopics;
   feedService: FeedService;
+  proxyCheck: ProxyCheck;
   /** The error of each job whose latest run failed, by the job's name. */
   failedJobs: Map<string, unknown>;
   /** True when the data is the demo's samples. */
@@ -38,6 +40,7 @@ export async function openServices(
     feedService,
     accounts,
     liveTopics: await createLiveTopics(storage),
+    proxyCheck: createProxyCheck(config, storage.log),
     failedJobs: new Map(),
     samples: options.samples,
     close: async () => {

@@ -15,11 +15,15 @@ function networkOf(address: string): string {
   return new ipaddr.IPv6(parsed.parts.fill(0, 4)).toString();
 }
 
+export const forwardedAddresses = (c: Context): string[] =>
+  c.req.header('x-forwarded-for')?.split(',') ?? [];
+
 /** Who to count a request against. Entries left of the trusted proxies' are the client's own claims. */
 export function clientAddress(c: Context<{ Bindings: HttpBindings }>, config: Config): string {
   const peer = c.env.incoming.socket.remoteAddress ?? '::';
-  const forwarded = c.req.header('x-forwarded-for')?.split(',') ?? [];
-  const [furthestTrusted = peer] = [...forwarded, peer].slice(-config.trustedProxies - 1);
+  const [furthestTrusted = peer] = [...forwardedAddresses(c), peer].slice(
+    -config.trustedProxies - 1,
+  );
   const address = withoutPort(furthestTrusted.trim());
   return networkOf(ipaddr.isValid(address) ? address : peer);
 }

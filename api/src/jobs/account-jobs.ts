@@ -1,15 +1,11 @@
 import { LIFETIME_MS } from '../lib/lifetimes';
 import { removeMailSavedBefore } from '../mail/saved-mail';
 import { removeExpired } from '../storage/accounts/expiry';
-import { mailJobs } from './mail-jobs';
-import { noticeJobs } from './notice-jobs';
 import type { Job } from './scheduler';
 
 const EVERY_HOUR = '17 * * * *';
 
 export const accountJobs: Job[] = [
-  ...noticeJobs,
-  ...mailJobs,
   {
     name: 'remove what has expired',
     schedule: EVERY_HOUR,

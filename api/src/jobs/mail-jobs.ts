@@ -1,27 +1,29 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@opinion-spectrum/contract';
+import { DAY_MS } from '@opinion-spectrum/contract';
 
-import { unsubscribeUrl } from '../auth/subscriptions';
+import { unsubscribe, unsubscribeUrl } from '../auth/subscriptions';
+import { errorReason } from '../lib/log';
 import { codeMail, linkMail } from '../mail/account-mail';
 import type { MailMessage } from '../mail/mailer';
 import { newsletterMail } from '../mail/newsletter-mail';
-import { SENDERS } from '../mail/relay';
+import { senderCounts } from '../mail/relay';
+import { RelayError } from '../mail/relay-error';
 import { reviewMail } from '../mail/review-mail';
+import { backoffMs, Throttle } from '../mail/throttle';
 import type { Services } from '../services';
+import { type MailQueue, openMailQueue } from '../storage/mail/mail-queue';
 import {
-  claimMail,
   LEASE_MS,
   type MailKind,
-  markRejected,
-  pauseMail,
   postponeMail,
   type QueuedMail,
-  removeSentMail,
+  removeMail,
 } from '../storage/mail/outbox';
 import { readLiveTopics } from '../storage/topics/public-topics';
 import type { Job } from './scheduler';
 
 const EVERY_FIVE_SECONDS = '*/5 * * * * *';
-const RETRY_MS = { first: 5 * SECOND_MS, longest: 5 * MINUTE_MS, afterRejection: DAY_MS };
+/** On as many days, since a rejected message is tried once a day. */
+const MOST_BOUNCES = 3;
 
 /** Null for a newsletter whose topic has been withdrawn. */
 async function messageFor(services: Services, mail: QueuedMail): Promise<MailMessage | null> {
@@ -54,50 +56,72 @@ async function sendLeased(services: Services, mail: QueuedMail): Promise<boolean
   }
 }
 
-/** The relay's reply code, when it refused this one message and may well take the next. */
-function refusalOfMessage(error: unknown): number | undefined {
-  const { command, responseCode } = error as { command?: string; responseCode?: number };
-  return command === 'RCPT TO' || command === 'DATA' ? responseCode : undefined;
+async function handleFailure(services: Services, mail: QueuedMail, error: unknown): Promise<void> {
+  const { accounts, mailer, storage } = services;
+  const { kind, attempts, userId } = mail;
+  const reply = error instanceof RelayError ? error : undefined;
+  const reason = reply?.message ?? errorReason(error) ?? "see the server's log";
+  storage.log.warn({ error, kind, attempts, reason }, 'Could not send mail');
+
+  // A relay that is set up wrongly refuses every address, which must end no subscription.
+  const relayWorks = mail.failedAt !== null && mailer.lastAcceptedAt() >= mail.failedAt;
+  const bounces = reply?.noMailbox ? mail.bounces + 1 : 0;
+  if (userId && bounces >= MOST_BOUNCES && relayWorks) {
+    await removeMail(storage.db, [mail.id], 'failed');
+    await unsubscribe(accounts, userId);
+    storage.log.warn({ reason }, 'Ended the subscription of an address that has no mailbox');
+    return;
+  }
+  const rejected = reply?.isRejection ?? false;
+  const failure = { failure: reason, failedAt: storage.clock(), bounces, rejected };
+  await postponeMail(storage, mail, rejected ? DAY_MS : backoffMs(attempts), failure);
 }
 
-const isRejection = (refusal = 0): boolean => refusal >= 500;
+type Sender = { index: number; queue: MailQueue; throttle: Throttle; maySend: () => boolean };
 
-/** Even a 5xx is tried again, since a relay that is set up wrongly gives one to everybody. */
-function retryWait({ attempts }: QueuedMail, refusal?: number): number {
-  if (isRejection(refusal)) return RETRY_MS.afterRejection;
-  return Math.min(RETRY_MS.first * 2 ** (attempts - 1), RETRY_MS.longest);
-}
-
-async function drain(services: Services, kind: MailKind, stopping: AbortSignal): Promise<void> {
-  const { storage } = services;
-  while (!stopping.aborted) {
-    const mail = await claimMail(storage, kind);
+async function drain(
+  services: Services,
+  { index, queue, throttle, maySend }: Sender,
+): Promise<void> {
+  while (maySend()) {
+    const mail = await queue.claim(index);
     if (!mail) return;
     let wasSent: boolean;
     try {
       wasSent = await sendLeased(services, mail);
     } catch (error) {
-      const refusal = refusalOfMessage(error);
-      storage.log.warn({ error, kind, refusal, attempts: mail.attempts }, 'Could not send mail');
-      await postponeMail(storage, mail, retryWait(mail, refusal));
-      if (isRejection(refusal)) await markRejected(storage.db, mail.id);
-      if (refusal) continue;
-      // The relay is unreachable, so the rest can wait for the next run.
+      const isOfThisMessage = error instanceof RelayError && error.isOfOneMessage;
+      if (error instanceof RelayError && !isOfThisMessage) throttle.slowDown();
+      await handleFailure(services, mail, error);
+      if (isOfThisMessage) continue;
       return;
     }
-    if (wasSent) await removeSentMail(storage.db, mail.id);
-    else await pauseMail(storage.db, mail.id);
+    if (wasSent) throttle.noteAccepted();
+    await (wasSent ? queue.removeSent(mail.id) : queue.pause(mail.id));
   }
 }
 
 /** Each sender is a job of its own, so a slow message holds up no other. */
-function sendersOf(kind: MailKind): Job[] {
-  return Array.from({ length: SENDERS[kind] }, () => ({
+function sendersOf({ storage }: Services, kind: MailKind, count: number): Job[] {
+  const queue = openMailQueue(storage, kind);
+  const throttle = new Throttle(count, storage.clock);
+  return Array.from({ length: count }, (_, index) => ({
     name: `send ${kind} mail`,
     schedule: EVERY_FIVE_SECONDS,
     wakeOn: ['mail'],
-    run: (services, stopping) => drain(services, kind, stopping),
+    run: (services, stopping) =>
+      drain(services, {
+        index,
+        queue,
+        throttle,
+        // Someone is waiting for each of the other kinds.
+        maySend: () => !stopping.aborted && (kind !== 'newsletter' || index < throttle.allowed()),
+      }),
   }));
 }
 
-export const mailJobs = (Object.keys(SENDERS) as MailKind[]).flatMap(sendersOf);
+export function mailJobs(services: Services): Job[] {
+  return Object.entries(senderCounts(services.config)).flatMap(([kind, count]) =>
+    sendersOf(services, kind as MailKind, count),
+  );
+}

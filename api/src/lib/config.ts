@@ -68,6 +68,7 @@ const environmentSchema = z
       .string()
       .regex(/^[^\r\n]+@[^\r\n]+$/, 'must hold an email address')
       .optional(),
+    NEWSLETTER_CONNECTIONS: wholeNumber(24, 1, 200),
     TRUST_PROXY: wholeNumber(0, 0, 10),
     FEED_PRIVATE_HOSTS: commaSeparated,
     APP_ID: z.string().regex(APP_ID.pattern, APP_ID.rule).default(APP_ID.fallback),
@@ -96,6 +97,8 @@ const environmentSchema = z
     }
   });
 
+export const SETTING_NAMES = Object.keys(environmentSchema.shape);
+
 export type Environment = Record<string, string | undefined>;
 
 export type Config = {
@@ -108,6 +111,7 @@ export type Config = {
   editorEmails: ReadonlySet<string>;
   smtpUrl?: string;
   mailFrom?: string;
+  newsletterConnections: number;
   trustedProxies: number;
   feedPrivateHosts: readonly string[];
   appId: string;
@@ -138,6 +142,7 @@ export function readConfig(environment: Environment): Config {
     editorEmails: new Set(env.EDITOR_EMAILS),
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
+    newsletterConnections: env.NEWSLETTER_CONNECTIONS,
     trustedProxies: env.TRUST_PROXY,
     feedPrivateHosts: env.FEED_PRIVATE_HOSTS,
     appId: env.APP_ID,

@@ -4,6 +4,7 @@ import { createTransport, type SendMailOptions } from 'nodemailer';
 import type { Config } from '../lib/config';
 import type { Storage } from '../storage/storage';
 import { relayOptions } from './relay';
+import { RelayError, type SmtpFailure } from './relay-error';
 import { saveMail } from './saved-mail';
 
 export type MailMessage = {
@@ -20,6 +21,8 @@ export type Envelope = { id: string; recipient: string };
 
 export type Mailer = {
   send: (envelope: Envelope, message: MailMessage) => Promise<void>;
+  /** When the relay last took a message from this instance, or 1970 if it has not. */
+  lastAcceptedAt: () => Date;
   close: () => Promise<void>;
 };
 
@@ -34,12 +37,19 @@ export async function createMailer(config: Config, storage: Storage): Promise<Ma
     messageId: `<${id}@${new URL(config.publicUrl).hostname}>`,
   });
 
+  let acceptedAt = new Date(0);
+  const lastAcceptedAt = (): Date => acceptedAt;
+
   if (config.smtpUrl) {
     const relay = createTransport(relayOptions(config.smtpUrl));
     return {
       send: async (envelope, message) => {
-        await relay.sendMail(compose(envelope, message));
+        await relay.sendMail(compose(envelope, message)).catch((failure: SmtpFailure) => {
+          throw new RelayError(failure);
+        });
+        acceptedAt = storage.clock();
       },
+      lastAcceptedAt,
       close: async () => relay.close(),
     };
   }
@@ -52,6 +62,7 @@ export async function createMailer(config: Config, storage: Storage): Promise<Ma
         console.log(`Mail to ${envelope.recipient}: ${message.linkOrCode}`);
       }
     },
+    lastAcceptedAt,
     close: async () => {},
   };
 }

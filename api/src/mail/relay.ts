@@ -4,8 +4,13 @@ import { SECOND_MS } from '@opinion-spectrum/contract';
 import ipaddr from 'ipaddr.js';
 import type SMTPPool from 'nodemailer/lib/smtp-pool';
 
+import type { Config } from '../lib/config';
+import type { MailKind } from '../storage/mail/outbox';
+
 /** How many messages of each kind an instance may have in flight. */
-export const SENDERS = { link: 3, code: 3, review: 1, newsletter: 4 } as const;
+export function senderCounts(config: Config): Record<MailKind, number> {
+  return { link: 3, code: 3, review: 1, newsletter: config.newsletterConnections };
+}
 
 function isLoopback(host: string): boolean {
   return (
@@ -28,8 +33,8 @@ export function relayOptions(smtpUrl: string): SMTPPool.Options & { pool: true }
     requireTLS: auth !== undefined && !isLoopback(host),
     tls: { rejectUnauthorized: true },
     pool: true,
-    // One for each sender, so that a sign-in link never waits for a newsletter's connection.
-    maxConnections: Object.values<number>(SENDERS).reduce((sum, senders) => sum + senders),
+    // The senders bound this, and a sign-in link must never wait for a newsletter's connection.
+    maxConnections: Infinity,
     // The outbox does the retrying.
     maxRequeues: 0,
     connectionTimeout: 10 * SECOND_MS,

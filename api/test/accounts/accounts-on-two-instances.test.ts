@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { SENDERS } from '../../src/mail/relay';
 import {
   addressesOf,
   askForCode,
@@ -15,7 +14,7 @@ import {
   times,
 } from '../support/account-helpers';
 import { PASSWORD, type Person, succeeded } from '../support/client';
-import { type Newsroom, openNewsroom } from '../support/newsroom';
+import { NEWSLETTER_SENDERS, type Newsroom, openNewsroom } from '../support/newsroom';
 
 describe.runIf(process.env.TEST_POSTGRES_URL)('two instances on one PostgreSQL', () => {
   let first: Newsroom;
@@ -90,7 +89,7 @@ describe.runIf(process.env.TEST_POSTGRES_URL)('two instances on one PostgreSQL',
     const title = 'Sent by both';
     const relay = stallRelay(first, ({ subject }) => subject === title);
     await first.publish({ title });
-    await expect.poll(() => relay.held).toHaveLength(2 * SENDERS.newsletter);
+    await expect.poll(() => relay.held).toHaveLength(2 * NEWSLETTER_SENDERS);
     relay.release();
     await Promise.all([first.runJobs(), second.runJobs()]);
 

@@ -1,7 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@opinion-spectrum/contract';
 import { afterEach, expect, test } from 'vitest';
 
-import { SENDERS } from '../../src/mail/relay';
 import { claimMail, LEASE_MS } from '../../src/storage/mail/outbox';
 import {
   addressesOf,
@@ -18,6 +17,7 @@ import {
 } from '../support/account-helpers';
 import { succeeded } from '../support/client';
 import { freePort } from '../support/free-port';
+import { NEWSLETTER_SENDERS } from '../support/newsroom';
 import { sharedNewsroom } from '../support/shared-newsroom';
 
 const newsroom = await sharedNewsroom();
@@ -34,7 +34,7 @@ const regainRelay = () => newsroom.restart({ SMTP_URL: mailbox.url });
 async function stalledNewsletter(title: string) {
   const relay = stallRelay(newsroom, ({ subject }) => subject === title);
   const topic = await newsroom.publish({ title });
-  await expect.poll(() => relay.held).toHaveLength(SENDERS.newsletter);
+  await expect.poll(() => relay.held).toHaveLength(NEWSLETTER_SENDERS);
   return { ...relay, topic };
 }
 
@@ -87,7 +87,7 @@ test('a stop halfway finishes the messages in flight, and the next start sends t
   const stopped = newsroom.stop();
   release();
   await stopped;
-  expect(recipientsOf(newsroom, topic.title)).toHaveLength(SENDERS.newsletter);
+  expect(recipientsOf(newsroom, topic.title)).toHaveLength(NEWSLETTER_SENDERS);
 
   await newsroom.restart();
   await newsroom.runJobs();
@@ -96,7 +96,7 @@ test('a stop halfway finishes the messages in flight, and the next start sends t
 
 test("a dead sender's message is sent once its lease ends", async () => {
   const { release, topic } = await stalledNewsletter('Abandoned');
-  const abandoned = await claimMail(newsroom.services.storage, 'newsletter');
+  const [abandoned] = await claimMail(newsroom.services.storage, 'newsletter', 1);
   release();
   await newsroom.runJobs();
   expect(recipientsOf(newsroom, topic.title)).not.toContain(abandoned!.recipient);
@@ -110,7 +110,7 @@ async function withdrawnMidway(title: string) {
   await succeeded(editor.post(`/editor/topics/${topic.id}/withdraw`));
   release();
   await newsroom.advance(HOUR_MS);
-  expect(recipientsOf(newsroom, title)).toHaveLength(SENDERS.newsletter);
+  expect(recipientsOf(newsroom, title)).toHaveLength(NEWSLETTER_SENDERS);
   return () => succeeded(editor.post(`/editor/topics/${topic.id}/publish`));
 }
 
@@ -128,7 +128,7 @@ test('a paused newsletter is dropped once its topic is a day old', async () => {
   expect(await rowsOf(newsroom, 'outbox')).toEqual([]);
   await republish();
   await newsroom.runJobs();
-  expect(recipientsOf(newsroom, 'Withdrawn')).toHaveLength(SENDERS.newsletter);
+  expect(recipientsOf(newsroom, 'Withdrawn')).toHaveLength(NEWSLETTER_SENDERS);
 });
 
 test("unsubscribing stops that reader's queued mail", async () => {

@@ -8,6 +8,8 @@ import { freePort } from './free-port';
 import { freshData } from './fresh-data';
 import { type Mailbox, openMailbox } from './mailbox';
 
+export const NEWSLETTER_SENDERS = 4;
+
 /** Settings for a server on a free port that mails to `mailbox`. */
 export async function testSettings(mailbox: Mailbox) {
   return {
@@ -15,6 +17,7 @@ export async function testSettings(mailbox: Mailbox) {
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'newsroom@example.org',
     EDITOR_EMAILS: `${EDITOR_EMAIL},${SECOND_EDITOR_EMAIL}`,
+    NEWSLETTER_CONNECTIONS: String(NEWSLETTER_SENDERS),
     TRUST_PROXY: '1',
   };
 }

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@opinion-spectrum/contract';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
 import { outbox } from '../schema/outbox';
@@ -21,25 +21,25 @@ export async function queueMail(
   signal('mail', mail.kind);
 }
 
-/** Leases the longest-waiting message in one statement, so no transaction stays open during SMTP. */
+/** Leases the longest-waiting messages in one statement, so no transaction stays open during SMTP. */
 export async function claimMail(
   { db, clock }: Storage,
   kind: MailKind,
-): Promise<QueuedMail | undefined> {
+  count: number,
+): Promise<QueuedMail[]> {
   const now = clock();
   const next = db
     .select({ id: outbox.id })
     .from(outbox)
     .where(and(eq(outbox.kind, kind), lte(outbox.dueAt, now), gt(outbox.expiresAt, now)))
     .orderBy(outbox.dueAt)
-    .limit(1)
+    .limit(count)
     .for('update', { skipLocked: true });
-  const [mail] = await db
+  return db
     .update(outbox)
     .set({ dueAt: new Date(now.getTime() + LEASE_MS), attempts: sql`${outbox.attempts} + 1` })
-    .where(eq(outbox.id, next))
+    .where(sql`${outbox.id} = any(array${next})`)
     .returning();
-  return mail;
 }
 
 /** Does nothing if another sender has taken the message since. */
@@ -47,26 +47,23 @@ export async function postponeMail(
   { db, clock }: Storage,
   { id, attempts }: QueuedMail,
   waitMs: number,
+  failure?: Pick<QueuedMail, 'failure' | 'failedAt' | 'bounces' | 'rejected'>,
 ): Promise<void> {
   await db
     .update(outbox)
-    .set({ dueAt: new Date(clock().getTime() + waitMs) })
+    .set({ ...failure, dueAt: new Date(clock().getTime() + waitMs) })
     .where(and(eq(outbox.id, id), eq(outbox.attempts, attempts)));
 }
 
 /** Keeps a newsletter from every sender until `resumeAnnouncements` finds its topic live again. */
-export async function pauseMail(db: Db, id: string): Promise<void> {
-  await db.update(outbox).set({ dueAt: null }).where(eq(outbox.id, id));
+export async function pauseMail(db: Db, ids: string[]): Promise<void> {
+  await db.update(outbox).set({ dueAt: null }).where(inArray(outbox.id, ids));
 }
 
-export async function markRejected(db: Db, id: string): Promise<void> {
-  await db.update(outbox).set({ rejected: true }).where(eq(outbox.id, id));
-}
-
-export async function removeSentMail(db: Db, id: string): Promise<void> {
+export async function removeMail(db: Db, ids: string[], outcome: 'sent' | 'failed'): Promise<void> {
   await db.execute(sql`
-    with removed as (delete from outbox where id = ${id} returning kind, content)
-    ${countRemovedNewsletters('sent')}`);
+    with removed as (delete from outbox where ${inArray(outbox.id, ids)} returning kind, content)
+    ${countRemovedNewsletters(outcome)}`);
 }
 
 export async function removeSubscriberMail(tx: Db, userId: string): Promise<void> {

@@ -13,9 +13,10 @@ export async function skipDueAnnouncements(tx: Db, now: Date): Promise<void> {
     .select({ topicId: topics.id })
     .from(topics)
     .where(and(wentOut, lte(topics.publishAt, now)));
-  await tx.insert(announcements).select(due).onConflictDoNothing();
-  await tx.execute(sql`update announcements set newsletters_sent = null
-    where topic_id::text in (select content from outbox where kind = 'newsletter')`);
+  await tx.execute(sql`insert into announcements (topic_id) ${due} on conflict do nothing`);
+  await tx.execute(sql`update announcements set newsletters_sent = null, next_user_id = null
+    where next_user_id is not null
+      or topic_id::text in (select content from outbox where kind = 'newsletter')`);
   await tx.delete(outbox).where(eq(outbox.kind, 'newsletter'));
   await tx.update(milestones).set({ told: true }).where(eq(milestones.told, false));
 }

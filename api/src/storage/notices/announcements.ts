@@ -3,10 +3,12 @@ import {
   and,
   eq,
   gt,
+  gte,
   inArray,
+  isNotNull,
   isNull,
+  lt,
   max,
-  notExists,
   notInArray,
   type SQL,
   sql,
@@ -16,9 +18,13 @@ import { endOf } from '../../lib/lifetimes';
 import { type Db, GROWS_WITH_READERS } from '../database/driver';
 import { outbox } from '../schema/outbox';
 import { milestones } from '../schema/reactions';
-import { announcements, notices } from '../schema/settings';
+import { announcements, notices, settings } from '../schema/settings';
 import { IS_LIVE, topics } from '../schema/topics';
 import type { Storage } from '../storage';
+
+/** Few enough that other writes never wait long for a turn's locks. */
+export const READERS_PER_TURN = 500;
+const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
 /** Readers are told of a topic only while it is less than a day old. */
 export const isRecent = (now: Date): SQL => gt(topics.publishAt, new Date(now.getTime() - DAY_MS));
@@ -36,41 +42,65 @@ async function lockNoticeTime(tx: Db, now: Date): Promise<string> {
 // Each insert below locks the settings rows that it reads, so a reader who is opting out or
 // deleting their account at that moment is either left out or has the new row removed.
 
-async function announceTopic(tx: Db, topicId: string, now: Date): Promise<void> {
+/** Tells one turn's readers, from `first` on, and returns the reader to go on with. */
+async function announceFrom(
+  tx: Db,
+  topicId: string,
+  first: string,
+  now: Date,
+): Promise<string | null> {
+  const [next] = await tx
+    .select({ id: settings.userId })
+    .from(settings)
+    .where(gte(settings.userId, first))
+    .orderBy(settings.userId)
+    .offset(READERS_PER_TURN)
+    .limit(1);
+  const isInTurn = and(gte(settings.userId, first), next && lt(settings.userId, next.id));
+
   const noticeTime = await lockNoticeTime(tx, now);
   await tx.execute(sql`
     insert into notices (user_id, topic_id, created_at)
-    select user_id, ${topicId}, ${noticeTime} from settings where notify_daily for share`);
+    select user_id, ${topicId}, ${noticeTime} from settings
+    where ${isInTurn} and notify_daily for share`);
   await tx.execute(sql`
     insert into outbox (kind, recipient, content, user_id, due_at, expires_at)
-    select 'newsletter', u.email, ${topicId}, u.id,
+    select 'newsletter', (select email from users where id = user_id), ${topicId}, user_id,
       ${now.toISOString()}, ${endOf('newsletter', now).toISOString()}
-    from settings s join users u on u.id = s.user_id
-    where s.newsletter_confirmed_at is not null for share of s`);
+    from settings where ${isInTurn} and newsletter_confirmed_at is not null for share`);
+  return next?.id ?? null;
 }
 
-/** Records the notices and queues the newsletter of each recent topic that has had none. */
-export async function announceNewTopics(storage: Storage): Promise<void> {
-  const { db, clock } = storage;
-  const announced = db.select().from(announcements).where(eq(announcements.topicId, topics.id));
-  const due = await db
-    .select({ topicId: topics.id })
-    .from(topics)
-    .where(and(IS_LIVE, isRecent(clock()), notExists(announced)))
-    .orderBy(topics.publishAt);
+/** Opens an announcement for each recent topic that has had none. */
+export async function startAnnouncements({ db, clock }: Storage): Promise<void> {
+  await db.execute(sql`
+    insert into announcements (topic_id, next_user_id, newsletters_sent)
+    select id, ${LOWEST_ID}, 0 from topics where ${and(IS_LIVE, isRecent(clock()))} order by id
+    on conflict do nothing`);
+}
 
-  for (const { topicId } of due) {
-    await storage.write(async (tx, signal) => {
-      const claimed = await tx
-        .insert(announcements)
-        .values({ topicId, newslettersSent: 0 })
-        .onConflictDoNothing()
-        .returning();
-      if (claimed.length === 0) return;
-      await announceTopic(tx, topicId, clock());
-      signal('mail', 'newsletter');
-    }, GROWS_WITH_READERS);
-  }
+/** Records the notices and queues the newsletters of some more readers. False when none is left. */
+export function announceToNextReaders(storage: Storage): Promise<boolean> {
+  return storage.write(async (tx, signal) => {
+    const now = storage.clock();
+    const [open] = await tx
+      .select({ topicId: announcements.topicId, first: announcements.nextUserId })
+      .from(announcements)
+      .innerJoin(topics, eq(topics.id, announcements.topicId))
+      .where(and(isNotNull(announcements.nextUserId), IS_LIVE, isRecent(now)))
+      .orderBy(topics.publishAt, topics.id)
+      .limit(1)
+      .for('update', { of: announcements });
+    if (!open?.first) return false;
+
+    const nextUserId = await announceFrom(tx, open.topicId, open.first, now);
+    await tx
+      .update(announcements)
+      .set({ nextUserId })
+      .where(eq(announcements.topicId, open.topicId));
+    signal('mail', 'newsletter');
+    return true;
+  });
 }
 
 /** Drops the paused newsletters of topics over a day old, and resumes those of topics that are back. */

@@ -14,6 +14,7 @@ import { useUnsavedWork } from '@/hooks/editor/use-unsaved-work';
 import { localDay, type TimeRange } from '@/lib/editor/local-time';
 import { useUser } from '@/stores/accounts/session';
 
+import { ProblemBanners } from './problem-banners';
 import { TopicRow } from './topic-row';
 
 export function EditorListScreen(): ReactNode {
@@ -34,6 +35,7 @@ export function EditorListScreen(): ReactNode {
         />
       }
     >
+      <ProblemBanners />
       {isFocused && <TomorrowNotice />}
       <WaitingReviews />
       <Button label="New topic" icon="add" onPress={() => router.push('/editor/new')} />
