@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+
+import { parse } from 'dotenv';
 import { expect, test } from 'vitest';
 
-import { readConfig } from './config';
+import { readConfig, SETTING_NAMES } from './config';
 
 test('with no settings the server listens on loopback only', () => {
   expect(readConfig({ PORT: '' })).toMatchObject({
@@ -33,4 +36,13 @@ test.for([
   [{ EDITOR_EMAILS: 'one@example.org; two@example.org' }, 'EDITOR_EMAILS: '],
 ] as const)('%o is refused with "%s"', ([settings, message]) => {
   expect(() => readConfig(settings)).toThrow(message);
+});
+
+test('.env.example and the settings page list every setting, and the examples are valid', () => {
+  const example = parse(readFileSync('.env.example', 'utf8').replace(/^#(?=\w+=)/gm, ''));
+  const firstCells = readFileSync('docs/settings.md', 'utf8').match(/^\| `[^|]+/gm)!;
+  const documented = firstCells.join().match(/\w+/g)!;
+  expect(Object.keys(example).sort()).toEqual(documented.sort());
+  expect(documented).toEqual(expect.arrayContaining(SETTING_NAMES));
+  expect(readConfig({ ...example, AUTH_SECRET: 'x'.repeat(32) }).trustedProxies).toBe(1);
 });
