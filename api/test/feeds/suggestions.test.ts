@@ -1,26 +1,11 @@
 import { DAY_MS } from '@opinion-spectrum/contract';
-import { afterAll, afterEach, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { REFRESH_EVERY_MS } from '../../src/storage/feeds/refreshes';
-import { succeeded } from '../support/client';
-import { type Item, openFeedSite, rss } from '../support/feed-site';
-import { sharedNewsroom } from '../support/shared-newsroom';
+import { feedNewsroom } from '../support/feed-newsroom';
+import { rss } from '../support/feed-site';
 
-const newsroom = await sharedNewsroom({ FEED_PRIVATE_HOSTS: '127.0.0.1' });
-const editor = await newsroom.editor();
-const site = await openFeedSite();
-afterAll(site.close);
-
-const sources = async () => (await succeeded(editor.get('/editor/sources'))).sources;
-const addUrl = (url: string) => succeeded(editor.post('/editor/sources', { url }));
-const add = (path: string, items: Item[]) => addUrl(site.serve(path, rss(items)));
-const suggest = async (q = '') =>
-  (await succeeded(editor.get(`/editor/suggestions?${new URLSearchParams({ q })}`))).articles;
-const headlines = async (q = '') => (await suggest(q)).map(({ headline }) => headline);
-
-afterEach(async () => {
-  for (const { id } of await sources()) await succeeded(editor.delete(`/editor/sources/${id}`));
-});
+const { newsroom, editor, site, sources, addUrl, add, suggest, headlines } = await feedNewsroom();
 
 test('a feed is read as it is added, and removing it removes its suggestions', async () => {
   const link = 'https://example.org/rents';

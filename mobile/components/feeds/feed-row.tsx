@@ -1,16 +1,18 @@
 import type { Source } from '@opinion-spectrum/contract';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
-import { useRemoveFeed } from '@/hooks/feeds/feeds';
-import { errorMessage } from '@/lib/api/api-error';
+import { useFeedChange } from '@/hooks/feeds/feeds';
 import { dateTimeLabel } from '@/lib/editor/local-time';
+import { feedFailure, removeFeed } from '@/lib/feeds/feed-changes';
 import { askToConfirm } from '@/stores/ui/confirmation';
 import { showMessage } from '@/stores/ui/messages';
+
+import { RenameSheet } from './rename-sheet';
 
 function statusLabel({ itemCount, checkedAt }: Source): string {
   if (!checkedAt) return 'Not read yet';
@@ -19,7 +21,8 @@ function statusLabel({ itemCount, checkedAt }: Source): string {
 }
 
 export function FeedRow({ feed }: { feed: Source }): ReactNode {
-  const removal = useRemoveFeed();
+  const removal = useFeedChange(removeFeed);
+  const [isRenaming, setRenaming] = useState(false);
 
   async function remove(): Promise<void> {
     const isConfirmed = await askToConfirm({
@@ -29,7 +32,7 @@ export function FeedRow({ feed }: { feed: Source }): ReactNode {
       destructive: true,
     });
     if (!isConfirmed) return;
-    removal.mutate(feed.id, { onError: (error) => showMessage(errorMessage(error)) });
+    removal.mutate(feed.id, { onError: (error) => showMessage(feedFailure(error)) });
   }
 
   return (
@@ -46,14 +49,17 @@ export function FeedRow({ feed }: { feed: Source }): ReactNode {
           </Text>
         ) : null}
       </View>
-      <IconButton
-        icon="delete"
-        color="warning"
-        label={`Remove ${feed.title}`}
-        disabled={removal.isPending}
-        onPress={() => void remove()}
-        style={styles.remove}
-      />
+      <View style={styles.actions}>
+        <IconButton icon="edit" label={`Rename ${feed.title}`} onPress={() => setRenaming(true)} />
+        <IconButton
+          icon="delete"
+          color="warning"
+          label={`Remove ${feed.title}`}
+          disabled={removal.isPending}
+          onPress={() => void remove()}
+        />
+      </View>
+      <RenameSheet feed={feed} visible={isRenaming} onClose={() => setRenaming(false)} />
     </Card>
   );
 }
@@ -61,5 +67,5 @@ export function FeedRow({ feed }: { feed: Source }): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start' },
   words: { flex: 1, gap: SPACE.xs },
-  remove: { margin: -SPACE.md, marginStart: 0 },
+  actions: { flexDirection: 'row', margin: -SPACE.md, marginStart: 0 },
 });

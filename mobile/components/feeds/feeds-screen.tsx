@@ -1,35 +1,26 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { ErrorText } from '@/components/ui/error-text';
 import { Screen } from '@/components/ui/screen';
 import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/scales';
-import { useAddFeed, useAddStarterFeeds, useFeeds } from '@/hooks/feeds/feeds';
-import { ApiError, errorMessage } from '@/lib/api/api-error';
-import { showMessage } from '@/stores/ui/messages';
+import { useFeeds } from '@/hooks/feeds/feeds';
 
-import { LINK_KEYBOARD } from '@/components/ui/link-keyboard';
+import { FeedImports } from './feed-imports';
 import { FeedRow } from './feed-row';
+import { NewFeedForm } from './new-feed-form';
 
 export function FeedsScreen(): ReactNode {
   const feeds = useFeeds();
-  const starter = useAddStarterFeeds();
 
   return (
     <Screen title="Feeds" backTo="/editor">
-      <Text color="muted">“Suggest articles” draws on these feeds. The team shares one list.</Text>
-      <NewFeed />
-      <Button
-        label="Add the starter list"
-        kind="secondary"
-        busy={starter.isPending}
-        onPress={() => starter.mutate(undefined)}
-      />
-      <ErrorText message={starter.error && errorMessage(starter.error)} />
+      <Text color="muted">
+        Stories and suggestions come from these feeds. The team shares one list.
+      </Text>
+      <NewFeedForm />
+      <FeedImports />
 
       {feeds.isPending && <LoadingCard label="Loading feeds" />}
       {feeds.isError && (
@@ -54,38 +45,6 @@ export function FeedsScreen(): ReactNode {
         </View>
       )}
     </Screen>
-  );
-}
-
-function NewFeed(): ReactNode {
-  const [url, setUrl] = useState('');
-  const adding = useAddFeed();
-  const { error } = adding;
-  const fieldError = error instanceof ApiError ? error.fields.url : undefined;
-
-  function add(): void {
-    if (adding.isPending) return;
-    adding.mutate(url, {
-      onSuccess(_source, added) {
-        setUrl((typed) => (typed === added ? '' : typed));
-        showMessage('Feed added.');
-      },
-    });
-  }
-
-  return (
-    <>
-      <TextField
-        {...LINK_KEYBOARD}
-        label="Feed address"
-        hint="An RSS, Atom or JSON feed."
-        value={url}
-        onChangeText={setUrl}
-        onSubmitEditing={add}
-        error={error ? (fieldError ?? errorMessage(error)) : undefined}
-      />
-      <Button label="Add feed" icon="add" busy={adding.isPending} onPress={add} />
-    </>
   );
 }
 

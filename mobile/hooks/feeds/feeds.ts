@@ -11,8 +11,6 @@ import { accountApi } from '@/lib/api/client';
 import { accountKey, queryClient } from '@/lib/api/query-client';
 import { useUser } from '@/stores/accounts/session';
 
-/** The server gives a new feed ten seconds to answer. */
-const ADDING_TIMEOUT_MS = 20 * SECOND_MS;
 const UNREAD_POLL_MS = 2 * SECOND_MS;
 
 export function useFeeds(): UseQueryResult<Source[]> {
@@ -28,30 +26,15 @@ export function useFeeds(): UseQueryResult<Source[]> {
   });
 }
 
-function useFeedChange<Input>(
-  change: (input: Input) => Promise<unknown>,
-): UseMutationResult<unknown, Error, Input> {
-  const user = useUser();
+/** Reads the feeds again after a failure too, since the change may have happened. */
+export function useFeedChange<Result, Input>(
+  change: (input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const queryKey = accountKey(useUser()?.id, 'feeds');
   return useMutation({
     mutationFn: change,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: accountKey(user?.id, 'feeds') }),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey }),
   });
-}
-
-export function useAddFeed(): UseMutationResult<unknown, Error, string> {
-  return useFeedChange((url: string) =>
-    accountApi('POST /editor/sources', { body: { url }, timeout: ADDING_TIMEOUT_MS }),
-  );
-}
-
-export function useAddStarterFeeds(): UseMutationResult<unknown, Error, undefined> {
-  return useFeedChange(() => accountApi('POST /editor/sources/starter'));
-}
-
-export function useRemoveFeed(): UseMutationResult<unknown, Error, string> {
-  return useFeedChange((id: string) =>
-    accountApi('DELETE /editor/sources/:id', { params: { id } }),
-  );
 }
 
 export function useSuggestions(words: string): UseQueryResult<Article[]> {

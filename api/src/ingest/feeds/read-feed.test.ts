@@ -100,3 +100,68 @@ test.each(['ftp://example.org/feed', 'https://me:secret@example.org/', 'two word
   '%s is no address for a feed',
   (typed) => expect(() => requireAddress(typed)).toThrow('Enter a web address'),
 );
+
+test.each([
+  ['Tue, 09 Jul 2024 10:00:00 CEST', '2024-07-09T08:00:00Z'],
+  ['Tue, 09 Jul 2024 10:00:00 BST', '2024-07-09T09:00:00Z'],
+  ['Tue, 9 Jul 2024 10:00 AEST', '2024-07-09T00:00:00Z'],
+  ['Tue, 09 Jul 24 10:00:00 EDT', '2024-07-09T14:00:00Z'],
+  ['Tue, 09 Jul 2024 10:00:00 -0700', '2024-07-09T17:00:00Z'],
+  ['Tue, 09 Jul 2024 10:00:00 -07:00', '2024-07-09T17:00:00Z'],
+  ['Tue, 09 Jul 2024 10:00:00 GMT+0530', '2024-07-09T04:30:00Z'],
+  ['Tue, 09 Jul 2024 10:00:00 +0200 (CEST)', '2024-07-09T08:00:00Z'],
+  ['Tue Jul 09 10:00:00 +0000 2024', '2024-07-09T10:00:00Z'],
+  ['July 9, 2024 3:05 PM ET', '2024-07-09T19:05:00Z'],
+  ['2024-07-09 10:00:00-05:00', '2024-07-09T15:00:00Z'],
+  ['2024-07-09 10:00:00', '2024-07-09T10:00:00Z'],
+  ['2024-07-09', '2024-07-09T00:00:00Z'],
+  ['2024/07/09 10:00', '2024-07-09T10:00:00Z'],
+  ['05.04.2021 15:26', '2021-04-05T15:26:00Z'],
+  ['04/25/2021', '2021-04-25T00:00:00Z'],
+  ['05/04/2021 15:26', null],
+  ['Mon, 05.04.2021 15:26 +0200', '2021-04-05T13:26:00Z'],
+  ['yesterday', null],
+  ['Issue 12', null],
+])('the date %s is %s', (date, expected) => {
+  expect(read(rss([{ title: 'A', date }])).articles[0].publishedAt).toEqual(
+    expected && new Date(expected),
+  );
+});
+
+test.each([
+  ['Rents must fall - Harbour Post', 'Rents must fall'],
+  ['Rents - and rates - must fall | HARBOUR POST', 'Rents - and rates - must fall'],
+  ['Rents must fall - or else', 'Rents must fall - or else'],
+  ['Why I left the Harbour Post', 'Why I left the Harbour Post'],
+  ['&lt;Editorial&gt; A budget for the young', '<Editorial> A budget for the young'],
+  ['<![CDATA[<A view> on <i>Hamlet</i>]]>', '<A view> on Hamlet'],
+  ['Why x&lt;y matters', 'Why x<y matters'],
+])('the title %s is %s', (title, headline) => {
+  const feed = inRss('<link>/a</link><source>Harbour Post</source>').replace('>A<', `>${title}<`);
+  expect(read(feed).articles).toMatchObject([{ headline, publication: 'Harbour Post' }]);
+});
+
+test.each([
+  '<atom:link xmlns:atom="http://www.w3.org/2005/Atom" href="https://example.org/a"/>',
+  '<a10:link xmlns:a10="http://www.w3.org/2005/Atom" rel="alternate" href="/a"/>',
+])("%s gives the article's own link", (link) => {
+  expect(read(inRss(link)).articles).toMatchObject([{ url: 'https://example.org/a' }]);
+});
+
+test('two posts on one page are two articles, and a link to comments is not a third', () => {
+  const posts = [
+    { title: 'One', link: '/day.html#a1' },
+    { title: 'Two', link: '/day.html#a2' },
+    { title: 'Two', link: '/day.html#comments' },
+  ];
+  expect(read(rss(posts)).articles).toMatchObject([{ headline: 'One' }, { headline: 'Two' }]);
+});
+
+test('an undeclared encoding is reported, and spoils no headline', () => {
+  const bytes = Buffer.from(rss([{ title: 'Café' }, { title: 'Tea' }], 'Société'), 'latin1');
+  expect(readFeed({ url, bytes })).toMatchObject({
+    title: 'example.org',
+    articles: [{ headline: 'Tea' }],
+    warning: expect.stringMatching(/encoding is wrong.*1 of its 2 items/),
+  });
+});

@@ -2,6 +2,7 @@ import { isProbablyReaderable, Readability } from '@mozilla/readability';
 import { type ArticleDetails, LONGEST } from '@opinion-spectrum/contract';
 import { parseHTML } from 'linkedom';
 
+import { stemsIn } from '../../storage/search/words';
 import { headlineWithout } from '../headline';
 import { excerptOf, oneLine, withoutMarkup } from '../plain-text';
 import { ReadProblem } from '../read-problem';
@@ -15,7 +16,6 @@ function metaOf(document: Document, name: string): string {
   return tag?.getAttribute('content')?.trim() ?? '';
 }
 
-/** The headline as readers see it. Tags often hold another, written for search engines. */
 function onlyHeading(document: Document, siteNames: string[]): string {
   const isSiteName = (text: string): boolean =>
     siteNames.some((name) => name.toLowerCase() === text.toLowerCase());
@@ -25,6 +25,15 @@ function onlyHeading(document: Document, siteNames: string[]): string {
     .map((heading) => withoutMarkup(heading.innerHTML))
     .filter((text) => text && !isSiteName(text));
   return new Set(headings).size === 1 ? (headings[0] ?? '') : '';
+}
+
+/**
+ * Readers see the heading, and the tags' title is often written for search engines. A heading that
+ * shares no word with that title names something else, such as the section.
+ */
+function headlineOf(heading: string, title: string): string {
+  const inTitle = new Set(stemsIn(title));
+  return !title || stemsIn(heading).some((stem) => inTitle.has(stem)) ? heading : title;
 }
 
 /** For pages with no JSON-LD. Some sites call every page a "website", so prose counts too. */
@@ -53,6 +62,7 @@ export function readArticlePage(page: WebFile): ArticleDetails {
 
   const siteNames = [linked?.publisher ?? '', metaOf(document, 'og:site_name')].filter(Boolean);
   const heading = onlyHeading(document, siteNames);
+  const taggedTitle = metaOf(document, 'og:title');
   const authors = [
     [...new Set(linked?.authors)].join(', '),
     metaOf(document, 'author'),
@@ -62,9 +72,10 @@ export function readArticlePage(page: WebFile): ArticleDetails {
   // Last, because it takes the document apart.
   const read = new Readability(document).parse();
 
+  const title = headlineWithout(linked?.headline || taggedTitle, ...siteNames);
   const details = {
     url: page.url,
-    headline: headlineWithout(heading || linked?.headline || read?.title || '', ...siteNames),
+    headline: headlineWithout(headlineOf(heading, title) || read?.title || '', ...siteNames),
     publication: oneLine(siteNames[0] ?? url.hostname.replace(/^www\./, ''), LONGEST.publication),
     byline: bylineOf([...authors, read?.byline]),
     paywalled: isMetered || Boolean(linked?.paywalled),
