@@ -32,7 +32,7 @@ export function batched<Item, Result>(
 
   function drainSoon(): void {
     draining = line.length > 0;
-    // The embedded database never yields to the event loop, so let the sockets be read first.
+    // Requests that are already on the sockets get to join this batch.
     if (draining) setImmediate(() => void runBatch(line.splice(0, LARGEST_BATCH)).then(drainSoon));
   }
 

@@ -8,6 +8,12 @@ import { createLog } from '../../lib/log';
 import { openEmbedded } from './embedded';
 import { isOutage } from './outage';
 
+// Runs the database on this thread, where its calls to the file system can be watched.
+vi.mock('./database-thread', async () => {
+  const tasks = await import('./database-tasks');
+  return { onDatabaseThread: (name, input) => tasks[name](input) };
+});
+
 const { DATA_DIR } = await freshData();
 const log = createLog({ write: () => {} });
 const driver = await openEmbedded(DATA_DIR, log);

@@ -1,0 +1,1 @@
+export { close, open, query } from '../storage/database/database-tasks';
