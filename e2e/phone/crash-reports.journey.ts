@@ -50,7 +50,7 @@ test('a report from the release bundle leads to its line of source, and holds no
     lineno - 1,
     colno - 1,
   ) as SourceMapping;
-  expect(originalSource).toBe('/mobile/components/topics/quick-facts.tsx');
+  expect(originalSource).toBe('/mobile/hooks/spectrum/use-hidden-sources.ts');
   expect(readFileSync(`.${originalSource}`, 'utf8').split('\n')[originalLine]).toContain(
     'facts.map(',
   );

@@ -130,9 +130,9 @@ const OWN_SIZES: Record<string, Size> = {
   RNDateTimePicker: { width: 220, height: 35 },
 };
 
-type Display = Size & { fontScale?: number };
+type ScreenSize = Size & { fontScale?: number };
 
-function nodeFor(view: View, screen: Display): Node {
+function nodeFor(view: View, screen: ScreenSize): Node {
   const node = Yoga.Node.create(config);
   const styles = { ...view.props, ...((view.isModal || !view.parent) && screen) };
   for (const [style, value] of Object.entries(styles)) {
@@ -159,7 +159,7 @@ function readFrames(view: View, node: Node): void {
 }
 
 /** Gives every view its frame, with the engine that React Native uses. */
-export function layOut(root: View, screen: Display): void {
+export function layOut(root: View, screen: ScreenSize): void {
   const node = nodeFor(root, screen);
   node.calculateLayout(screen.width, screen.height);
   readFrames(root, node);
