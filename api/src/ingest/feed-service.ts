@@ -3,7 +3,14 @@ import type { AddedFeed, ArticleDetails, FeedImport, Story } from '@opinion-spec
 import type { Config } from '../lib/config';
 import { invalid } from '../lib/refusal';
 import { findArticle } from '../storage/feeds/article-queries';
-import { type FeedRow, findFeed, insertFeed, nameFeed, queueFeeds } from '../storage/feeds/feeds';
+import {
+  type FeedRow,
+  findFeed,
+  insertFeed,
+  MOST_FEEDS,
+  nameFeed,
+  queueFeeds,
+} from '../storage/feeds/feeds';
 import {
   claimDueFeed,
   isToldToWait,
@@ -101,7 +108,13 @@ export function createFeedService(config: Config, storage: Storage): FeedService
 
   async function importOpml(file: Uint8Array): Promise<FeedImport> {
     const { feeds, skipped } = await forEditor.run('readOpml', file);
-    const added = await queueFeeds(storage, feeds);
+    const distinct = [...new Map(feeds.toReversed().map((feed) => [feed.url, feed])).values()];
+    if (distinct.length > MOST_FEEDS) {
+      throw new ReadProblem(
+        `This file has ${distinct.length} feeds. The list holds at most ${MOST_FEEDS}.`,
+      );
+    }
+    const added = await queueFeeds(storage, distinct);
     return { added, alreadyListed: feeds.length - added, skipped };
   }
 

@@ -61,6 +61,7 @@ export const excerptOf = (text: string): string => oneLine(text, LONGEST_EXCERPT
 export function oneLine(text: string, longest: number): string {
   const line = text
     .slice(0, MOST_MARKUP_READ)
+    .normalize()
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();
   const characters = [...line];

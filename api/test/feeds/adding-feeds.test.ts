@@ -80,7 +80,7 @@ const tooMany = Array.from(
 test.each([
   ['not an OPML file', rss([])],
   ['lists no feed', opml('<outline text="Shopping list"/>')],
-  ['3 too many', opml(tooMany.join(''))],
+  ['has 103 feeds', opml(tooMany.join(''))],
 ])('a file is refused whole: %s', async (cause, file) => {
   const { status, body } = await importFile(file);
   expect([status, body.error.message]).toEqual([422, expect.stringContaining(cause)]);

@@ -64,5 +64,5 @@ export async function suggestArticles(
   limit: number,
 ): Promise<Article[]> {
   const found = words ? bestMatches(db, lexemesIn(words), limit) : bestOfEachFeed(db, { limit });
-  return distinctArticles(await found).slice(0, limit);
+  return distinctArticles(await found, limit);
 }
