@@ -12,6 +12,8 @@ import { apiRoutes } from './routes/api';
 import { type App, serveCalls } from './http/endpoint';
 import { openApiRoute } from './routes/openapi';
 import { pictureFileRoute } from './routes/pictures';
+import { crawlerRoutes } from './routes/crawlers';
+import { publicationPageRoutes } from './routes/publication';
 import { rssRoute } from './routes/rss';
 import { unsubscribeRoutes } from './routes/unsubscribe';
 import { webRoutes } from './routes/web';
@@ -35,6 +37,8 @@ export function createApp(services: Services, inFront?: MiddlewareHandler): App 
 
   appLinkRoutes(app, services);
   pictureFileRoute(app, services);
+  publicationPageRoutes(app, services);
+  crawlerRoutes(app, services);
   rssRoute(app, services);
   unsubscribeRoutes(app, services);
   webRoutes(app, services);

@@ -11,6 +11,7 @@ export * from './palette';
 export * from './phone-app';
 export * from './pictures';
 export * from './positions';
+export * from './publication';
 export * from './shown-opinion';
 export * from './wording';
 export type * from './schemas';

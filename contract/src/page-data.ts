@@ -1,11 +1,11 @@
-import type { Overview, Topic, TopicPage } from './schemas';
+import type { Overview, Publication, Topic, TopicPage } from './schemas';
 
 /** The elements through which the server's page hands over to the app. */
 export const PAGE_PARTS = { firstPaint: 'first-paint', data: 'page-data' } as const;
 
 /** What the server writes into a page, so that the app can start without asking. */
 export type PageData = {
-  overview: Omit<Overview, 'withdrawnIds' | 'version'>;
+  overview: Omit<Overview, 'withdrawnIds' | 'version'> & Pick<Publication, 'name'>;
   /** The start of the unfiltered carousel, at `/`. */
   newest?: TopicPage;
   /** The topic that the address names. */
@@ -25,6 +25,13 @@ export type WebRelease = {
 export const WEB_RELEASE_FILE = 'release.json';
 export const SCREEN_SCRIPT_SLOT = '<!-- screen -->';
 export const SERVICE_WORKER_PATH = '/service-worker.js';
+export const MANIFEST_PATH = '/manifest.webmanifest';
+export const WEB_ICONS = {
+  small: { path: '/icons/192.png', size: 192, purpose: 'any' },
+  large: { path: '/icons/512.png', size: 512, purpose: 'any' },
+  /** Fills its square, for a system that cuts its own shape. */
+  maskable: { path: '/icons/maskable.png', size: 512, purpose: 'maskable' },
+} as const;
 export const PREVIEW_IMAGE = { path: '/preview.png', width: 1200, height: 630 } as const;
 
 /** The app with no topic written into it, which the service worker keeps for every address. */

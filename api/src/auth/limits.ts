@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@opinion-spectrum/contract';
 import { RateLimiterDrizzle, RateLimiterRes } from 'rate-limiter-flexible';
 
+import { LIFETIME_MS } from '../lib/lifetimes';
 import { tooManyRequests } from '../lib/refusal';
 import type { Db } from '../storage/database/driver';
 import { rateLimits } from '../storage/schema/accounts';
@@ -17,7 +18,7 @@ const BY_CLIENT = perQuarterHour(100);
 /** Enough for everyone who signs up there to prove their address, with a second code to spare. */
 const CODES_BY_CLIENT = perQuarterHour(2 * BY_CLIENT.most);
 
-const ACCOUNTS_WITHOUT_PROOF: Allowance = { most: 10, withinMs: 30 * DAY_MS };
+const ACCOUNTS_WITHOUT_PROOF: Allowance = { most: 10, withinMs: LIFETIME_MS.newAccountCount };
 
 const BY_EMAIL = {
   signUp: perQuarterHour(10),

@@ -30,3 +30,13 @@ export async function answerReady(c: Context<AppEnv>, body: ReadyBody): Promise<
   const bytes = encoding ? await body.compressed(encoding) : body.bytes;
   return new Response(bytes as Uint8Array<ArrayBuffer>, { headers });
 }
+
+export async function answerPage(
+  c: Context<AppEnv>,
+  page: ReadyBody,
+  policy: string,
+): Promise<Response> {
+  const response = await answerReady(c, page);
+  response.headers.set('Content-Security-Policy', policy);
+  return response;
+}

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@opinion-spectrum/contract';
+import { DAY_MS, type Publication } from '@opinion-spectrum/contract';
 
 import { unsubscribe, unsubscribeUrl } from '../auth/subscriptions';
 import { errorReason } from '../lib/log';
@@ -26,17 +26,22 @@ const EVERY_FIVE_SECONDS = '*/5 * * * * *';
 const MOST_BOUNCES = 3;
 
 /** Null for a newsletter whose topic has been withdrawn. */
-async function messageFor(services: Services, mail: QueuedMail): Promise<MailMessage | null> {
+async function messageFor(
+  services: Services,
+  mail: QueuedMail,
+  publication: Publication,
+): Promise<MailMessage | null> {
   const { accounts, config, liveTopics, storage } = services;
-  if (mail.kind === 'link') return linkMail(accounts.keys.decrypt(mail.content));
-  if (mail.kind === 'code') return codeMail(accounts.keys.decrypt(mail.content));
-  if (mail.kind === 'review') return reviewMail(mail.content, config.publicUrl);
+  const site = { ...publication, publicUrl: config.publicUrl };
+  if (mail.kind === 'link') return linkMail(accounts.keys.decrypt(mail.content), site.name);
+  if (mail.kind === 'code') return codeMail(accounts.keys.decrypt(mail.content), site.name);
+  if (mail.kind === 'review') return reviewMail(mail.content, site);
 
   // The cache may not have heard yet that another instance published the topic.
   const topic =
     (await liveTopics.topic(mail.content)) ?? (await readLiveTopics(storage.db, [mail.content]))[0];
   if (!topic || !mail.userId) return null;
-  return newsletterMail(topic, config.publicUrl, unsubscribeUrl(accounts, mail.userId));
+  return newsletterMail(topic, site, unsubscribeUrl(accounts, mail.userId));
 }
 
 /** Keeps the lease for as long as the relay takes. False if there is nothing to send for now. */
@@ -48,8 +53,9 @@ async function sendLeased(services: Services, mail: QueuedMail): Promise<boolean
     );
   }, LEASE_MS / 3);
   try {
-    const message = await messageFor(services, mail);
-    if (message) await mailer.send(mail, message);
+    const publication = await services.liveTopics.publication();
+    const message = await messageFor(services, mail, publication);
+    if (message) await mailer.send({ ...mail, senderName: publication.name }, message);
     return message !== null;
   } finally {
     clearInterval(heartbeat);

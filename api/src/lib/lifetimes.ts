@@ -9,6 +9,8 @@ export const LIFETIME_MS = {
   newsletter: 7 * DAY_MS,
   reviewMail: DAY_MS,
   notice: 7 * DAY_MS,
+  /** The count of accounts made from one client address. */
+  newAccountCount: 30 * DAY_MS,
   savedMail: 7 * DAY_MS,
 } as const;
 

@@ -35,3 +35,7 @@ export class ReadyBody {
 export function readyJson(value: unknown): ReadyBody {
   return new ReadyBody(JSON.stringify(value), 'application/json');
 }
+
+export function readyHtml(page: string): ReadyBody {
+  return new ReadyBody(page, 'text/html; charset=utf-8');
+}

@@ -1,4 +1,4 @@
-import { PALETTES, PRODUCT_NAME } from '@opinion-spectrum/contract';
+import { PALETTES } from '@opinion-spectrum/contract';
 import { html } from 'hono/html';
 
 import type { Markup } from '../pages/topic-html';
@@ -19,9 +19,12 @@ export function button(label: string, url: string): Markup {
   return html`<p><a href="${url}" style="${STYLE.button}">${label}</a></p>`;
 }
 
+/** `preview` is what an inbox shows after the subject. */
+type Head = { name: string; heading: string; preview?: string };
+
 /** Hono's `html` escapes every value that is not itself markup. */
 export async function layOut(
-  heading: string,
+  { name, heading, preview }: Head,
   body: Markup,
   footnote: Markup | string,
 ): Promise<string> {
@@ -33,8 +36,9 @@ export async function layOut(
         <title>${heading}</title>
       </head>
       <body style="${STYLE.body}">
+        ${preview && html`<div style="display:none">${preview}</div>`}
         <div style="${STYLE.column}">
-          <p style="${STYLE.masthead}">${PRODUCT_NAME}</p>
+          <p style="${STYLE.masthead}">${name}</p>
           <h1 style="${STYLE.heading}">${heading}</h1>
           ${body}
           <p style="${STYLE.footnote}">${footnote}</p>

@@ -1,4 +1,3 @@
-import { PRODUCT_NAME } from '@opinion-spectrum/contract';
 import { createTransport, type SendMailOptions } from 'nodemailer';
 
 import type { Config } from '../lib/config';
@@ -17,7 +16,7 @@ export type MailMessage = {
 };
 
 /** `id` stays the same over retries, so that a mailbox can drop a repeat. */
-export type Envelope = { id: string; recipient: string };
+export type Envelope = { id: string; recipient: string; senderName: string };
 
 export type Mailer = {
   send: (envelope: Envelope, message: MailMessage) => Promise<void>;
@@ -27,12 +26,14 @@ export type Mailer = {
 };
 
 export async function createMailer(config: Config, storage: Storage): Promise<Mailer> {
+  const { mailFrom = 'no-reply@localhost' } = config;
+  const namesSender = /[\s<]/.test(mailFrom);
   const compose = (
-    { id, recipient }: Envelope,
+    { id, recipient, senderName }: Envelope,
     { linkOrCode, ...message }: MailMessage,
   ): SendMailOptions => ({
     ...message,
-    from: config.mailFrom ?? { name: PRODUCT_NAME, address: 'no-reply@localhost' },
+    from: namesSender ? mailFrom : { name: senderName, address: mailFrom },
     to: { name: '', address: recipient },
     messageId: `<${id}@${new URL(config.publicUrl).hostname}>`,
   });

@@ -3,12 +3,14 @@ import {
   PALETTES,
   type Picture,
   picturePath,
+  type Publication,
   spectrumPath,
   type Topic,
 } from '@opinion-spectrum/contract';
 import { html } from 'hono/html';
 import { compile } from 'html-to-text';
 
+import type { Site } from '../pages/site';
 import { type Markup, spectrumHtml, summaryAndFactsHtml } from '../pages/topic-html';
 import { button, layOut } from './layout';
 import type { MailMessage } from './mailer';
@@ -41,19 +43,29 @@ function pictureHtml(picture: Picture, publicUrl: string): Markup {
 
 export async function newsletterMail(
   topic: Topic,
-  publicUrl: string,
+  { name, publicUrl, postalAddress }: Site & Publication,
   unsubscribeUrl: string,
 ): Promise<MailMessage> {
   const { accent, muted } = PALETTES.light;
-  const body = html`<p style="color:${muted}">${categoryLabel(topic.category)}</p>
-    ${topic.picture && pictureHtml(topic.picture, publicUrl)} ${summaryAndFactsHtml(topic)}
-    ${spectrumHtml(topic)} ${button(INVITATION, publicUrl + spectrumPath(topic.id))}`;
+  const bodyWith = (summary: string): Markup =>
+    html`<p style="color:${muted}">${categoryLabel(topic.category)}</p>
+      ${topic.picture && pictureHtml(topic.picture, publicUrl)}
+      ${summaryAndFactsHtml({ ...topic, summary })} ${spectrumHtml(topic)}
+      ${button(INVITATION, publicUrl + spectrumPath(topic.id))}`;
+  const sender = [name, ...postalAddress.split('\n')].filter(Boolean);
   const footnote = html`${REASON}
-    <a href="${unsubscribeUrl}" style="color:${accent}">Unsubscribe</a>`;
+    <a href="${unsubscribeUrl}" style="color:${accent}">Unsubscribe</a>
+    ${sender.map((line) => html`<br />${line}`)}`;
+  // The summary comes first in both parts, since an inbox shows their opening beside the subject.
+  const text = `${topic.summary}\n\n${topic.title}\n${toPlainText(`${bodyWith('')}${footnote}`)}\n`;
   return {
     subject: topic.title,
-    text: `${topic.title}\n${toPlainText(`${body}${footnote}`)}\n`,
-    html: await layOut(topic.title, body, footnote),
+    text: text.trimStart(),
+    html: await layOut(
+      { name, heading: topic.title, preview: topic.summary },
+      bodyWith(topic.summary),
+      footnote,
+    ),
     headers: {
       // Prepared, because some mailboxes miss the address on a folded line.
       'List-Unsubscribe': { prepared: true, value: `<${unsubscribeUrl}>` },

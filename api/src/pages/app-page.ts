@@ -16,6 +16,8 @@ import {
 import { firstPaint } from './first-paint';
 import { opinionPage } from './opinion-page';
 import { pageHead } from './page-head';
+import { scriptJson } from './script-json';
+import type { Site } from './site';
 import type { Markup } from './topic-html';
 
 const ROOT = '<div id="root"></div>';
@@ -41,25 +43,23 @@ function namedOpinion({ data, position }: PageContent): Opinion | undefined {
 function paintOf(content: PageContent, data: PageData): Markup | undefined {
   const topic = data.topic ?? data.newest?.topics[0];
   if (!topic || !content.screen) return undefined;
-  const { samples } = data.overview;
-  if (content.screen !== 'spectrum') return firstPaint(content.screen, topic, samples);
+  if (content.screen !== 'spectrum') return firstPaint(content.screen, topic, data.overview);
   const opinion = namedOpinion(content) ?? topic.opinions[0];
-  return opinion && opinionPage(topic, opinion, samples);
+  return opinion && opinionPage(topic, opinion, data.overview);
 }
 
 function bodyOf(content: PageContent): string {
   if (!content.data) return '';
-  // With no "<" in it, no text can end the element.
-  const json = JSON.stringify(content.data).replaceAll('<', '\\u003c');
+  const json = scriptJson(content.data);
   const paint = paintOf(content, content.data) ?? '';
   return `${paint}<script type="application/json" id="${PAGE_PARTS.data}">${json}</script>`;
 }
 
 /** The web build's page, with an address's own head, first paint, data and code written into it. */
-export function appPage(build: WebBuild, publicUrl: string, content: PageContent): string {
+export function appPage(build: WebBuild, site: Site, content: PageContent): string {
   const { screen, data } = content;
   const fillings: Record<string, string> = {
-    [TITLE]: String(pageHead(publicUrl, data?.topic, namedOpinion(content))),
+    [TITLE]: String(pageHead(site, data?.topic, namedOpinion(content))),
     [ROOT]: bodyOf(content) + ROOT,
     [SCREEN_SCRIPT_SLOT]: (screen && build.scripts?.[screen]) ?? '',
   };

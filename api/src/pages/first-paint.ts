@@ -3,11 +3,13 @@ import {
   categoryLabel,
   type Opinion,
   PAGE_PARTS,
+  type PageData,
   PICTURE_SIZES,
   picturePath,
   placementClaim,
   positionLabel,
   POSITIONS,
+  shortName,
   spectrumPath,
   type Topic,
   WORDING,
@@ -82,20 +84,22 @@ function buttonHtml(label: string, value = ''): Markup {
 }
 
 const HEADERS = {
-  topics: html`<header>
-    <p class="name"><span>${WORDING.spectrum}</span><span>Topics</span></p>
-    <div class="chips">
-      ${buttonHtml(WORDING.filter)}
-      <p>
-        ${buttonHtml(WORDING.allTopics)}
-        ${CATEGORIES.map((category) => buttonHtml(categoryLabel(category), category))}
-      </p>
-    </div>
-  </header>`,
-  topic: html`<header>
-    <a class="back" href="/" aria-label="Back"></a>
-    <p class="title">Topic</p>
-  </header>`,
+  topics: (name: string): Markup =>
+    html`<header>
+      <p class="name"><span>${shortName(name)}</span><span>Topics</span></p>
+      <div class="chips">
+        ${buttonHtml(WORDING.filter)}
+        <p>
+          ${buttonHtml(WORDING.allTopics)}
+          ${CATEGORIES.map((category) => buttonHtml(categoryLabel(category), category))}
+        </p>
+      </div>
+    </header>`,
+  topic: (): Markup =>
+    html`<header>
+      <a class="back" href="/" aria-label="Back"></a>
+      <p class="title">Topic</p>
+    </header>`,
 };
 
 const INTRODUCTION = html`<div class="introduction">
@@ -110,17 +114,22 @@ const TABS = html`<nav class="tabs">
   <a href="/settings" style="--glyph: var(--glyph-settings)">Settings</a>
 </nav>`;
 
-export const SIDEBAR = html`<aside>
-  <p class="name">${WORDING.spectrum}</p>
-  ${TABS}
-</aside>`;
+export const sidebarHtml = (name: string): Markup =>
+  html`<aside>
+    <p class="name">${shortName(name)}</p>
+    ${TABS}
+  </aside>`;
 
 /** A topic as plain HTML, usable before any script has loaded. The app lays the same card under it. */
-export function firstPaint(screen: keyof typeof HEADERS, topic: Topic, isSample: boolean): Markup {
+export function firstPaint(
+  screen: keyof typeof HEADERS,
+  topic: Topic,
+  { name, samples }: PageData['overview'],
+): Markup {
   return html`<div id="${PAGE_PARTS.firstPaint}" data-screen="${screen}">
-    ${SIDEBAR}
+    ${sidebarHtml(name)}
     <main>
-      ${HEADERS[screen]}${INTRODUCTION}${cardHtml(topic, isSample)}${screen === 'topics' && TABS}
+      ${HEADERS[screen](name)}${INTRODUCTION}${cardHtml(topic, samples)}${screen === 'topics' && TABS}
     </main>
   </div>`;
 }

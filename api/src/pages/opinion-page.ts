@@ -3,6 +3,7 @@ import {
   type NoFields,
   type Opinion,
   PAGE_PARTS,
+  type PageData,
   type Position,
   positionLabel,
   POSITIONS,
@@ -15,7 +16,7 @@ import {
 } from '@opinion-spectrum/contract';
 import { html } from 'hono/html';
 
-import { SIDEBAR } from './first-paint';
+import { sidebarHtml } from './first-paint';
 import { correctionHtml, type Markup } from './topic-html';
 
 const step = (position: Position, by: number): Position | undefined =>
@@ -64,16 +65,20 @@ function onwardHtml(topic: Topic, current: Position): Markup {
 }
 
 /** An opinion as plain HTML. Reacting needs the app, so a link onward holds the reactions' place. */
-export function opinionPage(topic: Topic, opinion: Opinion, isSample: boolean): Markup {
+export function opinionPage(
+  topic: Topic,
+  opinion: Opinion,
+  { name, samples }: PageData['overview'],
+): Markup {
   return html`<div id="${PAGE_PARTS.firstPaint}" data-screen="spectrum">
-    ${SIDEBAR}
+    ${sidebarHtml(name)}
     <main>
       <header>
         <a class="back" href="${topicPath(topic.id)}" aria-label="Back"></a>
         <h1 dir="auto">${topic.title}</h1>
         <a class="facts" href="${topicPath(topic.id)}" aria-label="${WORDING.quickFacts}">Facts</a>
       </header>
-      ${barHtml(topic, opinion.position)} ${cardHtml(topic, opinion, isSample)}
+      ${barHtml(topic, opinion.position)} ${cardHtml(topic, opinion, samples)}
       <footer>${onwardHtml(topic, opinion.position)}</footer>
     </main>
   </div>`;

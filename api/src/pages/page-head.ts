@@ -1,24 +1,28 @@
 import {
+  categoryLabel,
+  MANIFEST_PATH,
   type Opinion,
   picturePath,
   positionLabel,
   PREVIEW_IMAGE,
-  PRODUCT_NAME,
   spectrumPath,
   type Topic,
   topicPath,
+  WEB_ICONS,
   WORDING,
 } from '@opinion-spectrum/contract';
-import { html } from 'hono/html';
+import { html, raw } from 'hono/html';
 
 import { RSS_PATH } from './rss';
+import { scriptJson } from './script-json';
+import type { Site } from './site';
 import type { Markup } from './topic-html';
 
 type Preview = { title: string; description: string; path: string };
 
 /** An opinion's preview leaves out its credits, as whoever gets the link may read Argument first. */
-function previewOf(topic?: Topic, opinion?: Opinion): Preview {
-  if (!topic) return { title: PRODUCT_NAME, description: WORDING.tagline, path: '/' };
+function previewOf(name: string, topic?: Topic, opinion?: Opinion): Preview {
+  if (!topic) return { title: name, description: WORDING.tagline, path: '/' };
   if (!opinion)
     return {
       title: topic.title,
@@ -32,15 +36,37 @@ function previewOf(topic?: Topic, opinion?: Opinion): Preview {
   };
 }
 
+/** The topic in schema.org's terms, for search engines. */
+function structuredData({ name, publicUrl }: Site, topic: Topic, image: string): Markup {
+  const newsroom = { '@type': 'NewsMediaOrganization', name, url: `${publicUrl}/` };
+  const article = {
+    '@context': 'https://schema.org',
+    '@type': 'NewsArticle',
+    url: publicUrl + topicPath(topic.id),
+    headline: topic.title,
+    description: topic.summary || undefined,
+    articleSection: categoryLabel(topic.category),
+    image: publicUrl + image,
+    datePublished: topic.publishAt,
+    dateModified: topic.corrections.at(-1)?.at,
+    author: newsroom,
+    publisher: newsroom,
+  };
+  return raw(`<script type="application/ld+json">${scriptJson(article)}</script>`);
+}
+
 /** The title, and what a link's preview shows. */
-export function pageHead(publicUrl: string, topic?: Topic, opinion?: Opinion): Markup {
-  const { title, description, path } = previewOf(topic, opinion);
+export function pageHead(site: Site, topic?: Topic, opinion?: Opinion): Markup {
+  const { name, publicUrl } = site;
+  const { title, description, path } = previewOf(name, topic, opinion);
   const image = topic?.picture ? picturePath(topic.picture, 'preview') : PREVIEW_IMAGE.path;
-  return html`<title>${topic && `${topic.title} · `}${PRODUCT_NAME}</title>
+  return html`<title>${topic && `${topic.title} · `}${name}</title>
     <meta name="description" content="${description}" />
     <link rel="canonical" href="${publicUrl}${path}" />
-    <link rel="alternate" type="application/rss+xml" title="${PRODUCT_NAME}" href="${RSS_PATH}" />
-    <meta property="og:site_name" content="${PRODUCT_NAME}" />
+    <link rel="alternate" type="application/rss+xml" title="${name}" href="${RSS_PATH}" />
+    <link rel="manifest" href="${MANIFEST_PATH}" />
+    <link rel="apple-touch-icon" href="${WEB_ICONS.maskable.path}" />
+    <meta property="og:site_name" content="${name}" />
     <meta property="og:type" content="${topic ? 'article' : 'website'}" />
     <meta property="og:title" content="${title}" />
     <meta property="og:description" content="${description}" />
@@ -50,5 +76,6 @@ export function pageHead(publicUrl: string, topic?: Topic, opinion?: Opinion): M
     <meta property="og:image:height" content="${PREVIEW_IMAGE.height}" />
     <meta property="og:image:alt" content="${topic?.picture?.alt ?? WORDING.tagline}" />
     <meta name="twitter:card" content="summary_large_image" />
-    ${topic && html`<meta property="article:published_time" content="${topic.publishAt}" />`}`;
+    ${topic && html`<meta property="article:published_time" content="${topic.publishAt}" />`}
+    ${topic && structuredData(site, topic, image)}`;
 }

@@ -9,6 +9,7 @@ import { flagRoutes } from './flags';
 import { healthRoutes } from './health';
 import { noticeRoutes } from './notices';
 import { pictureRoutes } from './pictures';
+import { publicationRoutes } from './publication';
 import { reactionRoutes } from './reactions';
 import { resultRoutes } from './results';
 import { searchRoutes } from './search';
@@ -29,6 +30,7 @@ export function apiRoutes(services: Services): Handlers<typeof CALLS> {
     ...resultRoutes(services),
     ...editorRoutes(services),
     ...pictureRoutes(services),
+    ...publicationRoutes(services),
     ...feedRoutes(services),
   };
 }

@@ -10,7 +10,9 @@ export function rssRoute(app: App, { liveTopics, config }: Services): void {
   app.get(RSS_PATH, async (c) => {
     const body = await liveTopics.remember('rss', async () => {
       const { topics } = await liveTopics.page({ limit: TOPICS_IN_FEED });
-      return new ReadyBody(rssFeed(topics, config.publicUrl), 'application/rss+xml; charset=utf-8');
+      const { name } = await liveTopics.publication();
+      const feed = rssFeed(topics, { name, publicUrl: config.publicUrl });
+      return new ReadyBody(feed, 'application/rss+xml; charset=utf-8');
     });
     return answerReady(c, body);
   });

@@ -13,9 +13,10 @@ export function topicRoutes({
   samples,
 }: Services): Handlers<typeof topicCalls> {
   const overviewBody = (): Promise<ReadyBody> =>
-    liveTopics.remember('overview', async () =>
-      readyJson({ ...(await readOverview(storage.db)), samples }),
-    );
+    liveTopics.remember('overview', async () => {
+      const { name } = await liveTopics.publication();
+      return readyJson({ name, ...(await readOverview(storage.db)), samples });
+    });
 
   return {
     'GET /topics': async ({ c, query }) => answerReady(c, await liveTopics.pageBody(query)),

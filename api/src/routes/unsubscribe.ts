@@ -1,18 +1,21 @@
 import type { Context } from 'hono';
 
 import { unsubscribe, UNSUBSCRIBE_PATH } from '../auth/subscriptions';
-import { UNSUBSCRIBE_POLICY, unsubscribePage, type UnsubscribeStep } from '../pages/unsubscribe';
+import { PLAIN_PAGE_POLICY } from '../pages/plain-page';
+import { unsubscribePage, type UnsubscribeStep } from '../pages/unsubscribe';
 import type { Services } from '../services';
 import type { App } from '../http/endpoint';
 
-function show(c: Context, step: UnsubscribeStep): Response {
-  return c.html(unsubscribePage(step), step === 'broken' ? 404 : 200, {
-    'Content-Security-Policy': UNSUBSCRIBE_POLICY,
-    'Cache-Control': 'no-store',
-  });
-}
+export function unsubscribeRoutes(app: App, { accounts, liveTopics }: Services): void {
+  async function show(c: Context, step: UnsubscribeStep): Promise<Response> {
+    const { name } = await liveTopics.publication();
+    return c.html(unsubscribePage(name, step), step === 'broken' ? 404 : 200, {
+      'Content-Security-Policy': PLAIN_PAGE_POLICY,
+      'Cache-Control': 'no-store',
+      'X-Robots-Tag': 'noindex',
+    });
+  }
 
-export function unsubscribeRoutes(app: App, { accounts }: Services): void {
   const subscriberOf = (c: Context): string | null =>
     accounts.keys.unsign('unsubscribe', c.req.query('token') ?? '');
 

@@ -6,23 +6,30 @@ import {
   isAppAddress,
   type PageData,
   POSITIONS,
+  PUBLICATION_PAGES,
   SERVICE_WORKER_PATH,
 } from '@opinion-spectrum/contract';
 import { idSchema } from '@opinion-spectrum/contract/schemas';
 import type { Context } from 'hono';
 
 import { WEB_BUILD_DIR } from '../lib/paths';
-import { ReadyBody, readyJson } from '../lib/ready-body';
+import { type ReadyBody, readyHtml, readyJson } from '../lib/ready-body';
 import { appPage, type PageContent, readWebBuild } from '../pages/app-page';
 import type { Services } from '../services';
 import { readOverview } from '../storage/topics/public-topics';
 import type { App, AppEnv } from '../http/endpoint';
-import { answerReady } from '../http/ready-answer';
+import { answerPage } from '../http/ready-answer';
 
 /** Enough topics to swipe through before the app's first call returns. */
 const TOPICS_IN_PAGE = 3;
 
 const FILE = /\.\w+$/;
+
+function hasSpareSlash(path: string): boolean {
+  return (
+    /^\/topic\/[\w/-]+\/$/.test(path) || PUBLICATION_PAGES.some((page) => path === `${page.path}/`)
+  );
+}
 
 function cacheRuleFor(path: string): string {
   if (path === SERVICE_WORKER_PATH) return 'no-cache';
@@ -47,27 +54,27 @@ function serveFiles(app: App, policy: string): void {
 export function webRoutes(app: App, { config, liveTopics, storage, samples }: Services): void {
   const build = readWebBuild(WEB_BUILD_DIR);
   const policy = build.contentSecurityPolicy ?? "default-src 'none'; frame-ancestors 'none'";
-  const pageOf = (content: PageContent): ReadyBody =>
-    new ReadyBody(appPage(build, config.publicUrl, content), 'text/html; charset=utf-8');
-  const barePage = pageOf({});
-  const shell = pageOf({ screen: 'topics' });
-
-  async function send(c: Context<AppEnv>, page: ReadyBody): Promise<Response> {
-    const response = await answerReady(c, page);
-    response.headers.set('Content-Security-Policy', policy);
-    return response;
+  async function pageOf(content: PageContent): Promise<ReadyBody> {
+    const { name } = await liveTopics.publication();
+    return readyHtml(appPage(build, { name, publicUrl: config.publicUrl }, content));
   }
+  const barePage = (): Promise<ReadyBody> => liveTopics.remember('web bare', () => pageOf({}));
+  const shell = (): Promise<ReadyBody> =>
+    liveTopics.remember('web shell', () => pageOf({ screen: 'topics' }));
+  const send = (c: Context<AppEnv>, page: ReadyBody): Promise<Response> =>
+    answerPage(c, page, policy);
 
   /** The app itself then says that there is nothing here. */
-  function sendNotFound(c: Context<AppEnv>): Response {
+  async function sendNotFound(c: Context<AppEnv>): Promise<Response> {
     const headers = { 'Content-Security-Policy': policy, 'Cache-Control': 'no-store' };
-    return c.html(barePage.bytes.toString(), 404, headers);
+    return c.html((await barePage()).bytes.toString(), 404, headers);
   }
 
   async function overview(): Promise<PageData['overview']> {
     const body = await liveTopics.remember('web overview', async () => {
       const { counts, newest } = await readOverview(storage.db);
-      return readyJson({ counts, newest, samples });
+      const { name } = await liveTopics.publication();
+      return readyJson({ name, counts, newest, samples });
     });
     return JSON.parse(body.bytes.toString());
   }
@@ -99,13 +106,14 @@ export function webRoutes(app: App, { config, liveTopics, storage, samples }: Se
     });
   }
 
-  app.get(APP_SHELL_PATH, (c) => send(c, shell));
+  app.get(APP_SHELL_PATH, async (c) => send(c, await shell()));
   if (existsSync(WEB_BUILD_DIR)) serveFiles(app, policy);
   app.get('*', async (c, next) => {
     const { path } = c.req;
     if (FILE.test(path) && !isAppAddress(path)) return next();
-    if (/^\/topic\/[\w/-]+\/$/.test(path))
-      return c.redirect(path.slice(0, -1) + new URL(c.req.url).search, 308);
-    return isAppAddress(path) && !path.startsWith('/topic') ? send(c, barePage) : sendNotFound(c);
+    if (hasSpareSlash(path)) return c.redirect(path.slice(0, -1) + new URL(c.req.url).search, 308);
+    return isAppAddress(path) && !path.startsWith('/topic')
+      ? send(c, await barePage())
+      : sendNotFound(c);
   });
 }

@@ -49,7 +49,8 @@ test('each opinion has a preview of its own', async () => {
 });
 
 test('the newsletter shows the picture and its credit, except in plain text', async () => {
-  const { html, text } = await newsletterMail(topic, PUBLIC_URL, `${PUBLIC_URL}/unsubscribe`);
+  const site = { ...(await newsroom.services.liveTopics.publication()), publicUrl: PUBLIC_URL };
+  const { html, text } = await newsletterMail(topic, site, `${PUBLIC_URL}/unsubscribe`);
   for (const part of [`src="${image}"`, `alt="${ALT}"`, 'Picture desk &amp; co'])
     expect(html).toContain(part);
   expect(text).not.toMatch(/pictures|Picture desk/);

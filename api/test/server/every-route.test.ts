@@ -27,7 +27,9 @@ const routes = Object.entries<any>(document.paths).flatMap(([path, operations]) 
 const OPEN_TO_GUESTS = [
   'GET /health',
   'GET /time',
+  'GET /archive',
   'GET /overview',
+  'GET /publication',
   'GET /topics',
   'GET /topics/search',
   'GET /topics/{id}',

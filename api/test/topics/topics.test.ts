@@ -24,6 +24,7 @@ test('an empty newsroom has no topics and counts of zero', async () => {
     newest: null,
     withdrawnIds: [],
     version: expect.any(String),
+    name: 'Opinion Spectrum News',
     samples: false,
   });
 });

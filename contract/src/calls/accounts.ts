@@ -1,4 +1,5 @@
 import {
+  accountExportSchema,
   addressProofSchema,
   codeEntrySchema,
   emailLinkProofSchema,
@@ -56,6 +57,11 @@ export const accountCalls = {
     access: 'reader',
     body: codeEntrySchema.partial(),
     answer: addressProofSchema,
+  },
+  'GET /me/export': {
+    summary: 'Everything stored about this reader',
+    access: 'reader',
+    answer: accountExportSchema,
   },
   'DELETE /me': {
     summary: 'Erases the account and takes its reactions out of every tally',

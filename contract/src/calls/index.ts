@@ -8,6 +8,7 @@ import { flagCalls } from './flags';
 import { healthCalls } from './health';
 import { noticeCalls } from './notices';
 import { pictureCalls } from './pictures';
+import { publicationCalls } from './publication';
 import { reactionCalls } from './reactions';
 import { resultCalls } from './results';
 import { searchCalls } from './search';
@@ -23,6 +24,7 @@ export {
   healthCalls,
   noticeCalls,
   pictureCalls,
+  publicationCalls,
   reactionCalls,
   resultCalls,
   searchCalls,
@@ -38,6 +40,7 @@ export const CALLS = {
   ...healthCalls,
   ...noticeCalls,
   ...pictureCalls,
+  ...publicationCalls,
   ...reactionCalls,
   ...resultCalls,
   ...searchCalls,

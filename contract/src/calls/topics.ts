@@ -1,4 +1,4 @@
-import { overviewSchema, topicPageSchema, topicSchema, topicsQuerySchema } from '../schemas';
+import { namedOverviewSchema, topicPageSchema, topicSchema, topicsQuerySchema } from '../schemas';
 import type { Calls } from './call';
 
 export const topicCalls = {
@@ -14,8 +14,8 @@ export const topicCalls = {
     answer: topicSchema,
   },
   'GET /overview': {
-    summary: 'Counts by category, the newest topic, and recent withdrawals',
+    summary: 'The name, counts by category, the newest topic, and recent withdrawals',
     access: 'public',
-    answer: overviewSchema,
+    answer: namedOverviewSchema,
   },
 } satisfies Calls;

@@ -1,3 +1,4 @@
+export * from './account-export';
 export * from './accounts';
 export * from './archive';
 export * from './drafts';
@@ -6,6 +7,7 @@ export * from './fields';
 export * from './flags';
 export * from './notices';
 export * from './pictures';
+export * from './publication';
 export * from './reactions';
 export * from './results';
 export * from './reviews';

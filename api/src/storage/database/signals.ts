@@ -4,7 +4,7 @@ import { type SQL, sql } from 'drizzle-orm';
 
 import { SIGNAL_CHANNEL, type SignalListener } from './driver';
 
-export type SignalKind = 'topic' | 'account' | 'sources' | 'articles' | 'mail';
+export type SignalKind = 'topic' | 'account' | 'sources' | 'articles' | 'mail' | 'publication';
 export type Signal = { kind: SignalKind; id: string };
 
 /** Gets the id of what changed, or null when anything of that kind may have. */

@@ -1,8 +1,15 @@
-import { canonicalFilter, MINUTE_MS, type Topic, type TopicPage } from '@opinion-spectrum/contract';
+import {
+  canonicalFilter,
+  MINUTE_MS,
+  type Publication,
+  type Topic,
+  type TopicPage,
+} from '@opinion-spectrum/contract';
 import { LRUCache } from 'lru-cache';
 
 import { type ReadyBody, readyJson } from '../../lib/ready-body';
 import { type PageQuery, readLivePage, readLiveTopics } from './public-topics';
+import { readPublication } from '../publication/publication';
 import { TopicSearch } from '../search/topic-search';
 import type { Storage } from '../storage';
 
@@ -12,15 +19,17 @@ const ENTRY_OVERHEAD_BYTES = 1024;
 /** Only a backstop, should a database connection die without a sign and bring no more signals. */
 const LONGEST_KEPT_MS = MINUTE_MS;
 
-/** What readers may see, cached until any live topic changes on any instance. */
+/** What readers may see, cached until the publication or a live topic changes on any instance. */
 export type LiveTopics = {
   page: (query: PageQuery) => Promise<TopicPage>;
   /** Null unless the topic is published or archived. The id must be a well-formed one. */
   topic: (id: string) => Promise<Topic | null>;
   pageBody: (query: PageQuery) => Promise<ReadyBody>;
   topicBody: (id: string) => Promise<ReadyBody | null>;
+  publication: () => Promise<Publication>;
+  publicationBody: () => Promise<ReadyBody>;
   search: TopicSearch;
-  /** Keeps any other answer that is made from live topics. A null is not kept. */
+  /** Keeps any other answer that is made from these. A null is not kept. */
   remember: <Body extends ReadyBody | null>(
     key: string,
     build: () => Promise<Body>,
@@ -34,10 +43,12 @@ function cacheUntilChange(storage: Storage): LiveTopics['remember'] {
     ttl: LONGEST_KEPT_MS,
   });
   const building = new Map<string, Promise<ReadyBody | null>>();
-  storage.watch('topic', () => {
-    kept.clear();
-    building.clear();
-  });
+  for (const kind of ['topic', 'publication'] as const) {
+    storage.watch(kind, () => {
+      kept.clear();
+      building.clear();
+    });
+  }
 
   async function remember<Body extends ReadyBody | null>(
     key: string,
@@ -78,8 +89,13 @@ export async function createLiveTopics(storage: Storage): Promise<LiveTopics> {
     });
   }
 
+  const publicationBody = (): Promise<ReadyBody> =>
+    remember('publication', async () => readyJson(await readPublication(storage.db)));
+
   return {
     remember,
+    publicationBody,
+    publication: async () => JSON.parse((await publicationBody()).bytes.toString()),
     search: new TopicSearch(storage),
     pageBody,
     topicBody,
