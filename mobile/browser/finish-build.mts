@@ -65,6 +65,7 @@ function policyFor(inlineScript: string): string {
     // The picture picker measures the chosen file through a blob address.
     "img-src 'self' data: blob:",
     "font-src 'self'",
+    "manifest-src 'self'",
     ["connect-src 'self'", ...origins].join(' '),
     "base-uri 'none'",
     "form-action 'self'",

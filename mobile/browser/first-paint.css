@@ -132,6 +132,7 @@ html {
   }
   .name::before {
     content: '';
+    flex: none;
     width: 24px;
     height: 24px;
     margin-right: 8px;
@@ -145,6 +146,11 @@ html {
   header .name {
     height: 44px;
     margin: 4px 16px 0;
+  }
+  header .name :first-child {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
   }
   header .name :last-child {
     display: none;
