@@ -13,7 +13,7 @@ import { endOtherSessions, findSession } from '../storage/accounts/sessions';
 import { type AuthContext, writeAsCaller } from './context';
 import type { Caller } from './identify';
 import type { Attempt } from './limits';
-import { hashPassword, verifyPassword } from './password-hash';
+import { hashPassword, queueHashing, verifyPassword } from './password-hash';
 import { startSession } from './sessions';
 
 function addressTaken(): Refusal {
@@ -25,14 +25,26 @@ function wrongPassword(): Refusal {
   return new Refusal(401, 'wrong_password', 'The email address or the password is wrong.');
 }
 
+/** Counting is part of the turn, so that a crowd waits here and not in front of other queries. */
+function countAndHash<Result>(
+  { storage, limits }: AuthContext,
+  attempt: Attempt,
+  hash: () => Promise<Result>,
+): Promise<Result> {
+  return queueHashing(async () => {
+    await storage.write((tx) => limits.spend(tx, attempt));
+    return hash();
+  });
+}
+
 export async function signUp(
   context: AuthContext,
   { email, password }: Credentials,
   client: string,
 ): Promise<Session> {
   const { config, storage, limits } = context;
-  await storage.write((tx) => limits.spend(tx, { action: 'signUp', client, email }));
-  const passwordHash = await hashPassword(password);
+  const attempt: Attempt = { action: 'signUp', client, email };
+  const passwordHash = await countAndHash(context, attempt, () => hashPassword(password));
   return writeForAddress(storage, email, async (tx) => {
     if (await findAccount(tx, email)) throw addressTaken();
     // Without a relay no code could reach the reader.
@@ -50,9 +62,11 @@ export async function signIn(
 ): Promise<Session> {
   const { storage, limits } = context;
   const attempt: Attempt = { action: 'wrongPassword', client, email };
-  await storage.write((tx) => limits.spend(tx, attempt));
-  const checkedHash = (await findAccount(storage.db, email))?.passwordHash;
-  if (!(await verifyPassword(password, checkedHash))) throw wrongPassword();
+  const checkedHash = await countAndHash(context, attempt, async () => {
+    const stored = (await findAccount(storage.db, email))?.passwordHash;
+    if (!(await verifyPassword(password, stored))) throw wrongPassword();
+    return stored;
+  });
 
   return writeForAddress(storage, email, async (tx) => {
     // The password may have been replaced, cancelled or deleted during the check.
@@ -64,11 +78,12 @@ export async function signIn(
 }
 
 export async function setPassword(
-  { storage, limits }: AuthContext,
+  context: AuthContext,
   caller: Caller,
   password: string,
   client: string,
 ): Promise<void> {
+  const { storage, limits } = context;
   const { id, email, sessionId } = caller;
   const session = await findSession(storage.db, sessionId);
   if (!session?.byLink || endOf('passwordChance', session.createdAt) <= storage.clock()) {
@@ -78,8 +93,8 @@ export async function setPassword(
       'Sign in with a new email link or code to set a password.',
     );
   }
-  await storage.write((tx) => limits.spend(tx, { action: 'newPassword', client, email }));
-  const passwordHash = await hashPassword(password);
+  const attempt: Attempt = { action: 'newPassword', client, email };
+  const passwordHash = await countAndHash(context, attempt, () => hashPassword(password));
 
   await writeAsCaller(storage, caller, async (tx, signal) => {
     await storePassword(tx, id, passwordHash);

@@ -1,4 +1,4 @@
-import { Refusal } from './refusal';
+import { busy, Refusal } from './refusal';
 
 type Waiting<Item, Result> = {
   item: Item;
@@ -38,11 +38,7 @@ export function batched<Item, Result>(
 
   return (item) =>
     new Promise((resolve, reject) => {
-      if (line.length >= LONGEST_LINE) {
-        throw new Refusal(503, 'busy', 'The server is busy. Try again shortly.', {
-          retryAfterSeconds: 5,
-        });
-      }
+      if (line.length >= LONGEST_LINE) throw busy();
       line.push({ item, resolve, reject });
       if (!draining) drainSoon();
     });

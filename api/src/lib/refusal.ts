@@ -42,5 +42,11 @@ export function tooManyRequests(waitMs: number, wayOut = ''): Refusal {
   });
 }
 
+export function busy(): Refusal {
+  return new Refusal(503, 'busy', 'The server is busy. Try again shortly.', {
+    retryAfterSeconds: 5,
+  });
+}
+
 /** An error that the operator can fix. It is printed without a stack. */
 export class SetupError extends Error {}
