@@ -5,6 +5,7 @@ import { notSignedIn, Refusal } from '../lib/refusal';
 import { type Account, eraseAccount } from '../storage/accounts/accounts';
 import { endSession, insertSession, isTokenOfDeletedAccount } from '../storage/accounts/sessions';
 import type { Db } from '../storage/database/driver';
+import { removeReaderReactions } from '../storage/reactions/reaction-removal';
 import type { Storage } from '../storage/storage';
 import { type AuthContext, writeAsCaller } from './context';
 import { type Caller, roleOf } from './identify';
@@ -49,9 +50,10 @@ export function signOut(storage: Storage, caller: Caller): Promise<void> {
   });
 }
 
-export function deleteAccount(storage: Storage, caller: Caller): Promise<void> {
-  return writeAsCaller(storage, caller, async (tx, signal) => {
+export async function deleteAccount(storage: Storage, caller: Caller): Promise<void> {
+  await writeAsCaller(storage, caller, async (tx, signal) => {
     await eraseAccount(tx, caller, storage.clock());
     signal('account', caller.id);
   });
+  await removeReaderReactions(storage, caller.id);
 }

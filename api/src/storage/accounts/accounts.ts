@@ -4,7 +4,6 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
 import { removeReaderFlags } from '../flags/flags';
-import { removeReaderReactions } from '../reactions/reaction-removal';
 import { credentials, deletedAccountTokens, sessions, users } from '../schema/accounts';
 import { flagsSeen } from '../schema/flags';
 import { settings } from '../schema/settings';
@@ -81,24 +80,25 @@ export async function removePassword(tx: Db, userId: string): Promise<void> {
   await tx.delete(credentials).where(eq(credentials.userId, userId));
 }
 
-/** Holds off the reader's new reactions and flags, and other changes to the counts that they are in. */
+/** Holds off the reader's new reactions and flags, and other changes to the counts of their flags. */
 async function lockReaderAndTopics(tx: Db, id: string): Promise<void> {
   await tx.select({ id: users.id }).from(users).where(eq(users.id, id)).for('no key update');
   await tx.execute(sql`
     select id from topics where id = any(array(
-      select topic_id from reactions where user_id = ${id}
-      union select topic_id from flags join opinions o on o.id = opinion_id where user_id = ${id}
+      select topic_id from flags join opinions o on o.id = opinion_id where user_id = ${id}
     )) order by id for no key update`);
 }
 
-/** Leaves only the bare user row, which the team's topics still name as their author. */
+/**
+ * Leaves the bare user row, which the team's topics still name as their author, and the reactions,
+ * which are for `removeReaderReactions`.
+ */
 export async function eraseAccount(
   tx: Db,
   { id, email }: { id: string; email: string },
   now: Date,
 ): Promise<void> {
   await lockReaderAndTopics(tx, id);
-  await removeReaderReactions(tx, id);
   await removeReaderFlags(tx, id);
   await tx.delete(flagsSeen).where(eq(flagsSeen.editorId, id));
   await tx.delete(topics).where(and(eq(topics.authorId, id), IS_PRIVATE));

@@ -2,7 +2,6 @@ import { lte, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { LIFETIME_MS } from '../../lib/lifetimes';
-import { GROWS_WITH_READERS } from '../database/driver';
 import { countRemovedNewsletters } from '../mail/newsletter-counts';
 import {
   addressCodes,
@@ -15,6 +14,9 @@ import { outbox } from '../schema/outbox';
 import { newsletterCodes, notices } from '../schema/settings';
 import type { Storage } from '../storage';
 
+/** Few enough that other writes never wait long. */
+export const ROWS_PER_TURN = 2000;
+
 /** Skips rows in use, so that it can never deadlock with a request. `also` can read `removed`. */
 async function removeUpTo(
   storage: Storage,
@@ -25,15 +27,18 @@ async function removeUpTo(
   const removal = sql`
     with removed as (
       delete from ${column.table} where ctid = any(array(
-        select ctid from ${column.table} where ${lte(column, moment)} for update skip locked
+        select ctid from ${column.table} where ${lte(column, moment)}
+        limit ${ROWS_PER_TURN} for update skip locked
       )) returning *
     ) ${also && sql`, also as (${also})`}
     select count(*)::int from removed`;
-  const { rows } = await storage.write(
-    (tx) => tx.execute<{ count: number }>(removal),
-    GROWS_WITH_READERS,
-  );
-  return rows[0]?.count ?? 0;
+  let total = 0;
+  for (;;) {
+    const { rows } = await storage.db.execute<{ count: number }>(removal);
+    const count = rows[0]?.count ?? 0;
+    total += count;
+    if (count < ROWS_PER_TURN) return total;
+  }
 }
 
 export async function removeExpired(storage: Storage): Promise<void> {

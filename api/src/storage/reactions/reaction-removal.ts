@@ -10,24 +10,41 @@ import {
 } from './count-changes';
 import { users } from '../schema/accounts';
 import { patterns, reactions, tallies } from '../schema/reactions';
-import { opinions } from '../schema/topics';
+import { opinions, topics } from '../schema/topics';
 import { statement } from '../database/statement';
+import type { Storage } from '../storage';
 
-const deleteReactions = statement<CountChangeValues & { userId: string }>(
+export const TOPICS_PER_TURN = 100;
+
+const deleteReactions = statement<CountChangeValues & { userId: string; topicIds: string[] }>(
   'delete_reactions',
-  sql`${APPLY_COUNT_CHANGES} delete from reactions where user_id = ${sql.placeholder('userId')}`,
+  sql`${APPLY_COUNT_CHANGES} delete from reactions
+    where user_id = ${sql.placeholder('userId')} and topic_id = any(${sql.placeholder('topicIds')}::uuid[])`,
 );
 
 const IS_FROM_NEW_ACCOUNT = sql<boolean>`
   ${reactions.createdAt} - ${users.createdAt} < ${`${NEW_ACCOUNT_MS} milliseconds`}::interval`;
 
-/** Takes a reader out of every tally. The caller holds the locks of `lockReaderAndTopics`. */
-export async function removeReaderReactions(tx: Db, userId: string): Promise<void> {
+/** Takes a reader out of the tallies of some topics. True if more may be left. */
+async function removeSomeReactions(tx: Db, userId: string): Promise<boolean> {
+  const next = tx
+    .selectDistinct({ id: reactions.topicId })
+    .from(reactions)
+    .where(eq(reactions.userId, userId))
+    .orderBy(reactions.topicId)
+    .limit(TOPICS_PER_TURN);
+  const locked = await tx
+    .select({ id: topics.id })
+    .from(topics)
+    .where(inArray(topics.id, next))
+    .orderBy(topics.id)
+    .for('no key update');
+  const topicIds = locked.map(({ id }) => id);
   const rows = await tx
     .select({ reaction: reactions, isFromNewAccount: IS_FROM_NEW_ACCOUNT })
     .from(reactions)
     .innerJoin(users, eq(users.id, reactions.userId))
-    .where(eq(reactions.userId, userId));
+    .where(and(eq(reactions.userId, userId), inArray(reactions.topicId, topicIds)));
 
   const changes = new CountChanges();
   const choicesByTopic = new Map<string, ReaderChoices>();
@@ -37,7 +54,24 @@ export async function removeReaderReactions(tx: Db, userId: string): Promise<voi
     if (isFromNewAccount) changes.countNewAccountReaction(reaction.topicId, -1);
   }
   for (const [topicId, choices] of choicesByTopic) changes.remove(topicId, choices);
-  await deleteReactions(tx, { ...changes.values(), userId });
+  await deleteReactions(tx, { ...changes.values(), userId, topicIds });
+  return topicIds.length === TOPICS_PER_TURN;
+}
+
+/** For a deleted reader. Short transactions let other readers' reactions in between. */
+export async function removeReaderReactions(storage: Storage, userId: string): Promise<void> {
+  while (await storage.write((tx) => removeSomeReactions(tx, userId)));
+}
+
+/** Finishes the removals that a crash or an outage cut short. */
+export async function removeDeletedReadersReactions(storage: Storage): Promise<void> {
+  const { db } = storage;
+  const theirReactions = db.select().from(reactions).where(eq(reactions.userId, users.id));
+  const readers = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.deleted, true), exists(theirReactions)));
+  for (const { id } of readers) await removeReaderReactions(storage, id);
 }
 
 /** Those of these opinions that anyone has reacted to. */
