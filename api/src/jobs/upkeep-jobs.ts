@@ -5,7 +5,6 @@ import { DAILY_BACKUPS_KEPT } from '@opinion-spectrum/contract';
 
 import { secretForBackup } from '../auth/secret';
 import type { Services } from '../services';
-import { writeBackup } from '../storage/backup/backup-file';
 import { answerBackupRequests } from '../storage/backup/backup-requests';
 import {
   backupsFolder,
@@ -13,12 +12,14 @@ import {
   dailyBackupFile,
   listBackupDays,
 } from '../storage/backup/daily-backups';
+import { backUpLive } from '../storage/backup/live-backup';
 import { holdsRows } from '../storage/backup/table-dump';
 import { vacuum } from '../storage/database/vacuum';
 import type { Job } from './scheduler';
 
-async function backUp({ config, storage }: Services, file: string): Promise<void> {
-  await storage.write(async (tx) => writeBackup(tx, file, await secretForBackup(tx, config)));
+function backUp({ config, storage }: Services, file: string): Promise<void> {
+  const { dataDir } = config;
+  return backUpLive(storage, { dataDir, file, readSecret: (tx) => secretForBackup(tx, config) });
 }
 
 async function backUpOnceADay(services: Services): Promise<void> {
@@ -32,7 +33,9 @@ async function backUpOnceADay(services: Services): Promise<void> {
   await backUp(services, file);
   const days = await listBackupDays(dataDir);
   for (const day of days.slice(0, -DAILY_BACKUPS_KEPT)) await rm(dailyBackupFile(dataDir, day));
+  storage.log.info('Wrote the daily backup');
   await vacuum(storage.db);
+  storage.log.info('Vacuumed the database');
 }
 
 /** For the embedded database. PostgreSQL has its own tools for these. */

@@ -7,7 +7,7 @@ import { backupsFolder, dailyBackupFile } from '../../src/storage/backup/daily-b
 import { succeeded } from '../support/client';
 import { sharedNewsroom } from '../support/shared-newsroom';
 
-const newsroom = await sharedNewsroom();
+const newsroom = await sharedNewsroom({}, { dailyBackups: true });
 const editor = await newsroom.editor();
 const problems = async () => (await succeeded(editor.get('/editor/status'))).problems;
 const execute = (statement: string) => newsroom.services.storage.db.execute(statement);

@@ -4,6 +4,7 @@ import { readConfig } from '../../src/lib/config';
 import { createLog } from '../../src/lib/log';
 import { type ServerOptions, startServer } from '../../src/server';
 import { EDITOR_EMAIL, peopleAt, SECOND_EDITOR_EMAIL } from './client';
+import { skipDailyBackup } from './daily-backup';
 import { freePort } from './free-port';
 import { freshData } from './fresh-data';
 import { type Mailbox, openMailbox } from './mailbox';
@@ -25,7 +26,11 @@ export async function testSettings(mailbox: Mailbox) {
 /** The real server in this process, on an empty database, with a mail relay and a clock that can jump. */
 export async function openNewsroom(
   settings: Record<string, string> = {},
-  { startAt, ...options }: ServerOptions & { startAt?: Date } = {},
+  {
+    startAt,
+    dailyBackups,
+    ...options
+  }: ServerOptions & { startAt?: Date; dailyBackups?: boolean } = {},
 ) {
   const mailbox = await openMailbox();
   const data = await freshData();
@@ -39,6 +44,11 @@ export async function openNewsroom(
   const start = () => startServer(readConfig(environment), { clock: now, log, ...options });
   let server = await start();
   let running = true;
+
+  function runJobs() {
+    if (!dailyBackups) skipDailyBackup(environment, now());
+    return server.jobs.runAll();
+  }
 
   async function stop() {
     if (running) await server.stop();
@@ -55,20 +65,21 @@ export async function openNewsroom(
     get services() {
       return server.services;
     },
-    runJobs: () => server.jobs.runAll(),
+    runJobs,
     stopJobs: () => server.jobs.stop(),
     /** Moves the server's clock forward, and runs the jobs as the next minute would. */
     async advance(ms: number) {
       // A job that is under way would otherwise date its work after the jump.
-      await server.jobs.runAll();
+      await runJobs();
       aheadMs += ms;
-      await server.jobs.runAll();
+      await runJobs();
     },
     /** Takes the server down and keeps its data. */
     stop,
     async restart(changes: Record<string, string> = {}) {
       await stop();
       Object.assign(environment, changes);
+      if (!dailyBackups) skipDailyBackup(environment, now());
       server = await start();
       running = true;
     },

@@ -9,6 +9,7 @@ import type { Log } from '../../lib/log';
 import { checkDataFolder, damagedDatabase } from './data-folder';
 import { onDatabaseThread } from './database-thread';
 import { type Db, type Driver, embeddedFolder } from './driver';
+import { errorFrom } from './failure';
 import { lockFolder } from './folder-lock';
 import { Outage } from './outage';
 
@@ -43,7 +44,7 @@ async function superviseDatabase(folder: string | null, log: Log): Promise<Drive
     const unparsedTypes = Object.keys(parsers);
     const reply = await onDatabaseThread('query', { id, text, params, rowMode, unparsedTypes });
     if ('rows' in reply) return reply;
-    const error = Object.assign(new Error(reply.failure.message), reply.failure);
+    const error = errorFrom(reply.failure);
     if (!reply.crashed) throw error;
     log.error({ error }, 'The embedded database stopped, and will be restarted');
     state = 'crashed';

@@ -1,0 +1,1 @@
+export { dumpCopy as default } from '../storage/backup/dump-copy';
