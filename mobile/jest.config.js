@@ -5,6 +5,7 @@ const NEEDS_COMPILING = [
   '@expo',
   '@sentry/react-native',
   'standard-navigation',
+  'normalize-url',
 ];
 
 module.exports = {

@@ -5,6 +5,7 @@ import { button, confirmIn, field, openAs } from '../support/accounts';
 import {
   draftIn,
   expectSaved,
+  openSlot,
   position,
   publishNow,
   row,
@@ -212,6 +213,7 @@ test("a draft's new link keeps the old article's bullets only if the editor says
 
 test('a link that replaces one never saved is asked about too', async ({ page, newsroom }) => {
   await openAs(page, await newsroom.editor(), '/editor/new');
+  await openSlot(page, 1);
   await field(page, 'Opinion 1 link').fill('https://example.org/first');
   await field(page, 'Opinion 1 bullet 1').fill('Written for the first.');
   await field(page, 'Opinion 1 link').fill('https://example.org/second');

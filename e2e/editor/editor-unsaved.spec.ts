@@ -8,7 +8,7 @@ import {
 } from '../../api/test/support/client';
 import { expectAccessible } from '../support/accessibility';
 import { button, confirmIn, enterPassword, field, openAs, tab } from '../support/accounts';
-import { draftIn, expectSaved, publishNow, row } from '../support/editor';
+import { draftIn, expectSaved, openSlot, publishNow, row } from '../support/editor';
 import { expect, test } from '../support/fixtures';
 
 // A request made just as the service worker takes over the page can slip past `page.route`.
@@ -98,6 +98,7 @@ test('work that was never saved survives a reload and a closed tab, for its own 
   await openAs(page, editor, '/editor');
   await button(page, 'New topic').click();
   await field(page, 'Title').pressSequentially('Half a thought');
+  await openSlot(page, 4);
   await field(page, 'Opinion 4 bullet 3').fill('The last word.');
   await page.reload();
   await expect(field(page, 'Title')).toHaveValue('Half a thought');
@@ -114,7 +115,7 @@ test('work that was never saved survives a reload and a closed tab, for its own 
   await button(next, 'Save draft').click();
   await expectSaved(next);
   await button(next, 'Back').click();
-  await expect(next.getByRole('listitem')).toHaveText(['DraftHalf a thought']);
+  await expect(next.getByRole('listitem')).toHaveText(['DraftHalf a thoughtBy you']);
 });
 
 test('a save without a connection says so, and the work waits in the list', async ({

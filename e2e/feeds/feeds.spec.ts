@@ -47,13 +47,14 @@ test('an added feed suggests articles, and a pick replaces the old one after ask
   await expect(page.getByRole('listitem')).toContainText('2 articles');
   await button(page, 'Back').click();
 
-  const headlines = page.getByRole('dialog').getByRole('heading', { level: 3 });
+  const headlines = page.getByRole('dialog').getByRole('checkbox');
   await expect(headlines.first()).toHaveText('A tariff is a tax on shoppers');
   await expectAccessible(page);
   await field(page, 'Search words').fill('stadiums');
   await field(page, 'Search words').press('Enter');
   await expect(headlines.first()).toHaveText('Let the club pay for its stadium');
-  await button(page, 'Use Let the club pay for its stadium').click();
+  await headlines.first().click();
+  await button(page, 'Use ticked').click();
   await confirmIn(page, 'Replace opinion 2?', 'Replace the article');
 
   await expect(field(page, 'Opinion 2 link')).toHaveValue('https://example.org/stadium');

@@ -8,16 +8,22 @@ import { field, launchAs } from './steps';
 export const slot = (phone: Phone, number: number) =>
   phone.getByRole('group', { name: `Opinion ${number}` });
 
+const toggleSlot = (phone: Phone, number: number) =>
+  slot(phone, number)
+    .button(/^Opinion/)
+    .tap();
+
 export const choosePosition = (phone: Phone, number: number, position: number) =>
   slot(phone, number)
     .getByRole('radio', { name: new RegExp(`^${position} `) })
     .tap();
 
-/** Makes a valid draft through the API, and starts the app on its form. */
+/** Makes a valid draft through the API, and starts the app on its form with every slot open. */
 export async function openDraft(phone: Phone, newsroom: Newsroom, changes = {}) {
   const draft = await draftIn(newsroom, changes);
   await launchAs(phone, draft.editor, `/editor/${draft.topic.id}`);
   await expect(field(phone, 'Title')).toHaveValue(draft.topic.title);
+  for (const at of draft.topic.opinions.keys()) await toggleSlot(phone, at + 1);
   return draft;
 }
 
@@ -32,6 +38,7 @@ export async function typeDraft(phone: Phone, draft) {
   }
   for (const [index, opinion] of draft.opinions.entries()) {
     const name = `Opinion ${index + 1}`;
+    await toggleSlot(phone, index + 1);
     await field(phone, `${name} link`).fill(opinion.url);
     await field(phone, `${name} headline`).fill(opinion.headline);
     await field(phone, `${name} publication`).fill(opinion.publication);

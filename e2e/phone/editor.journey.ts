@@ -30,12 +30,14 @@ test('acceptance 3: two opinions at position 2 block publishing, with an error o
   phone,
   newsroom,
 }) => {
-  const { stored } = await openDraft(phone, newsroom);
+  const { stored, topic } = await openDraft(phone, newsroom);
+  await field(phone, 'Opinion 4 link').fill(`${topic.opinions[0].url}/?fbclid=x&smid=y`);
   await choosePosition(phone, 3, 2);
   await phone.button('Publish').tap();
   await expect(
     slot(phone, 3).getByText('Position 2 is already used by opinion 2.'),
   ).toBeInViewport();
+  await expect(slot(phone, 4).getByText('This is the same link as opinion 1.')).toBeVisible();
   expect(await stored()).toMatchObject({ state: 'draft' });
 });
 

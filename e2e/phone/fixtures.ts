@@ -1,6 +1,7 @@
 import { test as base } from '@playwright/test';
 
 import { type Newsroom, openNewsroom } from '../../api/test/support/newsroom';
+import '../support/loopback-only';
 import { Device, type Platform, type Screen, SCREENS } from './harness/device';
 import { expect } from './harness/expect';
 import { Phone } from './harness/phone';

@@ -161,7 +161,8 @@ for (const phoneScreen of Object.values(SCREENS)) {
       await phone.back();
 
       await expectUsable(phone, 'A tariff is a tax on shoppers');
-      await phone.button(/^Use /).tap();
+      await phone.getByLabel(/^A tariff is a tax/).tap();
+      await phone.button('Use ticked').tap();
       await expectUsable(phone, 'Replace opinion 2?');
       await phone.button('Replace the article').tap();
       await expect(field(phone, 'Opinion 2 headline')).toHaveValue('A tariff is a tax on shoppers');

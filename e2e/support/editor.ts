@@ -8,6 +8,15 @@ import { button, confirmIn, field, openAs } from './accounts';
 export const slot = (page: Page, number: number) =>
   page.getByRole('group', { name: `Opinion ${number}`, exact: true });
 
+export async function openSlot(page: Page, number: number) {
+  const header = slot(page, number).getByRole('button', { name: /^Opinion/ });
+  if ((await header.getAttribute('aria-expanded')) === 'true') return;
+  await header.click();
+  const isFinished = (await header.getAttribute('aria-label'))!.endsWith('finished');
+  if (!isFinished)
+    await expect(slot(page, number).locator(':is(input, textarea):focus')).toBeVisible();
+}
+
 export const position = (page: Page, number: number, place: number) =>
   slot(page, number).getByRole('radio', { name: new RegExp(`^${place} `) });
 
@@ -34,6 +43,7 @@ export async function topicIn(newsroom: Newsroom, topic: any) {
     async open(page: Page) {
       await openAs(page, editor, `/editor/${topic.id}`);
       await expect(field(page, 'Title')).toHaveValue(topic.title);
+      for (const number of [1, 2, 3, 4]) await openSlot(page, number);
     },
   };
 }
@@ -49,6 +59,7 @@ export async function typeDraft(page: Page, draft: ReturnType<typeof validDraft>
   }
   for (const [index, opinion] of draft.opinions.entries()) {
     const name = `Opinion ${index + 1}`;
+    await openSlot(page, index + 1);
     await field(page, `${name} link`).fill(opinion.url);
     await field(page, `${name} headline`).fill(opinion.headline);
     await field(page, `${name} publication`).fill(opinion.publication);

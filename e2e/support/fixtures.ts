@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { type Newsroom, openNewsroom } from '../../api/test/support/newsroom';
 import type { ServerOptions } from '../../api/src/server';
+import './loopback-only';
 
 type Fixtures = {
   /** Extra settings and options for the server: `test.use({ settings: { … } })`. */

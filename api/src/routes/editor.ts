@@ -2,12 +2,7 @@ import type { editorCalls } from '@opinion-spectrum/contract/calls';
 
 import type { Handlers } from '../http/endpoint';
 import type { Services } from '../services';
-import {
-  listEditorTopics,
-  readCalendar,
-  readEditorTopic,
-  type TopicAccess,
-} from '../storage/editor/editor-topics';
+import { readCalendar, readEditorTopic, type TopicAccess } from '../storage/editor/editor-topics';
 import { readHistory } from '../storage/editor/history';
 import {
   declineReview,
@@ -17,7 +12,7 @@ import {
   requestReview,
 } from '../storage/editor/reviews';
 import { createDraft, deleteDraft, editTopic } from '../storage/editor/topic-edits';
-import { withActivity } from '../storage/results/activity';
+import { listEditorTopics } from '../storage/editor/topic-list';
 import {
   publishTopic,
   redateTopic,
@@ -32,10 +27,7 @@ export function accessOf(call: { caller: { id: string }; params: { id: string } 
 
 export function editorRoutes({ storage, config }: Services): Handlers<typeof editorCalls> {
   return {
-    'GET /editor/topics': async ({ caller, query }) => {
-      const page = await listEditorTopics(storage.db, caller.id, query);
-      return { ...page, topics: await withActivity(storage.db, caller.id, page.topics) };
-    },
+    'GET /editor/topics': ({ caller, query }) => listEditorTopics(storage.db, caller.id, query),
     'GET /editor/topics/:id': (call) => readEditorTopic(storage.db, accessOf(call)),
     'GET /editor/topics/:id/history': async (call) => ({
       changes: await readHistory(storage.db, accessOf(call)),

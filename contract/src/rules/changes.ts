@@ -1,9 +1,7 @@
 import type { CleanDraft } from '../schemas';
+import { tidyDraft } from './tidy-draft';
 
-const asText = (value: unknown): string =>
-  JSON.stringify(value ?? null, (_key, inner: unknown) =>
-    typeof inner === 'string' ? inner.trim() : inner,
-  );
+const asText = (value: unknown): string => JSON.stringify(value ?? null);
 
 function changedKeys<Fields extends object>(before: Fields, after: Fields): string[] {
   const keys = Object.keys(after) as (keyof Fields & string)[];
@@ -37,7 +35,8 @@ function headerOf(draft: CleanDraft): Header {
 }
 
 /** Paths such as `title`, `facts.0` and `opinions.2.position`. A bare list means a removal. */
-export function changedFields(before: CleanDraft, after: CleanDraft): string[] {
+export function changedFields(saved: CleanDraft, edited: CleanDraft): string[] {
+  const [before, after] = [tidyDraft(saved), tidyDraft(edited)];
   return [
     ...changedKeys(headerOf(before), headerOf(after)),
     ...changedFacts(before, after),

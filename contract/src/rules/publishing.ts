@@ -1,7 +1,8 @@
 import { BULLET_COUNT, FACT_COUNT } from '../limits';
 import { POSITIONS } from '../positions';
-import type { CleanDraft, FieldErrors } from '../schemas';
-import { linkIdentity, linkProblem } from '../text/links';
+import type { CleanDraft, EditorTopic, FieldErrors } from '../schemas';
+import { linkIdentity } from '../text/link-identity';
+import { linkProblem, tidyLink } from '../text/links';
 
 type Problem = [path: string, message: string];
 type Slot = CleanDraft['opinions'][number];
@@ -62,8 +63,24 @@ function* opinionProblems({ opinions }: CleanDraft): Generator<Problem> {
   }
 }
 
-/** What keeps a draft from readers, by field path. Null when it may go out. */
-export function publishingProblems(draft: CleanDraft): FieldErrors | null {
-  const problems = [...headerProblems(draft), ...factProblems(draft), ...opinionProblems(draft)];
+const linksOf = ({ facts, opinions }: CleanDraft): string =>
+  [...facts.flatMap(({ sourceUrl }) => sourceUrl || []), ...opinions.map(({ url }) => url)]
+    .map(tidyLink)
+    .join('\n');
+
+/**
+ * What keeps a draft from readers, by field path. Null when it may go out. The links of a `stored`
+ * topic that is scheduled or live have passed once, and are judged again only when one changes.
+ */
+export function publishingProblems(
+  draft: CleanDraft,
+  stored?: EditorTopic | null,
+): FieldErrors | null {
+  const hasPassedLinks = stored && stored.state !== 'draft' && linksOf(stored) === linksOf(draft);
+  const problems = [
+    ...headerProblems(draft),
+    ...factProblems(draft),
+    ...opinionProblems(draft),
+  ].filter(([path]) => !(hasPassedLinks && /\.(url|sourceUrl)$/.test(path)));
   return problems.length > 0 ? Object.fromEntries(problems) : null;
 }

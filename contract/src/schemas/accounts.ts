@@ -2,16 +2,16 @@ import * as z from 'zod';
 
 import { CODE_DIGITS, LONGEST, SHORTEST } from '../limits';
 import { countCharacters } from '../text/characters';
+import { isEmailAddress, tidyEmailAddress } from '../text/email';
 import { idSchema, storableSchema } from './fields';
 
 const NOT_AN_ADDRESS = 'Enter an email address, such as name@example.org.';
 
 export const emailSchema = z
   .string(NOT_AN_ADDRESS)
-  .trim()
-  .toLowerCase()
+  .overwrite(tidyEmailAddress)
   .max(LONGEST.email, { error: NOT_AN_ADDRESS, abort: true })
-  .pipe(z.email(NOT_AN_ADDRESS));
+  .refine(isEmailAddress, NOT_AN_ADDRESS);
 
 const passwordSchema = storableSchema.max(LONGEST.password, {
   error: `Use at most ${LONGEST.password} characters.`,

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { DAY_MS } from '../durations';
 import { DRAFT_LIMITS, LONGEST } from '../limits';
+import { TIDY_FIELD } from '../text/tidy-fields';
 import {
   categorySchema,
   countSchema,
@@ -12,7 +13,7 @@ import {
   nextCursorSchema,
   positionSchema,
   timeSchema,
-  trimmedText,
+  tidyText,
 } from './fields';
 import { topicActivitySchema } from './results';
 import { type Opinion, opinionSchema, topicSchema } from './topics';
@@ -40,12 +41,12 @@ function listOf<Item extends z.ZodType>(
 
 const draftPictureSchema = z.object({
   fileId: idSchema,
-  alt: orElse(trimmedText(LONGEST.pictureAlt), ''),
-  credit: orElse(trimmedText(LONGEST.pictureCredit), ''),
+  alt: orElse(tidyText(LONGEST.pictureAlt), ''),
+  credit: orElse(tidyText(LONGEST.pictureCredit), ''),
 });
 
 const draftFactSchema = z.object({
-  text: orElse(trimmedText(LONGEST.fact), ''),
+  text: orElse(tidyText(LONGEST.fact, TIDY_FIELD.text), ''),
   sourceUrl: orElse(linkSchema, null),
 });
 
@@ -53,24 +54,24 @@ const draftOpinionSchema = z.object({
   id: orElse(idSchema, null),
   position: orElse(positionSchema, null),
   url: orElse(linkSchema, ''),
-  headline: orElse(trimmedText(LONGEST.headline), ''),
-  publication: orElse(trimmedText(LONGEST.publication), ''),
-  byline: orElse(trimmedText(LONGEST.byline), null),
+  headline: orElse(tidyText(LONGEST.headline), ''),
+  publication: orElse(tidyText(LONGEST.publication), ''),
+  byline: orElse(tidyText(LONGEST.byline), null),
   paywalled: orElse(z.boolean(), false),
-  bullets: listOf(trimmedText(LONGEST.bullet), DRAFT_LIMITS.bullets),
+  bullets: listOf(tidyText(LONGEST.bullet, TIDY_FIELD.bullets), DRAFT_LIMITS.bullets),
 } satisfies Record<keyof Opinion, z.ZodType>);
 
 /** Shape and lengths only. `publishingProblems` holds the rules for going live. */
 export const draftSchema = z.object({
-  title: orElse(trimmedText(LONGEST.title), ''),
+  title: orElse(tidyText(LONGEST.title), ''),
   category: orElse(categorySchema, null),
-  summary: orElse(trimmedText(LONGEST.summary), ''),
+  summary: orElse(tidyText(LONGEST.summary, TIDY_FIELD.summary), ''),
   /** Null removes the picture. An edit that leaves it out keeps it. */
   picture: draftPictureSchema.nullish(),
   publishAt: orElse(givenTimeSchema, null),
-  leftLabel: orElse(trimmedText(LONGEST.endLabel), null),
-  rightLabel: orElse(trimmedText(LONGEST.endLabel), null),
-  correction: orElse(trimmedText(LONGEST.correction), null),
+  leftLabel: orElse(tidyText(LONGEST.endLabel), null),
+  rightLabel: orElse(tidyText(LONGEST.endLabel), null),
+  correction: orElse(tidyText(LONGEST.correction, TIDY_FIELD.correction), null),
   facts: listOf(draftFactSchema, DRAFT_LIMITS.facts),
   opinions: listOf(draftOpinionSchema, DRAFT_LIMITS.opinions),
 });
@@ -128,7 +129,13 @@ export const editorTopicsQuerySchema = cursorQuerySchema.extend({
 });
 
 export const editorTopicPageSchema = z.object({
-  topics: z.array(editorTopicSchema.extend({ activity: topicActivitySchema })),
+  topics: z.array(
+    editorTopicSchema.extend({
+      activity: topicActivitySchema,
+      /** The author's address, or null once their account is deleted. */
+      author: z.string().nullable(),
+    }),
+  ),
   nextCursor: nextCursorSchema,
 });
 

@@ -5,6 +5,7 @@ import { LONGEST } from '../limits';
 import { POSITIONS } from '../positions';
 import { fitsWithin } from '../text/characters';
 import { tidyLink } from '../text/links';
+import { tidyLine } from '../text/tidy';
 
 /** NUL and half a surrogate pair, neither of which PostgreSQL can store. */
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
@@ -16,13 +17,17 @@ export const storableSchema = z
     'Remove the hidden or broken character from this text.',
   );
 
-export function trimmedText(longest: number): z.ZodString {
+export function tidyText(longest: number, tidy: (text: string) => string = tidyLine): z.ZodString {
   return storableSchema
-    .trim()
+    .overwrite(tidy)
     .refine((value) => fitsWithin(value, longest), `Use at most ${longest} characters.`);
 }
 
-export const linkSchema = trimmedText(LONGEST.link).overwrite(tidyLink);
+export function trimmedText(longest: number): z.ZodString {
+  return tidyText(longest, (text) => text.trim());
+}
+
+export const linkSchema = tidyText(LONGEST.link, tidyLink);
 export const idSchema = z.guid('This is not an id.').toLowerCase();
 export const cursorSchema = storableSchema.max(500, 'This cursor is not valid.');
 export const nextCursorSchema = z.string().nullable();

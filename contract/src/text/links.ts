@@ -1,9 +1,22 @@
-/** Trims a pasted link and lowers its scheme. The rest stays as typed, since paths are case-sensitive. */
+import { withoutInvisibles } from './tidy';
+
+const DOMAIN_OR_IP = /^(?:[^\s.,;!*'"()&$=+~`{}]+\.)+[^\s.,;!*'"()&$=+~`{}]+\.?$|^\[.+\]$/;
+
+/** Mends the slips of pasting and typing whose meaning is plain. The path and query stay as typed. */
 export function tidyLink(link: string): string {
-  return link.trim().replace(/^[a-z][a-z\d+.-]*:/i, (scheme) => scheme.toLowerCase());
+  return withoutInvisibles(link)
+    .replace(/[\u200E\u200F\u2066-\u2069]/g, '')
+    .trim()
+    .replace(/^(?:\u200C|\u200D)|(?:\u200C|\u200D)$/g, '')
+    .replace(/^[<"“](.*)[>"”]$/, '$1')
+    .trim()
+    .replace(/^(?:https?:\/\/\s*)+(?=https?:?\/\/)/i, '')
+    .replace(/^(https?)(?:;?\/\/|:\/+)/i, '$1://')
+    .replace(/^[a-z][a-z\d+.-]*:/i, (scheme) => scheme.toLowerCase())
+    .replace(/^https?:\/\/[^/?#]*/, (origin) => origin.replaceAll(',', '.'));
 }
 
-function parse(link: string): URL | null {
+export function parseLink(link: string): URL | null {
   try {
     return new URL(link);
   } catch {
@@ -15,16 +28,12 @@ function parse(link: string): URL | null {
 export function linkProblem(link: string): string | null {
   const tidy = tidyLink(link);
   if (!tidy) return 'Add the link.';
-  const url = parse(tidy);
+  const url = parseLink(tidy);
   if (url && url.protocol !== 'https:') return `Use an https:// link, not ${url.protocol}`;
   if (!url || !/^https:\/\/[^/]/.test(tidy)) return 'Enter a whole link that starts with https://';
   if (/\s/.test(tidy)) return 'A link cannot contain spaces.';
   if (url.username || url.password) return 'Remove the user name and password from this link.';
+  if (!DOMAIN_OR_IP.test(url.hostname))
+    return `“${url.hostname}” is not a whole site name, such as example.org.`;
   return null;
-}
-
-/** Equal for two spellings of one article's address. */
-export function linkIdentity(link: string): string {
-  const url = parse(link.trim());
-  return url ? `${url.host}${url.pathname.replace(/\/$/, '')}${url.search}` : link.trim();
 }

@@ -11,13 +11,16 @@ import { OpenDraft, untouchedWork } from '@/stores/editor/open-draft';
 import { useUser } from '@/stores/accounts/session';
 import { findWork } from '@/stores/editor/unsaved-work';
 
+import { StoriesScreen } from './articles/stories-screen';
 import { TopicForm } from './topic-form';
 
-type OpenerProps = { editorId: string; topicId: string; isNew: boolean };
+/** A new draft may start from the feeds' stories, or with a date and time. */
+type Start = { from?: 'feeds'; at?: string };
+type OpenerProps = Start & { editorId: string; topicId: string; isNew: boolean };
 
 /** `/editor/new` makes up the topic's id here, so that saving it twice makes one draft. */
 export function TopicFormScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, from, at } = useLocalSearchParams<Start & { id: string }>();
   const user = useUser();
   const [editorId] = useState(user?.id);
   const [newId] = useState(() => randomUUID());
@@ -25,11 +28,20 @@ export function TopicFormScreen(): ReactNode {
   const topicId = isNew ? newId : id.toLowerCase();
 
   if (!editorId) return null;
-  return <TopicOpener key={topicId} editorId={editorId} topicId={topicId} isNew={isNew} />;
+  return (
+    <TopicOpener
+      key={topicId}
+      editorId={editorId}
+      topicId={topicId}
+      isNew={isNew}
+      from={from}
+      at={at}
+    />
+  );
 }
 
 /** Unsaved work opens at once, with or without a connection. Anything else comes from the server. */
-function TopicOpener({ editorId, topicId, isNew }: OpenerProps): ReactNode {
+function TopicOpener({ editorId, topicId, isNew, from, at }: OpenerProps): ReactNode {
   const [draft, setDraft] = useState<OpenDraft | null>(() => {
     const work = isNew ? untouchedWork(editorId, topicId, null) : findWork({ editorId, topicId });
     return work ? new OpenDraft(work) : null;
@@ -42,9 +54,19 @@ function TopicOpener({ editorId, topicId, isNew }: OpenerProps): ReactNode {
   // From the first change the address names the topic, so that a reload finds it.
   useEffect(() => {
     if (!isNew) return;
-    return draft?.status.subscribe(() => router.setParams({ id: topicId }));
+    return draft?.status.subscribe(() =>
+      router.setParams({ id: topicId, from: undefined, at: undefined }),
+    );
   }, [draft, isNew, topicId]);
 
+  const startTime = isNew && at ? Date.parse(at) : null;
+  useEffect(() => {
+    if (startTime) draft?.change({ ...draft.values, publishAt: new Date(startTime).toISOString() });
+  }, [draft, startTime]);
+
+  // Either start changes the draft, which is then no longer new, and so the form opens.
+  if (startTime) return null;
+  if (draft && isNew && from === 'feeds') return <StoriesScreen draft={draft} />;
   if (draft) return <TopicForm draft={draft} />;
   const isBlind = hasStatus(stored.error, 403) && stored.error.code === 'review_waiting';
   if (isBlind && stored.isFetchedAfterMount) return <Redirect href={reviewPath(topicId)} />;

@@ -1,7 +1,7 @@
 import { LONGEST } from '@opinion-spectrum/contract';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/scales';
 import { useEditorTopic } from '@/hooks/editor/editor-topics';
 import { usePictureUpload } from '@/hooks/pictures/use-picture-upload';
+import { useLayout } from '@/hooks/ui/use-layout';
 import type { DraftValues } from '@/lib/editor/draft-values';
 import { stageOf } from '@/lib/editor/topic-stage';
 import type { OpenDraft } from '@/stores/editor/open-draft';
@@ -20,10 +21,11 @@ import { CategoryField } from './fields/category-field';
 import { DraftTextField } from './fields/draft-text-field';
 import { FactsSection } from './sections/facts-section';
 import { FieldAnchors } from './fields/field-anchors';
+import { GoToField, useFieldFocus } from './fields/use-field-focus';
 import { OpinionsSection } from './sections/opinions-section';
 import { PictureSection } from './sections/picture-section';
 import { PlacementSection } from './sections/placement-section';
-import { PreviewSheet } from './sheets/preview-sheet';
+import { PreviewRail, PreviewSheet } from './preview';
 import { PublishingSection } from './sections/publishing-section';
 import { ReviewCard } from './review/review-card';
 import { SaveBar } from './save-bar';
@@ -54,17 +56,8 @@ export function TopicForm({ draft }: { draft: OpenDraft }): ReactNode {
   const actions = { ...pending, run, running: sheet ? null : pending.running };
   const [isPreviewing, setPreviewing] = useState(false);
 
-  const [anchors] = useState(() => new Map<string, View>());
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const { failure } = actions;
-  useEffect(() => {
-    if (!failure?.firstPath || !content.current) return;
-    form.setFocus(failure.firstPath);
-    anchors.get(failure.firstPath)?.measureLayout(content.current, (_x, y) => {
-      scroller.current?.scrollTo({ y: y - SPACE.xxl, animated: false });
-    });
-  }, [failure, form, anchors]);
+  const { hasRail } = useLayout();
+  const { anchors, scroller, content, goTo, openSlots } = useFieldFocus(form, actions.failure);
 
   return (
     <FormProvider {...form}>
@@ -78,35 +71,38 @@ export function TopicForm({ draft }: { draft: OpenDraft }): ReactNode {
           }
           footer={<SaveBar stage={stage} status={status} actions={actions} />}
         >
-          <View ref={content} collapsable={false} style={styles.sections}>
-            <View style={styles.basics}>
-              <View style={styles.stage}>
-                <StageTag stage={stage} />
+          <GoToField value={goTo}>
+            <View ref={content} collapsable={false} style={styles.sections}>
+              <View style={styles.basics}>
+                <View style={styles.stage}>
+                  <StageTag stage={stage} />
+                </View>
+                <DraftTextField name="title" label="Title" longest={LONGEST.title} wraps />
+                <CategoryField />
+                <DraftTextField
+                  name="summary"
+                  label="Summary"
+                  hint="What the debate is, without taking a side."
+                  longest={LONGEST.summary}
+                  wraps
+                />
               </View>
-              <DraftTextField name="title" label="Title" longest={LONGEST.title} />
-              <CategoryField />
-              <DraftTextField
-                name="summary"
-                label="Summary"
-                hint="What the debate is, without taking a side."
-                longest={LONGEST.summary}
-                multiline
+              <PictureSection upload={upload} onRemove={() => form.setValue('picture', null)} />
+              <FactsSection />
+              <OpinionsSection openSlots={openSlots} />
+              <PlacementSection>
+                <ReviewCard topic={topic} actions={actions} />
+              </PlacementSection>
+              <PublishingSection
+                topicId={draft.topicId}
+                topic={topic}
+                isUnsaved={status.isUnsaved}
+                actions={actions}
               />
             </View>
-            <PictureSection upload={upload} onRemove={() => form.setValue('picture', null)} />
-            <FactsSection />
-            <OpinionsSection />
-            <PlacementSection>
-              <ReviewCard topic={topic} actions={actions} />
-            </PlacementSection>
-            <PublishingSection
-              topicId={draft.topicId}
-              topic={topic}
-              isUnsaved={status.isUnsaved}
-              actions={actions}
-            />
-          </View>
+          </GoToField>
         </Screen>
+        {hasRail && <PreviewRail topic={topic} />}
         {sheet}
         {isPreviewing && <PreviewSheet topic={topic} onClose={() => setPreviewing(false)} />}
       </FieldAnchors>
@@ -115,7 +111,7 @@ export function TopicForm({ draft }: { draft: OpenDraft }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: SPACE.xxl },
+  sections: { gap: SPACE.xl },
   basics: { gap: SPACE.lg },
   stage: { flexDirection: 'row' },
 });

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { CheckMark } from '@/components/ui/check-mark';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { IconSource } from '@/constants/glyphs';
-import { BORDER, ICON_SIZE, RADIUS, SIZE, SPACE } from '@/constants/scales';
+import { BORDER, RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
 type FilterOptionProps = {
@@ -41,9 +41,7 @@ export function FilterOption({
       <Text variant="label" color="muted" style={styles.count}>
         {count}
       </Text>
-      <View style={[styles.box, checked && styles.checkedBox]}>
-        {checked && <Icon source="check" size="sm" color="onAccent" />}
-      </View>
+      <CheckMark checked={checked} />
     </Touchable>
   );
 }
@@ -62,14 +60,4 @@ const useStyles = themedStyles((colors) => ({
   checkedOption: { backgroundColor: colors.card, borderColor: colors.cardBorder },
   label: { flex: 1 },
   count: { flexShrink: 0 },
-  box: {
-    width: ICON_SIZE.lg,
-    height: ICON_SIZE.lg,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: SPACE.sm,
-    borderWidth: BORDER.control,
-    borderColor: colors.outline,
-  },
-  checkedBox: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));

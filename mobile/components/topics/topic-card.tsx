@@ -27,6 +27,8 @@ type TopicCardProps = {
   marks?: ReactNode;
   /** Sits at the far end of the date's row. */
   action?: ReactNode;
+  /** For a narrow space, such as the rail. */
+  compact?: boolean;
 };
 
 const TITLE_VARIANT = { short: 'cardTitle', phone: 'topicTitle', roomy: 'pageTitle' } as const;
@@ -40,9 +42,9 @@ export function SectionHeading({ children }: { children: string }): ReactNode {
 }
 
 /** A topic's words. The server's first paint (browser/first-paint.css) has the same measures. */
-export function TopicCard({ topic, marks, action }: TopicCardProps): ReactNode {
+export function TopicCard({ topic, marks, action, compact }: TopicCardProps): ReactNode {
   const { isRoomy, isShort, isSideways } = useLayout();
-  const room = isShort ? 'short' : isRoomy ? 'roomy' : 'phone';
+  const room = isShort || compact ? 'short' : isRoomy ? 'roomy' : 'phone';
   const today = useToday();
   return (
     <View style={styles.card}>

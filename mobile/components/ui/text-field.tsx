@@ -1,5 +1,12 @@
 import { type ReactNode, type Ref, useId, useState } from 'react';
-import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  type StyleProp,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import type { IconSource } from '@/constants/glyphs';
 import { BORDER, RADIUS, SIZE, SPACE } from '@/constants/scales';
@@ -15,6 +22,8 @@ export type TextFieldProps = Omit<TextInputProps, 'style' | 'maxLength'> & {
   /** For a field whose label repeats on the screen. It should contain the label. */
   spokenLabel?: string;
   labelHidden?: boolean;
+  /** Starts one line high, and grows with its text. */
+  wraps?: boolean;
   hint?: string;
   error?: string;
   /** Characters used and allowed. Typing past the limit is shown, never cut off. */
@@ -26,7 +35,7 @@ export type TextFieldProps = Omit<TextInputProps, 'style' | 'maxLength'> & {
   ref?: Ref<TextInput>;
 };
 
-export function TextField(props: TextFieldProps): ReactNode {
+export function TextField({ wraps, ...props }: TextFieldProps): ReactNode {
   const { label, spokenLabel, labelHidden, hint, error, counter, icon, trailing, style, ...input } =
     props;
   const styles = useStyles();
@@ -59,6 +68,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
+          multiline={wraps}
           {...input}
           onFocus={(event) => {
             setFocused(true);
@@ -68,7 +78,11 @@ export function TextField(props: TextFieldProps): ReactNode {
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            (wraps || input.multiline) && styles.wrapping,
+            input.multiline && styles.multiline,
+          ]}
         />
         {trailing}
       </View>
@@ -84,7 +98,12 @@ export function TextField(props: TextFieldProps): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   field: { gap: SPACE.sm },
-  labelRow: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.sm },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACE.sm,
+  },
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -113,8 +132,9 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.card,
     color: colors.ink,
   },
-  multiline: {
-    minHeight: SIZE.textArea,
+  multiline: { minHeight: SIZE.textArea },
+  wrapping: {
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
     lineHeight: TYPE.body.lineHeight,
     textAlignVertical: 'top',
   },

@@ -1,6 +1,6 @@
 export type TimeRange = { from: string; to: string };
 
-const USUAL_HOUR = 7;
+export const USUAL_HOUR = 7;
 
 /** Counts calendar days, since a day on which the clocks change is not 24 hours long. */
 function localTime(moment: Date, daysLater: number, hour = 0): Date {

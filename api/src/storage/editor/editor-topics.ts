@@ -1,13 +1,11 @@
 import type { Calendar, EditorTopic } from '@opinion-spectrum/contract';
-import { and, eq, gte, inArray, lt, ne, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, lt, ne, type SQL, sql } from 'drizzle-orm';
 
 import { notFound, Refusal } from '../../lib/refusal';
 import type { Db } from '../database/driver';
 import { IS_PRIVATE, topics } from '../schema/topics';
-import { readTopicPage, readTopics } from '../topics/topic-rows';
-import { blindText, blindTopic, recordSourceViews, waitsFor } from './blindness';
-
-const EDITOR_PAGE = 20;
+import { readTopics } from '../topics/topic-rows';
+import { blindText, recordSourceViews, waitsFor } from './blindness';
 
 /** A topic, and the editor who is asking for it. */
 export type TopicAccess = { editorId: string; topicId: string };
@@ -17,7 +15,11 @@ export function openTo({ editorId, topicId }: TopicAccess): SQL {
 }
 
 /** The ids of those that this editor is still blind to. The others are noted as seen. */
-async function withheldIds(db: Db, editorId: string, wanted: EditorTopic[]): Promise<string[]> {
+export async function withheldIds(
+  db: Db,
+  editorId: string,
+  wanted: EditorTopic[],
+): Promise<string[]> {
   const ids = wanted.filter(({ wasLive }) => !wasLive).map(({ id }) => id);
   if (ids.length === 0) return [];
   const isShown = sql`${inArray(topics.id, ids)} and not ${waitsFor(editorId)}`;
@@ -47,24 +49,6 @@ export async function lockEditorTopic(tx: Db, access: TopicAccess): Promise<Edit
   // A statement of its own: one that waited for the lock would read the facts and opinions of before.
   await lockTopicRow(tx, access);
   return readEditorTopic(tx, access);
-}
-
-/** An editor's own topics by when they were begun, or the team's by date. */
-export async function listEditorTopics(
-  db: Db,
-  editorId: string,
-  { team, cursor }: { team?: boolean; cursor?: string },
-): ReturnType<typeof readTopicPage> {
-  const request = { cursor, limit: EDITOR_PAGE };
-  if (!team) {
-    return readTopicPage(db, { ...request, where: eq(topics.authorId, editorId), by: 'createdAt' });
-  }
-  const page = await readTopicPage(db, { ...request, where: not(IS_PRIVATE), by: 'publishAt' });
-  const withheld = await withheldIds(db, editorId, page.topics);
-  const shown = page.topics.map((topic) =>
-    withheld.includes(topic.id) ? blindTopic(topic) : topic,
-  );
-  return { ...page, topics: shown };
 }
 
 export async function readCalendar(

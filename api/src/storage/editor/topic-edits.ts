@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { CleanDraft, CleanDraftEdit, EditorTopic } from '@opinion-spectrum/contract';
-import { publishingProblems } from '@opinion-spectrum/contract/rules';
+import { publishingProblems, tidyDraft } from '@opinion-spectrum/contract/rules';
 import { and, eq } from 'drizzle-orm';
 
 import { invalid, notSignedIn, Refusal } from '../../lib/refusal';
@@ -20,8 +20,8 @@ import { identifySlots, replaceParts } from '../topics/topic-parts';
 const isUnpublishedDraft = (topic: EditorTopic): boolean =>
   topic.state === 'draft' && !topic.wasLive;
 
-export function requirePublishable(draft: CleanDraft): void {
-  const problems = publishingProblems(draft);
+export function requirePublishable(draft: CleanDraft, stored?: EditorTopic): void {
+  const problems = publishingProblems(draft, stored);
   if (problems) throw invalid(problems);
 }
 
@@ -41,7 +41,7 @@ function headerOf(draft: CleanDraft, stored: EditorTopic): Header {
 
 /** Sending the newest note again, or none, adds nothing. */
 function addedNote(stored: EditorTopic, { correction }: CleanDraft): string | null {
-  return correction === stored.correction ? null : correction;
+  return correction === tidyDraft(stored).correction ? null : correction;
 }
 
 function changesNothing(stored: EditorTopic, draft: CleanDraft): boolean {
@@ -140,7 +140,7 @@ export async function applyEdit(
     if (mayBeRepeat && changesNothing(stored, edit)) return stored;
     throw new Refusal(409, 'stale_revision', 'This topic has changed since you opened it.');
   }
-  if (stored.state !== 'draft') requirePublishable(edit);
+  if (stored.state !== 'draft') requirePublishable(edit, stored);
   await overwrite(tx, stored, { ...edit, revision: stored.revision + 1 }, { access, now });
   return recordChange(tx, access, stored);
 }

@@ -25,7 +25,7 @@ export async function readLivePage(db: Db, query: PageQuery): Promise<TopicPage>
     categories.length > 0
       ? sql`${IS_LIVE} and ${inArray(topics.category, [...categories])}`
       : IS_LIVE;
-  const page = await readTopicPage(db, { where, by: 'publishAt', cursor, limit });
+  const page = await readTopicPage(db, { where, cursor, limit });
   return { ...page, topics: page.topics.map(toReaderTopic) };
 }
 

@@ -73,28 +73,26 @@ export async function readTopics(db: Db, where: SQL | undefined): Promise<Editor
 }
 
 const LAST_MOMENT = Date.UTC(10_000, 0) - 1;
-const placeSchema = z.tuple([z.int().min(0).max(LAST_MOMENT).nullable(), idSchema]);
+export const placeSchema = z.tuple([z.int().min(0).max(LAST_MOMENT), idSchema]);
 
-function beyond(column: PgColumn, cursor: string): SQL {
+function beyond(cursor: string): SQL {
   const [time, id] = decodeCursor(cursor, placeSchema);
-  // Drafts without a date sort before every date.
-  if (time === null) return sql`(${column} is not null or ${topics.id} < ${id}::uuid)`;
-  return sql`(${column}, ${topics.id}) < (${new Date(time).toISOString()}::timestamptz, ${id}::uuid)`;
+  return sql`(${topics.publishAt}, ${topics.id}) < (${new Date(time).toISOString()}::timestamptz, ${id}::uuid)`;
 }
 
-type PageRequest = { where: SQL; by: 'publishAt' | 'createdAt'; cursor?: string; limit: number };
+type PageRequest = { where: SQL; cursor?: string; limit: number };
 
 /** Newest first. The id breaks ties, so a cursor names one exact place whatever is added later. */
 export async function readTopicPage(
   db: Db,
-  { where, by, cursor, limit }: PageRequest,
+  { where, cursor, limit }: PageRequest,
 ): Promise<{ topics: EditorTopic[]; nextCursor: string | null }> {
   const rows = await db
     .select(COLUMNS)
     .from(topics)
-    .where(cursor ? sql`${where} and ${beyond(topics[by], cursor)}` : where)
-    .orderBy(desc(topics[by]), desc(topics.id))
+    .where(cursor ? sql`${where} and ${beyond(cursor)}` : where)
+    .orderBy(desc(topics.publishAt), desc(topics.id))
     .limit(limit + 1);
-  const { page, nextCursor } = cutPage(rows, limit, (row) => [row[by]?.getTime() ?? null, row.id]);
+  const { page, nextCursor } = cutPage(rows, limit, (row) => [row.publishAt?.getTime() ?? null, row.id]);
   return { topics: page.map(toEditorTopic), nextCursor };
 }

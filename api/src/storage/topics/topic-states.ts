@@ -67,7 +67,7 @@ export function publishTopic(
 ): Promise<EditorTopic> {
   return changeState(storage, access, edit, (stored, now, review) => {
     if (isLive(stored) && !backdate) return null;
-    requirePublishable(stored);
+    requirePublishable(stored, stored);
     const formerDate = stored.wasLive && stored.publishAt ? new Date(stored.publishAt) : null;
     const pastDate = [backdate, formerDate].find((date) => date && date <= now);
     return goLive({ review }, pastDate ?? now, now);
@@ -92,7 +92,7 @@ export function scheduleTopic(
 ): Promise<EditorTopic> {
   return changeState(storage, access, edit, (stored, now, review) => {
     const change = newDate(stored, 'scheduled', publishAt, now);
-    requirePublishable(stored);
+    requirePublishable(stored, stored);
     return { ...change, wasScheduled: true, review };
   });
 }
@@ -119,7 +119,7 @@ export function settlePlacement(storage: Storage, access: TopicAccess): Promise<
       const message = 'There is no difference to settle over these articles and bullets.';
       throw new Refusal(409, 'nothing_to_settle', message);
     }
-    requirePublishable(stored);
+    requirePublishable(stored, stored);
     return { review };
   });
 }

@@ -3,19 +3,18 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { WaitingReviews } from '@/components/editor/review/waiting-reviews';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { SPACE } from '@/constants/scales';
-import { useCalendar, useEditorTopics } from '@/hooks/editor/editor-topics';
+import { useEditorTopics } from '@/hooks/editor/editor-topics';
 import { useUnsavedWork } from '@/hooks/editor/use-unsaved-work';
-import { localDay, type TimeRange } from '@/lib/editor/local-time';
 import { useUser } from '@/stores/accounts/session';
 
 import { ProblemBanners } from './problem-banners';
 import { TopicRow } from './topic-row';
+import { WeekStrip } from './week-strip';
 
 export function EditorListScreen(): ReactNode {
   const editorId = useUser()?.id;
@@ -36,9 +35,15 @@ export function EditorListScreen(): ReactNode {
       }
     >
       <ProblemBanners />
-      {isFocused && <TomorrowNotice />}
+      {isFocused && <WeekStrip />}
       <WaitingReviews />
       <Button label="New topic" icon="add" onPress={() => router.push('/editor/new')} />
+      <Button
+        label="Today in your feeds"
+        icon="feed"
+        kind="secondary"
+        onPress={() => router.push('/editor/new?from=feeds')}
+      />
       <SwitchRow
         label="Team"
         hint="Everyone's scheduled, live and withdrawn topics"
@@ -48,14 +53,6 @@ export function EditorListScreen(): ReactNode {
       {editorId && <TopicList editorId={editorId} team={team} />}
     </Screen>
   );
-}
-
-/** Mounted anew on each visit, so that "tomorrow" moves on. */
-function TomorrowNotice(): ReactNode {
-  const [tomorrow] = useState<TimeRange>(() => localDay(new Date(), 1));
-  const topics = useCalendar(tomorrow);
-  if (topics?.length !== 0) return null;
-  return <Banner tone="warning" icon="calendar" message="Tomorrow has no topic yet." />;
 }
 
 function TopicList({ editorId, team }: { editorId: string; team: boolean }): ReactNode {
@@ -69,7 +66,7 @@ function TopicList({ editorId, team }: { editorId: string; team: boolean }): Rea
     ...unlisted.map((work) => ({ topicId: work.topicId, topic: work.base, work })),
     ...topics.map((topic) => {
       const work = works.find(({ topicId }) => topicId === topic.id);
-      return { topicId: topic.id, topic, work, activity: topic.activity };
+      return { topicId: topic.id, topic, work, activity: topic.activity, author: topic.author };
     }),
   ];
 

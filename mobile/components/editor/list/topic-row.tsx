@@ -16,6 +16,7 @@ import { errorMessage } from '@/lib/api/api-error';
 import { isOutcomeUnknown } from '@/lib/api/write-outcome';
 import { dateTimeLabel } from '@/lib/editor/local-time';
 import { stageOf } from '@/lib/editor/topic-stage';
+import { useUser } from '@/stores/accounts/session';
 import { askToConfirm } from '@/stores/ui/confirmation';
 import { showMessage } from '@/stores/ui/messages';
 import { forgetWork, type UnsavedWork } from '@/stores/editor/unsaved-work';
@@ -29,6 +30,8 @@ type TopicRowProps = {
   topic: EditorTopic | null;
   work?: UnsavedWork;
   activity?: TopicActivity;
+  /** Null for a deleted account, and absent until the server has listed the topic. */
+  author?: string | null;
 };
 
 async function confirmDeletion(row: TopicRowProps, title: string): Promise<void> {
@@ -51,13 +54,15 @@ async function confirmDeletion(row: TopicRowProps, title: string): Promise<void>
 }
 
 export function TopicRow(props: TopicRowProps): ReactNode {
-  const { topicId, topic, work, activity } = props;
+  const { topicId, topic, work, activity, author } = props;
+  const ownAddress = useUser()?.email;
   const stage = stageOf(topic);
   const shown = work?.values ?? topic;
   const title = shown?.title.trim() || 'Untitled topic';
   const details = [
     shown?.category && categoryLabel(shown.category),
     topic?.publishAt && dateTimeLabel(topic.publishAt),
+    author !== undefined && `By ${author === ownAddress ? 'you' : (author ?? 'a former editor')}`,
   ].filter(Boolean);
 
   return (

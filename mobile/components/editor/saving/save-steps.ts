@@ -1,4 +1,5 @@
 import type { EditorTopic, FieldErrors } from '@opinion-spectrum/contract';
+import { tidyDraft } from '@opinion-spectrum/contract/rules';
 
 import { cacheSavedTopic } from '@/hooks/editor/editor-topics';
 import { errorMessage, hasStatus } from '@/lib/api/api-error';
@@ -9,6 +10,7 @@ import type { OpenDraft } from '@/stores/editor/open-draft';
 
 import type { DraftForm } from './form-errors';
 import { askForCorrection, askWhichOrder, isReordered } from './save-questions';
+import { showValues } from './use-draft-sync';
 import {
   changedLinkPrompt,
   conflictPrompt,
@@ -58,7 +60,7 @@ export type Requirements = {
 export async function checkedValues({ draft }: Editing, needs: Requirements): Promise<DraftValues> {
   const { values } = draft;
   // A correction note is checked in its own sheet.
-  const problems = await draftProblems({ ...values, correction: '' }, needs.complete);
+  const problems = await draftProblems({ ...values, correction: '' }, needs.complete, draft.base);
   if (needs.date && !values.publishAt) problems.publishAt = 'Choose a date and time.';
   if (Object.keys(problems).length > 0) throw new NotSent('The draft breaks a rule.', problems);
   return values;
@@ -101,6 +103,8 @@ export async function checkAndSave(
   // Checked again, since an answer may have cleared bullets.
   await checkedValues(editing, needs);
   if (!(await askForCorrection(editing, needs.note))) return null;
+  // Tidied before sending, so that a save whose answer is lost can be recognised on the server.
+  showValues(editing.form, tidyDraft(draft.values));
   const { values } = draft;
   const saved = await draft.save(values, { step, relinked }).catch(async (error: unknown) => {
     if (!hasStatus(error, 409) || error.code !== 'has_reactions') throw error;

@@ -7,7 +7,7 @@ import type { OpenDraft } from '@/stores/editor/open-draft';
 import type { DraftForm, FieldPath } from './form-errors';
 
 /** Field by field where it can, since a reset remounts the lists and takes the cursor from them. */
-function showValues(form: DraftForm, values: DraftValues): void {
+export function showValues(form: DraftForm, values: DraftValues): void {
   const shown = new Map(leavesOf(form.getValues()));
   const wanted = leavesOf(values) as [FieldPath, PathValue<DraftValues, FieldPath>][];
   if (wanted.length !== shown.size || wanted.some(([path]) => !shown.has(path))) {

@@ -1,8 +1,10 @@
 import { LONGEST, type Position } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { PlacementBoard } from '@/components/editor/placement/placement-board';
+import { SPACE } from '@/constants/scales';
 import type { DraftValues } from '@/lib/editor/draft-values';
 
 import { DraftTextField } from '@/components/editor/fields/draft-text-field';
@@ -10,15 +12,39 @@ import { FormSection } from './form-section';
 import { useEnds } from '@/components/editor/fields/position-field';
 
 export function PlacementSection({ children }: { children: ReactNode }): ReactNode {
+  const { control } = useFormContext<DraftValues>();
+  const hasArguments = useWatch({
+    control,
+    name: 'opinions',
+    compute: (slots) => slots.some(({ bullets }) => bullets.some(Boolean)),
+  });
   return (
     <FormSection
       title="Placement"
       hint="The bar runs from Left to Right. Where those mean little, name both ends yourself."
     >
-      <DraftTextField name="leftLabel" label="Left end (optional)" longest={LONGEST.endLabel} />
-      <DraftTextField name="rightLabel" label="Right end (optional)" longest={LONGEST.endLabel} />
+      <View style={styles.ends}>
+        <View style={styles.end}>
+          <DraftTextField
+            name="leftLabel"
+            label="Left end"
+            spokenLabel="Left end (optional)"
+            placeholder="Left"
+            longest={LONGEST.endLabel}
+          />
+        </View>
+        <View style={styles.end}>
+          <DraftTextField
+            name="rightLabel"
+            label="Right end"
+            spokenLabel="Right end (optional)"
+            placeholder="Right"
+            longest={LONGEST.endLabel}
+          />
+        </View>
+      </View>
       <Board />
-      {children}
+      {hasArguments && children}
     </FormSection>
   );
 }
@@ -36,3 +62,8 @@ function Board(): ReactNode {
 
   return <PlacementBoard slots={slots} ends={ends} onPlace={place} />;
 }
+
+const styles = StyleSheet.create({
+  ends: { flexDirection: 'row', gap: SPACE.xl },
+  end: { flex: 1 },
+});
