@@ -68,6 +68,9 @@ async function announceFrom(
     select 'newsletter', (select email from users where id = user_id), ${topicId}, user_id,
       ${now.toISOString()}, ${endOf('newsletter', now).toISOString()}
     from settings where ${isInTurn} and newsletter_confirmed_at is not null for share`);
+  // Without statistics, the planner takes a long queue for a short one and sorts it at every claim.
+  if (!next && first !== LOWEST_ID)
+    await tx.execute(sql`analyze (skip_locked) outbox (kind, due_at, expires_at)`);
   return next?.id ?? null;
 }
 
