@@ -1,5 +1,5 @@
 // Redraws the icons and the splash mark: npx tsx assets/draw-images.mts [path to Chrome]
-import { PALETTES } from '@opinion-spectrum/contract';
+import { PALETTES, WEB_ICONS } from '@opinion-spectrum/contract';
 import { chromium } from '@playwright/test';
 
 import { MARK_BARS, MARK_SIZE } from '../constants/mark';
@@ -14,6 +14,14 @@ const IMAGES = [
   { name: 'favicon', size: 48, share: 0.72, ground: card, corner: 0.22 },
   // Android draws a notification's icon from its outline alone.
   { name: 'notification-icon', size: 96, share: 0.84, ground: 'none', corner: 0, ink: 'white' },
+  ...Object.values(WEB_ICONS).map(({ path, size, purpose }) => ({
+    name: `../../public${path.replace('.png', '')}`,
+    size,
+    share: purpose === 'maskable' ? 0.54 : 0.62,
+    ground: card,
+    corner: purpose === 'maskable' ? 0 : 0.22,
+    ink: undefined,
+  })),
 ];
 
 const bars = (ink?: string): string =>

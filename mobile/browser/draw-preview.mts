@@ -1,7 +1,8 @@
 // Redraws the picture in link previews: npx tsx browser/draw-preview.mts [path to Chrome]
+// It holds no name, since each newsroom sets its own.
 import { readFileSync } from 'node:fs';
 
-import { PALETTES, PREVIEW_IMAGE, PRODUCT_NAME, WORDING } from '@opinion-spectrum/contract';
+import { PALETTES, PREVIEW_IMAGE, WORDING } from '@opinion-spectrum/contract';
 import { chromium } from '@playwright/test';
 
 import { markSvg } from './theme-variables';
@@ -21,7 +22,7 @@ await page.setContent(`<style>
   div { display: flex; justify-content: space-around; align-items: center; height: 32px; margin-top: 64px;
     border-radius: 16px; background: linear-gradient(90deg, ${trackLeft}, ${trackMiddle}, ${trackRight}) }
   i { width: 28px; height: 56px; border-radius: 12px; background: ${marker} }
-</style>${markSvg(PALETTES.dark)}<h1>${PRODUCT_NAME}</h1>${WORDING.tagline}<div>${'<i></i>'.repeat(4)}</div>`);
+</style>${markSvg(PALETTES.dark)}<h1>${WORDING.hearAllSides}</h1>${WORDING.tagline}<div>${'<i></i>'.repeat(4)}</div>`);
 await page.evaluate(() => document.fonts.ready);
 await page.screenshot({ path: `public${path}` });
 await browser.close();

@@ -17,7 +17,7 @@ const exportOf = (person) => succeeded(person.get('/me/export'));
 const NOT_QUERIED = {
   announcements: "Its user id is a job's place in the list of readers",
   deleted_account_tokens: 'Linked to no account',
-  migrations: 'About the schema, not a person',
+  migrations: 'Its written_by is a transaction',
   rate_limits: 'Short-lived counts under hashes that a whole network or mailbox shares',
   settings: 'Exported through readSettings',
 };

@@ -23,6 +23,7 @@ export class Device {
   readonly network: Network;
   readonly storage = new Map<string, string>();
   readonly keychain = new Map<string, string>();
+  readonly files = new Map<string, string>();
   /** Errors and warnings. Any that are left at the end fail the journey. */
   readonly faults: string[] = [];
   readonly nativeCalls: { name: string; args: any[] }[] = [];

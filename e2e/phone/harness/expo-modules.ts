@@ -63,6 +63,27 @@ function expoFetch(app: App): Bag {
   return { NativeResponse, NativeRequest };
 }
 
+function fileSystem({ device: { files } }: App): Bag {
+  class Entry {
+    constructor(readonly uri: string) {}
+
+    validatePath() {}
+
+    get exists() {
+      return files.has(this.uri);
+    }
+
+    write(text: string) {
+      files.set(this.uri, text);
+    }
+
+    delete() {
+      files.delete(this.uri);
+    }
+  }
+  return { FileSystemFile: Entry, FileSystemDirectory: Entry, cacheDirectory: 'file:///cache/' };
+}
+
 function notificationPermissions({ device }: App): Bag {
   const getPermissionsAsync = async () => {
     const status = device.notificationPermission;
@@ -92,6 +113,7 @@ export function expoModules(app: App): Record<string, Bag> {
     ExpoLinking: { getLinkingURL: () => app.launchUrl },
     ExpoNetwork: { getNetworkStateAsync: async () => ({ isConnected: network.isOnline }) },
     ExpoNotificationPermissionsModule: notificationPermissions(app),
+    FileSystem: fileSystem(app),
     ExpoSecureStore: {
       getValueWithKeySync: (key: string) => keychain.get(key) ?? null,
       setValueWithKeySync: (value: string, key: string) => void keychain.set(key, value),

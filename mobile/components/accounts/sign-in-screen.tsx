@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { FormField } from '@/components/ui/form-field';
+import { PublicationLinks } from '@/components/ui/publication-links';
 import { requestEmailLink, signInWithPassword, useEmailSignIn } from '@/hooks/accounts/use-sign-in';
 import { schemaResolver, showRefusal } from '@/lib/ui/forms';
 import { currentSession, useUser } from '@/stores/accounts/session';
@@ -26,7 +27,7 @@ const WAYS = {
   },
   signUp: {
     heading: 'Create your account',
-    lead: 'All it takes is an address. Nobody else can see your reactions.',
+    lead: 'All it takes is an address. Other readers and editors see only totals.',
     submit: 'Create account',
     resolver: schemaResolver((schemas) => schemas.signUpSchema),
   },
@@ -145,6 +146,7 @@ export function SignInScreen(): ReactNode {
           />
         )}
       </View>
+      <PublicationLinks />
     </AccountFrame>
   );
 }

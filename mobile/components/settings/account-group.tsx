@@ -7,6 +7,7 @@ import { ErrorText } from '@/components/ui/error-text';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/scales';
 import { useAccountDeletion } from '@/hooks/accounts/use-account-deletion';
+import { useAccountExport } from '@/hooks/accounts/use-account-export';
 import { confirmSignOut } from '@/hooks/accounts/use-sign-out';
 import { errorMessage } from '@/lib/api/api-error';
 import { isOutcomeUnknown } from '@/lib/api/write-outcome';
@@ -30,6 +31,7 @@ function failureOf(error: Error): string {
 }
 
 export function AccountGroup({ user }: { user: User }): ReactNode {
+  const download = useAccountExport(user.id);
   const deletion = useAccountDeletion(user.id);
 
   async function confirmDeletion(): Promise<void> {
@@ -55,6 +57,12 @@ export function AccountGroup({ user }: { user: User }): ReactNode {
         opensScreen
         onPress={() => router.push('/settings/password')}
       />
+      <ActionRow
+        label="Download my data"
+        disabled={download.isPending}
+        onPress={() => download.mutate()}
+      />
+      {download.error && <ErrorText message={`Not downloaded. ${errorMessage(download.error)}`} />}
       <ActionRow label="Sign out" color="accent" onPress={() => void confirmSignOut(user.id)} />
       <ActionRow
         label="Delete account"

@@ -3,11 +3,15 @@ import { type ReactNode, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { OfflineBanner } from '@/components/ui/offline-banner';
+import { PublicationLinks } from '@/components/ui/publication-links';
 import { Screen } from '@/components/ui/screen';
 import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
+import { Text } from '@/components/ui/text';
+import { usePublicationName } from '@/hooks/publication/use-publication-name';
 import { useIsOnline } from '@/hooks/ui/use-is-online';
 import { useShownSettings } from '@/hooks/settings/use-settings';
 import { useTabRetap } from '@/hooks/ui/use-tab-retap';
+import { APP_VERSION } from '@/lib/platform/app-version';
 import { useUser } from '@/stores/accounts/session';
 import { requestSignIn } from '@/stores/accounts/sign-in-return';
 
@@ -18,6 +22,7 @@ import { NotificationsGroup } from './notifications-group';
 
 export function SettingsScreen(): ReactNode {
   const user = useUser();
+  const name = usePublicationName();
   const scrollRef = useRef<ScrollView>(null);
   useTabRetap('/settings', () => scrollRef.current?.scrollTo({ y: 0 }));
 
@@ -35,6 +40,8 @@ export function SettingsScreen(): ReactNode {
       )}
       <AppearanceGroup />
       {user && <AccountGroup user={user} />}
+      <PublicationLinks />
+      <Text variant="hint" color="muted" centered>{`${name}, version ${APP_VERSION}`}</Text>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useDeviceErasure } from '@/hooks/accounts/use-account-deletion';
+import { useExportErasure } from '@/hooks/accounts/use-account-export';
 import { useAccountRefresh, usePendingSignOuts } from '@/hooks/accounts/use-me';
 import { useNotifications } from '@/hooks/notices/use-notifications';
 import { useReactionSender } from '@/hooks/reactions/use-reaction-sender';
@@ -15,6 +16,7 @@ export function BackgroundWork(): ReactNode {
   useReactionSender();
   useTopicUpkeep();
   useUnsavedWorkErasure();
+  useExportErasure();
   // Last, so that it also clears what the others write on hearing of a deletion.
   useDeviceErasure();
   return null;

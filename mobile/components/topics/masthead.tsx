@@ -1,10 +1,11 @@
-import { WORDING } from '@opinion-spectrum/contract';
+import { shortName } from '@opinion-spectrum/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Text } from '@/components/ui/text';
 import { GUTTER, ICON_SIZE, SIZE, SPACE } from '@/constants/scales';
+import { usePublicationName } from '@/hooks/publication/use-publication-name';
 import { useLayout } from '@/hooks/ui/use-layout';
 
 /** Caps the app name's growth at large text sizes, to leave room for the content. */
@@ -13,6 +14,7 @@ const LARGEST_NAME_SCALE = 1.2;
 /** The top row of the first screen. In a wide window the sidebar carries the name instead. */
 export function Masthead({ children }: { children: ReactNode }): ReactNode {
   const { isWide, isRoomy } = useLayout();
+  const name = usePublicationName();
   return (
     <View style={[styles.row, isRoomy && styles.roomy]}>
       {!isWide && <BrandMark size={ICON_SIZE.lg} />}
@@ -23,7 +25,7 @@ export function Masthead({ children }: { children: ReactNode }): ReactNode {
         maxFontSizeMultiplier={LARGEST_NAME_SCALE}
         style={styles.name}
       >
-        {isWide ? 'Topics' : WORDING.spectrum}
+        {isWide ? 'Topics' : shortName(name)}
       </Text>
       {children}
     </View>

@@ -1,4 +1,4 @@
-import { PRODUCT_NAME, type Topic } from '@opinion-spectrum/contract';
+import type { Topic } from '@opinion-spectrum/contract';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import { HiddenTopicLine } from '@/components/filter/hidden-topic-line';
 import { Pager } from '@/components/ui/pager';
 import { Screen } from '@/components/ui/screen';
 import { BORDER, SPACE } from '@/constants/scales';
+import { usePublicationName } from '@/hooks/publication/use-publication-name';
 import { refreshTopics, useLoadAhead, useOverview, useTopicList } from '@/hooks/topics/topics';
 import { useHasWaited } from '@/hooks/ui/use-has-waited';
 import { useIsOnline } from '@/hooks/ui/use-is-online';
@@ -41,6 +42,7 @@ function Deferred({ unless, children }: { unless: boolean; children: ReactNode }
 }
 
 export function TopicsScreen(): ReactNode {
+  const name = usePublicationName();
   const styles = useStyles();
   const filter = useFilter();
   const list = filter.join();
@@ -76,7 +78,7 @@ export function TopicsScreen(): ReactNode {
   );
 
   return (
-    <Screen title={PRODUCT_NAME} header={header} scroll={false}>
+    <Screen title={name} header={header} scroll={false}>
       {topics.length === 0 ? (
         <NoTopics list={topicList} />
       ) : (

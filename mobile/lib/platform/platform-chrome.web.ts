@@ -1,4 +1,4 @@
-import { PALETTES, PRODUCT_NAME } from '@opinion-spectrum/contract';
+import { PALETTES } from '@opinion-spectrum/contract';
 
 import type { Appearance } from '@/constants/appearance';
 
@@ -10,7 +10,7 @@ export function applyAppearance(_appearance: Appearance, scheme: 'light' | 'dark
 }
 
 export function setWindowTitle(title: string): void {
-  document.title = title === PRODUCT_NAME ? title : `${title} · ${PRODUCT_NAME}`;
+  document.title = title;
 }
 
 /** React remembers a screen whose script failed to load, so only a reload fetches it again. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { WaitingReviews } from '@/components/editor/review/waiting-reviews';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { FailedCard, LoadingCard, StateCard } from '@/components/ui/state-card';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -25,13 +26,20 @@ export function EditorListScreen(): ReactNode {
     <Screen
       title="Editor"
       actions={
-        <Button
-          label="Feeds"
-          icon="feed"
-          kind="quiet"
-          compact
-          onPress={() => router.push('/editor/sources')}
-        />
+        <>
+          <Button
+            label="Feeds"
+            icon="feed"
+            kind="quiet"
+            compact
+            onPress={() => router.push('/editor/sources')}
+          />
+          <IconButton
+            icon="settings"
+            label="Publication"
+            onPress={() => router.push('/editor/publication')}
+          />
+        </>
       }
     >
       <ProblemBanners />
