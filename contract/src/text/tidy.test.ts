@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { draftSchema, emailSchema } from '../schemas';
-import { splitListItems, tidyLine, tidyListItem, tidyParagraphs } from './tidy';
+import { splitListItems } from './list-items';
+import { tidyLine, tidyListItem, tidyParagraphs } from './tidy';
 
 test.each([
   '•\tRents rose',

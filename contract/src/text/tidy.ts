@@ -4,7 +4,6 @@ const INVISIBLE =
 const SPACES = /[\s\u0085\u2800\u3164\uFFA0]+/g;
 const ONLY_MARKS =
   /^(?:[ \u200C\u200E\u200F\u061C\u115F\u1160\u180E\u2066-\u2069]|\u200D|[\u034F\uFE00-\uFE0F])*$/;
-const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 
 /** U+F0A7, U+F0B7, U+F0D8 and U+F0FC are Word's bullets. */
 const BULLET_SIGN = /^[•◦‣⁃∙●○▪▫■□►▶➢➤✓✔\uF0A7\uF0B7\uF0D8\uF0FC](?!\uFE0F)\s*/;
@@ -13,7 +12,6 @@ const DASH = /^(?:[*·]\s+|[-–—+o]\t\s*|[-–—]\s+(?![\s\d$€£.]))/;
 /** "2024. A year" and "J. Doe" are not lists, and "1. FC Köln" is not taken for one by itself. */
 const NUMBER =
   /^(?:\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\t|\(?\d{1,2}\)\s|\d{1,2}\.\s+(?![A-Z]{2}|[\s\d]))\s*/;
-const NUMBER_IN_LIST = /^(?:\(?(?:\d{1,2}|[a-z])[.)]|[-–—])\s+/;
 
 export function withoutInvisibles(text: string): string {
   return text.replace(INVISIBLE, '');
@@ -34,7 +32,7 @@ export function tidyParagraphs(text: string): string {
     .join('\n\n');
 }
 
-function withoutListMarks(text: string): string {
+export function withoutListMarks(text: string): string {
   let rest = withoutInvisibles(text).trim();
   for (let before = ''; rest !== before;) {
     before = rest;
@@ -47,30 +45,4 @@ function withoutListMarks(text: string): string {
 export function tidyListItem(text: string): string {
   // Before, while a tab still tells a mark from a word, and after, so that tidy text stays as it is.
   return tidyLine(withoutListMarks(tidyLine(withoutListMarks(text))));
-}
-
-/** The items in pasted text. Lines that only carry on a sentence stay with their item. */
-export function splitListItems(text: string): string[] {
-  const lines = withoutInvisibles(text)
-    .split(LINE_BREAK)
-    .map((line) => line.trim());
-  const isList = lines.filter((line) => NUMBER_IN_LIST.test(line)).length > 1;
-  const unmarked = (line: string): string =>
-    withoutListMarks(isList ? line.replace(NUMBER_IN_LIST, '') : line);
-  const hasMarks = lines.some((line) => unmarked(line) !== line);
-  // Where the last line has a full stop, one without it was broken by the page.
-  const endsSentence = (line = ''): boolean => /[.!?…。]["'”’)]?$/.test(line);
-  const hasStops = endsSentence(lines.filter(Boolean).at(-1));
-
-  const items: string[][] = [];
-  for (const [at, line] of lines.entries()) {
-    const above = lines[at - 1];
-    const isLowerCase = line.charAt(0) !== line.charAt(0).toUpperCase();
-    const startsItem = hasMarks
-      ? unmarked(line) !== line
-      : !isLowerCase && (!hasStops || endsSentence(above));
-    if (startsItem || !above) items.push([]);
-    items.at(-1)?.push(unmarked(line));
-  }
-  return items.map((item) => tidyListItem(item.join(' '))).filter(Boolean);
 }

@@ -23,6 +23,7 @@ const ASK_ONCE = {
   staleTime: Infinity,
   gcTime: HOUR_MS,
   retry: false,
+  refetchOnWindowFocus: false,
   networkMode: 'always',
 } as const;
 

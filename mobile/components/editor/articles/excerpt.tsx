@@ -13,10 +13,12 @@ import type { DraftValues } from '@/lib/editor/draft-values';
 /** The article's own opening words, to write the bullets beside. They are never saved. */
 export function Excerpt({ index }: { index: number }): ReactNode {
   const styles = useStyles();
-  const { control } = useFormContext<DraftValues>();
+  const { control, getValues } = useFormContext<DraftValues>();
   const link = tidyLink(useWatch({ control, name: `opinions.${index}.url` }) ?? '');
-  // A link that is being typed is looked up by its own field, once it is whole.
-  const [linkAtOpening] = useState(link);
+  // Fetched for a slot that opens with bullets to write. A new link is looked up by its own field.
+  const [linkAtOpening] = useState(() =>
+    getValues(`opinions.${index}.bullets`).every(Boolean) ? null : link,
+  );
   const excerpt = useExcerpt(link, link === linkAtOpening && siteOf(link) !== '');
   if (!excerpt) return null;
 

@@ -68,7 +68,7 @@ const useStyles = themedStyles((colors) => ({
   days: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   day: {
     flexGrow: 1,
-    minWidth: SIZE.target,
+    flexBasis: SIZE.target,
     alignItems: 'center',
     gap: SPACE.xxs,
     paddingVertical: SPACE.sm,
