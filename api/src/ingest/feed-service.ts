@@ -23,7 +23,7 @@ import type { Storage } from '../storage/storage';
 import { discoverFeed, type FeedReader, rereadFeed } from './feed-reader';
 import { createIngestWorker, type IngestWorker } from './ingest-worker';
 import { ReadProblem } from './read-problem';
-import { requireAddress } from './web-address';
+import { requireAddress, unwrapped } from './web-address';
 
 export type FeedService = {
   /** Takes a feed's address or its site's. Reads the feed at once, and adds it only if that works. */
@@ -119,7 +119,7 @@ export function createFeedService(config: Config, storage: Storage): FeedService
   }
 
   async function lookUp(typed: string): Promise<ArticleDetails> {
-    const url = requireAddress(typed);
+    const url = unwrapped(requireAddress(typed));
     const listed = await findArticle(storage, url.href);
     if (listed) {
       const { publishedAt, ...details } = listed;

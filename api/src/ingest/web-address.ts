@@ -1,4 +1,5 @@
 import { LONGEST } from '@opinion-spectrum/contract';
+import { directLink } from '@opinion-spectrum/contract/rules';
 
 import { ReadProblem } from './read-problem';
 
@@ -8,6 +9,12 @@ export function webAddress(link: string | undefined, base?: URL): URL | null {
   const url = new URL(link, base);
   const isWeb = url.protocol === 'https:' || url.protocol === 'http:';
   return isWeb && !url.username && !url.password && url.href.length <= LONGEST.link ? url : null;
+}
+
+/** The article's own link, where a known redirector wraps it. Any other link stays as it is. */
+export function unwrapped(link: URL): URL {
+  const direct = webAddress(directLink(link.href));
+  return direct && direct.host !== link.host ? direct : link;
 }
 
 /** An address as people paste it: also bare, or with the `feed:` scheme. */

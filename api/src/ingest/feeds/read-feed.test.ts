@@ -144,6 +144,7 @@ test.each([
 test.each([
   '<atom:link xmlns:atom="http://www.w3.org/2005/Atom" href="https://example.org/a"/>',
   '<a10:link xmlns:a10="http://www.w3.org/2005/Atom" rel="alternate" href="/a"/>',
+  '<link>https://www.google.com/url?rct=j&amp;url=https%3A%2F%2Fexample.org%2Fa&amp;ct=ga</link>',
 ])("%s gives the article's own link", (link) => {
   expect(read(inRss(link)).articles).toMatchObject([{ url: 'https://example.org/a' }]);
 });

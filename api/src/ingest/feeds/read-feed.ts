@@ -8,6 +8,7 @@ import { termsOf } from '../../storage/feeds/article-terms';
 import type { FeedContents } from '../../storage/feeds/refreshes';
 import { headlineWithout } from '../headline';
 import { excerptOf, oneLine } from '../plain-text';
+import { unwrapped } from '../web-address';
 import { textOf, UNREADABLE_CHARACTER, type WebFile } from '../web-file';
 import { dateOf } from './dates';
 import { type Entry, readChannel } from './formats';
@@ -21,7 +22,7 @@ function articleOf(entry: Entry): ListedArticle | null {
   if (!entry.link || !headline) return null;
   const excerpt = excerptOf(entry.snippet);
   const article = {
-    url: entry.link.href,
+    url: unwrapped(entry.link).href,
     headline,
     publication,
     byline: oneLine([...new Set(entry.authors)].join(', '), LONGEST.byline) || null,

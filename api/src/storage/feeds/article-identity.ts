@@ -3,12 +3,8 @@ import { linkIdentity } from '@opinion-spectrum/contract/rules';
 
 type Copy = Pick<Article, 'url' | 'headline' | 'byline'>;
 
-/** A site's feeds often tag the same article with different campaign parameters. */
-export const pageIdentity = (url: string): string =>
-  linkIdentity(url.replace(/(?<=[?&])utm_[^&#]*&?/g, '').replace(/[?&](?=#|$)/, ''));
-
 /** Keeps the fragment, since some blogs put a day's posts on one page. */
-export const articleIdentity = (url: string, page = pageIdentity(url)): string =>
+export const articleIdentity = (url: string, page = linkIdentity(url)): string =>
   page + new URL(url).hash;
 
 /**
@@ -19,7 +15,7 @@ export function distinctArticles<Item extends Copy>(copies: Item[], most = Infin
   const kept: Item[] = [];
   const places = new Map<string, number>();
   for (const copy of copies) {
-    const page = pageIdentity(copy.url);
+    const page = linkIdentity(copy.url);
     const byLink = articleIdentity(copy.url, page);
     const byHeadline = `${page} ${copy.headline}`;
     const place = places.get(byLink) ?? places.get(byHeadline) ?? kept.length;

@@ -1,10 +1,11 @@
 import type { Article } from '@opinion-spectrum/contract';
+import { linkIdentity } from '@opinion-spectrum/contract/rules';
 import { type SQL, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
 import { sources } from '../schema/feeds';
 import type { Storage } from '../storage';
-import { articleIdentity, pageIdentity } from './article-identity';
+import { articleIdentity } from './article-identity';
 
 /** A missing or future date counts as the time that the article was first seen. */
 const DATED = sql`least(published_at, first_listed_at)`;
@@ -56,7 +57,7 @@ export async function articlesSince(db: Db, since: Date, most: number): Promise<
 export async function findArticle({ db }: Storage, url: string): Promise<Article | undefined> {
   const { rows } = await db.execute<{ article: Article }>(sql`
     select ${ARTICLE} from articles join sources on sources.id = source_id
-    where identity in (${articleIdentity(url)}, ${pageIdentity(url)})
+    where identity in (${articleIdentity(url)}, ${linkIdentity(url)})
     order by length(identity) desc, byline is null, last_listed_at desc nulls first limit 1`);
   return rows[0]?.article;
 }
