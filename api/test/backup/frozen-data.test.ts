@@ -2,7 +2,8 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-import { DAY_MS } from '@opinion-spectrum/contract';
+import { DAY_MS, PICTURE_SIZES, type PictureSize, picturePath } from '@opinion-spectrum/contract';
+import sharp from 'sharp';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { version } from '../../../package.json';
@@ -12,6 +13,7 @@ import { react } from '../support/crowd';
 import { scratchFolder } from '../support/fresh-data';
 import { frozenCopies, thaw } from '../support/frozen';
 import { miscounts } from '../support/recount';
+import { placeAs } from '../support/reviews';
 
 vi.spyOn(console, 'log').mockImplementation(() => {});
 
@@ -36,10 +38,14 @@ describe.for(copies)('data of release $release', (copy) => {
       const answer = await succeeded(newsroom.withSession(sessions[who]).get(path));
       expect(answer, path).toMatchObject(body);
     }
-    const { id, correction: text, correctedAt: at } = topics.debated;
-    expect((await succeeded(reader.get(`/topics/${id}`))).corrections).toEqual([{ text, at }]);
+    const { id, correction: text, correctedAt: at, corrections = [{ text, at }] } = topics.debated;
+    expect((await succeeded(reader.get(`/topics/${id}`))).corrections).toEqual(corrections);
     await succeeded(signIn(newsroom, reader.user.email));
 
+    // Later backups hold no codes, so the reader asks again.
+    if (from === 'backup' && copy.release !== '0.1.0') {
+      await succeeded(undecided.put('/settings', { newsletter: true }));
+    }
     const code = codeIn(await newsroom.mailbox.next(undecided.user.email));
     await succeeded(undecided.post('/newsletter/confirm', { code }));
 
@@ -55,6 +61,34 @@ describe.for(copies)('data of release $release', (copy) => {
     expect((await newsroom.mailbox.next(undecided.user.email)).subject).toBe(
       topics.scheduled.title,
     );
+  });
+});
+
+const laterCopies = copies.filter(({ release }) => release !== '0.1.0');
+
+describe.for(laterCopies)('pictures, reviews and codes of release $release', (copy) => {
+  const { sessions, topics, codes } = copy.record;
+  const { picture, opinions } = topics.debated;
+
+  test.for(['data folder', 'backup'] as const)('still work from its %s', async (from) => {
+    const newsroom = await thaw(copy, from);
+    onTestFinished(newsroom.close);
+    for (const size of Object.keys(PICTURE_SIZES) as PictureSize[]) {
+      const file = await fetch(newsroom.url + picturePath(picture, size));
+      const { dominant } = await sharp(await file.arrayBuffer()).stats();
+      expect(dominant.r - dominant.g, 'purple').toBeGreaterThan(100);
+    }
+    const colleague = newsroom.withSession(sessions.colleague);
+    expect((await placeAs(colleague, topics.unplaced.id)).agrees).toBe(true);
+
+    const unproven = newsroom.withSession(sessions.unproven);
+    expect((await react(unproven, opinions[0], 'disagree')).status).toBe(403);
+    const tries = [
+      await unproven.post('/me/confirm-email', codes.address),
+      await newsroom.guest.post('/auth/email-link/verify', codes.signIn),
+    ];
+    // A backup opens no account, so it holds no codes.
+    for (const { status } of tries) expect(status < 300).toBe(from === 'data folder');
   });
 });
 
