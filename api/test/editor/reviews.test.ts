@@ -44,6 +44,12 @@ async function sentForReview(changes = {}) {
 const swapped = (topic) => withSlot(withSlot(topic, 0, { position: 2 }), 1, { position: 1 });
 const reworded = (topic) => withSlot(topic, 0, { bullets: ['argument 1', 'Two.', 'Three.'] });
 const relinked = (topic) => withSlot(topic, 0, { url: 'https://example.org/another' });
+const endRenamed = (topic) => ({ ...topic, rightLabel: 'Widen it' });
+const endsSwapped = (topic) => ({
+  ...topic,
+  leftLabel: topic.rightLabel,
+  rightLabel: topic.leftLabel,
+});
 const codeOf = async (pending) => (await pending).body.error.code;
 const waitingIds = async (editor) =>
   (await succeeded(editor.get('/editor/reviews'))).reviews.map(({ topicId }) => topicId);
@@ -64,18 +70,23 @@ describe('the claim that readers see', () => {
     expect((await newsroom.guest.get(`/topics/${id}`)).body).not.toHaveProperty('review');
   });
 
-  test.for([swapped, reworded, relinked].map((change) => ({ name: change.name, change })))(
-    'lapses for good once an opinion is $name',
-    async ({ change }) => {
-      const { id, topic, edit, claim } = await sentForReview();
-      await placeAs(colleague, id);
-      await claim();
-      await edit(change);
-      expect(await claim()).toBeNull();
-      await edit(({ revision }) => ({ ...topic, revision }));
-      expect(await claim()).toBeNull();
-    },
-  );
+  test.for(
+    [swapped, reworded, relinked, endRenamed, endsSwapped].map((change) => ({
+      name: change.name,
+      change,
+    })),
+  )('lapses for good after an edit: $name', async ({ change }) => {
+    const { id, topic, edit, claim } = await sentForReview({
+      leftLabel: 'Keep it',
+      rightLabel: 'Scrap it',
+    });
+    await placeAs(colleague, id);
+    await claim();
+    await edit(change);
+    expect(await claim()).toBeNull();
+    await edit(({ revision }) => ({ ...topic, revision }));
+    expect(await claim()).toBeNull();
+  });
 
   test.for(['settle', 'move', 'publish', 'schedule'])(
     'is "settled" once they differ and the author chooses to %s',

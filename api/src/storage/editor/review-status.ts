@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { EditorTopic } from '@opinion-spectrum/contract';
+import type { EditorTopic, Ends } from '@opinion-spectrum/contract';
 import { and, eq } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
@@ -24,16 +24,17 @@ export async function reviewAfterChoice(
   return status === 'differed' && (await isAuthor(tx, access)) ? 'settled' : status;
 }
 
-/** A second placement vouches for these articles, bullets and positions, and for no others. */
+/** A second placement vouches for these articles, bullets, positions and ends, and for no others. */
 export async function reviewAfterEdit(
   tx: Db,
   access: TopicAccess,
   stored: EditorTopic,
-  edit: ReactionsChoices & { slots: IdentifiedSlot[] },
+  edit: ReactionsChoices & Ends & { slots: IdentifiedSlot[] },
 ): Promise<Status> {
   const { review, opinions } = stored;
   const { slots } = edit;
   if (review === null || review === 'waiting') return review;
+  if (edit.leftLabel !== stored.leftLabel || edit.rightLabel !== stored.rightLabel) return 'lapsed';
 
   const changes = (field: 'bullets' | 'position'): boolean =>
     slots.some(

@@ -13,7 +13,7 @@ function statusInWords(topic: EditorTopic | null, progress?: ReviewProgress): st
   }
   if (topic?.review === 'differed')
     return 'The two orders differ. The author chooses which stands.';
-  const lapse = topic?.review === 'lapsed' ? 'It lapsed when an opinion changed. ' : '';
+  const lapse = topic?.review === 'lapsed' ? 'It lapsed when an opinion or an end changed. ' : '';
   if (topic?.wasLive) return lapse.trim();
   if (progress?.blindEditors === 0) {
     return `${lapse}There is no other editor who hasn't seen the sources. You can publish without one.`;
