@@ -16,6 +16,15 @@ it.each([
   ['Time', 'Time argues for a pause', '[source] argues for a pause'],
   ['Time', 'The cover of Time shows it', 'The cover of [source] shows it'],
   ['Time', 'Keep the Rule - TIME', 'Keep the Rule - [source]'],
+  [
+    'The Wall Street Journal',
+    'A WSJ poll, in the WSJ’s words',
+    'A [source] poll, in [source]’s words',
+  ],
+  ['The New York Times Opinion', 'Fares | NYT', 'Fares | [source]'],
+  ['LA Times', 'An LAT poll', 'An [source] poll'],
+  ['Financial Times', 'Fares are up, the FT finds', 'Fares are up, [source] finds'],
+  ['Associated Press', 'AP reported a deal', '[source] reported a deal'],
   ["Harper's", 'An essay in Harper’s', 'An essay in [source]'],
 ])('hides the publication %s in "%s"', (publication, text, shown) => {
   expect(withoutSources(text, [{ publication }])).toBe(shown);
@@ -52,6 +61,9 @@ it.each([
   ['Gazette', 'Maria Vance, Senior Columnist', 'Columnist or not, Senator Tom Vance disagrees'],
   ['Gazette', 'John Roe', 'Roe v. Wade fell'],
   ['Gazette', 'Ann White', 'The White House says no'],
+  ['The Daily Caller', null, 'The DC council says no'],
+  ['Associated Press', null, 'Schools drop AP classes'],
+  ['Boston Evening Transcript', null, 'Bet on trains, a safe bet'],
   [' ', null, 'No source is typed yet'],
 ])('with %s and %s, leaves "%s" alone', (publication, byline, text) => {
   expect(withoutSources(text, [{ publication, byline }])).toBe(text);

@@ -47,6 +47,9 @@ function namesSource(name: SourceName, { before, article, words, after }: Mentio
     (CREDIT_BEFORE.test(before) && !leadsName) ||
     (CREDIT_AFTER.test(after) && !followsName);
 
+  // Two letters can stand for many things, so they need "the" or a credit beside them.
+  if (name.kind === 'initials')
+    return words === name.text && (words.length > 2 || article !== '' || isCredited);
   if (name.kind === 'short')
     return article !== '' && (isCredited || !(leadsName || isTitleCase(before)));
   if (isCredited) return true;

@@ -4,7 +4,7 @@ export type OpinionSource = { publication: string; byline?: string | null };
 export type SourceName = {
   text: string;
   /** `short` is a publication's last word, which names it only after "the", as in "the Post". */
-  kind: 'whole' | 'surname' | 'short';
+  kind: 'whole' | 'surname' | 'short' | 'initials';
 };
 
 const LEADING_WORDS = /^((by|the|dr|prof|sen|rep|gov|rev)\.?\s+)+/i;
@@ -15,8 +15,20 @@ const BYLINE_SEPARATOR = /[,;&|/()·]|\s(?:and|with|for|[-–—])\s/i;
 const ROLE =
   /\b(board|columnist|contributor|correspondent|desk|director|editor|editorial|fellow|opinion|president|professor|reporter|staff|team|writer|jr|sr)s?\.?$/i;
 
+/** Initials that usually stand for something else. */
+const COMMON_INITIALS = /^(AI|DC|EU|IT|LA|MP|NY|NYC|PM|TV|UK|UN|US|USA|VP)$/;
+
 const tidy = (name: string): string => name.trim().replace(/\s+/g, ' ').replace(LEADING_WORDS, '');
 const lastWord = (name: string): string => name.slice(name.lastIndexOf(' ') + 1);
+
+function initialsOf(name: string): string {
+  const initials = name
+    .split(' ')
+    .map((word) => (/^\p{Lu}{2,3}$/u.test(word) ? word : (/^\p{L}/u.exec(word)?.[0] ?? '')))
+    .join('')
+    .toUpperCase();
+  return COMMON_INITIALS.test(initials) ? '' : initials;
+}
 
 function publicationNames(publication: string): SourceName[] {
   const bare = publication.replace(PUBLICATION_SUFFIX, '');
@@ -24,6 +36,8 @@ function publicationNames(publication: string): SourceName[] {
     { text: publication, kind: 'whole' },
     { text: bare, kind: 'whole' },
     { text: bare.includes(' ') ? lastWord(bare) : '', kind: 'short' },
+    { text: initialsOf(publication), kind: 'initials' },
+    { text: initialsOf(bare), kind: 'initials' },
   ];
 }
 
