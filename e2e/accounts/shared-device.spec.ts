@@ -3,7 +3,13 @@ import type { Page } from '@playwright/test';
 
 import { succeeded } from '../../api/test/support/client';
 import { button, confirmIn, enterPassword, openAs, tab } from '../support/accounts';
-import { applyFilter, card, expectTopic, publishDaily, returnToTab } from '../support/carousel';
+import {
+  applyFilter,
+  expectTopic,
+  pinnedBar,
+  publishDaily,
+  returnToTab,
+} from '../support/carousel';
 import { expect, test } from '../support/fixtures';
 import { appIsReady, openApp } from '../support/open-app';
 import { expectPosition } from '../support/spectrum';
@@ -82,13 +88,13 @@ test('reading marks follow a guest into their account, and show to nobody else',
   await expectPosition(page, 1);
   await button(page, 'Back').tap();
   await signIn(page, first);
-  await expect(card(page)).toContainText('1 of 4 read');
+  await expect(pinnedBar(page)).toContainText('1 of 4 read');
 
   await signOut(page);
-  await expect(card(page)).not.toContainText('of 4 read');
+  await expect(pinnedBar(page)).not.toContainText('of 4 read');
   await signIn(page, second);
-  await expect(card(page)).not.toContainText('of 4 read');
+  await expect(pinnedBar(page)).not.toContainText('of 4 read');
   await signOut(page);
   await signIn(page, first);
-  await expect(card(page)).toContainText('1 of 4 read');
+  await expect(pinnedBar(page)).toContainText('1 of 4 read');
 });

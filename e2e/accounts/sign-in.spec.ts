@@ -208,9 +208,13 @@ test('a network failure signs nobody out, and a 401 leads to Sign-in and back', 
   const newsletter = page.getByRole('switch', { name: 'Newsletter' });
   await expect(newsletter).toBeVisible();
 
-  await newsroom.stop();
+  await page.route('**/api/v1/settings', async (route) => {
+    if (route.request().method() === 'PUT') await newsroom.stop();
+    await route.continue();
+  });
   await newsletter.tap();
-  await expect(page.getByRole('alert')).toContainText('Not saved');
+  await expect(page.getByRole('alert')).toContainText('This may or may not be saved');
+  await page.unrouteAll({ behavior: 'wait' });
   await expect(newsletter).not.toBeChecked();
   await expectSignedIn(page);
 

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { expectAccessible } from '../support/accessibility';
 import { button, field } from '../support/accounts';
+import { returnToTab, withdraw } from '../support/carousel';
 import { expect, test } from '../support/fixtures';
 
 const searchField = (page: Page) => field(page, 'Search topics');
@@ -57,6 +58,22 @@ test('Back returns to the results, where the reader left them, past the first pa
     await expect(searchField(page)).toHaveValue('harbour');
     await expect(oldest).toBeInViewport();
   }
+});
+
+test('open results follow a withdrawal and a new topic', async ({ page, newsroom }) => {
+  const first = await newsroom.publish({ title: 'Night trains' });
+  await page.goto('/search');
+  await searchField(page).fill('trains');
+  await expect(page.getByText('1 topic', { exact: true })).toBeVisible();
+  await withdraw(newsroom, first);
+  await newsroom.publish({ title: 'Fast trains' });
+  await returnToTab(page);
+  await expect(page.getByRole('link')).toHaveText([/Fast trains/]);
+
+  await result(page, 'Fast trains').tap();
+  await newsroom.publish({ title: 'Slow trains' });
+  await button(page, 'Back').tap();
+  await expect(result(page, 'Slow trains')).toBeVisible();
 });
 
 test('accents, operators and very long terms get a plain answer', async ({ page, newsroom }) => {

@@ -3,6 +3,7 @@ import { expectAccessible } from '../support/accessibility';
 import { button, openAs } from '../support/accounts';
 import { LAPTOP, SMALL_PHONE } from '../support/browser';
 import { expect, test } from '../support/fixtures';
+import { panel } from '../support/reactions';
 import { swipe } from '../support/gestures';
 import {
   expectPosition,
@@ -55,6 +56,8 @@ test('an opinion shows its parts, with the facts one tap away, and the method an
   await button(page, 'More').tap();
   await button(page, 'Share this opinion').tap();
   await expect(page.getByText('Link copied')).toBeVisible();
+  const message = (await page.getByRole('alert').filter({ hasText: 'Link copied' }).boundingBox())!;
+  expect(message.y + message.height).toBeLessThan((await panel(page).boundingBox())!.y);
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(page.url());
 });
 

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@opinion-spectrum/contract';
+import { DAY_MS, WORDING } from '@opinion-spectrum/contract';
 import { expect, type Page } from '@playwright/test';
 
 import type { Newsroom } from '../../api/test/support/newsroom';
@@ -67,3 +67,5 @@ export async function withdraw(newsroom: Newsroom, { id }: { id: string }) {
 }
 
 export const storageKey = (name: string) => `opinion-spectrum.v1.${name}`;
+
+export const pinnedBar = (page: Page) => button(page, WORDING.spectrum).locator('..');

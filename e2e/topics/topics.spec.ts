@@ -1,5 +1,5 @@
 import { LONGEST, WORDING } from '@opinion-spectrum/contract';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { succeeded } from '../../api/test/support/client';
 import { expectAccessible } from '../support/accessibility';
@@ -10,6 +10,7 @@ import {
   daysAgo,
   expectTopic,
   pageThrough,
+  pinnedBar,
   publishDaily,
   returnToTab,
   swipeToNewer,
@@ -19,7 +20,7 @@ import {
 } from '../support/carousel';
 import { expect, test } from '../support/fixtures';
 import { swipe } from '../support/gestures';
-import { openApp } from '../support/open-app';
+import { appIsReady, openApp } from '../support/open-app';
 import { quickReader, reactTo } from '../support/reactions';
 import { expectPosition } from '../support/spectrum';
 
@@ -29,13 +30,12 @@ const longFacts = Array.from({ length: 8 }, (_, index) => ({
     LONGEST.fact,
   ),
 }));
-const pinnedBar = (page: Page) => button(page, WORDING.spectrum).locator('..');
 const scrollOf = (page: Page) => card(page).evaluate((element) => element.scrollTop);
 
 /** As a phone's largest text setting does: the type grows, and nothing else. */
-const doubleText = (page: Page) =>
-  card(page).evaluate((article) => {
-    for (const text of article.querySelectorAll<HTMLElement>('[dir]')) {
+const doubleText = (part: Locator) =>
+  part.evaluate((element) => {
+    for (const text of element.querySelectorAll<HTMLElement>('[dir]')) {
       const { fontSize, lineHeight } = getComputedStyle(text);
       text.style.lineHeight = `calc(2 * ${lineHeight})`;
       text.style.fontSize = `calc(2 * ${fontSize})`;
@@ -79,7 +79,16 @@ test('a card has its labels, words, sources and correction, and then the way to 
   await expect(card(page)).toContainText('Yesterday');
 });
 
-test('the list opens each opinion and the recap, and the introduction stays dismissed', async ({
+test('the introduction stays dismissed', async ({ page, newsroom }) => {
+  await publishDaily(newsroom, 1);
+  await openApp(page);
+  await button(page, WORDING.hideIntroduction).tap();
+  await openApp(page);
+  await expectTopic(page, 'Topic 1');
+  await expect(page.getByText(WORDING.tagline)).toHaveCount(0);
+});
+
+test('a signed-in reader gets no introduction, and the list opens each opinion and the recap', async ({
   page,
   newsroom,
 }) => {
@@ -87,7 +96,8 @@ test('the list opens each opinion and the recap, and the introduction stays dism
   const reader = await quickReader(newsroom);
   await reactTo(reader, topic, ['disagree', 'disagree', 'disagree', 'disagree']);
   await openAs(page, reader, '/');
-  await button(page, WORDING.hideIntroduction).tap();
+  await appIsReady(page);
+  await expect(page.getByText(WORDING.tagline)).toHaveCount(0);
   await card(page).getByRole('link', { name: topic.opinions[2].headline }).tap();
   await expectPosition(page, 3);
 
@@ -270,6 +280,20 @@ test.describe('in a wide window', () => {
 test.describe('on the smallest phone', () => {
   test.use(SMALL_PHONE);
 
+  test('at 200% text, each tab keeps its label whole and on the screen', async ({
+    page,
+    newsroom,
+  }) => {
+    await openAs(page, await newsroom.editor(), '/search');
+    await expect(page.getByRole('tab')).toHaveCount(5);
+    await doubleText(page.getByRole('tablist'));
+    for (const label of await page.getByRole('tab').locator('[dir]').all()) {
+      await expect(label).toBeInViewport({ ratio: 1 });
+      expect((await label.boundingBox())!.height, 'one line').toBe(32);
+    }
+    await expectAccessible(page);
+  });
+
   test('the longest text in every field, at 200%, stays inside the card and within reach', async ({
     page,
     newsroom,
@@ -291,7 +315,7 @@ test.describe('on the smallest phone', () => {
 
     for (const { title } of topics) {
       await expectTopic(page, title);
-      await doubleText(page);
+      await doubleText(card(page));
       const spilled = await card(page).evaluate((article) =>
         [...article.querySelectorAll('[dir]')]
           .filter((text) => {

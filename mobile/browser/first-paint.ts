@@ -26,7 +26,9 @@ function applyFilter(paint: HTMLElement): void {
 
 function applyPreferences(paint: HTMLElement): void {
   const spectrum = savedState<{ argumentFirst: boolean; hasTurned: boolean }>('spectrum');
-  if (spectrum?.hasTurned || savedState<{ isDismissed: boolean }>('introduction')?.isDismissed) {
+  const isSignedIn = Boolean(savedState<{ session: unknown }>('session')?.session);
+  const isDismissed = savedState<{ isDismissed: boolean }>('introduction')?.isDismissed;
+  if (isSignedIn || isDismissed || spectrum?.hasTurned) {
     paint.querySelector('.introduction')?.remove();
   }
   paint.classList.toggle('argument-first', spectrum?.argumentFirst === true);

@@ -6,14 +6,16 @@ import { Snackbar } from 'react-native-paper';
 import { Announcement } from '@/components/ui/announcement';
 import { RADIUS, SIZE, SPACE } from '@/constants/scales';
 import { useLayout } from '@/hooks/ui/use-layout';
-import { dismissMessage, useMessageStore } from '@/stores/ui/messages';
+import { dismissMessage, useMessageClearance, useMessageStore } from '@/stores/ui/messages';
 
 const SHOWN_MS = { plain: 5 * SECOND_MS, withAction: 10 * SECOND_MS, hurried: 2 * SECOND_MS };
 
 export function MessageBar(): ReactNode {
   const [message, next] = useMessageStore((state) => state.waiting);
   const { isWide, hasRail } = useLayout();
+  const clearance = useMessageClearance((state) => state.height);
   if (!message) return null;
+  const bottom = Math.max(clearance, isWide ? SPACE.md : SIZE.tabBar) + SPACE.md;
   const plainMs = next ? SHOWN_MS.hurried : SHOWN_MS.plain;
   return (
     <View
@@ -31,6 +33,7 @@ export function MessageBar(): ReactNode {
         elevation={0}
         wrapperStyle={[
           styles.wrapper,
+          { bottom },
           isWide && styles.besideSidebar,
           hasRail && styles.besideRail,
         ]}
@@ -43,8 +46,8 @@ export function MessageBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: SIZE.tabBar + SPACE.md, maxWidth: SIZE.dialog, alignSelf: 'center' },
-  besideSidebar: { bottom: SPACE.xl, transform: [{ translateX: SIZE.sidebar / 2 }] },
+  wrapper: { maxWidth: SIZE.dialog, alignSelf: 'center' },
+  besideSidebar: { transform: [{ translateX: SIZE.sidebar / 2 }] },
   besideRail: { transform: [{ translateX: (SIZE.sidebar - SIZE.rail) / 2 }] },
   // A message must not swallow a tap meant for what lies under it; its action still takes one.
   plain: { pointerEvents: 'none' },

@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { BORDER, RADIUS, SIZE, SPACE } from '@/constants/scales';
+import { BORDER, BREAKPOINT, RADIUS, SIZE, SPACE } from '@/constants/scales';
+import { useLayout } from '@/hooks/ui/use-layout';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { useTabs } from './tabs';
@@ -16,23 +17,30 @@ export function TabBar(): ReactNode {
   const styles = useStyles();
   const tabs = useTabs();
   const insets = useSafeAreaInsets();
+  const isZoomed = useLayout().columnWidth < BREAKPOINT.largeText;
+  // A browser ignores the cap on the labels' size. Where they no longer fit, each half takes a row.
+  const halves = [tabs.slice(0, 2), tabs.slice(2)];
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ path, label, icon, isCurrent, control }) => (
-          <Touchable key={path} {...control} style={styles.tab}>
-            <View style={[styles.pill, isCurrent && styles.currentPill]}>
-              <Icon source={icon} size="lg" color={isCurrent ? 'accent' : 'muted'} />
-            </View>
-            <Text
-              variant="chip"
-              color={isCurrent ? 'accent' : 'muted'}
-              maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
-              centered
-            >
-              {label}
-            </Text>
-          </Touchable>
+        {halves.map((half, index) => (
+          <View key={index} style={[styles.half, { flexGrow: half.length }]}>
+            {half.map(({ path, label, icon, isCurrent, control }) => (
+              <Touchable key={path} {...control} style={styles.tab}>
+                <View style={[styles.pill, isCurrent && styles.currentPill]}>
+                  <Icon source={icon} size="lg" color={isCurrent ? 'accent' : 'muted'} />
+                </View>
+                <Text
+                  variant={isZoomed ? 'caption' : 'chip'}
+                  color={isCurrent ? 'accent' : 'muted'}
+                  maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+                  centered
+                >
+                  {label}
+                </Text>
+              </Touchable>
+            ))}
+          </View>
         ))}
       </View>
     </View>
@@ -45,7 +53,8 @@ const useStyles = themedStyles((colors) => ({
     borderTopColor: colors.hairline,
     backgroundColor: colors.canvas,
   },
-  tabs: { flexDirection: 'row', minHeight: SIZE.tabBar },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', minHeight: SIZE.tabBar },
+  half: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', alignContent: 'stretch' },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
@@ -53,6 +62,12 @@ const useStyles = themedStyles((colors) => ({
     gap: SPACE.xxs,
     borderRadius: RADIUS.tile,
   },
-  pill: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xxs, borderRadius: RADIUS.round },
+  // Its margins keep the pill from making a tab wider than a thumb needs.
+  pill: {
+    marginHorizontal: -SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xxs,
+    borderRadius: RADIUS.round,
+  },
   currentPill: { backgroundColor: colors.card },
 }));

@@ -66,7 +66,6 @@ export function SpectrumSlider(props: SliderProps): ReactNode {
   }
 
   const drag = Gesture.Pan()
-    .withTestId('spectrum-drag')
     .activeOffsetX([-SLOP, SLOP])
     .onUpdate(({ x }) => position.set(Math.min(LAST_STOP, Math.max(0, (x - INSET) / spacing))))
     .onEnd(({ x }, wasReleased) => {

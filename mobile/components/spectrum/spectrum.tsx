@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ReactionPanel } from '@/components/reactions/reaction-panel';
 import { RecapLink } from '@/components/reactions/recap-link';
+import { ClearOfMessages } from '@/components/ui/clear-of-messages';
 import { Pager } from '@/components/ui/pager';
 import { GUTTER, SPACE } from '@/constants/scales';
 import { useOwnChoices } from '@/hooks/reactions/reaction-queries';
@@ -101,8 +102,10 @@ export function Spectrum({ topic }: { topic: Topic }): ReactNode {
           onBumpOver={() => setBump(null)}
         />
       </View>
-      {pinsOnward && onward}
-      <ReactionPanel topic={topic} opinion={shown} />
+      <ClearOfMessages>
+        {pinsOnward && onward}
+        <ReactionPanel topic={topic} opinion={shown} />
+      </ClearOfMessages>
     </View>
   );
 }

@@ -17,6 +17,9 @@ type SwitchRowProps = {
   style?: StyleProp<ViewStyle>;
 };
 
+/** With less room, as in a zoomed browser, the switch goes under the words. */
+const NARROWEST_WORDS = 120;
+
 /** The whole row takes a tap. The keyboard and screen readers meet only the switch. */
 export function SwitchRow(props: SwitchRowProps): ReactNode {
   const { label, value, hint } = props;
@@ -58,8 +61,21 @@ export function SwitchRow(props: SwitchRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: SIZE.target },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SPACE.md,
+    minHeight: SIZE.target,
+  },
   // On iOS a switch goes to the top of its row unless told otherwise.
   switch: { alignSelf: 'center' },
-  words: { flex: 1, gap: SPACE.xxs, paddingVertical: SPACE.xs, pointerEvents: 'none' },
+  words: {
+    flexGrow: 1,
+    flexBasis: NARROWEST_WORDS,
+    gap: SPACE.xxs,
+    paddingVertical: SPACE.xs,
+    pointerEvents: 'none',
+  },
 });

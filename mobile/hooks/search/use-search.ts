@@ -2,6 +2,7 @@ import { SHORTEST, type TopicStub } from '@opinion-spectrum/contract';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { useOnScreenOptions } from '@/hooks/ui/use-current-query';
 import { publicApi } from '@/lib/api/client';
 
 const SEARCH_DELAY_MS = 300;
@@ -23,12 +24,12 @@ export function useSearchTerm(text: string): string | null {
 /** Each term has its own key, so a late answer can never replace a newer one. */
 export function useSearch(term: string): UseInfiniteQueryResult<TopicStub[]> {
   return useInfiniteQuery({
-    queryKey: ['search', term],
+    ...useOnScreenOptions(),
+    queryKey: ['topics', 'search', term],
     queryFn: ({ pageParam: cursor, signal }) =>
       publicApi('GET /topics/search', { query: { q: term, cursor }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.results),
-    staleTime: 0,
   });
 }

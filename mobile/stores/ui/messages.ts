@@ -6,6 +6,9 @@ const MOST_WAITING = 5;
 
 export const useMessageStore = create<{ waiting: Message[] }>(() => ({ waiting: [] }));
 
+/** The height of the controls at the foot of the open screen, which messages stand above. */
+export const useMessageClearance = create<{ height: number }>(() => ({ height: 0 }));
+
 let lastId = 0;
 
 /** Shows a snackbar, after any that are already waiting. */

@@ -57,7 +57,6 @@ function Letter({ letter, place, isLocked, onMove }: LetterProps): ReactNode {
   const held = useSharedValue<number | null>(null);
 
   const pan = Gesture.Pan()
-    .withTestId(`letter-${letter}`)
     .enabled(!isLocked)
     .onBegin((event) => grabbed.set({ x: event.absoluteX, place }))
     .onUpdate((event) => {
