@@ -13,10 +13,7 @@ export function webAddress(link: string | undefined, base?: URL): URL | null {
 
 /** The article's own link, where a known redirector wraps it. Any other link stays as it is. */
 export function unwrapped(link: URL): URL {
-  const direct = webAddress(directLink(link.href));
-  return direct && direct.host !== link.host && link.search.includes(direct.hostname)
-    ? direct
-    : link;
+  return webAddress(directLink(link.href)) ?? link;
 }
 
 /** An address as people paste it: also bare, or with the `feed:` scheme. */
