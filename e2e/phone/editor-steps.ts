@@ -13,10 +13,11 @@ const toggleSlot = (phone: Phone, number: number) =>
     .button(/^Opinion/)
     .tap();
 
-export const choosePosition = (phone: Phone, number: number, position: number) =>
-  slot(phone, number)
-    .getByRole('radio', { name: new RegExp(`^${position} `) })
-    .tap();
+export async function choosePosition(phone: Phone, number: number, position: number) {
+  const choice = slot(phone, number).getByRole('radio', { name: new RegExp(`^${position} `) });
+  if (choice.views().length === 0) await toggleSlot(phone, number);
+  await choice.tap();
+}
 
 /** Makes a valid draft through the API, and starts the app on its form with every slot open. */
 export async function openDraft(phone: Phone, newsroom: Newsroom, changes = {}) {
