@@ -3,7 +3,6 @@ import { and, eq, lte, ne, or, sql } from 'drizzle-orm';
 import type { Db } from '../database/driver';
 import { outbox } from '../schema/outbox';
 import { milestones } from '../schema/reactions';
-import { announcements } from '../schema/settings';
 import { topics } from '../schema/topics';
 
 /** A backup cannot know what was sent after it was made, so all that is due by now counts as sent. */
