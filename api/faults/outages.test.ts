@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { react } from '../test/support/crowd';
+import { skipDailyBackup } from '../test/support/daily-backup';
 import { validDraft } from '../test/support/drafts';
 import { scratchFolder } from '../test/support/fresh-data';
 import { DATABASES, prepareSite } from './server-process';
@@ -76,6 +77,8 @@ test.for(DATABASES)(
     const disk = mountSmallDisk();
     if (!disk) return skip('Mounting a small disk needs root.');
     const site = await prepareSite(database, disk);
+    // A backup that was under way would free the room of its copy.
+    skipDailyBackup(site.settings, new Date());
     const instance = await site.startInstance();
     const traffic = await prepareTraffic(instance);
     const editor = await instance.editor();
