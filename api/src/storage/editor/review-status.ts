@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { EditorTopic, Ends } from '@opinion-spectrum/contract';
+import { tidyDraft } from '@opinion-spectrum/contract/rules';
 import { and, eq } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
@@ -31,10 +32,12 @@ export async function reviewAfterEdit(
   stored: EditorTopic,
   edit: ReactionsChoices & Ends & { slots: IdentifiedSlot[] },
 ): Promise<Status> {
-  const { review, opinions } = stored;
+  const { review } = stored;
+  // An edit arrives tidied, and tidying alone changes nothing that was placed.
+  const { opinions, leftLabel, rightLabel } = tidyDraft(stored);
   const { slots } = edit;
   if (review === null || review === 'waiting') return review;
-  if (edit.leftLabel !== stored.leftLabel || edit.rightLabel !== stored.rightLabel) return 'lapsed';
+  if (edit.leftLabel !== leftLabel || edit.rightLabel !== rightLabel) return 'lapsed';
 
   const changes = (field: 'bullets' | 'position'): boolean =>
     slots.some(
