@@ -147,6 +147,8 @@ async function fillDevice(page: Page, editor, topic) {
   await tab(page, 'Editor').tap();
   await button(page, 'New topic').tap();
   await field(page, 'Title').fill('Half a thought');
+  await page.goto('/editor/publication');
+  await field(page, 'Name').fill('Half a name');
 
   await page.goto(spectrumOf(topic));
   await expectChosen(page, LEFT[0]);

@@ -50,6 +50,9 @@ test.each(readdirSync(FROZEN_DIR))('a phone keeps all that release %s saved', as
   });
 
   if (release === '0.1.0') return;
+  expect(require('@/stores/publication/unsaved-publication').unsavedPublication.getState()).toEqual(
+    { [sessions.editor.user.id]: { name: 'Half a name' } },
+  );
   expect(require('@/stores/topics/bookmarks').bookmarkedTopics()).toMatchObject([topic]);
   expect(require('@/stores/topics/introduction').useIntroduction.getState().isDismissed).toBe(true);
   expect(require('@/stores/topics/shown-once').useShownOnce.getState().areOffersClosed).toBe(true);

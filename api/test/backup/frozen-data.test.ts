@@ -44,7 +44,7 @@ describe.for(copies)('data of release $release', (copy) => {
 
     // Later backups hold no codes, so the reader asks again.
     if (from === 'backup' && copy.release !== '0.1.0') {
-      await succeeded(undecided.put('/settings', { newsletter: true }));
+      await succeeded(undecided.post('/newsletter/resend'));
     }
     const code = codeIn(await newsroom.mailbox.next(undecided.user.email));
     await succeeded(undecided.post('/newsletter/confirm', { code }));
