@@ -9,7 +9,7 @@ const drafts = sampleDrafts().map((draft) => draftSchema.parse(draft));
 const opinions = drafts.flatMap((draft) => draft.opinions);
 
 test('every sample may be published, and each category has two', () => {
-  expect(drafts.map(publishingProblems).filter(Boolean)).toEqual([]);
+  expect(drafts.map((draft) => publishingProblems(draft)).filter(Boolean)).toEqual([]);
   expect(drafts.map(({ category }) => category).sort()).toEqual(
     [...CATEGORIES, ...CATEGORIES].sort(),
   );

@@ -1,6 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { DAY_MS, LARGEST_PICTURE_BYTES, picturePath, type PictureSize, UNUSED_PICTURE_DAYS } from '@opinion-spectrum/contract';
+import {
+  DAY_MS,
+  LARGEST_PICTURE_BYTES,
+  picturePath,
+  type PictureSize,
+  UNUSED_PICTURE_DAYS,
+} from '@opinion-spectrum/contract';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
@@ -13,8 +19,10 @@ import { sharedNewsroom } from '../support/shared-newsroom';
 const newsroom = await sharedNewsroom();
 const editor = await newsroom.editor();
 
-const request = (picture, size: PictureSize = 'large') => fetch(newsroom.url + picturePath(picture, size));
-const served = async (picture, size?: PictureSize) => Buffer.from(await (await request(picture, size)).arrayBuffer());
+const request = (picture, size: PictureSize = 'large') =>
+  fetch(newsroom.url + picturePath(picture, size));
+const served = async (picture, size?: PictureSize) =>
+  Buffer.from(await (await request(picture, size)).arrayBuffer());
 const firstPixel = async (file: Buffer) => (await sharp(file).raw().toBuffer())[0];
 const save = (topic, changes) => editor.put(`/editor/topics/${topic.id}`, { ...topic, ...changes });
 
@@ -47,12 +55,15 @@ test('a photo is served upright in three sizes, without its metadata', async () 
   }
 });
 
-test.for(['png', 'webp', 'gif', 'avif'] as const)('a transparent %s gets a white ground', async (format) => {
-  const file = await plainImage(60, 40, '#00000000').toFormat(format).toBuffer();
-  const large = await served(await succeeded(upload(newsroom, file)));
-  expect(await sharp(large).metadata()).toMatchObject({ width: 60, hasAlpha: false });
-  expect(await firstPixel(large)).toBeGreaterThan(250);
-});
+test.for(['png', 'webp', 'gif', 'avif'] as const)(
+  'a transparent %s gets a white ground',
+  async (format) => {
+    const file = await plainImage(60, 40, '#00000000').toFormat(format).toBuffer();
+    const large = await served(await succeeded(upload(newsroom, file)));
+    expect(await sharp(large).metadata()).toMatchObject({ width: 60, hasAlpha: false });
+    expect(await firstPixel(large)).toBeGreaterThan(250);
+  },
+);
 
 test('a CMYK photo is taken, and so is a file of exactly the largest size', async () => {
   const photo = await plainImage(60, 40, 'white').toColourspace('cmyk').jpeg().toBuffer();
@@ -61,7 +72,9 @@ test('a CMYK photo is taken, and so is a file of exactly the largest size', asyn
 });
 
 async function firstHalf(format) {
-  const noise = sharp(randomBytes(200 * 200 * 3), { raw: { width: 200, height: 200, channels: 3 } });
+  const noise = sharp(randomBytes(200 * 200 * 3), {
+    raw: { width: 200, height: 200, channels: 3 },
+  });
   const file = await noise.toFormat(format).toBuffer();
   return file.subarray(0, file.length / 2);
 }
@@ -69,13 +82,23 @@ async function firstHalf(format) {
 test.for([
   ['nothing', () => '', 422, /cannot be read as a picture/],
   ['a PDF', () => '%PDF-1.7', 422, /Choose a JPEG, PNG/],
-  ['an SVG', () => '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>', 422, /Choose a JPEG, PNG/],
+  [
+    'an SVG',
+    () => '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
+    422,
+    /Choose a JPEG, PNG/,
+  ],
   ['half a JPEG', () => firstHalf('jpeg'), 422, /cut off/],
   ['half a PNG', () => firstHalf('png'), 422, /cut off/],
   ['half a WebP', () => firstHalf('webp'), 422, /cannot be read/],
   ['half a GIF', () => firstHalf('gif'), 422, /cannot be read/],
   ['one byte too many', () => Buffer.alloc(LARGEST_PICTURE_BYTES + 1), 413, /10 MB/],
-  ['too many pixels', () => plainImage(8000, 5001).jpeg({ optimiseCoding: false }).toBuffer(), 413, /8000 × 5001.*40 megapixels/],
+  [
+    'too many pixels',
+    () => plainImage(8000, 5001).jpeg({ optimiseCoding: false }).toBuffer(),
+    413,
+    /8000 × 5001.*40 megapixels/,
+  ],
 ] as const)('%s is refused with the reason', async ([, make, status, reason]) => {
   expect(await upload(newsroom, await make())).toMatchObject({
     status,
@@ -85,7 +108,9 @@ test.for([
 
 test('a draft may lack the description, and a live topic may not', async () => {
   const picture = await uploadedPicture(newsroom);
-  const draft = await succeeded(editor.post('/editor/topics', validDraft({ picture: { ...picture, alt: ' ' } })));
+  const draft = await succeeded(
+    editor.post('/editor/topics', validDraft({ picture: { ...picture, alt: ' ' } })),
+  );
   const refused = await editor.post(`/editor/topics/${draft.id}/publish`);
   expect(Object.keys(refused.body.error.fields)).toEqual(['picture.alt']);
 
@@ -117,7 +142,9 @@ test('clean-up spares pictures in use, and any that unsaved work may name', asyn
   const replaced = await uploadNext();
   const inUse = await uploadNext();
   const unsaved = await uploadNext();
-  const draft = await succeeded(editor.post('/editor/topics', validDraft({ id, picture: replaced })));
+  const draft = await succeeded(
+    editor.post('/editor/topics', validDraft({ id, picture: replaced })),
+  );
   await succeeded(save(draft, { picture: inUse }));
 
   const all = [passedOver, replaced, inUse, unsaved];

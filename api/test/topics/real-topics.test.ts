@@ -14,7 +14,9 @@ test.runIf(REAL_DATA_DIR)(
     for (const draft of drafts) await newsroom.publish(draft);
 
     const topics = await everyPage(newsroom.guest, '/topics');
-    expect(topics.toReversed()).toMatchObject(drafts);
+    // One bullet holds a soft hyphen, which is all that tidying may change in this text.
+    const tidied = JSON.parse(JSON.stringify(drafts).replaceAll('\u00AD', ''));
+    expect(topics.toReversed()).toMatchObject(tidied);
     for (const category of new Set(topics.map((topic) => topic.category))) {
       const filtered = await everyPage(newsroom.guest, `/topics?categories=${category}`);
       expect(filtered).toEqual(topics.filter((topic) => topic.category === category));

@@ -1,5 +1,5 @@
 import { tidyLink } from './links';
-import { tidyLine, tidyListItem, tidyParagraphs } from './tidy';
+import { tidyListItem, tidyParagraphs } from './tidy';
 
 /** How a draft's texts are tidied, by field. Every other text is one line. */
 export const TIDY_FIELD = {

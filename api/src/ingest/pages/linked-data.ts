@@ -38,7 +38,9 @@ export function linkedArticleIn(document: Document): LinkedArticle | null {
   const article = things.find((thing) => ARTICLE_TYPE.test(JSON.stringify(thing['@type'] ?? '')));
   if (!article) return null;
 
-  const nameById = new Map<unknown, unknown>(things.map((thing) => [thing['@id'] ?? null, thing.name]));
+  const nameById = new Map<unknown, unknown>(
+    things.map((thing) => [thing['@id'] ?? null, thing.name]),
+  );
   const namesOf = (value: unknown): string[] =>
     [value]
       .flat()

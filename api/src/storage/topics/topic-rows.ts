@@ -93,6 +93,9 @@ export async function readTopicPage(
     .where(cursor ? sql`${where} and ${beyond(cursor)}` : where)
     .orderBy(desc(topics.publishAt), desc(topics.id))
     .limit(limit + 1);
-  const { page, nextCursor } = cutPage(rows, limit, (row) => [row.publishAt?.getTime() ?? null, row.id]);
+  const { page, nextCursor } = cutPage(rows, limit, (row) => [
+    row.publishAt?.getTime() ?? null,
+    row.id,
+  ]);
   return { topics: page.map(toEditorTopic), nextCursor };
 }
