@@ -5,7 +5,6 @@ import type { MiddlewareHandler } from 'hono';
 
 import { notFound } from './lib/refusal';
 import { answerErrors } from './http/errors';
-import { limitBody } from './http/request-body';
 import { logRequests } from './http/request-log';
 import { appLinkRoutes } from './routes/app-links';
 import { apiRoutes } from './routes/api';
@@ -19,21 +18,18 @@ import { unsubscribeRoutes } from './routes/unsubscribe';
 import { webRoutes } from './routes/web';
 import type { Services } from './services';
 
-function refuseUnknownRoute(): never {
-  throw notFound('route');
-}
-
 export function createApp(services: Services, inFront?: MiddlewareHandler): App {
   const app: App = new OpenAPIHono();
-  app.onError(answerErrors(services.storage.log));
+  const answerError = answerErrors(services.storage.log);
+  app.onError(answerError);
+  app.notFound((c) => answerError(notFound('route'), c));
   app.use(logRequests(services.storage.log));
   if (inFront) app.use(inFront);
   app.use(`${API_PREFIX}/auth/*`, services.proxyCheck.watch);
 
   serveCalls(app, services.accounts, CALLS, apiRoutes(services));
-  app.use(limitBody);
   openApiRoute(app);
-  app.all('/api/*', refuseUnknownRoute);
+  app.all('/api/*', (c) => c.notFound());
 
   appLinkRoutes(app, services);
   pictureFileRoute(app, services);
@@ -42,6 +38,5 @@ export function createApp(services: Services, inFront?: MiddlewareHandler): App 
   rssRoute(app, services);
   unsubscribeRoutes(app, services);
   webRoutes(app, services);
-  app.all('*', refuseUnknownRoute);
   return app;
 }

@@ -9,7 +9,7 @@ import * as z from 'zod';
 import type { Accounts, Caller } from '../auth/accounts';
 import { refusalOfToken } from '../auth/sessions';
 import { invalid, notFound, Refusal } from '../lib/refusal';
-import { limitBody, readJson, readUpload } from './request-body';
+import { readJson, readUpload } from './request-body';
 
 export type AppEnv = { Bindings: HttpBindings };
 export type App = OpenAPIHono<AppEnv>;
@@ -111,9 +111,8 @@ export function serveCalls<Entries extends Record<keyof Entries, Call>>(
     const status = statusOf(endpoint);
     app.openAPIRegistry.registerPath(documentationOf(endpoint));
 
-    // A file has its own limit, and is read only once its sender has been admitted.
-    if (!file) app.on(method, API_PREFIX + path, limitBody);
     app.on(method, API_PREFIX + path, async (c) => {
+      // In this order, so that a body is read only once its sender has been admitted.
       const call = {
         c,
         caller: access === 'public' ? null : await admit(accounts, access, c),

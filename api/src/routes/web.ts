@@ -37,18 +37,19 @@ function cacheRuleFor(path: string): string {
   return isNamedByContent ? 'public, max-age=31536000, immutable' : 'public, max-age=86400';
 }
 
-function serveFiles(app: App, policy: string): void {
-  const serve = serveStatic({ root: WEB_BUILD_DIR, precompressed: true });
-  app.get('*', async (c, next) => {
+function fileServer(policy: string): (c: Context) => Promise<Response | undefined> {
+  const serve =
+    existsSync(WEB_BUILD_DIR) && serveStatic({ root: WEB_BUILD_DIR, precompressed: true });
+  return async (c) => {
     const { path } = c.req;
-    const file = FILE.test(path) && path !== '/index.html' && (await serve(c, async () => {}));
-    if (!file) return next();
+    const file = serve && path !== '/index.html' && (await serve(c, async () => {}));
+    if (!file) return undefined;
     file.headers.set('Cache-Control', cacheRuleFor(path));
     file.headers.set('Vary', 'Accept-Encoding');
     // A worker obeys the policy that its own script came with.
     if (path === SERVICE_WORKER_PATH) file.headers.set('Content-Security-Policy', policy);
     return file;
-  });
+  };
 }
 
 export function webRoutes(app: App, { config, liveTopics, storage, samples }: Services): void {
@@ -107,10 +108,10 @@ export function webRoutes(app: App, { config, liveTopics, storage, samples }: Se
   }
 
   app.get(APP_SHELL_PATH, async (c) => send(c, await shell()));
-  if (existsSync(WEB_BUILD_DIR)) serveFiles(app, policy);
-  app.get('*', async (c, next) => {
+  const serveFile = fileServer(policy);
+  app.get('*', async (c) => {
     const { path } = c.req;
-    if (FILE.test(path) && !isAppAddress(path)) return next();
+    if (FILE.test(path) && !isAppAddress(path)) return (await serveFile(c)) ?? c.notFound();
     if (hasSpareSlash(path)) return c.redirect(path.slice(0, -1) + new URL(c.req.url).search, 308);
     return isAppAddress(path) && !path.startsWith('/topic')
       ? send(c, await barePage())
