@@ -101,7 +101,7 @@ describe.skipIf(!folder)('real feeds', async () => {
     expect(Math.min(all, heldOut)).toBeGreaterThanOrEqual(0.91);
   });
 
-  test('recall@10 on stories whose articles editors chose is at least 0.88', async () => {
+  test('recall@10 on stories whose articles editors chose is at least 0.92', async () => {
     const items = itemsOf(stories);
     await succeeded(editor.post('/editor/sources', { url: site.serve('/all', rss(items)) }));
 
@@ -111,6 +111,6 @@ describe.skipIf(!folder)('real feeds', async () => {
       found += articles.filter(({ url }) => top.includes(new URL(url).href)).length;
     }
     console.info(`recall@10: ${found} of ${items.length}`);
-    expect(found / items.length).toBeGreaterThanOrEqual(0.88);
+    expect(found / items.length).toBeGreaterThanOrEqual(0.92);
   }, 180_000);
 });

@@ -2,10 +2,11 @@ import type { Article } from '@opinion-spectrum/contract';
 import { type SQL, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/driver';
+import { stemsIn } from '../search/words';
 import type { Storage } from '../storage';
 import { distinctArticles } from './article-identity';
 import { bestOfEachFeed, queryEachFeed } from './article-queries';
-import { IN_EXCERPT, IN_HEADLINE, lexemesIn } from './article-terms';
+import { lexemeOf } from './article-terms';
 
 /** BM25's usual constants: how soon a repeated word stops counting, and how much length weighs. */
 const K1 = 1.2;
@@ -14,12 +15,15 @@ const B = 0.75;
 /** Of a longer query, the rarest words are scored. */
 const MOST_WORDS_SCORED = 12;
 
+/** A word's later uses would add almost nothing to its score. */
+const REPEATS_COUNTED = [2, 3, 4];
+
 type Counts = { total: number; words: number; holders: number[] };
 
 const holds = (query: string): SQL => sql`(terms @@ ${query}::tsquery)`;
 
-async function countArticles(db: Db, lexemes: string[]): Promise<Counts> {
-  const holders = lexemes.map((lexeme) => sql`count(*) filter (where ${holds(lexeme)})`);
+async function countArticles(db: Db, stems: string[]): Promise<Counts> {
+  const holders = stems.map((stem) => sql`count(*) filter (where ${holds(lexemeOf(stem))})`);
   const feeds = await queryEachFeed<Counts>(
     db,
     (inFeed) => sql`
@@ -32,28 +36,29 @@ async function countArticles(db: Db, lexemes: string[]): Promise<Counts> {
   return {
     total: sum(({ total }) => total),
     words: sum(({ words }) => words),
-    holders: lexemes.map((_, index) => sum((feed) => feed.holders[index] ?? 0)),
+    holders: stems.map((_, index) => sum((feed) => feed.holders[index] ?? 0)),
   };
 }
 
 /** By BM25, where a word counts once for the headline and once for the excerpt. */
-async function bestMatches(db: Db, lexemes: string[], limit: number): Promise<Article[]> {
-  if (lexemes.length === 0) return [];
-  const { total, words, holders } = await countArticles(db, lexemes);
-  const scored = lexemes
-    .map((lexeme, index) => ({ lexeme, count: holders[index] ?? 0 }))
+async function bestMatches(db: Db, stems: string[], limit: number): Promise<Article[]> {
+  if (stems.length === 0) return [];
+  const { total, words, holders } = await countArticles(db, stems);
+  const scored = stems
+    .map((stem, index) => ({ stem, count: holders[index] ?? 0 }))
     .filter(({ count }) => count > 0)
     .sort((a, b) => a.count - b.count)
     .slice(0, MOST_WORDS_SCORED);
   if (scored.length === 0) return [];
 
   const damping = sql`${K1 * (1 - B)}::float8 + ${(K1 * B * total) / words}::float8 * length(terms)`;
-  const scores = scored.map(({ lexeme, count }) => {
+  const scores = scored.map(({ stem, count }) => {
     const rarity = Math.log(1 + (total - count + 0.5) / (count + 0.5));
-    const uses = sql`1 + ${holds(`${lexeme}:${IN_HEADLINE} & ${lexeme}:${IN_EXCERPT}`)}::int`;
-    return sql`case when ${holds(lexeme)} then ${rarity}::float8 / (1 + (${damping}) / (${uses})) else 0 end`;
+    const repeats = REPEATS_COUNTED.map((use) => sql`${holds(lexemeOf(stem, use))}::int`);
+    const uses = sql`1 + ${sql.join(repeats, sql` + `)}`;
+    return sql`case when ${holds(lexemeOf(stem))} then ${rarity}::float8 / (1 + (${damping}) / (${uses})) else 0 end`;
   });
-  const where = holds(scored.map(({ lexeme }) => lexeme).join(' | '));
+  const where = holds(scored.map(({ stem }) => lexemeOf(stem)).join(' | '));
   return bestOfEachFeed(db, { score: sql.join(scores, sql` + `), where, limit });
 }
 
@@ -63,6 +68,8 @@ export async function suggestArticles(
   words: string | undefined,
   limit: number,
 ): Promise<Article[]> {
-  const found = words ? bestMatches(db, lexemesIn(words), limit) : bestOfEachFeed(db, { limit });
+  const found = words
+    ? bestMatches(db, [...new Set(stemsIn(words))], limit)
+    : bestOfEachFeed(db, { limit });
   return distinctArticles(await found, limit);
 }
