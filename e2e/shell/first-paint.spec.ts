@@ -48,9 +48,9 @@ test.describe('before the app has loaded', () => {
     newsroom,
   }) => {
     const topic = await newsroom.publish({ ...sampleDrafts()[0], publishAt: undefined });
-    const desk = await newsroom.editor();
+    const asEditor = await newsroom.editor();
     await succeeded(
-      desk.put(`/editor/topics/${topic.id}`, { ...topic, correction: 'It was May.' }),
+      asEditor.put(`/editor/topics/${topic.id}`, { ...topic, correction: 'It was May.' }),
     );
 
     for (const [path, width] of [

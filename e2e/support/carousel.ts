@@ -62,8 +62,8 @@ export const returnToTab = (page: Page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
 
 export async function withdraw(newsroom: Newsroom, { id }: { id: string }) {
-  const desk = await newsroom.editor();
-  expect((await desk.post(`/editor/topics/${id}/withdraw`)).status).toBe(200);
+  const asEditor = await newsroom.editor();
+  expect((await asEditor.post(`/editor/topics/${id}/withdraw`)).status).toBe(200);
 }
 
 export const storageKey = (name: string) => `opinion-spectrum.v1.${name}`;

@@ -60,8 +60,10 @@ test('a card has its labels, words, sources and correction, and then the way to 
   const sourceUrl = `https://www.example.org/minutes`;
   const facts = [{ text: 'One.', sourceUrl }, { text: 'Two.' }, { text: 'Three.' }];
   const [topic] = await publishDaily(newsroom, 2, () => ({ category: 'ScienceHealth', facts }));
-  const desk = await newsroom.editor();
-  await succeeded(desk.put(`/editor/topics/${topic.id}`, { ...topic, correction: 'It was May.' }));
+  const asEditor = await newsroom.editor();
+  await succeeded(
+    asEditor.put(`/editor/topics/${topic.id}`, { ...topic, correction: 'It was May.' }),
+  );
   await openApp(page);
 
   await expect(card(page)).toHaveText(

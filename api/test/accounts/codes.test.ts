@@ -36,6 +36,14 @@ async function askForMail(email = newAddress(), purpose?: string) {
 }
 
 describe('a sign-in code', () => {
+  test.for([
+    ['r&d@example.org', 'R&D@example.org'],
+    ['ann@bücher.example', 'ann@xn--bcher-kva.example'],
+  ])('is mailed to %s, and works for %s', async ([email, sameMailbox]) => {
+    const { byCode } = await askForMail(email);
+    expect((await verify({ ...byCode, email: sameMailbox })).status).toBe(200);
+  });
+
   test('creates the account however it was pasted, and is stored only as a hash', async () => {
     const {
       mail,

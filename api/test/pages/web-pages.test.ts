@@ -49,8 +49,8 @@ describe("the server's pages", () => {
   });
 
   it('answer 404, and tell nothing, for a topic that readers cannot see', async () => {
-    const desk = await newsroom.editor();
-    const draft = await succeeded(desk.post('/editor/topics', validDraft({ title: 'Secret' })));
+    const asEditor = await newsroom.editor();
+    const draft = await succeeded(asEditor.post('/editor/topics', validDraft({ title: 'Secret' })));
     const paths = [draft.id, `${draft.id}/spectrum`, randomUUID(), 'nonsense', 'a.b', '%00'];
     for (const path of [...paths.map((rest) => `/topic/${rest}`), '/topic', '/nowhere']) {
       const { status, html } = await open(path);
@@ -72,8 +72,10 @@ describe("the server's pages", () => {
       rightLabel: 'No',
       facts: [1, 2, 3].map(() => ({ text, sourceUrl: 'https://example.org/?q="><mark>' })),
     });
-    const desk = await newsroom.editor();
-    await succeeded(desk.put(`/editor/topics/${published.id}`, { ...published, correction: text }));
+    const asEditor = await newsroom.editor();
+    await succeeded(
+      asEditor.put(`/editor/topics/${published.id}`, { ...published, correction: text }),
+    );
 
     for (const path of ['/', `/topic/${published.id}`]) {
       const { html } = await open(path);

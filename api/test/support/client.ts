@@ -89,9 +89,9 @@ export function peopleAt(url: string, mailbox: Mailbox) {
       withSession(await succeeded(guest.post('/auth/sign-up', { email, password: PASSWORD }))),
     /** Publishes a valid draft with these changes. A `publishAt` among them backdates it. */
     async publish({ publishAt, ...changes }: Record<string, any> = {}) {
-      const desk = await editor();
-      const { id } = await succeeded(desk.post('/editor/topics', validDraft(changes)));
-      return succeeded(desk.post(`/editor/topics/${id}/publish`, { publishAt }));
+      const asEditor = await editor();
+      const { id } = await succeeded(asEditor.post('/editor/topics', validDraft(changes)));
+      return succeeded(asEditor.post(`/editor/topics/${id}/publish`, { publishAt }));
     },
   };
 }
