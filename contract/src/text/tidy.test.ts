@@ -31,6 +31,7 @@ test.each([
   '-3% was the change',
   '- 3% was the change',
   '1. FC Köln objects',
+  '3. place went to the hosts',
   'J. Doe objects',
   '9/11 changed it',
   '*Not* a list',

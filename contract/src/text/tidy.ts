@@ -9,9 +9,9 @@ const ONLY_MARKS =
 const BULLET_SIGN = /^[•◦‣⁃∙●○▪▫■□►▶➢➤✓✔\uF0A7\uF0B7\uF0D8\uF0FC](?!\uFE0F)\s*/;
 /** A dash before a figure may be a minus, unless a tab follows it. */
 const DASH = /^(?:[*·]\s+|[-–—+o]\t\s*|[-–—]\s+(?![\s\d$€£.]))/;
-/** "2024. A year" and "J. Doe" are not lists, and "1. FC Köln" is not taken for one by itself. */
+/** "2024. A year" and "J. Doe" are not lists, and nor by itself is "1. FC Köln" or "6. attack". */
 const NUMBER =
-  /^(?:\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\t|\(?\d{1,2}\)\s|\d{1,2}\.\s+(?![A-Z]{2}|[\s\d]))\s*/;
+  /^(?:\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\t|\(?\d{1,2}\)\s|\d{1,2}\.\s+(?![A-Z]{2}|[\s\da-z]))\s*/;
 
 export function withoutInvisibles(text: string): string {
   return text.replace(INVISIBLE, '');
