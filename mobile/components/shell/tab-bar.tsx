@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/icon';
@@ -13,12 +13,14 @@ import { useTabs } from './tabs';
 
 const LARGEST_LABEL_SCALE = 1.2;
 
+/** A browser ignores that cap. Where the labels no longer fit, each half of the tabs takes a row. */
+const WRAP = Platform.OS === 'web' ? 'wrap' : 'nowrap';
+
 export function TabBar(): ReactNode {
   const styles = useStyles();
   const tabs = useTabs();
   const insets = useSafeAreaInsets();
   const isZoomed = useLayout().columnWidth < BREAKPOINT.largeText;
-  // A browser ignores the cap on the labels' size. Where they no longer fit, each half takes a row.
   const halves = [tabs.slice(0, 2), tabs.slice(2)];
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -53,8 +55,8 @@ const useStyles = themedStyles((colors) => ({
     borderTopColor: colors.hairline,
     backgroundColor: colors.canvas,
   },
-  tabs: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', minHeight: SIZE.tabBar },
-  half: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', alignContent: 'stretch' },
+  tabs: { flexDirection: 'row', flexWrap: WRAP, alignContent: 'stretch', minHeight: SIZE.tabBar },
+  half: { flexDirection: 'row', flexWrap: WRAP, maxWidth: '100%', alignContent: 'stretch' },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
