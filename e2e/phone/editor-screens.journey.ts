@@ -1,7 +1,7 @@
 import { succeeded } from '../../api/test/support/client';
 import { openFeedSite, rss } from '../../api/test/support/feed-site';
 import { crowdReacts } from '../support/reactions';
-import { openDraft, publishNow } from './editor-steps';
+import { openDraft, publishNow, toggleSlot } from './editor-steps';
 import { expect, SCREENS, test } from './fixtures';
 import { expectUsable, visitSheet } from './screen-steps';
 import { field } from './steps';
@@ -43,6 +43,7 @@ for (const phoneScreen of Object.values(SCREENS)) {
       await crowdReacts(newsroom, topic, [['disagree']]);
       await phone.launch(`/editor/${topic.id}`);
       await visitSheet(phone, 'Withdraw', 'Withdraw this topic?');
+      await toggleSlot(phone, 1);
       await field(phone, 'Opinion 1 link').fill('https://example.org/another');
       await visitSheet(phone, 'Save changes', 'Is opinion 1 the same article?');
     });

@@ -8,7 +8,7 @@ import { field, launchAs } from './steps';
 export const slot = (phone: Phone, number: number) =>
   phone.getByRole('group', { name: `Opinion ${number}` });
 
-const toggleSlot = (phone: Phone, number: number) =>
+export const toggleSlot = (phone: Phone, number: number) =>
   slot(phone, number)
     .button(/^Opinion/)
     .tap();

@@ -1,5 +1,5 @@
 import { succeeded } from '../../api/test/support/client';
-import { openDraft } from './editor-steps';
+import { openDraft, toggleSlot } from './editor-steps';
 import { expect, test } from './fixtures';
 import { field, heading } from './steps';
 
@@ -46,6 +46,7 @@ test('a save asks first if the topic has gone live, and if it would discard reac
   const spare = { ...topic.opinions[0], id: null, url: 'https://example.org/spare' };
   await succeeded(editor.put(path, { ...withdrawn, opinions: [...withdrawn.opinions, spare] }));
   await phone.launch(`/editor/${topic.id}`);
+  await toggleSlot(phone, 1);
   await phone.button('Remove opinion 1').tap();
   await phone.button('Remove').tap();
   await phone.button('Save draft').tap();

@@ -59,7 +59,9 @@ test.describe('in a wide window', () => {
     await expect(field(page, 'Search topics')).toBeVisible();
     await tab(page, 'Settings').press('Enter');
     await expect(page).toHaveTitle('Settings · Opinion Spectrum News');
-    expect(await tabStops(page)).toEqual([...tabs, 'Dark', 'Light', 'Sign in', 'System'].sort());
+    expect(await tabStops(page)).toEqual(
+      [...tabs, 'About', 'Dark', 'Light', 'Privacy', 'Sign in', 'System', 'Terms'].sort(),
+    );
 
     await button(page, 'Sign in').click();
     await expect(field(page, 'Email')).toBeVisible();
