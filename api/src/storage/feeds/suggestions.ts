@@ -40,7 +40,7 @@ async function countArticles(db: Db, stems: string[]): Promise<Counts> {
   };
 }
 
-/** By BM25, where a word counts once for the headline and once for the excerpt. */
+/** By BM25, over the headline and the excerpt together. */
 async function bestMatches(db: Db, stems: string[], limit: number): Promise<Article[]> {
   if (stems.length === 0) return [];
   const { total, words, holders } = await countArticles(db, stems);
