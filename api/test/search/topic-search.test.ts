@@ -1,6 +1,7 @@
 import { DAY_MS } from '@opinion-spectrum/contract';
 import { expect, test } from 'vitest';
 
+import { nearSpellings, storeSpellings } from '../../src/storage/search/spellings';
 import { succeeded } from '../support/client';
 import { validDraft } from '../support/drafts';
 import { sharedNewsroom } from '../support/shared-newsroom';
@@ -87,4 +88,23 @@ test('a search term reaches neither the log nor a cache', async () => {
   const { headers } = await newsroom.guest.get('/topics/search?q=unmentionable');
   expect(headers.get('cache-control')).toBe('no-store');
   expect(newsroom.logLines.join('')).not.toContain('unmentionable');
+});
+
+test('a long query finds its other spellings without reading every stored word', async () => {
+  const { storage } = newsroom.services;
+  const wordFor = (number: number) => `${number}`.replace(/\d/g, (digit) => 'bcdfghjklm'[digit]);
+  await storeSpellings(
+    storage.db,
+    Array.from({ length: 5000 }, (_, index) => wordFor(100_000 + index)).concat('framework'),
+  );
+  await storage.db.execute('analyze spellings');
+
+  const typed = 'bipartisan officials strike agreement about infrastructure framewrok'.split(' ');
+  await storage.write(async (tx) => {
+    const scans = async () =>
+      (await tx.execute("select pg_stat_get_xact_numscans('spellings'::regclass)::int")).rows;
+    const before = await scans();
+    expect((await nearSpellings(tx, typed)).get('framewrok')).toEqual(['framework']);
+    expect(await scans()).toEqual(before);
+  });
 });

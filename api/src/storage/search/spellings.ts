@@ -38,9 +38,10 @@ export async function storeSpellings(db: Db, words: string[]): Promise<void> {
     on conflict do nothing`);
 }
 
+// The subquery hides the list's length: for a long one, PostgreSQL would read every word.
 const readSpellings = statement<{ patterns: string[] }, { word: string }>(
   'read_spellings',
-  sql`select word from spellings where patterns && ${sql.placeholder('patterns')}::text[]`,
+  sql`select word from spellings where patterns && (select ${sql.placeholder('patterns')}::text[])`,
 );
 
 /** For each typed word, the stored words that are at most one letter away. */
