@@ -76,6 +76,21 @@ test('ranking reads headline and snippet, and the newer article wins a tie', asy
   expect((await editor.get('/editor/suggestions?limit=201')).status).toBe(422);
 });
 
+test('among many articles, a common word fills the list only if rarer ones cannot', async () => {
+  const many = (count: number, title: string) =>
+    Array.from({ length: count }, (_, index) => ({ title: `${title} ${index}` }));
+  await add('/steel', [...many(1000, 'Steel'), { title: 'Steel prices' }, { title: 'Zinc' }]);
+  await add('/prices', many(1100, 'Prices'));
+  expect((await headlines('steel prices')).slice(0, 2)).toEqual([
+    'Steel prices',
+    expect.stringMatching(/^Steel \d/),
+  ]);
+  expect((await headlines('zinc prices')).slice(0, 2)).toEqual([
+    'Zinc',
+    expect.stringMatching(/prices/i),
+  ]);
+});
+
 test('an article is suggested once, until its last feed is removed', async () => {
   const link = 'https://example.org/shared';
   const first = await add('/first', [

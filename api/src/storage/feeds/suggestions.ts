@@ -15,10 +15,14 @@ const B = 0.75;
 /** Of a longer query, the rarest words are scored. */
 const MOST_WORDS_SCORED = 12;
 
+/** Once a query's rarer words are in this many articles, its commoner ones only help to rank those. */
+const ENOUGH_CANDIDATES = 1000;
+
 /** A word's later uses would add almost nothing to its score. */
 const REPEATS_COUNTED = [2, 3, 4];
 
 type Counts = { total: number; words: number; holders: number[] };
+type Word = { stem: string; count: number };
 
 const holds = (query: string): SQL => sql`(terms @@ ${query}::tsquery)`;
 
@@ -40,6 +44,17 @@ async function countArticles(db: Db, stems: string[]): Promise<Counts> {
   };
 }
 
+/** Takes the words with the rarest first. */
+function isCandidate(words: Word[]): SQL {
+  const lexemes: string[] = [];
+  let candidates = 0;
+  for (const { stem, count } of words) {
+    if (candidates < ENOUGH_CANDIDATES) lexemes.push(lexemeOf(stem));
+    candidates += count;
+  }
+  return holds(lexemes.join(' | '));
+}
+
 /** By BM25, over the headline and the excerpt together. */
 async function bestMatches(db: Db, stems: string[], limit: number): Promise<Article[]> {
   if (stems.length === 0) return [];
@@ -58,8 +73,8 @@ async function bestMatches(db: Db, stems: string[], limit: number): Promise<Arti
     const uses = sql`1 + ${sql.join(repeats, sql` + `)}`;
     return sql`case when ${holds(lexemeOf(stem))} then ${rarity}::float8 / (1 + (${damping}) / (${uses})) else 0 end`;
   });
-  const where = holds(scored.map(({ stem }) => lexemeOf(stem)).join(' | '));
-  return bestOfEachFeed(db, { score: sql.join(scores, sql` + `), where, limit });
+  const score = sql.join(scores, sql` + `);
+  return bestOfEachFeed(db, { score, where: isCandidate(scored), limit });
 }
 
 /** The best matches for these words, or the newest articles without any. */
