@@ -6,15 +6,14 @@ import { cutPage, decodeCursor } from '../../lib/cursor';
 import type { Db } from '../database/driver';
 import { withActivity } from '../results/activity';
 import { users } from '../schema/accounts';
-import { IS_PRIVATE, topics } from '../schema/topics';
+import { DRAFT_RANK, IS_PRIVATE, LISTED_AT, topics } from '../schema/topics';
 import { placeSchema, readTopics } from '../topics/topic-rows';
 import { blindTopic } from './blindness';
 import { withheldIds } from './editor-topics';
 
 const EDITOR_PAGE = 20;
 
-const DRAFT_RANK = sql<number>`(${topics.state} = 'draft' and not ${topics.wasLive})::int`;
-const DATE = sql`coalesce(${topics.publishAt}, ${topics.createdAt})`.mapWith(topics.createdAt);
+const DATE = sql`${LISTED_AT}`.mapWith(topics.createdAt);
 
 const rankedPlaceSchema = z.tuple([z.literal([0, 1]), ...placeSchema.def.items]);
 

@@ -32,6 +32,10 @@ export const IS_PRIVATE = sql`(not ("topics"."was_scheduled" or "topics"."was_li
 /** A live topic whose words search has yet to store. */
 export const AWAITS_INDEXING = sql.raw(`state in ${LIVE_STATES} and indexed_revision <> revision`);
 
+/** The editors' list has drafts first, and then goes by date. */
+export const DRAFT_RANK = sql<number>`(("topics"."state" = 'draft' and not "topics"."was_live")::int)`;
+export const LISTED_AT = sql`coalesce("topics"."publish_at", "topics"."created_at")`;
+
 export const topics = pgTable(
   'topics',
   {
@@ -66,6 +70,7 @@ export const topics = pgTable(
     index().on(table.state, table.publishAt),
     index('topics_picture_index').on(sql`(picture ->> 'fileId')`),
     index().on(table.authorId, table.createdAt, table.id),
+    index('topics_editor_list_index').on(DRAFT_RANK, LISTED_AT, table.id),
     index()
       .on(table.withdrawnAt)
       .where(sql`withdrawn_at is not null`),

@@ -1,0 +1,1 @@
+CREATE INDEX "topics_editor_list_index" ON "topics" USING btree ((("topics"."state" = 'draft' and not "topics"."was_live")::int),coalesce("topics"."publish_at", "topics"."created_at"),"id");
