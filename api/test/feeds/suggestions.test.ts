@@ -76,9 +76,18 @@ test('ranking reads headline and snippet, and the newer article wins a tie', asy
   expect((await editor.get('/editor/suggestions?limit=201')).status).toBe(422);
 });
 
+const many = (count: number, title: string) =>
+  Array.from({ length: count }, (_, index) => ({ title: `${title} ${index}` }));
+
+test('a word is found in a feed that comes after the 10,000 articles counted', async () => {
+  for (const feed of 'abcde') await add(`/counted-${feed}`, many(2000, `Steel ${feed}`));
+  await add('/uncounted', [{ title: 'Zinc' }]);
+  expect(await headlines('zinc')).toEqual(['Zinc']);
+  expect((await headlines('steel zinc'))[0]).toBe('Zinc');
+  expect(await headlines('copper')).toEqual([]);
+}, 120_000);
+
 test('among many articles, a common word fills the list only if rarer ones cannot', async () => {
-  const many = (count: number, title: string) =>
-    Array.from({ length: count }, (_, index) => ({ title: `${title} ${index}` }));
   await add('/steel', [...many(1000, 'Steel'), { title: 'Steel prices' }, { title: 'Zinc' }]);
   await add('/prices', many(1100, 'Prices'));
   expect((await headlines('steel prices')).slice(0, 2)).toEqual([

@@ -17,24 +17,23 @@ const ARTICLE = sql`json_build_object(
 ) as article`;
 
 /** One short query for each feed, since a single long one would hold the embedded database. */
-export async function queryEachFeed<Row extends Record<string, unknown>>(
+export async function* queryEachFeed<Row extends Record<string, unknown>>(
   db: Db,
   query: (inFeed: SQL) => SQL,
-): Promise<Row[]> {
-  const found: Row[] = [];
+): AsyncGenerator<Row> {
   for (const { id } of await db.select({ id: sources.id }).from(sources).orderBy(sources.url)) {
-    const { rows } = await db.execute<Row>(query(sql`source_id = ${id}`));
-    found.push(...rows);
+    yield* (await db.execute<Row>(query(sql`source_id = ${id}`))).rows;
   }
-  return found;
 }
+
+type Ranked = { article: Article; score: number; time: number };
 
 /** Each feed's best articles in one list: by score, then newest first. It may hold duplicates. */
 export async function bestOfEachFeed(
   db: Db,
   { score = sql`0`, where = sql`true`, limit }: { score?: SQL; where?: SQL; limit: number },
 ): Promise<Article[]> {
-  const rows = await queryEachFeed<{ article: Article; score: number; time: number }>(
+  const best = queryEachFeed<Ranked>(
     db,
     (inFeed) => sql`
       select ${ARTICLE}, score, extract(epoch from ${DATED})::float8 as time
@@ -44,6 +43,8 @@ export async function bestOfEachFeed(
       ) as articles join sources on sources.id = source_id
       order by identity`,
   );
+  const rows: Ranked[] = [];
+  for await (const row of best) rows.push(row);
   return rows.sort((a, b) => b.score - a.score || b.time - a.time).map(({ article }) => article);
 }
 

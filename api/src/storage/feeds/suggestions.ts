@@ -15,33 +15,39 @@ const B = 0.75;
 /** Of a longer query, the rarest words are scored. */
 const MOST_WORDS_SCORED = 12;
 
+/** More articles than this would tell little more about how rare a word is. */
+const ENOUGH_COUNTED = 10_000;
+
 /** Once a query's rarer words are in this many articles, its commoner ones only help to rank those. */
 const ENOUGH_CANDIDATES = 1000;
 
 /** A word's later uses would add almost nothing to its score. */
 const REPEATS_COUNTED = [2, 3, 4];
 
-type Counts = { total: number; words: number; holders: number[] };
 type Word = { stem: string; count: number };
+/** How many articles were counted, their length together, and how many hold each word. */
+type Sample = { total: number; length: number; words: Word[] };
 
 const holds = (query: string): SQL => sql`(terms @@ ${query}::tsquery)`;
 
-async function countArticles(db: Db, stems: string[]): Promise<Counts> {
+/** Counts whole feeds until there are enough. A word that only the others hold has a count of 0. */
+async function countWords(db: Db, stems: string[]): Promise<Sample> {
   const holders = stems.map((stem) => sql`count(*) filter (where ${holds(lexemeOf(stem))})`);
-  const feeds = await queryEachFeed<Counts>(
+  const feeds = queryEachFeed<{ total: number; length: number; holders: number[] }>(
     db,
     (inFeed) => sql`
-      select count(*)::int as total, coalesce(sum(length(terms)), 0)::int as words,
+      select count(*)::int as total, coalesce(sum(length(terms)), 0)::int as length,
         to_json(array[${sql.join(holders, sql`, `)}]) as holders
       from articles where ${inFeed}`,
   );
-  const sum = (part: (feed: Counts) => number): number =>
-    feeds.reduce((total, feed) => total + part(feed), 0);
-  return {
-    total: sum(({ total }) => total),
-    words: sum(({ words }) => words),
-    holders: stems.map((_, index) => sum((feed) => feed.holders[index] ?? 0)),
-  };
+  const sample = { total: 0, length: 0, words: stems.map((stem) => ({ stem, count: 0 })) };
+  for await (const feed of feeds) {
+    sample.total += feed.total;
+    sample.length += feed.length;
+    sample.words.forEach((word, index) => (word.count += feed.holders[index] ?? 0));
+    if (sample.total >= ENOUGH_COUNTED) return sample;
+  }
+  return { ...sample, words: sample.words.filter(({ count }) => count > 0) };
 }
 
 /** Takes the words with the rarest first. */
@@ -58,15 +64,11 @@ function isCandidate(words: Word[]): SQL {
 /** By BM25, over the headline and the excerpt together. */
 async function bestMatches(db: Db, stems: string[], limit: number): Promise<Article[]> {
   if (stems.length === 0) return [];
-  const { total, words, holders } = await countArticles(db, stems);
-  const scored = stems
-    .map((stem, index) => ({ stem, count: holders[index] ?? 0 }))
-    .filter(({ count }) => count > 0)
-    .sort((a, b) => a.count - b.count)
-    .slice(0, MOST_WORDS_SCORED);
+  const { total, length, words } = await countWords(db, stems);
+  const scored = words.sort((a, b) => a.count - b.count).slice(0, MOST_WORDS_SCORED);
   if (scored.length === 0) return [];
 
-  const damping = sql`${K1 * (1 - B)}::float8 + ${(K1 * B * total) / words}::float8 * length(terms)`;
+  const damping = sql`${K1 * (1 - B)}::float8 + ${(K1 * B * total) / length}::float8 * length(terms)`;
   const scores = scored.map(({ stem, count }) => {
     const rarity = Math.log(1 + (total - count + 0.5) / (count + 0.5));
     const repeats = REPEATS_COUNTED.map((use) => sql`${holds(lexemeOf(stem, use))}::int`);
