@@ -14,21 +14,25 @@ import { FilterSheet } from './filter-sheet';
 
 const CHOSEN_INSET = 64;
 
+/** Brings a chip into view, with the edge of the one before it. */
+function showChip(row: ScrollView | null, offset = 0): void {
+  row?.scrollTo({ x: Math.max(0, offset - CHOSEN_INSET), animated: false });
+}
+
 /** One tap shows one category. The first chip opens the sheet, which takes several. */
 export function FilterRow({ onApplied }: { onApplied?: () => void }): ReactNode {
   const styles = useStyles();
   const filter = useFilter();
   const [isOpen, setOpen] = useState(false);
-  const [offsets, setOffsets] = useState<Partial<Record<Category, number>>>({});
   const [isScrolled, setScrolled] = useState(false);
   const { isRoomy } = useLayout();
   const scrollRef = useRef<ScrollView>(null);
+  const offsets = useRef(new Map<Category, number>());
 
-  // The first chosen chip stays in view, with the edge of the one before it.
-  const chosenOffset = (filter[0] && offsets[filter[0]]) ?? 0;
+  const [firstChosen] = filter;
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: Math.max(0, chosenOffset - CHOSEN_INSET), animated: false });
-  }, [chosenOffset]);
+    showChip(scrollRef.current, firstChosen && offsets.current.get(firstChosen));
+  }, [firstChosen]);
 
   function apply(categories: Category[]): void {
     haptics.tap();
@@ -59,9 +63,10 @@ export function FilterRow({ onApplied }: { onApplied?: () => void }): ReactNode 
           {CATEGORIES.map((category) => (
             <View
               key={category}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setOffsets((known) => ({ ...known, [category]: layout.x }))
-              }
+              onLayout={({ nativeEvent: { layout } }) => {
+                offsets.current.set(category, layout.x);
+                if (category === firstChosen) showChip(scrollRef.current, layout.x);
+              }}
             >
               <Chip
                 label={categoryLabel(category)}
