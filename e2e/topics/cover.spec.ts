@@ -40,3 +40,21 @@ test('a picture that is slow, and then fails, neither delays nor moves the text'
   await expect(card(page)).not.toContainText(picture.credit);
   expect(await titleOf(page).boundingBox()).toMatchObject({ y });
 });
+
+test("the server's page asks for its picture after the app's code", async ({ page, newsroom }) => {
+  const picture = await uploadedPicture(newsroom);
+  await newsroom.publish({ picture });
+  let fail = () => {};
+  const failing = new Promise<void>((resolve) => (fail = resolve));
+  await page.route('**/_expo/**', (route) => failing.then(() => route.abort()));
+  const asked: string[] = [];
+  page.on('request', (request) => asked.push(request.url()));
+  await page.goto('/', { waitUntil: 'commit' });
+  await expect(page.getByText(picture.credit)).toBeInViewport();
+  await page.evaluate(() => document.fonts.load('1em Inter'));
+  expect(asked.join()).not.toContain('/pictures/');
+
+  fail();
+  await expect(page.getByAltText(picture.alt)).not.toHaveJSProperty('naturalWidth', 0);
+  await expect(page.getByAltText(picture.alt)).toBeVisible();
+});

@@ -61,7 +61,7 @@ html {
     opacity: 0.65;
   }
 
-  /* Icons. */
+  /* Icons are clipped, since a browser builds a whole document for each SVG image. */
   .tabs a::before,
   .back::before,
   .chips > button::before,
@@ -72,10 +72,12 @@ html {
     content: '';
     display: block;
     flex: none;
-    width: var(--icon, 24px);
-    height: var(--icon, 24px);
+    width: 24px;
+    height: 24px;
+    margin: calc((var(--icon, 24) - 24) * 0.5px);
     background: currentColor;
-    mask: var(--glyph) center / contain no-repeat;
+    clip-path: var(--glyph);
+    scale: calc(var(--icon, 24) / 24);
   }
 
   .tabs a {
@@ -162,7 +164,7 @@ html {
   }
   .chips {
     --glyph: var(--glyph-filter);
-    --icon: 16px;
+    --icon: 16;
     display: flex;
     gap: 8px;
     padding: 0 0 8px 16px;
@@ -239,7 +241,7 @@ html {
     background: var(--card);
     color: var(--cover-ink);
     &.art {
-      --icon: 52px;
+      --icon: 52;
       place-items: center;
       background: var(--art) center / cover;
     }
@@ -349,7 +351,7 @@ html {
 
   .opinions {
     --glyph: var(--glyph-chevronRight);
-    --icon: 20px;
+    --icon: 20;
     border: 1px solid var(--cardBorder);
     border-radius: 16px;
     a {
@@ -390,7 +392,7 @@ html {
   }
   .pinned {
     --glyph: var(--glyph-arrowRight);
-    --icon: 16px;
+    --icon: 16;
     display: flex;
     align-items: center;
     gap: 8px;

@@ -19,6 +19,7 @@ function applyFilter(paint: HTMLElement): void {
     const isChosen = chip.value ? filter.includes(chip.value as Category) : filter.length === 0;
     chip.classList.toggle('chosen', isChosen);
   }
+  if (filter.length === 0) return;
   paint.querySelector('.chosen')?.scrollIntoView({ block: 'nearest', inline: 'start' });
   const card = paint.querySelector<HTMLElement>('.topic');
   if (!passesFilter({ category: card?.dataset.category as Category }, filter)) card?.remove();
@@ -46,11 +47,20 @@ function noteTaps(paint: HTMLElement): void {
   });
 }
 
+/** A hidden lazy picture is not fetched, so on a slow line the app's code arrives first. */
+function holdPicture(paint: HTMLElement): void {
+  const picture = paint.querySelector('img');
+  if (!picture) return;
+  picture.hidden = true;
+  document.addEventListener('DOMContentLoaded', () => (picture.hidden = false));
+}
+
 const appearance = savedState<{ appearance: string }>('appearance')?.appearance;
 if (appearance) document.documentElement.dataset.appearance = appearance;
 
 const paint = document.getElementById(PAGE_PARTS.firstPaint);
 if (paint) {
+  holdPicture(paint);
   if (paint.dataset.screen === 'topics') applyFilter(paint);
   applyPreferences(paint);
   noteTaps(paint);

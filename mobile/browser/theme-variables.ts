@@ -62,11 +62,7 @@ function glyphVariables(): string {
     ...PAINTED_GLYPHS.map((name) => [name, GLYPHS[name]] as const),
     ...Object.entries(CATEGORY_GLYPHS),
   ];
-  return glyphs
-    .map(
-      ([name, { path }]) => `--glyph-${name}:${cssImage(svgOf(24, 24, [`<path d="${path}"/>`]))};`,
-    )
-    .join('');
+  return glyphs.map(([name, { path }]) => `--glyph-${name}:path("${path}");`).join('');
 }
 
 function coverVariables(): string {

@@ -33,7 +33,7 @@ function coverHtml({ picture, category }: Topic): Markup {
       srcset="${sources.join()}"
       sizes="(min-width: 700px) 608px, calc(100vw - 32px)"
       alt="${picture.alt}"
-      fetchpriority="low"
+      loading="lazy"
     />
     ${picture.credit && html`<figcaption dir="auto">${picture.credit}</figcaption>`}
   </figure>`;
