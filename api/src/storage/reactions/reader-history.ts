@@ -8,7 +8,7 @@ import {
   type ReaderRange,
 } from '@opinion-spectrum/contract';
 import { idSchema } from '@opinion-spectrum/contract/schemas';
-import { type SQL, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import * as z from 'zod';
 
 import { cutPage, decodeCursor } from '../../lib/cursor';
@@ -23,22 +23,23 @@ const SUPPORTIVE = CHOICES.filter((choice) => CHOICE_SCORES[choice] > 0);
 
 const placeSchema = z.tuple([idSchema, idSchema]);
 
-function liveReactionsOf(userId: string): SQL {
-  return sql`reactions r join opinions o on o.id = r.opinion_id join topics t on t.id = r.topic_id
-    where r.user_id = ${userId} and ${TOPIC_IS_LIVE}`;
-}
-
 export async function readOwnReactions(
   db: Db,
   userId: string,
   cursor?: string,
 ): Promise<OwnReactionPage> {
   const place = cursor && decodeCursor(cursor, placeSchema);
+  // Sorted first, so that only one page's topics and opinions are looked up.
   const { rows } = await db.execute<OwnReaction>(sql`
-    select r.opinion_id as "opinionId", r.topic_id as "topicId", o.position, r.choice
-    from ${liveReactionsOf(userId)}
-      ${place ? sql`and (r.topic_id, r.opinion_id) > (${place[0]}, ${place[1]})` : undefined}
-    order by r.topic_id, r.opinion_id limit ${REACTIONS_PER_PAGE + 1}`);
+    select opinion_id as "opinionId", topic_id as "topicId",
+      (select position from opinions where id = opinion_id), choice
+    from (
+      select topic_id, opinion_id, choice from reactions where user_id = ${userId}
+        ${place ? sql`and (topic_id, opinion_id) > (${place[0]}, ${place[1]})` : undefined}
+      order by topic_id, opinion_id offset 0
+    ) r
+    where (select ${TOPIC_IS_LIVE} from topics t where t.id = topic_id)
+    order by topic_id, opinion_id limit ${REACTIONS_PER_PAGE + 1}`);
   const { page, nextCursor } = cutPage(rows, REACTIONS_PER_PAGE, (row) => [
     row.topicId,
     row.opinionId,
@@ -57,7 +58,8 @@ export async function readRange(db: Db, userId: string, now: Date): Promise<Read
     with own as (
       select r.topic_id, o.position, r.choice, r.chosen_at, t.left_label, t.publish_at,
         r.choice::text = any(${sql.param(SUPPORTIVE)}::text[]) as supportive
-      from ${liveReactionsOf(userId)}
+      from reactions r join opinions o on o.id = r.opinion_id join topics t on t.id = r.topic_id
+      where r.user_id = ${userId} and ${TOPIC_IS_LIVE}
     ), debates as (
       select topic_id, publish_at, array_agg(position) as reacted, count(*) = 4 as completed,
         bool_or(supportive and position <= 2) and bool_or(supportive and position > 2) as both_halves,
