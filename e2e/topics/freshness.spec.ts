@@ -15,6 +15,7 @@ import {
 } from '../support/carousel';
 import { expect, test } from '../support/fixtures';
 import { openApp } from '../support/open-app';
+import { quickReader, reactTo } from '../support/reactions';
 
 test.use({ serviceWorkers: 'block' });
 
@@ -36,6 +37,28 @@ async function waitHalfAMinute(page: Page) {
   // Lets whatever that answer sets off finish, which may be nothing.
   await page.waitForTimeout(1000);
 }
+
+test("a reader's choices are reloaded when topics change, not by swipes or the clock", async ({
+  page,
+  newsroom,
+}) => {
+  const topics = await publishDaily(newsroom, 4);
+  const reader = await quickReader(newsroom);
+  await page.clock.install();
+  await openAs(page, reader, '/');
+  await expectTopic(page, 'Topic 1');
+  await waitHalfAMinute(page);
+  const asked: string[] = [];
+  page.on('request', (request) => asked.push(request.url()));
+  await pageThrough(page, ['Topic 1', 'Topic 2', 'Topic 3', 'Topic 4']);
+  await waitHalfAMinute(page);
+  expect(asked.join()).not.toContain('/me/reactions');
+
+  await reactTo(reader, topics[3], ['disagree', 'disagree', 'disagree', 'disagree']);
+  await correct(newsroom, topics[0], 'A figure was wrong.');
+  await waitHalfAMinute(page);
+  await expect(card(page).getByRole('link', { name: 'See the recap' })).toBeVisible();
+});
 
 test('changes far down the carousel arrive within a minute, and no change costs one call', async ({
   page,

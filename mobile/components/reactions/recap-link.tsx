@@ -9,7 +9,7 @@ type RecapLinkProps = Pick<ButtonProps, 'kind' | 'compact' | 'style'> & { topic:
 
 /** Appears with the fourth reaction. */
 export function RecapLink({ topic, ...look }: RecapLinkProps): ReactNode {
-  const choices = useOwnChoices();
+  const choices = useOwnChoices(topic.opinions);
   if (!topic.opinions.every((opinion) => choices[opinion.id])) return null;
   return (
     <Button

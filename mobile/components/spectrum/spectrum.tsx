@@ -7,7 +7,7 @@ import { RecapLink } from '@/components/reactions/recap-link';
 import { ClearOfMessages } from '@/components/ui/clear-of-messages';
 import { Pager } from '@/components/ui/pager';
 import { GUTTER, SPACE } from '@/constants/scales';
-import { useOwnChoices } from '@/hooks/reactions/reaction-queries';
+import { useCurrentChoices, useOwnChoices } from '@/hooks/reactions/reaction-queries';
 import { useLayout } from '@/hooks/ui/use-layout';
 import { usePagerMotion } from '@/hooks/ui/use-pager-motion';
 import { useSpectrumPosition } from '@/hooks/spectrum/use-spectrum-position';
@@ -32,7 +32,8 @@ export function Spectrum({ topic }: { topic: Topic }): ReactNode {
   const stop = POSITIONS.indexOf(position);
   const motion = usePagerMotion(stop);
   const { read } = useTopicProgress(topic);
-  const choices = useOwnChoices();
+  useCurrentChoices();
+  const choices = useOwnChoices(topic.opinions);
   const hasTurned = useSpectrumPreferences((preferences) => preferences.hasTurned);
   const [bump, setBump] = useState<Bump | null>(null);
   const { isSideways, hasLargeText } = useLayout();

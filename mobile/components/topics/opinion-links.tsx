@@ -28,7 +28,7 @@ export function OpinionLinks({ topic }: { topic: Topic }): ReactNode {
   const { colors } = useTheme();
   const { read } = useTopicProgress(topic);
   const { hide, isHidden } = useHiddenSources(topic);
-  const choices = useOwnChoices();
+  const choices = useOwnChoices(topic.opinions);
 
   return (
     <Card role="group" aria-label={WORDING.fourOpinions} style={styles.list}>

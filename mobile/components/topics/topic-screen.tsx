@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/ui/screen';
+import { useCurrentChoices } from '@/hooks/reactions/reaction-queries';
 import { useTopic } from '@/hooks/topics/topics';
 
 import { OfflineBanner } from '@/components/ui/offline-banner';
@@ -13,6 +14,7 @@ import { TopicPage } from './topic-page';
 export function TopicScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const title = useTopic(id).data?.title;
+  useCurrentChoices();
   return (
     <Screen title="Topic" windowTitle={title} backTo="/" scroll={false}>
       <Introduction />

@@ -9,6 +9,7 @@ import { Pager } from '@/components/ui/pager';
 import { Screen } from '@/components/ui/screen';
 import { BORDER, SPACE } from '@/constants/scales';
 import { usePublicationName } from '@/hooks/publication/use-publication-name';
+import { useCurrentChoices } from '@/hooks/reactions/reaction-queries';
 import { refreshTopics, useLoadAhead, useOverview, useTopicList } from '@/hooks/topics/topics';
 import { useHasWaited } from '@/hooks/ui/use-has-waited';
 import { useIsOnline } from '@/hooks/ui/use-is-online';
@@ -47,6 +48,7 @@ export function TopicsScreen(): ReactNode {
   const filter = useFilter();
   const list = filter.join();
   const topicList = useTopicList();
+  useCurrentChoices();
   const counts = useOverview()?.counts;
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();

@@ -22,6 +22,12 @@ export function refetch(queryKey: QueryKey): void {
   void queryClient.invalidateQueries({ queryKey });
 }
 
+/** The server lists only the choices on live topics, so the list changes with those. */
+export function refreshChoices(userId: UserId): void {
+  const queryKey = reactionKeys.choices(userId);
+  void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+}
+
 /** Records the choice that the server holds, or that it holds none. */
 export function cacheChoice(userId: UserId, opinionId: string, choice: Choice | undefined): void {
   const queryKey = reactionKeys.choices(userId);

@@ -1,9 +1,9 @@
-import type { Choice, ReaderRange, Recap, Tally } from '@opinion-spectrum/contract';
-import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
+import type { Choice, Opinion, ReaderRange, Recap, Tally } from '@opinion-spectrum/contract';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useDeferredValue } from 'react';
 
 import { refreshTopics } from '@/hooks/topics/topics';
-import { useCurrentQuery } from '@/hooks/ui/use-current-query';
+import { KEPT_CURRENT, useCurrentQuery } from '@/hooks/ui/use-current-query';
 import { hasStatus } from '@/lib/api/api-error';
 import { accountApi } from '@/lib/api/client';
 import { KEEP_ON_DEVICE } from '@/lib/api/query-client';
@@ -86,16 +86,30 @@ export function recapQuery(userId: string | undefined, topicId: string): UseQuer
   };
 }
 
-export function withQueued(saved: OwnChoices | undefined, queued: Tap[]): OwnChoices {
-  return { ...saved, ...Object.fromEntries(queued.map((tap) => [tap.opinionId, tap.choice])) };
+/** For a screen, once. Its cards come and go with each swipe, and use `useOwnChoices`. */
+export function useCurrentChoices(): UseQueryResult<OwnChoices> {
+  return useCurrentQuery({
+    ...choicesQuery(useUser()?.id),
+    // The list grows with every day of reading, so only a failure is repeated by the clock.
+    refetchInterval: ({ state }) => state.error !== null && KEPT_CURRENT.refetchInterval,
+  });
 }
 
-/** Every choice of the signed-in reader by opinion id, queued ones included. */
-export function useOwnChoices(): OwnChoices {
-  const { data: saved } = useCurrentQuery(choicesQuery(useUser()?.id));
+export function withQueued(
+  opinions: Opinion[],
+  saved: OwnChoices | undefined,
+  queued: Tap[],
+): OwnChoices {
+  const tapped = new Map(queued.map((tap) => [tap.opinionId, tap.choice]));
+  return Object.fromEntries(opinions.map(({ id }) => [id, tapped.get(id) ?? saved?.[id]]));
+}
+
+/** The signed-in reader's choices for these opinions, queued ones included. */
+export function useOwnChoices(opinions: Opinion[]): OwnChoices {
+  const { data: saved } = useQuery({ ...choicesQuery(useUser()?.id), refetchOnMount: false });
   const queued = useQueuedTaps();
   // Deferred, so that the tapped row is drawn before the rest of the screen follows.
-  return useDeferredValue(withQueued(saved, queued));
+  return useDeferredValue(withQueued(opinions, saved, queued));
 }
 
 export function useRange(isShown: boolean): UseQueryResult<ReaderRange> {

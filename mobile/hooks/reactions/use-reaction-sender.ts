@@ -26,7 +26,7 @@ import { currentSession, onUserChange } from '@/stores/accounts/session';
 import { lastShownPath } from '@/stores/accounts/sign-in-return';
 
 import { discardGuestTap, settleGuestTap } from './guest-tap';
-import { cacheResult, cacheSentElsewhere } from './reaction-cache';
+import { cacheResult, cacheSentElsewhere, refreshChoices } from './reaction-cache';
 
 /** A message with a button stays long enough to be read. */
 const DISMISS = { label: 'OK', onPress: (): void => undefined };
@@ -66,6 +66,7 @@ export function useReactionSender(): void {
       sender.stop,
       onUserChange(followAccount),
       topicsChanged.add(() => sender.retryNow(heldTaps())),
+      topicsChanged.add(() => refreshChoices(signedInId())),
       addressProven.add(() => sender.retryNow(tapQueue.store.getState().taps)),
       signInCancelled.add(discardGuestTap),
       signOutWarnings.add(queueWarning),

@@ -7,7 +7,7 @@ import { useQueuedTaps } from '@/stores/reactions/reaction-queue';
 import { useUser } from '@/stores/accounts/session';
 
 import type { OwnChoices } from './reaction-cache';
-import { choicesQuery, recapQuery, withQueued } from './reaction-queries';
+import { recapQuery, useCurrentChoices, withQueued } from './reaction-queries';
 
 type RecapState = {
   /** The reader's choices, queued ones included. */
@@ -23,9 +23,9 @@ type RecapState = {
 
 export function useRecap(topic: Topic): RecapState {
   const userId = useUser()?.id;
-  const saved = useCurrentQuery(choicesQuery(userId));
+  const saved = useCurrentChoices();
   const queued = useQueuedTaps().filter((tap) => tap.topicId === topic.id);
-  const choices = withQueued(saved.data, queued);
+  const choices = withQueued(topic.opinions, saved.data, queued);
   const enabled = topic.opinions.every(({ id }) => saved.data?.[id]);
   const recap = useCurrentQuery({ ...recapQuery(userId, topic.id), enabled });
   const missing = topic.opinions.filter(({ id }) => !choices[id]);

@@ -1,9 +1,6 @@
 import { type Opinion, siteOf, type Topic, withoutSources } from '@opinion-spectrum/contract';
-import { useQuery } from '@tanstack/react-query';
 
-import { choicesQuery, withQueued } from '@/hooks/reactions/reaction-queries';
-import { useQueuedTaps } from '@/stores/reactions/reaction-queue';
-import { useUser } from '@/stores/accounts/session';
+import { useOwnChoices } from '@/hooks/reactions/reaction-queries';
 import { useRevealedSources, useSpectrumPreferences } from '@/stores/spectrum/spectrum-preferences';
 
 export type HiddenSources = {
@@ -22,9 +19,7 @@ export function useHiddenSources(
 ): HiddenSources {
   const argumentFirst = useSpectrumPreferences((preferences) => preferences.argumentFirst);
   const revealed = useRevealedSources((state) => state.opinionIds);
-  // Cards come and go with each swipe, and must not each ask for the choices again.
-  const saved = useQuery({ ...choicesQuery(useUser()?.id), refetchOnMount: false });
-  const choices = withQueued(saved.data, useQueuedTaps());
+  const choices = useOwnChoices(topic.opinions);
   const hidden = topic.opinions.filter(
     ({ id }) => argumentFirst && !choices[id] && !revealed.includes(id),
   );

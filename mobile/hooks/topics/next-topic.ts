@@ -10,7 +10,7 @@ import { useLoadAhead, useTopicList } from './topics';
 
 /** The others that have an opinion neither read on this device nor reacted to on any. */
 export function useUnfinished(topics: Topic[], current: Dated): Topic[] {
-  const choices = useOwnChoices();
+  const choices = useOwnChoices(topics.flatMap(({ opinions }) => opinions));
   const progressOf = useProgressOf();
   return topics.filter((topic) => {
     if (topic.id === current.id) return false;
