@@ -13,8 +13,8 @@ import { sharedNewsroom } from '../support/shared-newsroom';
 const newsroom = await sharedNewsroom();
 
 // On PostgreSQL a second instance takes half the requests, so that transactions really contend.
-const { DATABASE_URL, AUTH_SECRET } = newsroom.environment;
-const twin = DATABASE_URL ? await openNewsroom({ DATABASE_URL, AUTH_SECRET }) : null;
+const { DATABASE_URL, AUTH_SECRET, SMTP_URL } = newsroom.environment;
+const twin = DATABASE_URL ? await openNewsroom({ DATABASE_URL, AUTH_SECRET, SMTP_URL }) : null;
 afterAll(() => twin?.close());
 
 const READERS = 6;

@@ -209,8 +209,11 @@ test('what fell due while the server was down is published at start', async () =
 test.runIf(newsroom.environment['DATABASE_URL'])(
   'another instance publishes a due topic only once, and follows every change',
   async ({ onTestFinished }) => {
-    const { DATABASE_URL, AUTH_SECRET } = newsroom.environment as Record<string, string>;
-    const other = await openNewsroom({ DATABASE_URL, AUTH_SECRET }, { clock: newsroom.now });
+    const { DATABASE_URL, AUTH_SECRET, SMTP_URL } = newsroom.environment as Record<string, string>;
+    const other = await openNewsroom(
+      { DATABASE_URL, AUTH_SECRET, SMTP_URL },
+      { clock: newsroom.now },
+    );
     onTestFinished(() => other.close());
     const topic = await scheduleIn(MINUTE_MS, validDraft({ title: 'Viaducts' }));
     const seenThere = async () => [
